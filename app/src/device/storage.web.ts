@@ -1,0 +1,11 @@
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import type { KeyValueStore } from '@/utils/keyValueStore';
+
+const database = createStore('business-phone-chat', 'values');
+
+export const storage: KeyValueStore = {
+  get: (key) => get(key, database),
+  set: (key, value) => set(key, value, database),
+  remove: (names) => delMany(names, database),
+  keys: () => keys<string>(database),
+};

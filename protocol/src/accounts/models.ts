@@ -1,0 +1,90 @@
+import * as z from 'zod';
+import { idField, timestampField } from '../fields';
+import { featureSchema, planSchema } from './plans';
+
+export const subscriptionStatusSchema = z.enum(
+  ['active', 'past_due', 'cancelled'],
+  'Choose active, past_due or cancelled.',
+);
+export type SubscriptionStatus = z.infer<typeof subscriptionStatusSchema>;
+
+export const organisationSchema = z.object({
+  id: idField,
+  name: z.string(),
+  plan: planSchema,
+  country: z.string(),
+  timeZone: z.string(),
+  subscriptionStatus: subscriptionStatusSchema,
+  features: z.array(featureSchema),
+});
+export type Organisation = z.infer<typeof organisationSchema>;
+
+export const roleSchema = z.enum(['member', 'admin']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const themeChoiceSchema = z.enum(['system', 'light', 'dark']);
+export type ThemeChoice = z.infer<typeof themeChoiceSchema>;
+
+/** What colleagues see of each other. */
+export const personSchema = z.object({
+  id: idField,
+  orgId: idField,
+  displayName: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  businessNumber: z.string().nullable(),
+  /** Null until the first sign-in. */
+  timeZone: z.string().nullable(),
+  /** `invited` until the first sign-in. */
+  account: z.enum(['invited', 'active']),
+});
+export type Person = z.infer<typeof personSchema>;
+
+/** The signed-in person, with the settings that only they see. */
+export const userSchema = personSchema.extend({ theme: themeChoiceSchema });
+export type User = z.infer<typeof userSchema>;
+
+export const meSchema = z.object({
+  user: userSchema,
+  organisation: organisationSchema,
+  features: z.array(featureSchema),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export const platformSchema = z.enum(['ios', 'android', 'web', 'api']);
+export type DevicePlatform = z.infer<typeof platformSchema>;
+
+export const deviceSchema = z.object({
+  id: idField,
+  userId: idField,
+  platform: platformSchema,
+  name: z.string(),
+  lastSeenAt: timestampField,
+  current: z.boolean(),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export const tokensSchema = z.object({
+  accessToken: z.string(),
+  /** A browser gets this only as a cookie. */
+  refreshToken: z.string().optional(),
+});
+export type Tokens = z.infer<typeof tokensSchema>;
+
+/** The claims of an access token: user, organisation, device, and its life in epoch seconds. */
+export interface AccessClaims {
+  sub: string;
+  org: string;
+  dev: string;
+  iat: number;
+  exp: number;
+}
+
+export const invitationSchema = z.object({
+  id: idField,
+  inviteUrl: z.string(),
+  expiresAt: timestampField,
+  /** True when the server's public address is a loopback one, so the link works on that machine alone. */
+  localOnly: z.boolean(),
+});
+export type Invitation = z.infer<typeof invitationSchema>;

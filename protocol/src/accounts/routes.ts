@@ -1,0 +1,154 @@
+import * as z from 'zod';
+import { emailField, idParams, lineField, listOf, nameField, textField, timeZoneField } from '../fields';
+import { limits } from '../limits';
+import type { Route } from '../route';
+import {
+  deviceSchema,
+  invitationSchema,
+  meSchema,
+  personSchema,
+  platformSchema,
+  roleSchema,
+  themeChoiceSchema,
+  tokensSchema,
+} from './models';
+import { countryField } from './numbers';
+import { planSchema } from './plans';
+
+/** The only addresses that a sign-in code is sent to: the phone app's, and this path on the server. */
+export const appScheme = 'businessphonechat';
+export const phoneRedirectUri = `${appScheme}://signed-in`;
+export const webRedirectPath = '/app/signed-in';
+
+export const passwordField = textField
+  .min(limits.passwordMinLength, `Use at least ${limits.passwordMinLength} characters.`)
+  .max(limits.passwordMaxLength, `Use at most ${limits.passwordMaxLength} characters.`);
+
+const secretField = textField.min(1).max(512);
+
+export const newDeviceSchema = z.object({
+  platform: platformSchema.default('api'),
+  name: lineField(limits.nameLength).default(''),
+  timeZone: timeZoneField.optional(),
+});
+export type NewDevice = z.infer<typeof newDeviceSchema>;
+
+export const newOrganisationSchema = z.object({
+  name: nameField,
+  plan: planSchema,
+  country: countryField,
+  timeZone: timeZoneField.default('UTC'),
+});
+export type NewOrganisation = z.infer<typeof newOrganisationSchema>;
+
+export const newPersonSchema = z.object({
+  email: emailField,
+  displayName: nameField,
+  role: roleSchema.default('member'),
+});
+export type NewPerson = z.infer<typeof newPersonSchema>;
+
+export const accountRoutes = {
+  startSignIn: {
+    method: 'POST',
+    path: '/auth/start',
+    summary: 'Get the address of the sign-in page for a work email',
+    access: 'public',
+    body: z.object({
+      email: emailField,
+      redirectUri: textField.max(300).optional(),
+      /** PKCE, by S256. */
+      codeChallenge: z
+        .string()
+        .regex(/^[\w-]{43}$/)
+        .optional(),
+      state: textField.max(200).optional(),
+    }),
+    response: z.object({ url: z.string() }),
+  },
+  issueTokens: {
+    method: 'POST',
+    path: '/auth/token',
+    summary: 'Trade a sign-in code, a refresh token or the refresh cookie for new tokens',
+    access: 'public',
+    body: z
+      .object({
+        code: secretField.optional(),
+        codeVerifier: secretField.optional(),
+        device: newDeviceSchema.prefault({}),
+        refreshToken: secretField.optional(),
+      })
+      .prefault({}),
+    response: tokensSchema,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End the session that a refresh token or the refresh cookie belongs to',
+    access: 'public',
+    body: z.object({ refreshToken: secretField.optional() }).prefault({}),
+  },
+  describeLink: {
+    method: 'POST',
+    path: '/auth/link',
+    summary: 'Say what a set-up, invitation or reset link is for',
+    access: 'public',
+    body: z.object({ token: secretField }),
+    response: z.discriminatedUnion('purpose', [
+      z.object({ purpose: z.literal('setup') }),
+      z.object({
+        purpose: z.enum(['invite', 'reset']),
+        email: z.string(),
+        displayName: z.string(),
+        organisationName: z.string(),
+      }),
+    ]),
+  },
+  setUp: {
+    method: 'POST',
+    path: '/auth/setup',
+    summary: 'Create the first organisation and its administrator, and sign in',
+    access: 'public',
+    body: z.object({
+      token: secretField,
+      organisation: newOrganisationSchema,
+      displayName: nameField,
+      email: emailField,
+      password: passwordField,
+      device: newDeviceSchema.prefault({}),
+    }),
+    response: tokensSchema,
+  },
+  acceptLink: {
+    method: 'POST',
+    path: '/auth/accept',
+    summary: 'Choose a password with an invitation or reset link, and sign in',
+    access: 'public',
+    body: z.object({
+      token: secretField,
+      password: passwordField,
+      displayName: nameField.optional(),
+      device: newDeviceSchema.prefault({}),
+    }),
+    response: tokensSchema,
+  },
+  getMe: { method: 'GET', path: '/me', summary: 'My profile, organisation and features', response: meSchema },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change my profile or settings',
+    body: z.object({ displayName: nameField, theme: themeChoiceSchema, timeZone: timeZoneField }).partial(),
+    response: meSchema,
+  },
+  listPeople: { method: 'GET', path: '/users', summary: 'Everyone in my organisation', response: listOf(personSchema) },
+  invitePerson: {
+    method: 'POST',
+    path: '/users',
+    summary: 'Invite a colleague, or renew the link of one who has not joined yet',
+    access: 'admin',
+    body: newPersonSchema,
+    response: invitationSchema,
+  },
+  listDevices: { method: 'GET', path: '/devices', summary: 'My signed-in devices', response: listOf(deviceSchema) },
+  removeDevice: { method: 'DELETE', path: '/devices/:id', summary: 'Sign one of my devices out', params: idParams },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import type { Me, Person } from './accounts/models';
+import type { Problem } from './errors';
+import type { ConversationInfo, Standing } from './messaging/conversation';
+import { readMarkSchema } from './messaging/conversationRoutes';
+import { type Message, type NewMessage, sendMessageSchema } from './messaging/message';
+
+/** What a client may send. Each takes an optional callback, which gets an `EventAnswer`. */
+export const clientEvents = {
+  'auth:renew': z.object({ token: z.string().max(2000) }),
+  'message:send': sendMessageSchema,
+  read: readMarkSchema,
+} as const;
+
+export type ClientEvent = keyof typeof clientEvents;
+export type ClientPayload<Event extends ClientEvent> = z.input<(typeof clientEvents)[Event]>;
+
+export interface EventAnswer {
+  error?: Problem;
+}
+
+export interface MessageAck {
+  clientId: string;
+  id: string;
+  seq: number;
+}
+
+/** What the server sends, by event name. */
+export interface ServerEvents {
+  /** The socket is subscribed to everything. A new epoch means that the data was restored from a backup. */
+  ready: { epoch: string };
+  /** Sent just before the server closes the socket of a device that was signed out. */
+  'session:revoked': null;
+  'me:updated': Me;
+  'user:updated': Person;
+  'conversation:added': { conversationId: string };
+  'conversation:updated': ConversationInfo;
+  'conversation:removed': { conversationId: string };
+  'message:ack': MessageAck;
+  'message:refused': { clientId: string | null; error: Problem };
+  'message:new': NewMessage[];
+  'message:updated': Message[];
+  'unread:count': Standing;
+}
+
+export type ServerEvent = keyof ServerEvents;

@@ -1,0 +1,19 @@
+/** Every stated limit. The server refuses what is past one, and the app's forms read the same values. */
+export const limits = {
+  nameLength: 80,
+  descriptionLength: 500,
+  passwordMinLength: 10,
+  passwordMaxLength: 256,
+  /** Code points, with a mention counting as one. */
+  messageLength: 4000,
+  attachmentsPerMessage: 10,
+  directMembers: 8,
+  roomMembers: 10_000,
+  membersPerRequest: 1000,
+  pageSize: 50,
+  maxPageSize: 200,
+  /** Counting stops here, so that a long absence costs no more than a short one. */
+  unreadCount: 100,
+  emojiPerMessage: 50,
+  pinsPerConversation: 100,
+} as const;

@@ -1,0 +1,120 @@
+import * as z from 'zod';
+import { idField, positionField, textField, timestampField } from '../fields';
+import { limits } from '../limits';
+import { bodyLength } from './markup';
+
+/** What a system line reports. The app words it; the message's sender is who did it. */
+export const systemEventSchema = z.object({
+  type: z.enum(['created', 'joined', 'added', 'left', 'removed', 'renamed', 'archived', 'unarchived', 'owner_changed']),
+  userIds: z.array(idField).optional(),
+  name: z.string().optional(),
+});
+export type SystemEvent = z.infer<typeof systemEventSchema>;
+
+/** A quoted or forwarded message as it read then. Deleting the original empties it. */
+export const quoteSchema = z.object({
+  id: idField,
+  conversationId: idField,
+  senderId: idField,
+  body: z.string(),
+  createdAt: timestampField,
+  deleted: z.boolean(),
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+export const reactionSchema = z.object({ emoji: z.string(), userIds: z.array(idField) });
+export type Reaction = z.infer<typeof reactionSchema>;
+
+/** The parts that most messages lack. They are left out when empty, which keeps broadcasts small. */
+export const messageExtrasSchema = z
+  .object({
+    system: systemEventSchema,
+    /** A reply that also shows in the room. */
+    alsoToRoom: z.literal(true),
+    /** The members that the body mentions. */
+    mentionIds: z.array(idField),
+    mentionsRoom: z.literal(true),
+    quote: quoteSchema,
+    reactions: z.array(reactionSchema),
+    replies: z.object({ count: z.int(), userIds: z.array(idField), lastAt: timestampField }),
+    pin: z.object({ userId: idField, at: timestampField }),
+  })
+  .partial();
+export type MessageExtras = z.infer<typeof messageExtrasSchema>;
+
+export const messageSchema = messageExtrasSchema.extend({
+  id: idField,
+  conversationId: idField,
+  senderId: idField,
+  clientId: z.string(),
+  /** Its fixed place in the conversation. */
+  seq: positionField,
+  /** Its latest change. */
+  rev: positionField,
+  kind: z.enum(['text', 'task_card', 'meeting_card', 'system']),
+  state: z.literal('sent'),
+  body: z.string(),
+  attachmentIds: z.array(idField),
+  threadId: idField.nullable(),
+  createdAt: timestampField,
+  editedAt: timestampField.nullable(),
+  deletedAt: timestampField.nullable(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+/** In `message:new`, a reply also says who followed its thread, so that each app can count it. */
+export type NewMessage = Message & { followerIds?: string[] };
+
+/** True for what the conversation's own timeline shows, as against replies that stay in their thread. */
+export function showsInRoom(message: Pick<Message, 'threadId' | 'alsoToRoom'>): boolean {
+  return !message.threadId || message.alsoToRoom === true;
+}
+
+export function mentionsPerson(message: MessageExtras, userId: string): boolean {
+  return message.mentionsRoom === true || (message.mentionIds?.includes(userId) ?? false);
+}
+
+export const bodyField = textField.refine(
+  (body) => body.length <= limits.messageLength || bodyLength(body) <= limits.messageLength,
+  `A message holds at most ${limits.messageLength.toLocaleString('en')} characters.`,
+);
+
+export function isBlank(body: string): boolean {
+  return !/[^\s\u200B-\u200D\u2060]/.test(body);
+}
+
+export const clientIdField = textField.min(1).max(100);
+
+export const messageContentSchema = z.object({
+  body: bodyField.default(''),
+  attachmentIds: z
+    .array(idField)
+    .max(limits.attachmentsPerMessage, `A message holds at most ${limits.attachmentsPerMessage} files.`)
+    .default([]),
+  threadId: idField.nullish(),
+  alsoToRoom: z.boolean().optional(),
+  /** A message to quote or, from another conversation, to forward. */
+  quoteId: idField.optional(),
+});
+
+export const sendMessageSchema = messageContentSchema.extend({ conversationId: idField, clientId: clientIdField });
+export type SendMessage = z.output<typeof sendMessageSchema>;
+
+export const emojiField = z
+  .string()
+  .max(32)
+  .regex(
+    /^(?=.*[\p{Extended_Pictographic}\p{Regional_Indicator}\u20E3])[\p{Extended_Pictographic}\p{Emoji_Component}]+$/u,
+    'React with an emoji.',
+  );
+
+/** The reactions after one person adds or takes back an emoji. The same list comes back if nothing changes. */
+export function withReaction(reactions: Reaction[], emoji: string, userId: string, on: boolean): Reaction[] {
+  const current = reactions.find((reaction) => reaction.emoji === emoji);
+  if (on === (current?.userIds.includes(userId) ?? false)) return reactions;
+  if (!current) return [...reactions, { emoji, userIds: [userId] }];
+  const userIds = on ? [...current.userIds, userId] : current.userIds.filter((id) => id !== userId);
+  return reactions
+    .map((reaction) => (reaction === current ? { emoji, userIds } : reaction))
+    .filter((reaction) => reaction.userIds.length > 0);
+}

@@ -1,0 +1,29 @@
+import type * as z from 'zod';
+
+/** One HTTP request: the server validates by it, the app is typed by it, and OpenAPI is made from it. */
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  /** Who may call it. Left out, any signed-in person. */
+  access?: 'public' | 'admin';
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** Left out, the answer is 204. */
+  response?: z.ZodType;
+}
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a client passes. */
+export type RouteInput<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> };
+/** What a handler receives, once validated. */
+export type RouteRequest<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> };
+export type RouteAnswer<R extends Route> = R extends { response: z.ZodType } ? z.output<R['response']> : void;
+
+export function fillPath(route: Route, params: unknown): string {
+  return route.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent((params as Record<string, string>)[name] ?? ''),
+  );
+}

@@ -1,0 +1,22 @@
+import { type Accounts, createAccounts, serveAccounts } from './features/accounts';
+import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
+import type { Api } from './platform/http/api';
+import type { Platform } from './platform/platform';
+import type { Sockets } from './platform/realtime/sockets';
+
+export interface Features {
+  accounts: Accounts;
+  messaging: Messaging;
+}
+
+/** Builds the features in the order in which they depend on each other, for the server and for commands. */
+export function createFeatures(platform: Platform): Features {
+  const accounts = createAccounts(platform);
+  const messaging = createMessaging(platform, accounts);
+  return { accounts, messaging };
+}
+
+export async function serveFeatures(features: Features, platform: Platform, api: Api, sockets: Sockets): Promise<void> {
+  await serveAccounts(features.accounts, platform, api);
+  serveMessaging(features.messaging, api, sockets);
+}

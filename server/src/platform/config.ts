@@ -1,0 +1,57 @@
+import { resolve } from 'node:path';
+import { parseInput } from '@bpc/protocol';
+import * as z from 'zod';
+
+const portMessage = 'Use a port number from 0 to 65535.';
+
+const settingsSchema = z
+  .object({
+    PORT: z.coerce.number(portMessage).int(portMessage).min(0, portMessage).max(65535, portMessage).default(4000),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: 'Use an address such as https://chat.example.com.', abort: true })
+      .refine((url) => new URL(url).pathname === '/', 'Use an address with no path.')
+      .optional(),
+    TLS_CERT: z.string().optional(),
+    TLS_KEY: z.string().optional(),
+    TRUST_PROXY: z.string().optional(),
+    DATA_DIR: z.string().default('./data'),
+    SECRET_KEY: z.string().min(32, 'Use at least 32 characters.').optional(),
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Use a postgres:// address.' }).optional(),
+    RATE_LIMITS: z.enum(['on', 'off'], 'Use on or off.').default('on'),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
+  })
+  .refine((settings) => !settings.TLS_CERT === !settings.TLS_KEY, 'Set both TLS_CERT and TLS_KEY, or neither.');
+
+export interface Config {
+  port: number;
+  host: string;
+  /** An origin, with no closing slash. */
+  publicUrl: string;
+  tls?: { certFile: string; keyFile: string };
+  trustProxy?: string;
+  dataDir: string;
+  secretKey?: string;
+  databaseUrl?: string;
+  rateLimits: boolean;
+  logLevel: string;
+}
+
+export function readConfig(environment: Record<string, string | undefined>): Config {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const settings = parseInput(settingsSchema, given);
+  const { TLS_CERT: certFile, TLS_KEY: keyFile } = settings;
+  const tls = certFile && keyFile ? { certFile, keyFile } : undefined;
+  return {
+    port: settings.PORT,
+    host: settings.HOST,
+    publicUrl: new URL(settings.PUBLIC_URL ?? `${tls ? 'https' : 'http'}://localhost:${settings.PORT}`).origin,
+    tls,
+    trustProxy: settings.TRUST_PROXY,
+    dataDir: resolve(settings.DATA_DIR),
+    secretKey: settings.SECRET_KEY,
+    databaseUrl: settings.DATABASE_URL,
+    rateLimits: settings.RATE_LIMITS === 'on',
+    logLevel: settings.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,50 @@
+import { isStorageFault } from './faults';
+
+interface Waiter<Item, Outcome> {
+  item: Item;
+  resolve(outcome: Outcome): void;
+  reject(error: unknown): void;
+}
+
+/** Gathers the items that arrive while one commit is under way into the next, so that they share a disk flush. */
+export class GroupCommit<Item, Outcome> {
+  private readonly waiting: Waiter<Item, Outcome>[] = [];
+  private draining?: Promise<void>;
+
+  /** `commit` returns an outcome for each item, in order. */
+  constructor(
+    private readonly commit: (items: Item[]) => Promise<Outcome[]>,
+    private readonly maxBatch: number,
+  ) {}
+
+  add(item: Item): Promise<Outcome> {
+    return new Promise((resolve, reject) => {
+      this.waiting.push({ item, resolve, reject });
+      this.draining ??= this.drain();
+    });
+  }
+
+  async idle(): Promise<void> {
+    await this.draining;
+  }
+
+  private async drain(): Promise<void> {
+    do {
+      // One turn of the event loop reads every socket that has data, which fills the batch.
+      await new Promise(setImmediate);
+      await this.settle(this.waiting.splice(0, this.maxBatch));
+    } while (this.waiting.length > 0);
+    this.draining = undefined;
+  }
+
+  private async settle(batch: Waiter<Item, Outcome>[]): Promise<void> {
+    try {
+      const outcomes = await this.commit(batch.map(({ item }) => item));
+      outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome));
+    } catch (error) {
+      if (batch.length === 1 || isStorageFault(error)) for (const waiter of batch) waiter.reject(error);
+      // One bad item must not fail its neighbours.
+      else for (const waiter of batch) await this.settle([waiter]);
+    }
+  }
+}

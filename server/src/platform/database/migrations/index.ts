@@ -1,0 +1,18 @@
+import type { Migration } from 'kysely';
+import type { Engine, Sql } from '../schema';
+import { createPlatformTables } from './0001-platform';
+import { createAccountTables } from './0002-accounts';
+import { createMessagingTables } from './0003-messaging';
+
+/** Applied in name order. A released migration never changes: add another. */
+const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
+  '0001-platform': createPlatformTables,
+  '0002-accounts': createAccountTables,
+  '0003-messaging': createMessagingTables,
+};
+
+export function migrationsFor(engine: Engine): Record<string, Migration> {
+  return Object.fromEntries(
+    Object.entries(steps).map(([name, step]) => [name, { up: (sql: Sql) => step(sql, engine) }]),
+  );
+}

@@ -1,0 +1,59 @@
+import { parseInput, Refusal, type Route, type RouteAnswer, type RouteRequest } from '@bpc/protocol';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Authenticate, Caller } from '../caller';
+import type { Platform } from '../platform';
+import type { RateLimit } from '../rateLimits';
+
+type Call<R extends Route> = RouteRequest<R> & {
+  request: FastifyRequest;
+  reply: FastifyReply;
+} & (R extends { access: 'public' } ? unknown : { caller: Caller });
+
+/** Serves the protocol's routes: sign-in, rate limit and validation happen here, once, for all of them. */
+export class Api {
+  private readonly callers = new WeakMap<FastifyRequest, Caller>();
+  private readonly personLimit: RateLimit;
+  private readonly addressLimit: RateLimit;
+
+  constructor(
+    /** For the few routes that are pages or bytes, not JSON. */
+    readonly fastify: FastifyInstance,
+    platform: Platform,
+    private readonly authenticate: Authenticate,
+  ) {
+    this.personLimit = platform.rateLimit({ name: 'requests', uses: 1000, seconds: 10 });
+    // A whole office can share one address.
+    this.addressLimit = platform.rateLimit({ name: 'public', uses: 1000, seconds: 10 });
+  }
+
+  on<R extends Route>(route: R, handle: (call: Call<R>) => Promise<RouteAnswer<R>>): void {
+    this.fastify.route({
+      method: route.method,
+      url: route.path,
+      // Before the body is read, so that a stranger cannot make the server take one in.
+      onRequest: (request) => this.admit(route, request),
+      handler: async (request, reply) => {
+        void reply.header('cache-control', 'no-store');
+        const answer = await handle({
+          request,
+          reply,
+          caller: this.callers.get(request),
+          params: route.params && parseInput(route.params, request.params),
+          query: route.query && parseInput(route.query, request.query),
+          body: route.body && parseInput(route.body, request.body),
+        } as unknown as Call<R>);
+        return route.response ? answer : reply.code(204).send();
+      },
+    });
+  }
+
+  private async admit(route: Route, request: FastifyRequest): Promise<void> {
+    if (route.access === 'public') return this.addressLimit.use(request.ip);
+    const caller = await this.authenticate(/^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1]);
+    await this.personLimit.use(caller.userId);
+    if (route.access === 'admin' && caller.role !== 'admin') {
+      throw new Refusal('forbidden', 'Only an administrator can do this.');
+    }
+    this.callers.set(request, caller);
+  }
+}

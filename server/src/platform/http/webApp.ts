@@ -1,0 +1,14 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+/** Serves the built web app under `/app/`. Any address there that is not a file is one of the app's screens. */
+export async function serveWebApp(fastify: FastifyInstance, root: string): Promise<void> {
+  await fastify.register(fastifyStatic, { root, serve: false, preCompressed: true });
+  for (const url of ['/', '/app']) fastify.get(url, (_, reply) => reply.redirect('/app/'));
+  fastify.get<{ Params: { '*': string } }>('/app/*', (request, reply) => {
+    const path = request.params['*'];
+    // These have a hash of their content in their names.
+    if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { immutable: true, maxAge: '1y' });
+    return reply.sendFile(/^[\w-]+\.\w+$/.test(path) ? path : 'index.html', { maxAge: 0 });
+  });
+}

@@ -1,0 +1,35 @@
+import { Refusal } from '@bpc/protocol';
+import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+
+export interface RateLimit {
+  /** Counts one use by `key`, or throws a refusal that says when to come back. */
+  use(key: string): Promise<void>;
+  forget(key: string): Promise<void>;
+}
+
+export interface RateRule {
+  name: string;
+  uses: number;
+  seconds: number;
+}
+
+export type CreateRateLimit = (rule: RateRule) => RateLimit;
+
+export const noRateLimit: CreateRateLimit = () => ({ use: async () => {}, forget: async () => {} });
+
+export const memoryRateLimit: CreateRateLimit = ({ name, uses, seconds }) => {
+  const limiter = new RateLimiterMemory({ keyPrefix: name, points: uses, duration: seconds });
+  return {
+    async use(key) {
+      try {
+        await limiter.consume(key);
+      } catch (outcome) {
+        if (!(outcome instanceof RateLimiterRes)) throw outcome;
+        throw new Refusal('rate_limited', 'Too many attempts. Wait a little and try again.', outcome.msBeforeNext);
+      }
+    },
+    async forget(key) {
+      await limiter.delete(key);
+    },
+  };
+};

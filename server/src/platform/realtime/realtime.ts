@@ -1,0 +1,43 @@
+import type { ServerEvent, ServerEvents } from '@bpc/protocol';
+
+/** The Socket.IO rooms that every socket is in. Features add their own. */
+export const channels = {
+  organisation: (id: string): string => `o:${id}`,
+  user: (id: string): string => `u:${id}`,
+  device: (id: string): string => `d:${id}`,
+};
+
+/** An order to the sockets in some channels. It is plain data, so a command can pass it to a running server. */
+export type Dispatch = { to: string[] } & (
+  | { type: 'emit'; event: ServerEvent; payload: unknown }
+  | { type: 'join' | 'leave'; channel: string }
+  | { type: 'disconnect' }
+);
+
+export type Deliver = (dispatch: Dispatch) => void;
+
+/** How features reach connected apps. Call it after the commit. */
+export class Realtime {
+  constructor(private readonly deliver: Deliver) {}
+
+  emit<Event extends ServerEvent>(to: string | string[], event: Event, payload: ServerEvents[Event]): void {
+    this.send({ type: 'emit', to: [to].flat(), event, payload });
+  }
+
+  subscribe(userIds: string[], channel: string): void {
+    this.send({ type: 'join', to: userIds.map(channels.user), channel });
+  }
+
+  unsubscribe(userIds: string[], channel: string): void {
+    this.send({ type: 'leave', to: userIds.map(channels.user), channel });
+  }
+
+  disconnect(to: string | string[]): void {
+    this.send({ type: 'disconnect', to: [to].flat() });
+  }
+
+  private send(dispatch: Dispatch): void {
+    // To Socket.IO, an empty list of rooms means everyone.
+    if (dispatch.to.length > 0) this.deliver(dispatch);
+  }
+}

@@ -1,0 +1,53 @@
+import type { FastifyInstance } from 'fastify';
+import { createFeatures, type Features, serveFeatures } from './features';
+import type { Clock } from './platform/clock';
+import type { Config } from './platform/config';
+import { Api } from './platform/http/api';
+import { createHttpServer } from './platform/http/httpServer';
+import { serveWebApp } from './platform/http/webApp';
+import { openPlatform, type Platform } from './platform/platform';
+import { Sockets } from './platform/realtime/sockets';
+import { createSocketServer, defineRelay, deliverThrough } from './platform/realtime/transport';
+
+export interface RunningServer {
+  platform: Platform;
+  features: Features;
+  fastify: FastifyInstance;
+  /** Stops taking work, finishes what was taken, and closes everything. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(config: Config, clock: Clock, webAppDir: string): Promise<RunningServer> {
+  const io = createSocketServer();
+  const deliver = deliverThrough(io);
+  const platform = await openPlatform(config, clock, deliver);
+  try {
+    defineRelay(platform.jobs, deliver);
+    const features = createFeatures(platform);
+    const { authenticate } = features.accounts;
+    const fastify = await createHttpServer(platform);
+    const api = new Api(fastify, platform, authenticate);
+    await serveFeatures(features, platform, api, new Sockets(io, platform, authenticate));
+    await serveWebApp(fastify, webAppDir);
+    io.attach(fastify.server);
+    // Closing the transport, not the Socket.IO session, is what makes stock clients reconnect unasked.
+    fastify.addHook('preClose', async () => {
+      await features.messaging.posting.idle();
+      io.engine.close();
+    });
+    // After a restart every client comes back at once.
+    await fastify.listen({ port: config.port, host: config.host, backlog: 4096 });
+    platform.jobs.start();
+
+    const stop = async (): Promise<void> => {
+      await fastify.close();
+      await platform.jobs.stop();
+      await features.messaging.posting.idle();
+      await platform.database.close();
+    };
+    return { platform, features, fastify, stop };
+  } catch (error) {
+    await platform.database.close();
+    throw error;
+  }
+}
