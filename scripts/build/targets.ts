@@ -1,0 +1,45 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { appDir, expoEnvironment, run, tool } from '../commands';
+import { filesAt } from './files';
+
+export interface Target {
+  title: string;
+  sources: string[];
+  build(outDir: string): Promise<void>;
+}
+
+const sharedSources = ['package-lock.json', 'tsconfig.base.json', 'protocol/src', 'scripts/build'];
+
+/** Writes `.br` and `.gz` beside a file, so that the server never compresses while someone waits. */
+async function precompress(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+/** Each is built into the folder of its name in `dist`. */
+export const targets: Record<string, Target> = {
+  server: {
+    title: 'the server',
+    sources: [...sharedSources, 'package.json', 'tsdown.config.ts', 'server/src'],
+    build: (outDir) => run(tool('tsdown'), ['--out-dir', outDir, '--log-level', 'warn']),
+  },
+  web: {
+    title: 'the web app',
+    sources: [
+      ...sharedSources,
+      ...['src', 'assets', 'public', 'bundling', 'App.tsx', 'index.ts'].map((name) => `app/${name}`),
+      ...['app.json', 'tsconfig.json', 'babel.config.js', 'metro.config.js'].map((name) => `app/${name}`),
+    ],
+    async build(outDir) {
+      await run(tool('expo'), ['export', '--platform', 'web', '--output-dir', outDir], {
+        cwd: appDir,
+        env: expoEnvironment,
+      });
+      const compressible = filesAt(outDir).filter((file) => /\.(html|js|css|json|svg|ttf|ico)$/.test(file));
+      await Promise.all(compressible.map(precompress));
+    },
+  },
+};

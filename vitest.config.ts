@@ -1,0 +1,29 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+
+function project(
+  name: string,
+  include: string,
+  test: TestProjectInlineConfiguration['test'] = {},
+): TestProjectInlineConfiguration {
+  return { extends: true, test: { name, include: [include], ...test } };
+}
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
+  test: {
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000, interval: 20 } },
+    projects: [
+      project('protocol', 'protocol/**/*.test.ts'),
+      project('sqlite', 'server/**/*.test.ts'),
+      project('postgres', 'server/**/*.test.ts', {
+        globalSetup: 'scripts/testing/postgres.ts',
+        setupFiles: 'scripts/testing/usePostgres.ts',
+      }),
+      project('app', 'app/src/**/*.test.ts'),
+      project('sync', 'e2e/sync/**/*.test.ts'),
+    ],
+  },
+});
