@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+import { makeStyles } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SettingRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  /** In place of the icon: an avatar, say. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Shows that the row leads to another screen or a sheet. */
+  chevron?: boolean;
+  danger?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+/** One line of a settings list or a menu, over a hairline. Its container gives the side margins. */
+export function SettingRow(props: SettingRowProps): ReactElement {
+  const { label, detail, icon, leading, trailing, chevron, danger, onPress, ...control } = props;
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone={danger ? 'danger' : 'secondary'} /> : leading}
+      <View style={styles.words}>
+        <Text tone={danger ? 'danger' : 'primary'}>{label}</Text>
+        {detail ? (
+          <Text variant="small" tone="secondary">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {chevron && <Icon name="chevron-forward" size="sm" tone="secondary" />}
+    </>
+  );
+  return (
+    <View style={styles.ruled}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.row} {...control}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
+  ruled: { borderBottomWidth: line.thin, borderColor: colors.border },
+  row: {
+    minHeight: size.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    marginHorizontal: -space.sm,
+    borderRadius: radius.sm,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,52 @@
+/** Every screen's parameters. They live here, below the navigators, so that any layer can name a screen. */
+
+export type MessagesParams = {
+  ConversationList: undefined;
+  NewConversation: undefined;
+  NewRoom: undefined;
+  Conversation: { conversationId: string; thread?: string; message?: string };
+  RoomSettings: { conversationId: string };
+};
+
+export type AccountParams = {
+  Settings: undefined;
+  InvitePeople: undefined;
+};
+
+type SingleScreenTabs = Record<'Calls' | 'Meetings' | 'Texts' | 'Tasks', undefined>;
+
+/** The screens of a signed-in person. */
+export type HomeParams = MessagesParams & AccountParams & SingleScreenTabs;
+
+/** The screens outside the tabs. */
+export type EntryParams = {
+  SignIn: { server?: string } | undefined;
+  SignedIn: { code?: string; state?: string } | undefined;
+  SetUp: { token: string };
+  Invitation: { token: string; server?: string };
+  NotFound: undefined;
+};
+
+export type ScreenParams = HomeParams & EntryParams;
+
+/** The props of a screen's component. */
+export interface ScreenProps<Name extends keyof ScreenParams> {
+  route: { params: ScreenParams[Name] };
+}
+
+export type TabName = 'Messages' | 'Account' | keyof SingleScreenTabs;
+
+/** The tab that holds each screen. */
+export const tabOf: Record<keyof HomeParams, TabName> = {
+  ConversationList: 'Messages',
+  NewConversation: 'Messages',
+  NewRoom: 'Messages',
+  Conversation: 'Messages',
+  RoomSettings: 'Messages',
+  Calls: 'Calls',
+  Meetings: 'Meetings',
+  Texts: 'Texts',
+  Tasks: 'Tasks',
+  Settings: 'Account',
+  InvitePeople: 'Account',
+};

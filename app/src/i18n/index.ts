@@ -1,0 +1,28 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { account } from './en/account';
+import { chat } from './en/chat';
+import { common } from './en/common';
+import { conversations } from './en/conversations';
+import { shell } from './en/shell';
+
+const en = { common, account, shell, conversations, chat };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+/** Call once, before the first render. Components then use `useTranslation(namespace)`, and other code i18next's `t`. */
+export function startTranslations(): void {
+  void i18next.use(initReactI18next).init({
+    lng: 'en',
+    resources: { en },
+    defaultNS: 'common',
+    initAsync: false,
+    // React never reads text as markup.
+    interpolation: { escapeValue: false },
+  });
+}

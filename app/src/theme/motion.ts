@@ -1,0 +1,2 @@
+/** Durations in milliseconds. Check `useReducedMotion()` before animating. */
+export const motion = { quick: 200, calm: 300, notice: 4000 };

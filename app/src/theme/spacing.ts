@@ -1,0 +1,27 @@
+/** An 8-px grid, with half and quarter steps for the inside of small parts. */
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
+
+export const radius = { xs: 4, bubbleTail: 6, sm: 8, md: 12, bubble: 20, lg: 24, round: 999 };
+
+export const line = { thin: 1, thick: 2 };
+
+export const size = {
+  touch: 44,
+  control: 48,
+  header: 56,
+  pill: 40,
+  compact: 32,
+  badge: 20,
+  rail: 88,
+  sideList: 320,
+  column: 700,
+  form: 400,
+  dialog: 440,
+  qrCode: 192,
+  icon: { xs: 12, sm: 16, md: 20, lg: 24, xl: 32 },
+  avatar: { sm: 24, md: 32, lg: 40, xl: 64 },
+};
+
+export const breakpoints = { wide: 768, roomy: 1024 };
+
+export const opacity = { hovered: 0.88, pressed: 0.72, disabled: 0.45 };

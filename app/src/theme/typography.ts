@@ -1,0 +1,33 @@
+import { Platform } from 'react-native';
+
+/** Each weight is a family of its own, so styles never set `fontWeight`. */
+export const fonts = {
+  light: 'Lexend_300Light',
+  regular: 'Lexend_400Regular',
+  medium: 'Lexend_500Medium',
+  semibold: 'Lexend_600SemiBold',
+  bold: 'Lexend_700Bold',
+  mono: Platform.select({ ios: 'Menlo', android: 'monospace', default: 'ui-monospace, Menlo, Consolas, monospace' }),
+};
+export type Weight = keyof typeof fonts;
+
+export const typography = {
+  wordmark: { fontFamily: fonts.bold, fontSize: 48, lineHeight: 48, letterSpacing: -1.5 },
+  title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 36, letterSpacing: -0.3 },
+  heading: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 28 },
+  /** Header titles and buttons. */
+  strong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  message: { fontFamily: fonts.light, fontSize: 16, lineHeight: 24 },
+  label: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
+  small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  section: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16, letterSpacing: 0.8, textTransform: 'uppercase' },
+  /** Tab names and badges. */
+  tiny: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
+  code: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
+} as const;
+export type TextVariant = keyof typeof typography;
+
+/** How far the system's text size may enlarge text that sits in a fixed shape, such as a badge. */
+export const fixedShapeTextScale = 1.2;
