@@ -19,7 +19,12 @@ export function Badge({ count, mention, quiet }: BadgeProps): ReactElement | nul
   const shown = count < limits.unreadCount ? count : `${limits.unreadCount - 1}+`;
   return (
     <View aria-hidden style={[styles.pill, quiet && styles.quiet]}>
-      <Text variant="tiny" weight="bold" tone={quiet ? 'primary' : 'onFill'} maxFontSizeMultiplier={fixedShapeTextScale}>
+      <Text
+        variant="tiny"
+        weight="bold"
+        tone={quiet ? 'primary' : 'onFill'}
+        maxFontSizeMultiplier={fixedShapeTextScale}
+      >
         {mention ? `@ ${shown}` : shown}
       </Text>
     </View>

@@ -10,5 +10,7 @@ interface ErrorStateProps {
 /** Says why content could not be shown, and offers another try. */
 export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="alert-circle-outline" message={message} action={{ label: t('tryAgain'), onPress: onRetry }} />;
+  return (
+    <EmptyState icon="alert-circle-outline" message={message} action={{ label: t('tryAgain'), onPress: onRetry }} />
+  );
 }

@@ -25,7 +25,11 @@ export function RadioChoices<Value extends string>(props: RadioChoicesProps<Valu
             aria-checked={chosen}
             onPress={() => props.onChange(value)}
             trailing={
-              <Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} size="lg" tone={chosen ? 'accent' : 'faint'} />
+              <Icon
+                name={chosen ? 'radio-button-on' : 'radio-button-off'}
+                size="lg"
+                tone={chosen ? 'accent' : 'faint'}
+              />
             }
           />
         );

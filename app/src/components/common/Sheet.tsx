@@ -71,7 +71,13 @@ const useStyles = makeStyles(({ colors, size, space, radius }) => ({
   },
   dialog: { width: size.dialog, borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
   tall: { height: size.column },
-  top: { flexDirection: 'row', alignItems: 'center', padding: space.md, paddingLeft: space.xl, paddingBottom: space.xs },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.md,
+    paddingLeft: space.xl,
+    paddingBottom: space.xs,
+  },
   title: { flex: 1 },
   content: { gap: space.lg, padding: space.xl, paddingTop: space.xs },
 }));

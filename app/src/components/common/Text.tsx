@@ -10,7 +10,14 @@ interface TextProps extends NativeTextProps {
 }
 
 /** All text in the app, in one of the theme's sizes and tones. */
-export function Text({ variant = 'body', tone = 'primary', weight, centered, style, ...rest }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  tone = 'primary',
+  weight,
+  centered,
+  style,
+  ...rest
+}: TextProps): ReactElement {
   const { colors, fonts } = useTheme();
   const styles = useStyles();
   const look = { color: colors[toneColors[tone]], ...(weight && { fontFamily: fonts[weight] }) };

@@ -3,7 +3,9 @@ import { useCallback } from 'react';
 import { tabOf, type HomeParams } from '@/config/screens';
 
 type Destination = {
-  [Name in keyof HomeParams]: HomeParams[Name] extends undefined ? [name: Name] : [name: Name, params: HomeParams[Name]];
+  [Name in keyof HomeParams]: HomeParams[Name] extends undefined
+    ? [name: Name]
+    : [name: Name, params: HomeParams[Name]];
 }[keyof HomeParams];
 
 /** Opens a signed-in screen from anywhere. One that is already open is returned to, never stacked twice. */
