@@ -1,10 +1,12 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 
 export interface Service {
   /** All that it has printed so far. */
   output(): string;
+  /** Waits until its output matches. */
+  printed(pattern: RegExp): Promise<RegExpExecArray>;
   /** Resolves once it has exited. */
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
@@ -30,18 +32,27 @@ export async function startService(command: string, args: string[], options: Ser
   const exited = once(child, 'close').finally(() => process.off('exit', terminate));
 
   let output = '';
-  await new Promise<void>((resolve, reject) => {
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.setEncoding('utf8').on('data', (text: string) => {
-        output += text;
-        if (options.ready.test(output)) resolve();
-      });
-    }
-    exited.then(() => reject(new Error(`${command} stopped before it was ready:\n${output}`)), reject);
-  });
+  const printing = new EventEmitter();
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', (text: string) => {
+      output += text;
+      printing.emit('text');
+    });
+  }
 
+  async function printed(pattern: RegExp): Promise<RegExpExecArray> {
+    for (;;) {
+      const match = pattern.exec(output);
+      if (match) return match;
+      const running = await Promise.race([once(printing, 'text'), exited.then(() => false)]);
+      if (!running) throw new Error(`${command} stopped without printing ${pattern}:\n${output}`);
+    }
+  }
+
+  await printed(options.ready);
   return {
     output: () => output,
+    printed,
     async stop(signal) {
       child.kill(signal);
       await exited;

@@ -1,0 +1,41 @@
+import type { Browser, BrowserContext, BrowserContextOptions } from '@playwright/test';
+import { Network } from './network';
+
+/** The browsers of one test. Each shares no storage with the others, like a device of its own. */
+export class Browsers {
+  /** Uncaught errors and Content-Security-Policy violations. Any that remain at the end fail the test. */
+  readonly faults: string[] = [];
+  private readonly contexts: BrowserContext[] = [];
+
+  constructor(private readonly browser: Browser) {}
+
+  async open(options: BrowserContextOptions) {
+    const context = await this.browser.newContext(options);
+    this.contexts.push(context);
+    await this.watch(context);
+    const network = await Network.of(context);
+    return {
+      context,
+      page: await context.newPage(),
+      goOffline: () => network.goOffline(),
+      goOnline: () => network.goOnline(),
+    };
+  }
+
+  async watch(context: BrowserContext) {
+    const prefix = 'Policy violation:';
+    context.on('weberror', (fault) => this.faults.push(fault.error().stack ?? fault.error().message));
+    context.on('console', (message) => {
+      if (message.text().startsWith(prefix)) this.faults.push(message.text());
+    });
+    await context.addInitScript((label) => {
+      addEventListener('securitypolicyviolation', (event) => {
+        console.error(label, event.violatedDirective, event.blockedURI, `${event.sourceFile}:${event.lineNumber}`);
+      });
+    }, prefix);
+  }
+
+  async close() {
+    await Promise.all(this.contexts.map((context) => context.close()));
+  }
+}

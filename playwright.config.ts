@@ -1,0 +1,43 @@
+import { defineConfig } from '@playwright/test';
+import { chromium, pathOf } from './scripts/testing/programs';
+
+const chromiumFlags = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--no-proxy-server',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  // Names under .test lead to this machine, and no other name leads anywhere.
+  '--host-resolver-rules=MAP *.test 127.0.0.1, MAP localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  // For the throwaway certificates of the HTTPS tests.
+  '--ignore-certificate-errors',
+];
+
+export default defineConfig({
+  testDir: 'e2e/browser',
+  outputDir: 'test-results/browser',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: pathOf(chromium), args: chromiumFlags },
+    actionTimeout: 15_000,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+  },
+  // A test runs at both sizes, unless it is tagged with one.
+  projects: [
+    {
+      name: 'phone',
+      grepInvert: /@wide/,
+      use: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
+    },
+    { name: 'wide', grepInvert: /@phone/, use: { viewport: { width: 1440, height: 860 } } },
+  ],
+});

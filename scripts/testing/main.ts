@@ -1,0 +1,50 @@
+// `npm test` runs every part. `npm test -- PART ARGS…` runs one, and hands ARGS to its test runner.
+import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { root, run, succeeds } from '../commands';
+import { provide } from './programs';
+import { type Counts, type Suite, suites } from './suites';
+
+const reportsDir = join(root, 'test-results');
+
+async function runSuite(name: string, suite: Suite, extraArgs: string[]): Promise<Counts> {
+  if (suite.usesBuild) await run('npm', ['run', '--silent', 'build']);
+  const reportFile = join(reportsDir, `${name}.json`);
+  rmSync(reportFile, { force: true });
+  const { path, args, cwd, env } = suite.command(reportFile);
+  const succeeded = await succeeds(path, [...args, ...extraArgs], { cwd, env: { ...process.env, ...env } });
+  const counts = existsSync(reportFile) ? suite.count(readFileSync(reportFile, 'utf8')) : { passed: 0, failed: 0 };
+  // A runner can fail with no failed test, as when a file does not load.
+  return succeeded ? counts : { ...counts, failed: Math.max(counts.failed, 1) };
+}
+
+const [only, ...extraArgs] = process.argv.slice(2);
+const chosen = Object.entries(suites).filter(([name]) => !only || name === only);
+if (chosen.length === 0) {
+  console.error(`There is no part called "${only}". Choose from: ${Object.keys(suites).join(', ')}.`);
+  process.exit(2);
+}
+
+mkdirSync(reportsDir, { recursive: true });
+const total: Counts = { passed: 0, failed: 0 };
+const summary: string[] = [];
+for (const [name, suite] of chosen) {
+  console.log(`\n── ${name} ──`);
+  if (suite.needs && !(await provide(suite.needs))) {
+    const required = !!process.env.CI || !!only;
+    if (required) total.failed += 1;
+    summary.push(`${name.padEnd(10)}${required ? 'FAILED' : 'SKIPPED'}: install ${suite.needs.title} to run it`);
+    continue;
+  }
+  const startedAt = Date.now();
+  const { passed, failed } = await runSuite(name, suite, extraArgs);
+  total.passed += passed;
+  total.failed += failed;
+  const seconds = Math.round((Date.now() - startedAt) / 1000);
+  summary.push(
+    `${name.padEnd(10)}${failed ? `FAILED (${failed} of ${passed + failed})` : `ok (${passed})`} in ${seconds} s`,
+  );
+}
+
+console.log(`\n${summary.join('\n')}\n\n${total.passed} passed, ${total.failed} failed`);
+process.exitCode = total.failed > 0 ? 1 : 0;

@@ -1,0 +1,60 @@
+import { appDir, root, tool } from '../commands';
+import { chromium, postgres, type Program } from './programs';
+
+export interface Counts {
+  passed: number;
+  failed: number;
+}
+
+export interface Suite {
+  needs?: Program;
+  /** True when it runs what is in `dist`. */
+  usesBuild?: boolean;
+  /** How to run it so that it also leaves a JSON report in the given file. */
+  command(reportFile: string): { path: string; args: string[]; cwd: string; env?: Record<string, string> };
+  count(report: string): Counts;
+}
+
+/** Vitest writes Jest's format too. */
+function countJestReport(report: string): Counts {
+  const totals = JSON.parse(report) as { numPassedTests: number; numFailedTests: number };
+  return { passed: totals.numPassedTests, failed: totals.numFailedTests };
+}
+
+function vitestProject(name: string): Suite {
+  return {
+    command: (reportFile) => ({
+      path: tool('vitest'),
+      args: ['run', `--project=${name}`, '--reporter=default', '--reporter=json', `--outputFile=${reportFile}`],
+      cwd: root,
+    }),
+    count: countJestReport,
+  };
+}
+
+/** The parts of `npm test`, quickest first. */
+export const suites: Record<string, Suite> = {
+  protocol: vitestProject('protocol'),
+  app: vitestProject('app'),
+  sqlite: vitestProject('sqlite'),
+  postgres: { ...vitestProject('postgres'), needs: postgres },
+  sync: vitestProject('sync'),
+  native: {
+    command: (reportFile) => ({ path: tool('jest'), args: ['--json', `--outputFile=${reportFile}`], cwd: appDir }),
+    count: countJestReport,
+  },
+  browser: {
+    needs: chromium,
+    usesBuild: true,
+    command: (reportFile) => ({
+      path: tool('playwright'),
+      args: ['test', '--reporter=list,json'],
+      cwd: root,
+      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
+    }),
+    count(report) {
+      const { stats } = JSON.parse(report) as { stats: { expected: number; unexpected: number } };
+      return { passed: stats.expected, failed: stats.unexpected };
+    },
+  },
+};
