@@ -1,3 +1,4 @@
+import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { createFeatures, type Features, serveFeatures } from './features';
 import type { Clock } from './platform/clock';
@@ -37,6 +38,9 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
     });
     // After a restart every client comes back at once.
     await fastify.listen({ port: config.port, host: config.host, backlog: 4096 });
+    // With PORT=0 the system picks the port, which is known only now.
+    config.port = (fastify.server.address() as AddressInfo).port;
+    config.publicUrl = config.publicUrl.replace(/:0$/, `:${config.port}`);
     platform.jobs.start();
 
     const stop = async (): Promise<void> => {

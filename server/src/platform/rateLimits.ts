@@ -4,6 +4,8 @@ import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 export interface RateLimit {
   /** Counts one use by `key`, or throws a refusal that says when to come back. */
   use(key: string): Promise<void>;
+  /** Takes back one use that turned out not to count. */
+  refund(key: string): Promise<void>;
   forget(key: string): Promise<void>;
 }
 
@@ -15,7 +17,11 @@ export interface RateRule {
 
 export type CreateRateLimit = (rule: RateRule) => RateLimit;
 
-export const noRateLimit: CreateRateLimit = () => ({ use: async () => {}, forget: async () => {} });
+export const noRateLimit: CreateRateLimit = () => ({
+  use: async () => {},
+  refund: async () => {},
+  forget: async () => {},
+});
 
 export const memoryRateLimit: CreateRateLimit = ({ name, uses, seconds }) => {
   const limiter = new RateLimiterMemory({ keyPrefix: name, points: uses, duration: seconds });
@@ -27,6 +33,9 @@ export const memoryRateLimit: CreateRateLimit = ({ name, uses, seconds }) => {
         if (!(outcome instanceof RateLimiterRes)) throw outcome;
         throw new Refusal('rate_limited', 'Too many attempts. Wait a little and try again.', outcome.msBeforeNext);
       }
+    },
+    async refund(key) {
+      await limiter.reward(key);
     },
     async forget(key) {
       await limiter.delete(key);

@@ -1,4 +1,4 @@
-import type { Person, Plan, Role, SubscriptionStatus, ThemeChoice } from '@bpc/protocol';
+import type { DevicePlatform, Person, Plan, Role, SubscriptionStatus, ThemeChoice } from '@bpc/protocol';
 
 export interface OrganisationRow {
   id: string;
@@ -26,9 +26,56 @@ export interface UserRow {
   createdAt: string;
 }
 
+/** `revoked` is a deliberate sign-out, after which the app wipes what it holds. */
+export type SessionEnd = 'revoked' | 'expired';
+
+/** One session. The row outlives it, so that a device that was away still learns how it ended. */
+export interface DeviceRow {
+  id: string;
+  userId: string;
+  platform: DevicePlatform;
+  name: string;
+  /** The hash of the secret that all of this device's refresh tokens share. */
+  refreshHash: string;
+  /** The number of the newest refresh token that has been used. */
+  generation: number;
+  endedAs: SessionEnd | null;
+  createdAt: string;
+  lastSeenAt: string;
+}
+
+export interface LinkRow {
+  hash: string;
+  purpose: 'setup' | 'invite' | 'reset';
+  /** Null for a set-up link. */
+  userId: string | null;
+  expiresAt: string;
+}
+
+export interface SignInCodeRow {
+  hash: string;
+  userId: string;
+  challenge: string | null;
+  expiresAt: string;
+}
+
+export interface AuditRow {
+  id: string;
+  orgId: string;
+  /** Null for the operator's command line. */
+  actorId: string | null;
+  action: 'organisation.created' | 'organisation.changed' | 'user.invited' | 'user.reset' | 'token.issued';
+  subjectId: string;
+  createdAt: string;
+}
+
 declare module '../../platform/database/schema' {
   interface Tables {
     organisations: OrganisationRow;
     users: UserRow;
+    devices: DeviceRow;
+    links: LinkRow;
+    signInCodes: SignInCodeRow;
+    auditEntries: AuditRow;
   }
 }

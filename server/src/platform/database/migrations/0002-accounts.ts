@@ -30,5 +30,43 @@ export const createAccountTables = (sql: Sql): Promise<void> =>
       "createdAt" text not null
     );
     create index users_of_organisation on users ("orgId");
+
+    create table devices (
+      id text primary key,
+      "userId" text not null references users (id),
+      platform text not null,
+      name text not null,
+      "refreshHash" text not null unique,
+      generation integer not null,
+      "endedAs" text,
+      "createdAt" text not null,
+      "lastSeenAt" text not null
+    );
+    create index devices_of_user on devices ("userId");
+
+    create table links (
+      hash text primary key,
+      purpose text not null,
+      "userId" text references users (id),
+      "expiresAt" text not null
+    );
+    create index links_of_user on links ("userId");
+
+    create table "signInCodes" (
+      hash text primary key,
+      "userId" text not null references users (id),
+      challenge text,
+      "expiresAt" text not null
+    );
+
+    create table "auditEntries" (
+      id text primary key,
+      "orgId" text not null references organisations (id),
+      "actorId" text,
+      action text not null,
+      "subjectId" text not null,
+      "createdAt" text not null
+    );
+    create index audit_of_organisation on "auditEntries" ("orgId", "createdAt");
     `,
   );

@@ -1,0 +1,2 @@
+export { type Accounts, createAccounts } from './accounts';
+export { serveAccounts } from './http/routes';

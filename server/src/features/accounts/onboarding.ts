@@ -1,0 +1,87 @@
+import type { accountRoutes, RouteAnswer, RouteRequest } from '@bpc/protocol';
+import { timestamp } from '../../platform/clock';
+import type { Platform } from '../../platform/platform';
+import { audit } from './audit';
+import { issueLink, linkExpired, spendLink } from './links';
+import type { Organisations } from './organisations';
+import { hashPassword } from './passwords';
+import type { People } from './people';
+import { hashSecret } from './secrets';
+import type { Session, Sessions } from './sessions';
+import { liveLink } from './store/links';
+import { anyOrganisationExists } from './store/organisations';
+import { deleteCodesOf } from './store/signInCodes';
+import { updateUser } from './store/users';
+import type { LinkRow, UserRow } from './tables';
+
+type Routes = typeof accountRoutes;
+
+/** The ways in that start from a link: first set-up, invitations and password resets. */
+export class Onboarding {
+  constructor(
+    private readonly platform: Platform,
+    private readonly organisations: Organisations,
+    private readonly people: People,
+    private readonly sessions: Sessions,
+  ) {}
+
+  /** A new set-up link, while no organisation exists. */
+  setUpUrl(): Promise<string | undefined> {
+    const { database, clock, config } = this.platform;
+    return database.write(async (tx) => {
+      if (await anyOrganisationExists(tx)) return undefined;
+      return config.publicUrl + (await issueLink(tx, clock, 'setup', null)).path;
+    });
+  }
+
+  resetUrl(email: string): Promise<string> {
+    const { database, clock, config } = this.platform;
+    return database.write(async (tx) => {
+      const [{ id, orgId }] = (await this.people.requireByEmail(tx, [email])) as [UserRow];
+      await audit(tx, clock, [{ orgId, actorId: null, action: 'user.reset', subjectId: id }]);
+      return config.publicUrl + (await issueLink(tx, clock, 'reset', id)).path;
+    });
+  }
+
+  async describe(token: string): Promise<RouteAnswer<Routes['describeLink']>> {
+    const { purpose, userId } = await this.requireLink(token);
+    if (purpose === 'setup' || !userId) return { purpose: 'setup' };
+    const { user, organisation } = await this.people.me(userId);
+    return { purpose, email: user.email, displayName: user.displayName, organisationName: organisation.name };
+  }
+
+  async setUp(details: RouteRequest<Routes['setUp']>['body']): Promise<Session> {
+    const { token, organisation, displayName, email, password, device } = details;
+    const link = await this.requireLink(token);
+    if (link.purpose !== 'setup') throw linkExpired();
+    const passwordHash = await hashPassword(password);
+    return this.platform.database.write(async (tx) => {
+      await spendLink(tx, link);
+      if (await anyOrganisationExists(tx)) throw linkExpired();
+      const { id: orgId } = await this.organisations.createIn(tx, organisation);
+      const { id } = await this.people.add(tx, orgId, { email, displayName, role: 'admin' });
+      return this.sessions.openIn(tx, await updateUser(tx, id, { passwordHash }), device);
+    });
+  }
+
+  async accept({ token, password, displayName, device }: RouteRequest<Routes['acceptLink']>['body']): Promise<Session> {
+    const link = await this.requireLink(token);
+    const { userId } = link;
+    if (!userId) throw linkExpired();
+    const passwordHash = await hashPassword(password);
+    return this.platform.database.write(async (tx) => {
+      await spendLink(tx, link);
+      if (link.purpose === 'reset') {
+        await deleteCodesOf(tx, userId);
+        await this.sessions.expireAll(tx, userId);
+      }
+      return this.sessions.openIn(tx, await this.people.change(tx, userId, { passwordHash, displayName }), device);
+    });
+  }
+
+  private async requireLink(token: string): Promise<LinkRow> {
+    const link = await liveLink(this.platform.database, hashSecret(token), timestamp(this.platform.clock));
+    if (!link) throw linkExpired();
+    return link;
+  }
+}

@@ -1,0 +1,146 @@
+import { type Invitation, type Me, type NewPerson, type Person, Refusal, type User } from '@bpc/protocol';
+import { v7 as uuid } from 'uuid';
+import type { Caller } from '../../platform/caller';
+import { timestamp } from '../../platform/clock';
+import type { Handle, Transaction } from '../../platform/database/database';
+import type { Platform } from '../../platform/platform';
+import { channels } from '../../platform/realtime/realtime';
+import { notFound } from '../../platform/refusals';
+import { Signal } from '../../platform/signal';
+import { audit } from './audit';
+import { isLocalOnly, issueLink } from './links';
+import { requireOrganisation } from './store/organisations';
+import {
+  activateUsers,
+  countUsersAmong,
+  insertUser,
+  requireUser,
+  updateUser,
+  usersByEmail,
+  usersOf,
+} from './store/users';
+import type { UserRow } from './tables';
+import { toMe, toPerson } from './views';
+
+type Newcomer = NewPerson & { businessNumber?: string };
+type ProfileChanges = Partial<Pick<User, 'displayName' | 'theme' | 'timeZone'>>;
+
+/** Each announcement goes to every colleague, so a larger batch waits for the apps' next fetch of the list. */
+const maxAnnouncements = 100;
+
+export class People {
+  /** Emitted in the transaction that creates a user. */
+  readonly added = new Signal<{ userId: string; orgId: string }>();
+
+  constructor(private readonly platform: Platform) {}
+
+  me(userId: string): Promise<Me> {
+    return this.platform.database.snapshot(async (db) => {
+      const user = await requireUser(db, userId);
+      return toMe(user, await requireOrganisation(db, user.orgId));
+    });
+  }
+
+  async list(orgId: string): Promise<Person[]> {
+    return (await usersOf(this.platform.database, orgId)).map(toPerson);
+  }
+
+  /** Refuses unless all of them are in the organisation. Those who are only invited count. */
+  async requireColleagues(db: Handle, orgId: string, userIds: string[]): Promise<void> {
+    if ((await countUsersAmong(db, orgId, userIds)) < new Set(userIds).size) throw notFound('person');
+  }
+
+  /** The accounts of these emails, in the same order. */
+  async requireByEmail(db: Handle, emails: string[]): Promise<UserRow[]> {
+    const users = new Map((await usersByEmail(db, emails)).map((user) => [user.email, user]));
+    return emails.map((email) => {
+      const user = users.get(email);
+      if (!user) throw new Refusal('not_found', `Nobody has the email ${email}.`);
+      return user;
+    });
+  }
+
+  /** The operator adds someone new. */
+  invite(orgId: string, person: Newcomer): Promise<Invitation> {
+    const { database, config } = this.platform;
+    return database.write(async (tx) => this.inviteIn(tx, await this.add(tx, orgId, person), null, config.publicUrl));
+  }
+
+  /** An administrator adds someone new, or renews the link of a colleague who has not joined yet. */
+  inviteOrRenew({ orgId, userId }: Caller, person: NewPerson, origin: string): Promise<Invitation> {
+    return this.platform.database.write(async (tx) => {
+      const [known] = await usersByEmail(tx, [person.email]);
+      const user =
+        known?.orgId === orgId && known.account === 'invited'
+          ? await this.change(tx, known.id, { displayName: person.displayName, role: person.role })
+          : await this.add(tx, orgId, person);
+      return this.inviteIn(tx, user, userId, origin);
+    });
+  }
+
+  async add(tx: Transaction, orgId: string, person: Newcomer): Promise<UserRow> {
+    const { email, displayName, role, businessNumber = null } = person;
+    await requireOrganisation(tx, orgId);
+    const user: UserRow = {
+      id: uuid(),
+      orgId,
+      email,
+      displayName,
+      role,
+      businessNumber,
+      account: 'invited',
+      timeZone: null,
+      theme: 'system',
+      passwordHash: null,
+      createdAt: timestamp(this.platform.clock),
+    };
+    if (!(await insertUser(tx, user))) {
+      const [holder] = await usersByEmail(tx, [email]);
+      throw new Refusal(
+        'conflict',
+        holder ? `${email} already has an account.` : `${businessNumber} is already in use.`,
+      );
+    }
+    // First, so that apps know the person before they hear of anything that the listeners do.
+    this.announce(tx, user);
+    await this.added.emit(tx, { userId: user.id, orgId });
+    return user;
+  }
+
+  async updateProfile(userId: string, changes: ProfileChanges): Promise<Me> {
+    if (Object.keys(changes).length === 0) return this.me(userId);
+    const { database, realtime } = this.platform;
+    return database.write(async (tx) => {
+      const user = await updateUser(tx, userId, changes);
+      const me = toMe(user, await requireOrganisation(tx, user.orgId));
+      tx.afterCommit(() => realtime.emit(channels.user(userId), 'me:updated', me));
+      if (changes.displayName || changes.timeZone) this.announce(tx, user);
+      return me;
+    });
+  }
+
+  async change(tx: Transaction, userId: string, changes: Partial<UserRow>): Promise<UserRow> {
+    const user = await updateUser(tx, userId, changes);
+    this.announce(tx, user);
+    return user;
+  }
+
+  /** A first sign-in makes an account active and gives it a time zone. Later ones change nothing. */
+  async activate(tx: Transaction, userIds: string[], timeZone: string | undefined): Promise<void> {
+    const users = await activateUsers(tx, userIds, timeZone);
+    if (users.length <= maxAnnouncements) for (const user of users) this.announce(tx, user);
+  }
+
+  private announce(tx: Transaction, user: UserRow): void {
+    tx.afterCommit(() =>
+      this.platform.realtime.emit(channels.organisation(user.orgId), 'user:updated', toPerson(user)),
+    );
+  }
+
+  private async inviteIn(tx: Transaction, user: UserRow, actorId: string | null, origin: string): Promise<Invitation> {
+    const { clock } = this.platform;
+    const { path, expiresAt } = await issueLink(tx, clock, 'invite', user.id);
+    await audit(tx, clock, [{ orgId: user.orgId, actorId, action: 'user.invited', subjectId: user.id }]);
+    return { id: user.id, inviteUrl: origin + path, expiresAt, localOnly: isLocalOnly(origin) };
+  }
+}

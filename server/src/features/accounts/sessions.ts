@@ -1,0 +1,179 @@
+import { type Device, type DevicePlatform, type NewDevice, Refusal } from '@bpc/protocol';
+import { v7 as uuid } from 'uuid';
+import type { Caller } from '../../platform/caller';
+import { day, minute, second, timestamp } from '../../platform/clock';
+import { insertRows } from '../../platform/database/bulk';
+import type { Transaction } from '../../platform/database/database';
+import type { Platform } from '../../platform/platform';
+import { channels } from '../../platform/realtime/realtime';
+import { notFound } from '../../platform/refusals';
+import { audit } from './audit';
+import type { People } from './people';
+import { hashSecret, newSecret } from './secrets';
+import {
+  advanceGeneration,
+  deviceByRefreshHash,
+  endDevices,
+  liveDevicesOf,
+  markSeen,
+  sessionStateReader,
+} from './store/devices';
+import { requireUser } from './store/users';
+import type { DeviceRow, SessionEnd, UserRow } from './tables';
+import { AccessTokens, type RefreshClaims, RefreshTokens } from './tokens';
+
+/** A session ends once its device has been away this long. */
+export const sessionIdleMs = 90 * day;
+const seenEveryMs = 10 * minute;
+
+export interface Session {
+  accessToken: string;
+  refreshToken: string;
+  platform: DevicePlatform;
+}
+
+type OwnedDevice = DeviceRow & { orgId: string };
+
+function sessionEnded(how?: SessionEnd | null): Refusal {
+  return how === 'revoked'
+    ? new Refusal('revoked', 'This device was signed out.')
+    : new Refusal('unauthenticated', 'Sign in to continue.');
+}
+
+/** One session for each signed-in device. */
+export class Sessions {
+  private readonly accessTokens: AccessTokens;
+  private readonly refreshTokens: RefreshTokens;
+  private readonly readState: ReturnType<typeof sessionStateReader>;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly people: People,
+  ) {
+    this.accessTokens = new AccessTokens(platform.identity, platform.clock);
+    this.refreshTokens = new RefreshTokens(platform.identity);
+    this.readState = sessionStateReader(platform.database);
+  }
+
+  async authenticate(accessToken: string | undefined): Promise<Caller> {
+    const { database, clock, log } = this.platform;
+    const claims = accessToken && (await this.accessTokens.read(accessToken));
+    if (!claims) throw sessionEnded();
+    const state = await this.readState(claims.dev);
+    if (!state || state.endedAs) throw sessionEnded(state?.endedAs);
+    if (state.lastSeenAt < timestamp(clock, -seenEveryMs)) {
+      // A full disk must not stop people from reading.
+      await markSeen(database, claims.dev, timestamp(clock)).catch((err: unknown) =>
+        log.warn({ err }, 'could not record when a device was seen'),
+      );
+    }
+    const tokenExpiresAt = new Date(claims.exp * second);
+    return { userId: claims.sub, orgId: claims.org, deviceId: claims.dev, role: state.role, tokenExpiresAt };
+  }
+
+  open(userId: string, device: NewDevice): Promise<Session> {
+    return this.platform.database.write(async (tx) => this.openIn(tx, await requireUser(tx, userId), device));
+  }
+
+  async openIn(tx: Transaction, user: UserRow, device: NewDevice): Promise<Session> {
+    const [opened] = await this.openMany(tx, [user], device);
+    return opened as Session;
+  }
+
+  /** The operator's way in for scripts and bots: a session for each email, or none if any is unknown. */
+  openByEmail(emails: string[]): Promise<(Session & { email: string })[]> {
+    const { database, clock } = this.platform;
+    return database.write(async (tx) => {
+      const users = await this.people.requireByEmail(tx, emails);
+      await audit(
+        tx,
+        clock,
+        users.map(({ id, orgId }) => ({ orgId, actorId: null, action: 'token.issued', subjectId: id })),
+      );
+      return this.openMany(tx, users, { platform: 'api', name: 'Command line token' });
+    });
+  }
+
+  /** A token stays good until its successor is first used. Use after that means that it was copied. */
+  async refresh(refreshToken: string | undefined): Promise<Session> {
+    const { database, clock } = this.platform;
+    const found = await this.find(refreshToken);
+    if (!found || found.device.endedAs) throw sessionEnded(found?.device.endedAs);
+    const { device, secret, generation } = found;
+    const isRecent = device.lastSeenAt > timestamp(clock, -sessionIdleMs);
+    if (isRecent && (await advanceGeneration(database, device.id, generation, timestamp(clock)))) {
+      return this.issue(device, { secret, generation: generation + 1 });
+    }
+    await database.write((tx) => this.end(tx, [device.id], 'expired'));
+    throw sessionEnded();
+  }
+
+  async signOut(refreshToken: string | undefined): Promise<void> {
+    const found = await this.find(refreshToken);
+    if (found) await this.platform.database.write((tx) => this.end(tx, [found.device.id], 'revoked'));
+  }
+
+  async listDevices(caller: Caller): Promise<Device[]> {
+    const { database, clock } = this.platform;
+    const devices = await liveDevicesOf(database, caller.userId, timestamp(clock, -sessionIdleMs));
+    return devices.map(({ id, userId, platform, name, lastSeenAt }) => {
+      return { id, userId, platform, name, lastSeenAt, current: id === caller.deviceId };
+    });
+  }
+
+  removeDevice(caller: Caller, deviceId: string): Promise<void> {
+    return this.platform.database.write(async (tx) => {
+      const devices = await liveDevicesOf(tx, caller.userId);
+      if (!devices.some(({ id }) => id === deviceId)) throw notFound('device');
+      await this.end(tx, [deviceId], 'revoked');
+    });
+  }
+
+  /** The apps keep their unsent work for when the person signs in again. */
+  async expireAll(tx: Transaction, userId: string): Promise<void> {
+    const deviceIds = (await liveDevicesOf(tx, userId)).map(({ id }) => id);
+    await this.end(tx, deviceIds, 'expired');
+  }
+
+  private async openMany(
+    tx: Transaction,
+    users: UserRow[],
+    { platform, name, timeZone }: NewDevice,
+  ): Promise<(Session & { email: string })[]> {
+    const now = timestamp(this.platform.clock);
+    const shared = { platform, name, generation: 0, endedAs: null, createdAt: now, lastSeenAt: now };
+    const openings = users.map((user) => {
+      const secret = newSecret();
+      return { user, secret, device: { id: uuid(), userId: user.id, refreshHash: hashSecret(secret), ...shared } };
+    });
+    const [devices, userIds] = [openings.map(({ device }) => device), users.map(({ id }) => id)];
+    await insertRows(tx, 'devices', devices);
+    await this.people.activate(tx, userIds, timeZone);
+    return Promise.all(
+      openings.map(async ({ user: { email, orgId }, secret, device }) => {
+        return { email, ...(await this.issue({ ...device, orgId }, { secret, generation: 0 })) };
+      }),
+    );
+  }
+
+  private async issue({ id, userId, orgId, platform }: OwnedDevice, claims: RefreshClaims): Promise<Session> {
+    const accessToken = await this.accessTokens.sign({ sub: userId, org: orgId, dev: id });
+    return { accessToken, refreshToken: this.refreshTokens.sign(claims), platform };
+  }
+
+  private async find(refreshToken = ''): Promise<(RefreshClaims & { device: OwnedDevice }) | undefined> {
+    const claims = this.refreshTokens.read(refreshToken);
+    const device = claims && (await deviceByRefreshHash(this.platform.database, hashSecret(claims.secret)));
+    return device && { ...claims, device };
+  }
+
+  private async end(tx: Transaction, deviceIds: string[], how: SessionEnd): Promise<void> {
+    const { realtime } = this.platform;
+    await endDevices(tx, deviceIds, how);
+    tx.afterCommit(() => {
+      const sockets = deviceIds.map(channels.device);
+      if (how === 'revoked') realtime.emit(sockets, 'session:revoked', null);
+      realtime.disconnect(sockets);
+    });
+  }
+}

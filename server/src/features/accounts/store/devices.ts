@@ -1,0 +1,71 @@
+import type { Role } from '@bpc/protocol';
+import { among } from '../../../platform/database/bulk';
+import type { Handle, Transaction } from '../../../platform/database/database';
+import type { DeviceRow, SessionEnd } from '../tables';
+
+type SessionState = Pick<DeviceRow, 'endedAs' | 'lastSeenAt'> & { role: Role };
+
+/** Every request asks this, so the query is built once. */
+export function sessionStateReader({ sql }: Handle): (deviceId: string) => Promise<SessionState | undefined> {
+  const query = sql
+    .selectFrom('devices')
+    .innerJoin('users', 'users.id', 'devices.userId')
+    .select(['endedAs', 'lastSeenAt', 'role'])
+    .where('devices.id', '=', '')
+    .compile();
+  return async (deviceId) => (await sql.executeQuery<SessionState>({ ...query, parameters: [deviceId] })).rows[0];
+}
+
+export function deviceByRefreshHash(
+  { sql }: Handle,
+  refreshHash: string,
+): Promise<(DeviceRow & { orgId: string }) | undefined> {
+  return sql
+    .selectFrom('devices')
+    .innerJoin('users', 'users.id', 'devices.userId')
+    .selectAll('devices')
+    .select('orgId')
+    .where('refreshHash', '=', refreshHash)
+    .executeTakeFirst();
+}
+
+export function liveDevicesOf({ sql }: Handle, userId: string, seenSince = ''): Promise<DeviceRow[]> {
+  return sql
+    .selectFrom('devices')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('endedAs', 'is', null)
+    .where('lastSeenAt', '>', seenSince)
+    .orderBy('lastSeenAt', 'desc')
+    .execute();
+}
+
+export async function markSeen({ sql }: Handle, id: string, lastSeenAt: string): Promise<void> {
+  await sql.updateTable('devices').set({ lastSeenAt }).where('id', '=', id).execute();
+}
+
+/** Records the use of a refresh token. False when a later one has been used. */
+export async function advanceGeneration(
+  { sql }: Handle,
+  id: string,
+  generation: number,
+  lastSeenAt: string,
+): Promise<boolean> {
+  const { numUpdatedRows } = await sql
+    .updateTable('devices')
+    .set({ generation, lastSeenAt })
+    .where('id', '=', id)
+    .where('generation', '<=', generation)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+/** A revocation is final: nothing turns it into a mere expiry. */
+export async function endDevices(tx: Transaction, ids: string[], endedAs: SessionEnd): Promise<void> {
+  await tx.sql
+    .updateTable('devices')
+    .set({ endedAs })
+    .where(among(tx, 'id', ids))
+    .where('endedAs', 'is distinct from', 'revoked')
+    .execute();
+}

@@ -1,0 +1,23 @@
+import type { Handle, Transaction } from '../../../platform/database/database';
+import type { LinkRow } from '../tables';
+
+export async function insertLink({ sql }: Transaction, row: LinkRow): Promise<void> {
+  await sql.insertInto('links').values(row).execute();
+}
+
+export function liveLink({ sql }: Handle, hash: string, now: string): Promise<LinkRow | undefined> {
+  return sql.selectFrom('links').selectAll().where('hash', '=', hash).where('expiresAt', '>', now).executeTakeFirst();
+}
+
+/**
+ * Deletes a person's links, or with null the set-up links, and returns their hashes.
+ * Of two transactions that race for them, only one gets any.
+ */
+export async function takeLinks({ sql }: Transaction, userId: string | null): Promise<string[]> {
+  const rows = await sql
+    .deleteFrom('links')
+    .where('userId', userId ? '=' : 'is', userId)
+    .returning('hash')
+    .execute();
+  return rows.map(({ hash }) => hash);
+}

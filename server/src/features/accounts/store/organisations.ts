@@ -1,0 +1,27 @@
+import type { Handle, Transaction } from '../../../platform/database/database';
+import { notFound } from '../../../platform/refusals';
+import type { OrganisationRow } from '../tables';
+
+export async function insertOrganisation({ sql }: Transaction, row: OrganisationRow): Promise<void> {
+  await sql.insertInto('organisations').values(row).execute();
+}
+
+export function requireOrganisation({ sql }: Handle, id: string): Promise<OrganisationRow> {
+  return sql
+    .selectFrom('organisations')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('organisation'));
+}
+
+export async function anyOrganisationExists({ sql }: Handle): Promise<boolean> {
+  return Boolean(await sql.selectFrom('organisations').select('id').limit(1).executeTakeFirst());
+}
+
+export function updateOrganisation(
+  { sql }: Transaction,
+  id: string,
+  changes: Partial<OrganisationRow>,
+): Promise<OrganisationRow> {
+  return sql.updateTable('organisations').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}

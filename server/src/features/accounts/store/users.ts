@@ -1,0 +1,67 @@
+import { among } from '../../../platform/database/bulk';
+import type { Handle, Transaction } from '../../../platform/database/database';
+import { notFound } from '../../../platform/refusals';
+import type { UserRow } from '../tables';
+
+/** False when the email or the business number is taken. */
+export async function insertUser({ sql }: Transaction, row: UserRow): Promise<boolean> {
+  const inserted = await sql
+    .insertInto('users')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return Boolean(inserted);
+}
+
+export function requireUser({ sql }: Handle, id: string): Promise<UserRow> {
+  return sql
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('person'));
+}
+
+export function usersByEmail(db: Handle, emails: string[]): Promise<UserRow[]> {
+  return db.sql
+    .selectFrom('users')
+    .selectAll()
+    .where(among(db, 'email', emails))
+    .execute();
+}
+
+export function usersOf({ sql }: Handle, orgId: string): Promise<UserRow[]> {
+  return sql.selectFrom('users').selectAll().where('orgId', '=', orgId).orderBy('id').execute();
+}
+
+export async function countUsersAmong(db: Handle, orgId: string, ids: string[]): Promise<number> {
+  const rows = await db.sql
+    .selectFrom('users')
+    .select('orgId')
+    .where(among(db, 'id', ids))
+    .execute();
+  return rows.filter((row) => row.orgId === orgId).length;
+}
+
+export function updateUser({ sql }: Transaction, id: string, changes: Partial<UserRow>): Promise<UserRow> {
+  return sql.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}
+
+/** Activates those who are still invited, and returns them. With no time zone, each takes their organisation's. */
+export function activateUsers(tx: Transaction, ids: string[], timeZone: string | undefined): Promise<UserRow[]> {
+  return tx.sql
+    .updateTable('users')
+    .set((user) => ({
+      account: 'active',
+      timeZone:
+        timeZone ??
+        user
+          .selectFrom('organisations')
+          .select('organisations.timeZone')
+          .whereRef('organisations.id', '=', 'users.orgId'),
+    }))
+    .where(among(tx, 'id', ids))
+    .where('account', '=', 'invited')
+    .returningAll()
+    .execute();
+}

@@ -1,0 +1,15 @@
+import { afterAll, onTestFinished } from 'vitest';
+
+const atEndOfFile: (() => unknown)[] = [];
+afterAll(async () => {
+  for (const step of atEndOfFile.splice(0).reverse()) await step();
+});
+
+/** Runs `step` when the current test ends, or from `beforeAll` when the file does. Later steps run first. */
+export function cleanUp(step: () => unknown) {
+  try {
+    onTestFinished(async () => void (await step()));
+  } catch {
+    atEndOfFile.push(step);
+  }
+}
