@@ -1,5 +1,6 @@
 import { type AccessClaims, Refusal, type Route, type RouteAnswer, routes, type Tokens } from '@bpc/protocol';
 import { jwtDecode } from 'jwt-decode';
+import type { Tabs } from '@/utils/tabs';
 import { isRefusedAs, Unreachable } from './failure';
 import type { Arguments, Transport } from './transport';
 
@@ -7,8 +8,6 @@ import type { Arguments, Transport } from './transport';
 export interface TokenVault {
   read(): Promise<string | undefined>;
   write(refreshToken: string | undefined): Promise<void>;
-  /** Runs one refresh at a time across everything that shares the vault, such as a browser's tabs. */
-  exclusively<Result>(refresh: () => Promise<Result>): Promise<Result>;
 }
 
 /** `revoked` is a deliberate sign-out, which wipes the device. `expired` keeps unsent work for the same person. */
@@ -17,6 +16,7 @@ export type SessionEnd = 'expired' | 'revoked';
 export interface ApiClientOptions {
   transport: Transport;
   vault: TokenVault;
+  tabs: Tabs;
   userId: string;
   onSessionEnd(reason: SessionEnd): void;
 }
@@ -58,8 +58,8 @@ export class ApiClient {
   async accessToken(): Promise<string> {
     if (this.closed) throw new Refusal('unauthenticated', 'You are signed out.');
     if (this.token && Date.now() < this.token.renewAt) return this.token.value;
-    this.refreshing ??= this.options.vault
-      .exclusively(() => this.refresh())
+    this.refreshing ??= this.options.tabs
+      .exclusively('refresh', () => this.refresh())
       .finally(() => {
         this.refreshing = undefined;
       });

@@ -8,5 +8,4 @@ export const tokenVault = {
   read: async (): Promise<string | undefined> => (await SecureStore.getItemAsync(key, options)) ?? undefined,
   write: (token: string | undefined): Promise<void> =>
     token ? SecureStore.setItemAsync(key, token, options) : SecureStore.deleteItemAsync(key, options),
-  exclusively: <Result>(refresh: () => Promise<Result>): Promise<Result> => refresh(),
 };

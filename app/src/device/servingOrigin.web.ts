@@ -1,0 +1,1 @@
+export const servingOrigin: string | undefined = window.location.origin;

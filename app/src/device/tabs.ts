@@ -1,0 +1,3 @@
+import { onlyTab, type Tabs } from '@/utils/tabs';
+
+export const tabs: Tabs = onlyTab;

@@ -1,0 +1,27 @@
+import type { Route, RouteAnswer, RouteInput } from '@bpc/protocol';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keyOf } from '@/api/queryKeys';
+import type { Arguments } from '@/api/transport';
+import { useApi } from './useWorkspace';
+
+interface RequestOptions {
+  enabled?: boolean;
+  /** Saves the answer on the device, for starting offline. */
+  keep?: boolean;
+  staleTime?: number;
+}
+
+/** A route's answer, cached under `keyOf(route, input)` and fetched again after each reconnection. */
+export function useRequest<R extends Route>(
+  route: R,
+  input?: RouteInput<R>,
+  { keep = false, ...options }: RequestOptions = {},
+): UseQueryResult<RouteAnswer<R>> {
+  const api = useApi();
+  return useQuery({
+    queryKey: keyOf(route, input),
+    queryFn: () => api.call(route, ...([input] as Arguments<R>)),
+    meta: { keep },
+    ...options,
+  });
+}

@@ -1,0 +1,132 @@
+import type { Message } from '@bpc/protocol';
+import type { ApiClient } from '@/api/client';
+import { type KeyValueStore, scoped } from '@/utils/keyValueStore';
+import type { Tabs } from '@/utils/tabs';
+import { Cache } from './cache';
+import { ConversationBook } from './conversations/conversationBook';
+import { ReadMarks } from './conversations/readMarks';
+import { Drafts } from './drafts';
+import { Histories } from './history/histories';
+import { Link } from './link';
+import { createDelivery } from './outbox/delivery';
+import { Outbox } from './outbox/outbox';
+import { SharedRecords } from './sharedRecords';
+
+export interface EngineParts {
+  api: ApiClient;
+  userId: string;
+  /** This person's part of the device's storage, for this server. */
+  storage: KeyValueStore;
+  tabs: Tabs;
+}
+
+const checkEveryMs = 60_000;
+
+/** Keeps one person's messages on this device equal to the server's. It knows no screen and no platform. */
+export class SyncEngine {
+  readonly userId: string;
+  readonly cache: Cache;
+  readonly link: Link;
+  readonly conversations: ConversationBook;
+  readonly readMarks: ReadMarks;
+  readonly histories: Histories;
+  readonly outbox: Outbox;
+  readonly drafts: Drafts;
+  private epoch?: string;
+  private checkTimer?: ReturnType<typeof setInterval>;
+
+  constructor({ api, userId, storage, tabs }: EngineParts) {
+    const unsentWork = <Value>(name: string): SharedRecords<Value> =>
+      new SharedRecords(this.cache.givingWayTo(scoped(storage, name)), tabs, `${userId}/${name}`);
+    this.userId = userId;
+    this.cache = new Cache(scoped(storage, 'cache'));
+    this.link = new Link(api);
+    this.conversations = new ConversationBook(api, this.cache, userId, (work) => this.inBackground(work));
+    this.readMarks = new ReadMarks(api, this.link, this.conversations);
+    this.histories = new Histories(api, this.cache);
+    this.outbox = new Outbox(unsentWork('outbox'), this.link, tabs, createDelivery(api, this.link, this.histories));
+    this.drafts = new Drafts(unsentWork('drafts'));
+    this.listen();
+  }
+
+  /** Resolves once what the device holds can be shown. Connecting goes on behind it. */
+  async start(): Promise<void> {
+    [this.epoch] = await Promise.all([
+      this.cache.store.get<string>('epoch'),
+      this.conversations.open(),
+      this.histories.open(),
+      this.outbox.records.open(),
+      this.drafts.records.open(),
+    ]);
+    this.link.start();
+    this.checkTimer = setInterval(() => void this.check(), checkEveryMs);
+  }
+
+  async stop(): Promise<void> {
+    clearInterval(this.checkTimer);
+    this.link.stop();
+    this.outbox.endPauses();
+    this.outbox.records.close();
+    this.drafts.records.close();
+    await this.cache.close();
+  }
+
+  /** Makes sure that nothing was missed. It runs now and then, and when the app comes to the front. */
+  async check(): Promise<void> {
+    if (!this.link.online) return;
+    const checking = this.catchUp(async () => {
+      await this.link.renewToken();
+      await this.conversations.compareHeads();
+    });
+    this.inBackground(checking);
+    await checking.catch(() => {});
+  }
+
+  private listen(): void {
+    const { link, conversations, histories } = this;
+    const applyChanges = (messages: Message[]): void => {
+      const id = messages[0]?.conversationId;
+      if (!id) return;
+      histories.peek(id)?.applyLive(messages);
+      conversations.applyChanges(id, messages);
+    };
+    link.on('message:new', applyChanges);
+    link.on('message:updated', applyChanges);
+    link.on('unread:count', (standing) => conversations.applyStanding(standing));
+    link.on('conversation:updated', (info) => conversations.applyInfo(info));
+    link.on('conversation:added', ({ conversationId }) => this.inBackground(conversations.refresh(conversationId)));
+    link.on('conversation:removed', ({ conversationId }) => conversations.applyRemoval(conversationId));
+    link.on('ready', ({ epoch }) => {
+      this.enterEpoch(epoch);
+      this.outbox.endPauses();
+      this.inBackground(this.catchUp(() => conversations.refresh()));
+    });
+    conversations.store.subscribe((state) => {
+      if (link.online) this.inBackground(histories.follow(state));
+    });
+  }
+
+  private async catchUp(refreshList: () => Promise<void>): Promise<void> {
+    this.outbox.wake();
+    await Promise.all([refreshList(), this.readMarks.flush()]);
+    await this.histories.follow(this.conversations.store.getState());
+    this.link.provenHealthy();
+  }
+
+  /** After a restore, positions mean something else. Caches go; the outbox stays. */
+  private enterEpoch(epoch: string): void {
+    if (this.epoch !== undefined && this.epoch !== epoch) {
+      this.conversations.clear();
+      this.histories.clear();
+    }
+    this.epoch = epoch;
+    this.cache.put('epoch', () => epoch);
+  }
+
+  /** Whatever fails while catching up has one cure: connect again, which catches everything up. */
+  private inBackground(work: Promise<unknown>): void {
+    work.catch(() => {
+      if (this.link.online) this.link.drop();
+    });
+  }
+}

@@ -1,0 +1,49 @@
+import { type List, type Me, type Person, routes } from '@bpc/protocol';
+import { dehydrate, type DehydratedState, hydrate, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { keyOf } from '@/api/queryKeys';
+import type { SyncEngine } from './engine';
+
+const cacheKey = 'queries';
+
+/** Server data other than messages. Queries marked `meta: { keep: true }` are saved for starting offline. */
+export async function openQueries({ cache, link }: SyncEngine): Promise<QueryClient> {
+  // The link says when the server is back, and events say what changed, so nothing polls or guesses.
+  const client = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 60_000,
+        gcTime: Infinity,
+        refetchOnWindowFocus: false,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  const saved = await cache.store.get<DehydratedState>(cacheKey);
+  if (saved) hydrate(client, saved);
+  client.getQueryCache().subscribe(({ type, query }) => {
+    if (type !== 'updated' || !query.meta?.keep) return;
+    cache.put(cacheKey, () =>
+      dehydrate(client, {
+        shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.keep) && state.data !== undefined,
+        shouldDehydrateMutation: () => false,
+      }),
+    );
+  });
+
+  const refetch = (queryKey?: QueryKey): void => void client.invalidateQueries({ queryKey });
+  link.on('ready', () => refetch());
+  link.on('me:updated', (me) => client.setQueryData<Me>(keyOf(routes.getMe), me));
+  link.on('user:updated', (person) => {
+    const queryKey = keyOf(routes.listPeople);
+    client.setQueryData<List<Person>>(
+      queryKey,
+      (people) => people && { ...people, items: [...people.items.filter(({ id }) => id !== person.id), person] },
+    );
+    // An answer that is on its way may be older than the event.
+    if (client.isFetching({ queryKey })) refetch(queryKey);
+  });
+  link.on('conversation:updated', ({ id }) => refetch(keyOf(routes.listMembers, { params: { id } })));
+  return client;
+}

@@ -1,0 +1,56 @@
+import type { Tokens } from '@bpc/protocol';
+import type { QueryClient } from '@tanstack/react-query';
+import { ApiClient, type SessionEnd, type TokenVault } from '@/api/client';
+import { Transport } from '@/api/transport';
+import { clearAll, type KeyValueStore, scoped } from '@/utils/keyValueStore';
+import type { Tabs } from '@/utils/tabs';
+import { SyncEngine } from './engine';
+import { openQueries } from './queries';
+
+export interface Account {
+  serverUrl: string;
+  userId: string;
+}
+
+export interface DeviceParts {
+  storage: KeyValueStore;
+  vault: TokenVault;
+  tabs: Tabs;
+}
+
+/** Everything that belongs to one signed-in person. */
+export interface Workspace {
+  account: Account;
+  api: ApiClient;
+  engine: SyncEngine;
+  queries: QueryClient;
+  /** `wipe` removes all of the person's data. Without it, their outbox and drafts wait for their next sign-in. */
+  close(wipe: boolean): Promise<void>;
+}
+
+export async function openWorkspace(
+  account: Account,
+  { storage: deviceStorage, vault, tabs }: DeviceParts,
+  onSessionEnd: (reason: SessionEnd) => void,
+  tokens?: Tokens,
+): Promise<Workspace> {
+  const { serverUrl, userId } = account;
+  const storage = scoped(deviceStorage, `${encodeURIComponent(serverUrl)}/${userId}`);
+  const api = new ApiClient({ transport: new Transport(serverUrl), vault, tabs, userId, onSessionEnd });
+  if (tokens) await api.adopt(tokens);
+  const engine = new SyncEngine({ api, userId, storage, tabs });
+  const queries = await openQueries(engine);
+  await engine.start();
+  return {
+    account,
+    api,
+    engine,
+    queries,
+    async close(wipe) {
+      api.close();
+      await engine.stop();
+      queries.clear();
+      await clearAll(wipe ? storage : engine.cache.store);
+    },
+  };
+}
