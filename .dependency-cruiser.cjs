@@ -63,7 +63,7 @@ module.exports = {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^app/(\\.expo|ios|android|dist)/' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: 'e2e/tsconfig.json' },
+    tsConfig: { fileName: 'tsconfig.lint.json' },
     enhancedResolveOptions: {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'react-native', 'node', 'default'],

@@ -1,13 +1,33 @@
 import { randomUUID } from 'node:crypto';
-import { routes } from '@bpc/protocol';
-import { type APIRequestContext, type BrowserContextOptions, request } from '@playwright/test';
+import { routes, type Tokens } from '@bpc/protocol';
+import { type APIRequestContext, type BrowserContextOptions, type Cookie, request } from '@playwright/test';
 import { type ApiCaller, apiCaller } from './api';
 import type { Browsers } from './browsers';
 import type { ServerProcess } from './server';
 
 const password = 'a long enough passphrase';
+const device = { platform: 'web', name: 'Chromium' } as const;
 
-export interface PersonOptions {
+interface Account {
+  id: string;
+  name: string;
+  email: string;
+  password: string;
+}
+
+interface Session {
+  api: ApiCaller;
+  cookies: Cookie[];
+}
+
+/** What the app stores beside the cookie when someone signs in. */
+function signedInStorage(serverUrl: string, userId: string) {
+  const records = [{ key: 'session', value: { serverUrl, userId } }];
+  const stores = [{ name: 'values', autoIncrement: false, indexes: [], records }];
+  return { origin: serverUrl, localStorage: [], indexedDB: [{ name: 'business-phone-chat', version: 1, stores }] };
+}
+
+interface PersonOptions {
   /** The first person of a team is always an administrator. */
   admin?: boolean;
   browser?: BrowserContextOptions;
@@ -26,14 +46,19 @@ export class Team {
 
   /** Someone who has joined, with the app open and signed in, in a browser of their own. */
   async person(name: string, options: PersonOptions = {}) {
-    const { cookies, ...account } = await this.colleague(name, options);
-    const browser = await this.browsers.open({
-      baseURL: this.server.url,
-      storageState: { cookies, origins: [] },
-      ...options.browser,
+    return this.openApp(await this.colleague(name, options), options.browser);
+  }
+
+  /** The same person, signed in a second time in another browser. */
+  async anotherDevice({ id, name, email }: Account, browser?: BrowserContextOptions) {
+    const session = await this.signIn(async (http) => {
+      const { url } = await apiCaller(http)(routes.startSignIn, { body: { email } });
+      const { pathname, search } = new URL(url);
+      const answer = await http.post(pathname + search, { form: { password }, maxRedirects: 0 });
+      const code = new URL(answer.headers().location!, url).searchParams.get('code')!;
+      return apiCaller(http)(routes.issueTokens, { body: { code, device } });
     });
-    await browser.page.goto('/app/');
-    return { ...account, ...browser };
+    return this.openApp({ id, name, email, password, ...session }, browser);
   }
 
   /** Someone who has joined and acts only through the API, which is much quicker than a browser. */
@@ -69,19 +94,27 @@ export class Team {
     return this.server.cli<{ id: string; inviteUrl: string }>('user', 'add', ...founder);
   }
 
-  private async accept(inviteUrl: string) {
-    const http = await request.newContext({
-      baseURL: this.server.loopbackUrl,
-      extraHTTPHeaders: { origin: this.server.url },
-      ignoreHTTPSErrors: true,
-    });
+  private accept(inviteUrl: string) {
+    const token = inviteUrl.split('/').at(-1)!;
+    return this.signIn((http) => apiCaller(http)(routes.acceptLink, { body: { token, password, device } }));
+  }
+
+  private async signIn(getTokens: (http: APIRequestContext) => Promise<Tokens>) {
+    const http = await request.newContext({ baseURL: this.server.loopbackUrl, ignoreHTTPSErrors: true });
     this.clients.push(http);
-    const token = /[\w-]+$/.exec(inviteUrl)![0];
-    const { accessToken } = await apiCaller(http)(routes.acceptLink, {
-      body: { token, password, device: { platform: 'web', name: 'Chromium' } },
-    });
+    const { accessToken } = await getTokens(http);
     const domain = new URL(this.server.url).hostname;
     const cookies = (await http.storageState()).cookies.map((cookie) => ({ ...cookie, domain }));
     return { api: apiCaller(http, accessToken), cookies };
+  }
+
+  private async openApp({ cookies, ...account }: Account & Session, options?: BrowserContextOptions) {
+    const browser = await this.browsers.open({
+      baseURL: this.server.url,
+      storageState: { cookies, origins: [signedInStorage(this.server.url, account.id)] },
+      ...options,
+    });
+    await browser.page.goto('/app/');
+    return { ...account, ...browser };
   }
 }
