@@ -1,1 +1,3 @@
-export const conversations = {} as const;
+export const conversations = {
+  reference: { everyone: 'room', hiddenRoom: 'private room', unknownPerson: 'someone' },
+} as const;
