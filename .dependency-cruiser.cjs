@@ -45,7 +45,7 @@ module.exports = {
       path: '^server/src/features/(?!accounts/|messaging/)',
     }),
     forbid('features-use-services-not-stores', source('^server/src/features/([^/]+)/'), {
-      path: '^server/src/features/.+([sS]tore|/tables)\\.ts$',
+      path: '^server/src/features/.+([sS]tore|/store/.+|/tables)\\.ts$',
       pathNot: '^server/src/features/$1/',
     }),
 

@@ -7,8 +7,9 @@ import { Api } from './platform/http/api';
 import { createHttpServer } from './platform/http/httpServer';
 import { serveWebApp } from './platform/http/webApp';
 import { openPlatform, type Platform } from './platform/platform';
+import { defineRelay } from './platform/realtime/relay';
 import { Sockets } from './platform/realtime/sockets';
-import { createSocketServer, defineRelay, deliverThrough } from './platform/realtime/transport';
+import { createSocketServer, deliverThrough } from './platform/realtime/transport';
 
 export interface RunningServer {
   platform: Platform;

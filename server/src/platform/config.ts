@@ -4,6 +4,14 @@ import * as z from 'zod';
 
 const portMessage = 'Use a port number from 0 to 65535.';
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
 const settingsSchema = z
   .object({
     PORT: z.coerce.number(portMessage).int(portMessage).min(0, portMessage).max(65535, portMessage).default(4000),
@@ -14,8 +22,15 @@ const settingsSchema = z
       .optional(),
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .refine(
+        (list) => list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success),
+        'Use loopback, or addresses and ranges such as 10.0.0.0/8, with commas between them.',
+      )
+      .optional(),
     DATA_DIR: z.string().default('./data'),
+    WEB_APP_DIR: z.string().optional(),
     SECRET_KEY: z.string().min(32, 'Use at least 32 characters.').optional(),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Use a postgres:// address.' }).optional(),
     RATE_LIMITS: z.enum(['on', 'off'], 'Use on or off.').default('on'),
@@ -31,6 +46,7 @@ export interface Config {
   tls?: { certFile: string; keyFile: string };
   trustProxy?: string;
   dataDir: string;
+  webAppDir?: string;
   secretKey?: string;
   databaseUrl?: string;
   rateLimits: boolean;
@@ -49,6 +65,7 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     tls,
     trustProxy: settings.TRUST_PROXY,
     dataDir: resolve(settings.DATA_DIR),
+    webAppDir: settings.WEB_APP_DIR && resolve(settings.WEB_APP_DIR),
     secretKey: settings.SECRET_KEY,
     databaseUrl: settings.DATABASE_URL,
     rateLimits: settings.RATE_LIMITS === 'on',

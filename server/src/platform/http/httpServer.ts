@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
+import type { Socket } from 'node:net';
+import { createSecureContext } from 'node:tls';
 import { errorStatus, Refusal } from '@bpc/protocol';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
+import type { Config } from '../config';
 import type { Platform } from '../platform';
 import { asRefusal } from '../refusals';
 
@@ -16,16 +19,40 @@ function fromFastify({ statusCode = 500, message }: FastifyError): Refusal | und
   return new Refusal(statusCode === 413 ? 'too_large' : statusCode === 404 ? 'not_found' : 'invalid', message);
 }
 
+function readCertificate({ certFile, keyFile }: NonNullable<Config['tls']>): { cert: Buffer; key: Buffer } {
+  try {
+    const pair = { cert: readFileSync(certFile), key: readFileSync(keyFile) };
+    createSecureContext(pair);
+    return pair;
+  } catch (cause) {
+    const reason = (cause as Error).message;
+    throw new Error(`TLS_CERT and TLS_KEY must be a readable PEM certificate and its key (${reason}).`, { cause });
+  }
+}
+
+/** Closing waits for every connection, and a browser's spare one or a phone that has lost its signal never ends. */
+function dropLingerersOnClose(fastify: FastifyInstance, graceMs = 3000): void {
+  const open = new Set<Socket>();
+  fastify.server.on('connection', (socket: Socket) => {
+    open.add(socket);
+    socket.once('close', () => open.delete(socket));
+  });
+  fastify.addHook('preClose', async () => {
+    setTimeout(() => open.forEach((socket) => socket.destroy()), graceMs).unref();
+  });
+}
+
 export async function createHttpServer({ config, log, database }: Platform): Promise<FastifyInstance> {
   const secure = config.publicUrl.startsWith('https:');
   const handleError = (error: FastifyError, _: unknown, reply: FastifyReply): FastifyReply =>
     refuse(reply, fromFastify(error) ?? asRefusal(error, log));
   const fastify: FastifyInstance = Fastify({
-    https: config.tls ? { cert: readFileSync(config.tls.certFile), key: readFileSync(config.tls.keyFile) } : null,
+    https: config.tls ? readCertificate(config.tls) : null,
     trustProxy: config.trustProxy ?? false,
     frameworkErrors: handleError,
   });
 
+  dropLingerersOnClose(fastify);
   fastify.setErrorHandler(handleError);
   fastify.setNotFoundHandler((_, reply) =>
     refuse(reply, new Refusal('not_found', 'There is nothing at this address.')),

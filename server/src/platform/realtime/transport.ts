@@ -1,6 +1,5 @@
 import { Server } from 'socket.io';
-import type { Jobs, JobKind } from '../jobs';
-import type { Deliver, Dispatch } from './realtime';
+import type { Deliver } from './realtime';
 
 export function createSocketServer(): Server {
   return new Server({ serveClient: false });
@@ -14,9 +13,4 @@ export function deliverThrough(io: Server): Deliver {
     else if (dispatch.type === 'leave') sockets.socketsLeave(dispatch.channel);
     else sockets.disconnectSockets(true);
   };
-}
-
-/** A command has no sockets, so it leaves its dispatches as a job for a running server. */
-export function defineRelay(jobs: Jobs, deliver: Deliver): JobKind<Dispatch[]> {
-  return jobs.define('relay', async (dispatches: Dispatch[]) => dispatches.forEach(deliver));
 }

@@ -1,0 +1,73 @@
+import {
+  businessNumberField,
+  countryField,
+  emailField,
+  idField,
+  nameField,
+  newOrganisationSchema,
+  parseInput,
+  planSchema,
+  Refusal,
+  subscriptionStatusSchema,
+} from '@bpc/protocol';
+import * as z from 'zod';
+import type { Result } from './output';
+import { withFeatures } from './withFeatures';
+
+export async function createOrganisation(input: object): Promise<Result[]> {
+  const details = parseInput(newOrganisationSchema, input);
+  const { id, name } = await withFeatures(({ accounts }) => accounts.organisations.create(details));
+  return [{ data: { id }, text: `Created ${name}, with the id ${id}` }];
+}
+
+const changeSchema = z.object({
+  id: idField,
+  plan: planSchema.optional(),
+  status: subscriptionStatusSchema.optional(),
+  country: countryField.optional(),
+});
+
+export async function changeOrganisation(input: object): Promise<Result[]> {
+  const { id, plan, status, country } = parseInput(changeSchema, input);
+  const data = await withFeatures(({ accounts }) =>
+    accounts.organisations.change(id, { plan, country, subscriptionStatus: status }),
+  );
+  return [
+    { data, text: `${data.name}: plan ${data.plan}, status ${data.subscriptionStatus}, country ${data.country}` },
+  ];
+}
+
+const userSchema = z.object({
+  org: idField,
+  email: emailField,
+  name: nameField,
+  admin: z.boolean().optional(),
+  number: businessNumberField.optional(),
+});
+
+export async function addUser(input: object): Promise<Result[]> {
+  const { org, email, name, admin, number } = parseInput(userSchema, input);
+  const { id, inviteUrl } = await withFeatures(({ accounts }) =>
+    accounts.people.invite(org, { email, displayName: name, role: admin ? 'admin' : 'member', businessNumber: number }),
+  );
+  return [{ data: { id, inviteUrl }, text: `Added ${name}, with the id ${id}\nSend them this link: ${inviteUrl}` }];
+}
+
+export async function resetUser(input: object): Promise<Result[]> {
+  const { email } = parseInput(z.object({ email: emailField }), input);
+  const resetUrl = await withFeatures(({ accounts }) => accounts.onboarding.resetUrl(email));
+  return [{ data: { resetUrl }, text: `Send ${email} this link: ${resetUrl}` }];
+}
+
+export async function issueTokens(given: string[]): Promise<Result[]> {
+  const emails = given.map((text) => {
+    const { data: email } = emailField.safeParse(text);
+    if (!email) throw new Refusal('invalid', `${text} is not an email address.`);
+    return email;
+  });
+  const sessions = await withFeatures(({ accounts }) => accounts.sessions.openByEmail(emails));
+  return sessions.map(({ email, accessToken, refreshToken }) => ({
+    data: { email, accessToken, refreshToken },
+    text: `${email}\n  Access token:  ${accessToken}\n  Refresh token: ${refreshToken}`,
+  }));
+}

@@ -1,0 +1,12 @@
+import type { Command } from 'commander';
+
+/** One result, as data for `--json` and as text for people. */
+export interface Result {
+  data: object;
+  text: string;
+}
+
+export function print(command: Command, results: Result[]): void {
+  const { json } = command.optsWithGlobals<{ json?: boolean }>();
+  console.log(results.map(({ data, text }) => (json ? JSON.stringify(data) : text)).join('\n'));
+}

@@ -1,0 +1,63 @@
+import { Command } from 'commander';
+import { print, type Result } from './output';
+
+// Each command loads its code when it runs, so that none pays for the others.
+const accountCommands = (): Promise<typeof import('./accountCommands')> => import('./accountCommands');
+
+/** An action that is given its command's arguments and options, and whose results are printed. */
+function printing(run: (args: string[], options: object) => Promise<Result[]>): (this: Command) => Promise<void> {
+  return async function () {
+    print(this, await run(this.args, this.opts()));
+  };
+}
+
+export function createProgram(webAppDir: string): Command {
+  const program = new Command('business-phone-chat')
+    .description('Self-hosted team messaging. Settings come from the environment: see docs/running.md.')
+    .option('--json', 'print one JSON object a line')
+    .configureHelp({ showGlobalOptions: true });
+
+  program
+    .command('start')
+    .description('run the server')
+    .action(printing(async () => (await import('./start')).start(webAppDir)));
+
+  const org = program.command('org').description('create and change organisations');
+  org
+    .command('create')
+    .description('create an organisation')
+    .requiredOption('--name <name>', 'its name')
+    .requiredOption('--plan <plan>', 'basic, standard or premium')
+    .requiredOption('--country <code>', 'two letters, such as GB')
+    .option('--time-zone <zone>', 'such as Europe/London', 'UTC')
+    .action(printing(async (_, options) => (await accountCommands()).createOrganisation(options)));
+  org
+    .command('set <org-id>')
+    .description('change an organisation, or with no options show it')
+    .option('--plan <plan>', 'basic, standard or premium')
+    .option('--status <status>', 'active, past_due or cancelled')
+    .option('--country <code>', 'two letters, such as GB')
+    .action(printing(async ([id], options) => (await accountCommands()).changeOrganisation({ id, ...options })));
+
+  const user = program.command('user').description('add people and reset their passwords');
+  user
+    .command('add')
+    .description('add a person, and print their invitation link')
+    .requiredOption('--org <org-id>', 'their organisation')
+    .requiredOption('--email <email>', 'their work email')
+    .requiredOption('--name <name>', 'their name')
+    .option('--admin', 'make them an administrator')
+    .option('--number <e164>', 'their business number, such as +12025550100')
+    .action(printing(async (_, options) => (await accountCommands()).addUser(options)));
+  user
+    .command('reset <email>')
+    .description('print a link with which a person chooses a new password')
+    .action(printing(async ([email]) => (await accountCommands()).resetUser({ email })));
+
+  program
+    .command('token <emails...>')
+    .description('sign people in for a script, as a device that they can see and remove')
+    .action(printing(async (emails) => (await accountCommands()).issueTokens(emails)));
+
+  return program;
+}

@@ -1,0 +1,43 @@
+import { systemClock } from '../platform/clock';
+import { type Config, readConfig } from '../platform/config';
+import { type RunningServer, startServer } from '../server';
+import type { Result } from './output';
+
+function explain(error: NodeJS.ErrnoException, { port, host, dataDir }: Config): Error {
+  const sentences: Record<string, string> = {
+    listen: `The server may not listen on port ${port} of ${host} (${error.code}): check HOST and PORT.`,
+    getaddrinfo: `HOST is ${host}, which is not an address of this machine.`,
+    mkdir: `The data folder ${dataDir} cannot be created (${error.code}): check DATA_DIR.`,
+  };
+  const sentence =
+    error.code === 'EADDRINUSE'
+      ? `Port ${port} is in use: stop what is using it, or set PORT to another.`
+      : sentences[error.syscall ?? ''];
+  return sentence ? new Error(sentence, { cause: error }) : error;
+}
+
+/** Later signals are ignored, since npm passes on the Ctrl+C that the terminal has already sent. */
+function stopOnSignal(server: RunningServer): void {
+  let stopping: Promise<void> | undefined;
+  const fail = (err: unknown): void => {
+    server.platform.log.error({ err }, 'could not stop cleanly');
+    process.exit(1);
+  };
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= server.stop().catch(fail)));
+}
+
+export async function start(builtWebAppDir: string): Promise<Result[]> {
+  const config = readConfig(process.env);
+  const server = await startServer(config, systemClock, config.webAppDir ?? builtWebAppDir).catch((error: Error) => {
+    throw explain(error, config);
+  });
+  stopOnSignal(server);
+  const setupUrl = await server.features.accounts.onboarding.setUpUrl().catch(async (error: unknown) => {
+    await server.stop();
+    throw error;
+  });
+  const { publicUrl: url, dataDir } = config;
+  const lines = [`Business Phone Chat is running at ${url}`, `Data folder: ${dataDir}`];
+  if (setupUrl) lines.push('', 'Open this link to create your organisation. It works once.', setupUrl, '');
+  return [{ data: { url, dataDir, setupUrl }, text: lines.join('\n') }];
+}
