@@ -50,3 +50,12 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Settings: 'Account',
   InvitePeople: 'Account',
 };
+
+/** The tabs in the bar, in order. */
+export const tabIcons = {
+  Messages: 'chatbubbles-outline',
+  Calls: 'call-outline',
+  Meetings: 'videocam-outline',
+  Texts: 'document-text-outline',
+  Tasks: 'checkbox-outline',
+} as const;

@@ -1,5 +1,6 @@
 export const shell = {
   sections: 'Sections',
+  pageTitle: '{{title}} · Business Phone Chat',
   unread: '{{name}}, {{count}} unread',
   titles: {
     Messages: 'Messages',
@@ -25,9 +26,11 @@ export const shell = {
     Meetings: 'No meetings yet.',
     Texts: 'No texts or faxes yet.',
     Tasks: 'No tasks yet.',
+    neutral: 'Nothing to show here.',
   },
-  notInThisVersion: 'This part is not in this version of the app.',
+  notInThisVersion: 'This version of the app has messaging only.',
   notFound: 'There is nothing at this address.',
-  goToStart: 'Go to the start',
+  goToMessages: 'Go to Messages',
+  goToSignIn: 'Go to sign-in',
   crashed: 'The app ran into a problem. Messages that you sent are safe.',
 } as const;

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { TitleBar } from '@/components/common/TitleBar';
+import { useLayout } from '@/hooks/shell/useLayout';
+import { MyAvatarButton } from './MyAvatarButton';
 
 interface TabTitleBarProps {
   title: string;
@@ -8,5 +10,16 @@ interface TabTitleBarProps {
 
 /** The top of a tab. A phone has no rail, so there it also holds the way to Settings. */
 export function TabTitleBar({ title, actions }: TabTitleBarProps): ReactElement {
-  return <TitleBar title={title} actions={<>{actions}</>} />;
+  const { wide } = useLayout();
+  return (
+    <TitleBar
+      title={title}
+      actions={
+        <>
+          {actions}
+          {!wide && <MyAvatarButton size="md" />}
+        </>
+      }
+    />
+  );
 }

@@ -1,0 +1,18 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import type { AccountParams } from '@/config/screens';
+import { InvitePeopleScreen } from '@/screens/settings/InvitePeopleScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createStackNavigator<AccountParams>();
+
+/** Settings and the screens under it. */
+export function AccountStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
+    </Stack.Navigator>
+  );
+}

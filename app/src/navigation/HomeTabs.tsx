@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useThemeSync } from '@/hooks/settings/useThemeSync';
+import { useLayout } from '@/hooks/shell/useLayout';
+import { EmptyTabScreen } from '@/screens/shell/EmptyTabScreen';
+import { AccountStack } from './AccountStack';
+import type { TabParams } from './linking';
+import { mainRegion } from './mainRegion';
+import { MessagesStack } from './MessagesStack';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+/** The five tabs, and Settings as a sixth that my avatar opens. */
+export function HomeTabs(): ReactElement {
+  const { wide } = useLayout();
+  useThemeSync();
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={mainRegion}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+    >
+      <Tabs.Screen name="Messages" component={MessagesStack} />
+      <Tabs.Screen name="Calls" component={EmptyTabScreen} />
+      <Tabs.Screen name="Meetings" component={EmptyTabScreen} />
+      <Tabs.Screen name="Texts" component={EmptyTabScreen} />
+      <Tabs.Screen name="Tasks" component={EmptyTabScreen} />
+      <Tabs.Screen name="Account" component={AccountStack} options={{ popToTopOnBlur: true }} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,67 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
+import { WorkspaceProvider } from '@/hooks/session/WorkspaceProvider';
+import { InvitationScreen } from '@/screens/account/InvitationScreen';
+import { SetUpScreen } from '@/screens/account/SetUpScreen';
+import { SignedInScreen } from '@/screens/account/SignedInScreen';
+import { SignInScreen } from '@/screens/account/SignInScreen';
+import { NotFoundScreen } from '@/screens/shell/NotFoundScreen';
+import { useDestination } from '@/stores/destinationStore';
+import { useSession } from '@/stores/sessionStore';
+import { useTheme } from '@/theme';
+import { HomeTabs } from './HomeTabs';
+import { linking, stateForPath, type RootParams } from './linking';
+import { mainRegion } from './mainRegion';
+import { useStackOptions } from './useStackOptions';
+
+// In browsers too, so that screens out of sight are also out of the keyboard's reach.
+enableScreens();
+
+const Stack = createStackNavigator<RootParams>();
+
+/** All screens. It starts afresh on signing in or out, so nothing of one person's stays mounted for the next. */
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation(['shell', 'common']);
+  const { scheme, colors } = useTheme();
+  const stackOptions = useStackOptions();
+  const signedIn = useSession((session) => session.phase === 'signedIn');
+  // The address that launched the app counts only the first time.
+  const [launchedSignedIn, setLaunchedSignedIn] = useState<boolean>();
+  const restarting = launchedSignedIn === !signedIn;
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [scheme, colors],
+  );
+  const Provider = signedIn ? WorkspaceProvider : Fragment;
+  return (
+    <Provider>
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        initialState={restarting ? stateForPath(useDestination.getState().path) : undefined}
+        onReady={() => {
+          setLaunchedSignedIn(signedIn);
+          if (signedIn) useDestination.setState({ path: undefined });
+        }}
+        documentTitle={{
+          formatter: (options, route) =>
+            t('pageTitle', { title: options?.title ?? t(`titles.${route?.name}`, t('titles.Messages')) }),
+        }}
+      >
+        <Stack.Navigator screenOptions={stackOptions}>
+          {signedIn && <Stack.Screen name="Home" component={HomeTabs} />}
+          <Stack.Group screenLayout={mainRegion}>
+            {!signedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
+            {!signedIn && <Stack.Screen name="SignedIn" component={SignedInScreen} />}
+            <Stack.Screen name="SetUp" component={SetUpScreen} />
+            <Stack.Screen name="Invitation" component={InvitationScreen} />
+            <Stack.Screen name="NotFound" component={NotFoundScreen} />
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </Provider>
+  );
+}

@@ -1,0 +1,63 @@
+import { appScheme } from '@bpc/protocol';
+import { getStateFromPath, type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native';
+import type { AccountParams, EntryParams, MessagesParams, TabName } from '@/config/screens';
+import { useDestination } from '@/stores/destinationStore';
+import { useSession } from '@/stores/sessionStore';
+
+export type TabParams = Record<Exclude<TabName, 'Messages' | 'Account'>, undefined> & {
+  Messages: NavigatorScreenParams<MessagesParams>;
+  Account: NavigatorScreenParams<AccountParams>;
+};
+export type RootParams = EntryParams & { Home: NavigatorScreenParams<TabParams> };
+
+const config: LinkingOptions<RootParams>['config'] = {
+  path: 'app',
+  screens: {
+    Home: {
+      screens: {
+        Messages: {
+          initialRouteName: 'ConversationList',
+          screens: {
+            ConversationList: 'messages',
+            NewConversation: 'messages/new',
+            NewRoom: 'messages/new-room',
+            Conversation: 'messages/:conversationId',
+            RoomSettings: 'messages/:conversationId/settings',
+          },
+        },
+        Calls: 'calls',
+        Meetings: 'meetings',
+        Texts: 'texts',
+        Tasks: 'tasks',
+        Account: { initialRouteName: 'Settings', screens: { Settings: 'settings', InvitePeople: 'settings/invite' } },
+      },
+    },
+    SignIn: 'sign-in',
+    SignedIn: 'signed-in',
+    SetUp: 'setup/:token',
+    Invitation: 'invite/:token',
+    NotFound: '*',
+  },
+};
+
+const homePath = '/app/messages';
+const signInPath = '/app/sign-in';
+
+/** The screens for an address. A signed-out person is sent to sign in, and the address is kept for afterwards. */
+export function stateForPath(path = '/app'): ReturnType<typeof getStateFromPath> {
+  const signedIn = useSession.getState().phase === 'signedIn';
+  const start = getStateFromPath(signedIn ? homePath : signInPath, config);
+  if (/^\/?app\/?(\?|$)/.test(path)) return start;
+  const state = getStateFromPath(path, config);
+  const name = state?.routes[0]?.name;
+  if (signedIn) return name === 'SignIn' || name === 'SignedIn' ? start : state;
+  if (name !== 'Home') return state;
+  useDestination.setState({ path });
+  return start;
+}
+
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: [`${appScheme}://`],
+  config,
+  getStateFromPath: stateForPath,
+};

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Page } from '@/components/common/Page';
+import { tabIcons } from '@/config/screens';
+import { useMe } from '@/hooks/session/useMe';
+import { OfflineBar } from '@/views/shell/OfflineBar';
+import { TabTitleBar } from '@/views/shell/TabTitleBar';
+
+interface EmptyTabScreenProps {
+  route: { name: 'Calls' | 'Meetings' | 'Texts' | 'Tasks' };
+}
+
+/** A tab that has nothing to list and nothing to do. */
+export function EmptyTabScreen({ route: { name } }: EmptyTabScreenProps): ReactElement {
+  const { t } = useTranslation('shell');
+  const { features } = useMe();
+  const outsidePlan = name === 'Texts' && !features.includes('sms') && !features.includes('fax');
+  return (
+    <Page>
+      <TabTitleBar title={t(`titles.${name}`)} />
+      <OfflineBar />
+      <EmptyState
+        icon={tabIcons[name]}
+        message={t(outsidePlan ? 'empty.neutral' : `empty.${name}`)}
+        detail={outsidePlan ? undefined : t('notInThisVersion')}
+      />
+    </Page>
+  );
+}
