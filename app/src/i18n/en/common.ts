@@ -9,6 +9,7 @@ export const common = {
   remove: 'Remove {{name}}',
   loading: 'Loading',
   tryAgain: 'Try again',
+  noMatches: 'Nothing matches. Try another spelling.',
   offline: 'Offline',
   copied: 'Copied',
   copyFailed: 'Could not copy. Select the text and copy it by hand.',

@@ -14,7 +14,7 @@ interface EmptyTabScreenProps {
 /** A tab that has nothing to list and nothing to do. */
 export function EmptyTabScreen({ route: { name } }: EmptyTabScreenProps): ReactElement {
   const { t } = useTranslation('shell');
-  const { features } = useMe();
+  const features = useMe()?.features ?? [];
   const outsidePlan = name === 'Texts' && !features.includes('sms') && !features.includes('fax');
   return (
     <Page>

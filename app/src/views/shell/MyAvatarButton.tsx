@@ -15,10 +15,10 @@ export function MyAvatarButton({ size }: MyAvatarButtonProps): ReactElement {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const goTo = useGoTo();
-  const { user } = useMe();
+  const name = useMe()?.user.displayName ?? '';
   return (
     <Touchable feedback="fade" aria-label={t('titles.Settings')} onPress={() => goTo('Settings')} style={styles.target}>
-      <Avatar name={user.displayName} size={size} />
+      <Avatar name={name} size={size} />
     </Touchable>
   );
 }

@@ -1,0 +1,41 @@
+import type { Invitation } from '@bpc/protocol';
+import { format } from 'date-fns/format';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { copyText } from '@/device/clipboard';
+import { QrCode } from './QrCode';
+
+interface InvitationSheetProps {
+  name: string;
+  invitation: Invitation;
+  onClose: () => void;
+}
+
+/** A new invitation link, to copy or to scan. */
+export function InvitationSheet({ name, invitation, onClose }: InvitationSheetProps): ReactElement {
+  const { t } = useTranslation('account');
+  const { inviteUrl, expiresAt, localOnly } = invitation;
+  // The sheet covers the usual notice, so the button says it too.
+  const [copied, setCopied] = useState(false);
+  return (
+    <Sheet visible title={t('invite.linkFor', { name })} onClose={onClose}>
+      {localOnly && <Notice kind="warning" title={t('invite.localOnlyTitle')} message={t('invite.localOnly')} />}
+      <QrCode text={inviteUrl} label={t('invite.qrCode')} />
+      <Text variant="small" centered selectable>
+        {inviteUrl}
+      </Text>
+      <Button
+        icon={copied ? 'checkmark' : 'copy-outline'}
+        label={t(copied ? 'invite.copied' : 'invite.copy')}
+        onPress={() => void copyText(inviteUrl).then(setCopied)}
+      />
+      <Text variant="small" tone="secondary" centered>
+        {t('invite.expires', { date: format(expiresAt, 'd MMMM, HH:mm') })}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import { themeChoiceSchema } from '@bpc/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { FormScroll } from '@/components/common/FormScroll';
+import { Header } from '@/components/common/Header';
+import { Page } from '@/components/common/Page';
+import { RadioChoices } from '@/components/common/RadioChoices';
+import { Section } from '@/components/common/Section';
+import { SettingRow } from '@/components/common/SettingRow';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useMe } from '@/hooks/session/useMe';
+import { useMyId } from '@/hooks/session/useWorkspace';
+import { useGoBack } from '@/hooks/shell/useGoBack';
+import { useGoTo } from '@/hooks/shell/useGoTo';
+import { useLayout } from '@/hooks/shell/useLayout';
+import { setThemeChoice, useThemeChoice } from '@/stores/themeStore';
+import { ProfileRow } from '@/views/settings/ProfileRow';
+import { OfflineBar } from '@/views/shell/OfflineBar';
+
+const themeIcons = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' } as const;
+
+/** My name, the theme, my organisation, and signing out. */
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation(['account', 'shell']);
+  const { wide } = useLayout();
+  const goTo = useGoTo();
+  const goBack = useGoBack();
+  const signOut = useSignOut();
+  const me = useMe();
+  const myId = useMyId();
+  const theme = useThemeChoice((state) => state.choice);
+  const themes = themeChoiceSchema.options.map((value) => ({
+    value,
+    label: t(`settings.themes.${value}`),
+    icon: themeIcons[value],
+  }));
+  return (
+    <Page>
+      <Header title={t('shell:titles.Settings')} onBack={wide ? undefined : goBack} />
+      <OfflineBar />
+      <FormScroll>
+        {me && <ProfileRow user={me.user} />}
+        <Section title={t('settings.theme')}>
+          <RadioChoices
+            label={t('settings.theme')}
+            options={themes}
+            value={theme}
+            onChange={(choice) => setThemeChoice({ choice, unsavedFor: myId })}
+          />
+        </Section>
+        {me && (
+          <Section title={t('settings.organisation')}>
+            <SettingRow
+              icon="business-outline"
+              label={me.organisation.name}
+              detail={t('settings.plan', { plan: t(`setUp.plans.${me.organisation.plan}`) })}
+            />
+            {me.user.role === 'admin' && (
+              <SettingRow
+                chevron
+                icon="person-add-outline"
+                label={t('shell:titles.InvitePeople')}
+                onPress={() => goTo('InvitePeople')}
+              />
+            )}
+          </Section>
+        )}
+        <Button variant="secondary" icon="log-out-outline" label={t('settings.signOut')} onPress={() => signOut()} />
+      </FormScroll>
+    </Page>
+  );
+}
