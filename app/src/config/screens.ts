@@ -1,3 +1,5 @@
+import type { RouteProp } from '@react-navigation/native';
+
 /** Every screen's parameters. They live here, below the navigators, so that any layer can name a screen. */
 
 export type MessagesParams = {
@@ -31,7 +33,7 @@ export type ScreenParams = HomeParams & EntryParams;
 
 /** The props of a screen's component. */
 export interface ScreenProps<Name extends keyof ScreenParams> {
-  route: { params: ScreenParams[Name] };
+  route: RouteProp<ScreenParams, Name>;
 }
 
 export type TabName = 'Messages' | 'Account' | keyof SingleScreenTabs;

@@ -8,7 +8,10 @@ const keyFor = (state: string | undefined): string => `sign-in/${state}`;
 const verifierLength = 64;
 
 function base64Url(bytes: Uint8Array): string {
-  return btoa(String.fromCharCode(...bytes)).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
+  return btoa(String.fromCharCode(...bytes))
+    .replaceAll('+', '-')
+    .replaceAll('/', '_')
+    .replaceAll('=', '');
 }
 
 /** A full-page redirect. The tab's own storage carries the secret across it. */

@@ -41,7 +41,10 @@ export async function setUp(serverUrl: string, details: RouteInput<typeof routes
   await beginByLink(serverUrl, await new Transport(serverUrl).send(routes.setUp, { body }));
 }
 
-export async function acceptLink(serverUrl: string, details: RouteInput<typeof routes.acceptLink>['body']): Promise<void> {
+export async function acceptLink(
+  serverUrl: string,
+  details: RouteInput<typeof routes.acceptLink>['body'],
+): Promise<void> {
   const body = { ...details, device: describeDevice() };
   await beginByLink(serverUrl, await new Transport(serverUrl).send(routes.acceptLink, { body }));
 }

@@ -62,7 +62,8 @@ export const account = {
     signOut: 'Sign out',
     unsentTitle: 'Sign out and lose what is unsent?',
     unsent_one: 'One message or change has not reached the server. Signing out deletes it from this device.',
-    unsent_other: '{{count}} messages or changes have not reached the server. Signing out deletes them from this device.',
+    unsent_other:
+      '{{count}} messages or changes have not reached the server. Signing out deletes them from this device.',
   },
   invite: {
     intro: 'Each colleague gets a link of their own, which works once. You pass it on yourself: no email is sent.',

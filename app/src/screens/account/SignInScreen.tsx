@@ -26,7 +26,10 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
   const { serverUrl, endedBecause } = useSession();
   const knownServer = shortAddress(servingOrigin ?? route.params?.server ?? serverUrl);
   const [askingServer, setAskingServer] = useState(!servingOrigin && (!serverUrl || Boolean(route.params?.server)));
-  const server = z.string().transform(serverOrigin).pipe(z.string(t('signIn.serverInvalid')));
+  const server = z
+    .string()
+    .transform(serverOrigin)
+    .pipe(z.string(t('signIn.serverInvalid')));
   const form = useForm({
     resolver: zodResolver(z.object({ server, email: emailField })),
     defaultValues: { server: knownServer, email: '' },
@@ -40,7 +43,13 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
       </Text>
       <Notice message={endedBecause && t(`signIn.${endedBecause}`)} />
       {askingServer && (
-        <FormField {...field} {...addressInput} name="server" label={t('signIn.server')} hint={t('signIn.serverHint')} />
+        <FormField
+          {...field}
+          {...addressInput}
+          name="server"
+          label={t('signIn.server')}
+          hint={t('signIn.serverHint')}
+        />
       )}
       <FormField {...field} {...emailInput} name="email" label={t('fields.email')} enterKeyHint="go" />
       <Notice kind="error" message={failure} />
