@@ -1,0 +1,30 @@
+import { createHash } from 'node:crypto';
+import { routes } from '@bpc/protocol';
+import type { TestServer } from '../support';
+
+export const password = 'crème brûlée at noon';
+export const verifier = 'v'.repeat(43);
+export const codeChallenge = createHash('sha256').update(verifier).digest('base64url');
+
+export const tokenOf = (link: string) => link.split('/').at(-1)!;
+
+/** Someone who has accepted an invitation, and so has a password. */
+export async function join(server: TestServer, email = 'ana@example.com') {
+  const org = await server.createOrg();
+  const person = { email, displayName: 'Ana', role: 'member' } as const;
+  const { id, inviteUrl } = await server.running.features.accounts.people.invite(org.id, person);
+  const tokens = await server.anonymous.call(routes.acceptLink, { body: { token: tokenOf(inviteUrl), password } });
+  return { id, email, tokens };
+}
+
+/** Goes from the email to the password page's answer. */
+export async function submitPassword(server: TestServer, start: object, typed = password, headers = {}) {
+  const { body } = await server.anonymous.attempt(routes.startSignIn, { body: start });
+  const { pathname, search } = new URL(body.url);
+  return server.anonymous.request('POST', pathname + search, new URLSearchParams({ password: typed }), headers);
+}
+
+export async function codeFor(server: TestServer, start: object, typed = password) {
+  const { headers } = await submitPassword(server, start, typed);
+  return new URL(headers.get('location')!, server.url).searchParams.get('code')!;
+}
