@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { appDir, expoEnvironment, run, tool } from '../commands';
+import { appDir, expoEnvironment, root, run, tool } from '../commands';
 import { filesAt } from './files';
 
 export interface Target {
@@ -24,7 +24,10 @@ export const targets: Record<string, Target> = {
   server: {
     title: 'the server',
     sources: [...sharedSources, 'package.json', 'tsdown.config.ts', 'server/src'],
-    build: (outDir) => run(tool('tsdown'), ['--out-dir', outDir, '--log-level', 'warn']),
+    async build(outDir) {
+      const { build } = await import('tsdown');
+      await build({ cwd: root, outDir, logLevel: 'warn' });
+    },
   },
   web: {
     title: 'the web app',
