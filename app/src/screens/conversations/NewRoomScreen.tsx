@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/common/Page';
+import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { NewRoomView } from '@/views/rooms/NewRoomView';
 
 export function NewRoomScreen(): ReactElement {
-  return <View />;
+  const { t } = useTranslation('shell');
+  return (
+    <Page>
+      <ScreenTop title={t('titles.NewRoom')} />
+      <NewRoomView />
+    </Page>
+  );
 }

@@ -91,6 +91,11 @@ export class ConversationBook {
     this.updateOrFetch(info.id, (entry) => withInfo(entry, info));
   }
 
+  /** Takes the answer to a change. It adds nothing, since I may have been removed while it was on its way. */
+  applyAnswer(conversation: Conversation): void {
+    if (this.entries.has(conversation.id)) this.adopt([], [conversation]);
+  }
+
   applyStanding(standing: Standing): void {
     this.updateOrFetch(standing.conversationId, (entry) => withStanding(entry, standing));
   }

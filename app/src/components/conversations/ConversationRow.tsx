@@ -1,0 +1,74 @@
+import { badgeCount, type Conversation } from '@bpc/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Preview } from '@/hooks/conversations/usePreview';
+import { makeStyles } from '@/theme';
+import { Badge } from '../common/Badge';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { ConversationAvatar } from './ConversationAvatar';
+import { ListRow } from './ListRow';
+
+interface ConversationRowProps {
+  /** Undefined for one that is gone and still holds my text. */
+  conversation: Conversation | undefined;
+  title: string;
+  time?: string;
+  preview: Preview;
+  current: boolean;
+  onPress: () => void;
+}
+
+/** One conversation in the Messages list. An accent count is part of the tab's badge, and a grey one is not. */
+export function ConversationRow({ conversation, title, time, preview, ...row }: ConversationRowProps): ReactElement {
+  const { t } = useTranslation('conversations');
+  const styles = useStyles();
+  const { unreadCount = 0, mentionCount = 0, notify } = conversation ?? {};
+  const alerting = conversation ? badgeCount(conversation) : 0;
+  const state = preview.state && t(`preview.${preview.state}`);
+  const spoken = [
+    title,
+    unreadCount > 0 && t('list.unread', { count: unreadCount }),
+    mentionCount > 0 && t('list.mentions', { count: mentionCount }),
+    notify === 'off' && t('list.muted'),
+    state,
+    preview.text,
+    time,
+  ];
+  return (
+    <ListRow
+      {...row}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      leading={<ConversationAvatar conversation={conversation} title={title} />}
+    >
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Text weight={unreadCount > 0 ? 'semibold' : 'regular'} numberOfLines={1} style={styles.shrinking}>
+            {title}
+          </Text>
+          {notify === 'off' && <Icon name="notifications-off-outline" size="xs" tone="secondary" />}
+        </View>
+        <Text variant="caption" tone="secondary">
+          {time}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <View style={styles.words}>
+          {preview.state === 'pending' && <Icon name="time-outline" size="sm" tone="secondary" />}
+          <Text variant="small" tone="secondary" numberOfLines={1} style={styles.shrinking}>
+            {state && preview.state !== 'pending' ? <Text variant="small" tone="danger">{`${state} `}</Text> : null}
+            {preview.text}
+          </Text>
+        </View>
+        <Badge count={alerting || unreadCount} mention={mentionCount > 0} quiet={alerting === 0} />
+      </View>
+    </ListRow>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shrinking: { flexShrink: 1 },
+}));

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, View } from 'react-native';
+import { makeStyles } from '@/theme';
+import { Touchable } from '../common/Touchable';
+
+interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
+  leading: ReactNode;
+  children: ReactNode;
+  trailing?: ReactNode;
+  /** Open beside the list. */
+  current?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** The frame of a row in a list of conversations or people: an avatar, two lines, and a rounded tint. */
+export function ListRow({ leading, children, trailing, current, ...control }: ListRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable {...control} aria-current={current} style={[styles.row, current && styles.current]}>
+      {leading}
+      <View style={styles.lines}>{children}</View>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, line }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xxs,
+    borderRadius: radius.md,
+    outlineOffset: -line.thick,
+  },
+  current: { backgroundColor: colors.selected },
+  lines: { flex: 1 },
+}));

@@ -1,0 +1,14 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '@/stores/confirmStore';
+
+/** Asks before the screen closes on a form that has not been saved. */
+export function useDiscardGuard(unsaved: boolean): void {
+  const { t } = useTranslation('conversations');
+  const navigation = useNavigation();
+  usePreventRemove(unsaved, ({ data }) => {
+    void confirm({ title: t('room.discardTitle'), confirmLabel: t('room.discard'), destructive: true }).then(
+      (agreed) => agreed && navigation.dispatch(data.action),
+    );
+  });
+}

@@ -1,0 +1,39 @@
+import type { Conversation, Person } from '@bpc/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeFailure, notifyFailure } from '@/api/describeFailure';
+import { ErrorState } from '@/components/common/ErrorState';
+import { LoadingState } from '@/components/common/LoadingState';
+import { Section } from '@/components/common/Section';
+import { MemberList } from '@/components/rooms/MemberList';
+import { useMembers } from '@/hooks/rooms/useMembers';
+import { useRemoveMember } from '@/hooks/rooms/useRoomChanges';
+import { confirm } from '@/stores/confirmStore';
+import { AddMembers } from './AddMembers';
+
+interface MembersSectionProps {
+  conversation: Conversation;
+  editable: boolean;
+}
+
+/** Who is in a conversation. A room's owner adds and removes people here. */
+export function MembersSection({ conversation, editable }: MembersSectionProps): ReactElement {
+  const { t } = useTranslation('conversations', { keyPrefix: 'members' });
+  const { id, ownerId, memberCount } = conversation;
+  const { members, others, error, retry } = useMembers(conversation);
+  const { mutateAsync: removeMember } = useRemoveMember(id);
+
+  const remove = (person: Person): void => {
+    const title = t('removeTitle', { name: person.displayName });
+    confirm({ title, message: t('removeMessage'), confirmLabel: t('remove'), destructive: true })
+      .then((agreed) => (agreed ? removeMember(person.id) : undefined))
+      .catch(notifyFailure);
+  };
+  const waiting = error ? <ErrorState message={describeFailure(error)} onRetry={retry} /> : <LoadingState />;
+  return (
+    <Section title={t('counted', { total: memberCount })}>
+      {members && editable && <AddMembers roomId={id} candidates={others} />}
+      {members ? <MemberList members={members} ownerId={ownerId} onRemove={editable ? remove : undefined} /> : waiting}
+    </Section>
+  );
+}

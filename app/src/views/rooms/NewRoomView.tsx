@@ -1,0 +1,61 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeFailure } from '@/api/describeFailure';
+import { Button } from '@/components/common/Button';
+import { FormScroll } from '@/components/common/FormScroll';
+import { Notice } from '@/components/common/Notice';
+import { Section } from '@/components/common/Section';
+import { AddPeopleRow } from '@/components/rooms/AddPeopleRow';
+import { AddPeopleSheet } from '@/components/rooms/AddPeopleSheet';
+import { MemberList } from '@/components/rooms/MemberList';
+import { RoomFields } from '@/components/rooms/RoomFields';
+import { useCreateConversation } from '@/hooks/conversations/useCreateConversation';
+import { useReplaceWithConversation } from '@/hooks/conversations/useReplaceWithConversation';
+import { useDiscardGuard } from '@/hooks/rooms/useDiscardGuard';
+import { useRoomForm } from '@/hooks/rooms/useRoomForm';
+import { usePeople } from '@/hooks/session/usePeople';
+import { useMyId } from '@/hooks/session/useWorkspace';
+
+/** The form that creates a room, with me as its owner. */
+export function NewRoomView(): ReactElement {
+  const { t } = useTranslation('conversations');
+  const myId = useMyId();
+  const people = usePeople();
+  const { control, handleSubmit, formState } = useRoomForm('', '');
+  const [memberIds, setMemberIds] = useState<string[]>([]);
+  const [picking, setPicking] = useState(false);
+  const others = useMemo(() => [...people.values()].filter(({ id }) => id !== myId), [people, myId]);
+  const members = useMemo(() => [myId, ...memberIds].flatMap((id) => people.get(id) ?? []), [people, myId, memberIds]);
+  const create = useCreateConversation();
+  useDiscardGuard((formState.isDirty || memberIds.length > 0) && !create.isSuccess);
+  useReplaceWithConversation(create.data);
+
+  const submit = (): void =>
+    void handleSubmit(({ name, description }) => {
+      if (!create.isPending) create.mutate({ kind: 'room', name, description: description || null, memberIds });
+    })();
+  return (
+    <FormScroll width="column">
+      <RoomFields control={control} autoFocus onSubmit={submit} />
+      <Section title={t('members.title')}>
+        <AddPeopleRow onPress={() => setPicking(true)} />
+        <MemberList
+          members={members}
+          ownerId={myId}
+          onRemove={(person) => setMemberIds(memberIds.filter((id) => id !== person.id))}
+        />
+      </Section>
+      <Notice kind="error" message={create.error ? describeFailure(create.error) : undefined} />
+      <Button label={t('room.create')} busy={create.isPending} onPress={submit} />
+      <AddPeopleSheet
+        visible={picking}
+        people={others}
+        pickedIds={memberIds}
+        onChange={setMemberIds}
+        onClose={() => setPicking(false)}
+      >
+        <Button label={t('picker.done')} onPress={() => setPicking(false)} />
+      </AddPeopleSheet>
+    </FormScroll>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { EmptyState } from '@/components/common/EmptyState';
+import { FormScroll } from '@/components/common/FormScroll';
+import { LoadingState } from '@/components/common/LoadingState';
+import { Notice } from '@/components/common/Notice';
+import { useConversation } from '@/hooks/messaging/useConversation';
+import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
+import { useGoTo } from '@/hooks/shell/useGoTo';
+import { DetailsSection } from './DetailsSection';
+import { ExitSection } from './ExitSection';
+import { MembersSection } from './MembersSection';
+import { NotifySection } from './NotifySection';
+
+interface RoomSettingsViewProps {
+  conversationId: string;
+}
+
+/** A room's settings. A direct chat has only its people and my notifications. */
+export function RoomSettingsView({ conversationId }: RoomSettingsViewProps): ReactElement {
+  const { t } = useTranslation('conversations', { keyPrefix: 'settings' });
+  const goTo = useGoTo();
+  const myId = useMyId();
+  const conversation = useConversation(conversationId);
+  const loaded = useStore(useEngine().conversations.store, (state) => state.loaded);
+  if (!loaded) return <LoadingState />;
+  if (!conversation) {
+    const action = { label: t('toList'), onPress: () => goTo('ConversationList') };
+    return <EmptyState icon="lock-closed-outline" message={t('gone')} detail={t('goneDetail')} action={action} />;
+  }
+  const { kind, ownerId, archived } = conversation;
+  const editable = ownerId === myId && !archived;
+  return (
+    <FormScroll width="column">
+      <DetailsSection conversation={conversation} editable={editable} />
+      <Notice message={archived ? t('archived') : undefined} />
+      <NotifySection conversation={conversation} />
+      <MembersSection conversation={conversation} editable={editable} />
+      {kind === 'room' && <ExitSection room={conversation} />}
+    </FormScroll>
+  );
+}
