@@ -9,7 +9,7 @@ export interface RateLimit {
   forget(key: string): Promise<void>;
 }
 
-export interface RateRule {
+interface RateRule {
   name: string;
   uses: number;
   seconds: number;

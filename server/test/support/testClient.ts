@@ -12,7 +12,7 @@ import { decodeJwt } from 'jose';
 import type { Clock } from '../../src/platform/clock';
 import { RecordingSocket } from './recordingSocket';
 
-export interface Answer {
+interface Answer {
   status: number;
   headers: Headers;
   /** Parsed when it is JSON, and otherwise text. */

@@ -44,8 +44,8 @@ function dropLingerersOnClose(fastify: FastifyInstance, graceMs = 3000): void {
 
 export async function createHttpServer({ config, log, database }: Platform): Promise<FastifyInstance> {
   const secure = config.publicUrl.startsWith('https:');
-  const handleError = (error: FastifyError, _: unknown, reply: FastifyReply): FastifyReply =>
-    refuse(reply, fromFastify(error) ?? asRefusal(error, log));
+  const handleError = (error: FastifyError, _: unknown, reply: FastifyReply): void =>
+    void refuse(reply, fromFastify(error) ?? asRefusal(error, log));
   const fastify: FastifyInstance = Fastify({
     https: config.tls ? readCertificate(config.tls) : null,
     trustProxy: config.trustProxy ?? false,

@@ -11,6 +11,7 @@ function page(title: string, content: string): string {
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title} · Business Phone Chat</title>
+<link rel="icon" href="/app/icon.svg">
 <style>${signInStyles}</style>
 </head>
 <body><main><p class="product">business phone chat</p><h1>${title}</h1>${content}</main></body>

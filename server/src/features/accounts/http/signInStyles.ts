@@ -33,6 +33,8 @@ button { margin-top: 24px; border: 0; background: var(--accent); color: var(--on
 a { display: inline-flex; align-items: center; min-height: 44px; border-radius: 4px; color: var(--link); font-size: 0.875rem; }
 a:active, button:active { opacity: 0.7; }
 :focus-visible { outline: 2px solid var(--link); outline-offset: 2px; }
+input:focus-visible { outline-offset: -1px; }
+input[aria-invalid]:focus-visible { outline-color: var(--danger); }
 .error { margin-top: 8px; color: var(--danger); font-size: 0.875rem; }
 .hint { margin-top: 24px; color: var(--secondary); font-size: 0.875rem; }
 `;
