@@ -8,6 +8,8 @@ const fills = {
   paper: '#FFFFFF',
   ink: '#000000',
   clear: 'transparent',
+  /** Shades the page and the inverse bubble alike. */
+  codeTint: 'rgba(128, 128, 128, 0.18)',
 };
 
 const light = {

@@ -18,6 +18,9 @@ export const size = {
   form: 400,
   dialog: 440,
   qrCode: 192,
+  composerInput: 168,
+  collapsedMessage: 288,
+  usualMessage: 64,
   icon: { xs: 12, sm: 16, md: 20, lg: 24, xl: 32 },
   avatar: { sm: 24, md: 32, lg: 40, xl: 64 },
 };

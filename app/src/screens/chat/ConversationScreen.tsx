@@ -1,7 +1,25 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Page } from '@/components/common/Page';
 import type { ScreenProps } from '@/config/screens';
+import { useConversation } from '@/hooks/messaging/useConversation';
+import { useGoBack } from '@/hooks/shell/useGoBack';
+import { useLayout } from '@/hooks/shell/useLayout';
+import { ConversationView } from '@/views/chat/ConversationView';
+import { MissingConversation } from '@/views/chat/MissingConversation';
 
+/** One conversation. On a wide screen the list stands beside it, so it needs no Back button. */
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
-  return <View key={route.params.conversationId} />;
+  const { conversationId } = route.params;
+  const conversation = useConversation(conversationId);
+  const goBack = useGoBack();
+  const onBack = useLayout().wide ? undefined : goBack;
+  return (
+    <Page key={conversationId}>
+      {conversation ? (
+        <ConversationView conversation={conversation} onBack={onBack} />
+      ) : (
+        <MissingConversation conversationId={conversationId} onBack={onBack} />
+      )}
+    </Page>
+  );
 }

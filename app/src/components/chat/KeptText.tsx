@@ -1,0 +1,48 @@
+import { replaceReferences } from '@bpc/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { copyText } from '@/device/clipboard';
+import { useReferenceLabel } from '@/hooks/messaging/useReferenceLabel';
+import { makeStyles } from '@/theme';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+
+interface KeptTextProps {
+  title: string;
+  text: string;
+  onDiscard?: () => void;
+}
+
+/** Something that I wrote and cannot send, ready to copy whole. */
+export function KeptText({ title, text, onDiscard }: KeptTextProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const readable = replaceReferences(text, useReferenceLabel());
+  return (
+    <View style={styles.card}>
+      <View style={styles.words}>
+        <Text variant="caption" tone="secondary">
+          {title}
+        </Text>
+        <Text variant="small" selectable numberOfLines={4}>
+          {readable}
+        </Text>
+      </View>
+      <Button compact variant="link" label={t('unsent.copy')} onPress={() => void copyText(readable)} />
+      {onDiscard && <Button compact variant="link" label={t('message.discard')} onPress={onDiscard} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, line }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.md,
+    borderRadius: radius.md,
+    borderWidth: line.thin,
+    borderColor: colors.border,
+  },
+  words: { flex: 1, gap: space.xxs },
+}));

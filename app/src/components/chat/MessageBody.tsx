@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ShownMessage } from '@/sync/outbox/entry';
+import { makeStyles } from '@/theme';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import { MarkupText } from './MarkupText';
+
+const longLines = 16;
+const longLength = 1500;
+
+interface MessageBodyProps {
+  message: ShownMessage;
+  mine: boolean;
+}
+
+/** What a message says. A long one shows its beginning until it is asked for whole. */
+export function MessageBody({ message: { body, deletedAt }, mine }: MessageBodyProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const [expanded, setExpanded] = useState(false);
+  if (deletedAt) {
+    return (
+      <Text variant="message" tone="faint" style={styles.deleted}>
+        {t('message.deleted')}
+      </Text>
+    );
+  }
+  const beginning = body.split('\n', longLines).join('\n');
+  const long = body.length > Math.min(beginning.length, longLength);
+  const collapsed = long && !expanded;
+  return (
+    <>
+      <View style={mine && styles.bubble}>
+        <View style={collapsed && styles.collapsed}>
+          <MarkupText body={collapsed ? beginning : body} inverse={mine} />
+        </View>
+      </View>
+      {long && (
+        <View style={styles.toggle}>
+          <Button
+            compact
+            variant="secondary"
+            icon={expanded ? 'chevron-up' : 'chevron-down'}
+            label={t(expanded ? 'message.showLess' : 'message.showMore')}
+            onPress={() => setExpanded(!expanded)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space, radius }) => ({
+  deleted: { fontStyle: 'italic' },
+  bubble: {
+    maxWidth: '85%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm + space.xxs,
+    borderRadius: radius.bubble,
+    borderBottomRightRadius: radius.bubbleTail,
+    backgroundColor: colors.inverse,
+  },
+  collapsed: { maxHeight: size.collapsedMessage, overflow: 'hidden' },
+  toggle: { flexDirection: 'row' },
+}));

@@ -1,0 +1,83 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { type ReactElement, type RefObject, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TimelineRow } from '@/hooks/chat/timelineRows';
+import { makeStyles, useTheme } from '@/theme';
+import { MessageRow } from './MessageRow';
+
+interface MessageListProps {
+  listRef: RefObject<LegendListRef | null>;
+  rows: TimelineRow[];
+  /** The row to open at. Without one, the list opens at its end. */
+  startIndex?: number;
+  /** Whether new rows keep the list at its end while it is there. */
+  follow: boolean;
+  header: ReactElement | null;
+  footer: ReactElement | null;
+  onNearStart: () => void;
+  onNearEnd: () => void;
+  onAtEndChange: (atEnd: boolean) => void;
+  /** Reports the key of the lowest row on screen. */
+  onLowestChange: (key: string | undefined) => void;
+}
+
+const keyOf = (row: TimelineRow): string => row.key;
+const renderRow = ({ item: { key, ...row } }: { item: TimelineRow }): ReactElement => <MessageRow key={key} {...row} />;
+const viewability = { viewAreaCoveragePercentThreshold: 5 };
+
+/** The scrolling rows of a timeline. It holds its place as rows are added above or below. */
+export function MessageList(props: MessageListProps): ReactElement {
+  const { listRef, rows, follow, header, footer, onNearStart, onNearEnd, onAtEndChange, onLowestChange } = props;
+  const { t } = useTranslation('chat');
+  const { size } = useTheme();
+  const styles = useStyles();
+  const [startIndex] = useState(props.startIndex);
+  const [placed, setPlaced] = useState(false);
+  const [lowest, setLowest] = useState<string>();
+
+  // Until the list has found its first position, the rows that it lays out are not on screen.
+  useEffect(() => onLowestChange(placed ? lowest : undefined), [placed, lowest, onLowestChange]);
+  useEffect(() => {
+    const state = listRef.current?.getState();
+    if (!placed || !state) return;
+    onAtEndChange(state.isWithinMaintainScrollAtEndThreshold);
+    return state.listen('isWithinMaintainScrollAtEndThreshold', onAtEndChange);
+  }, [placed, listRef, onAtEndChange]);
+
+  return (
+    <LegendList
+      ref={listRef}
+      role="region"
+      aria-label={t('history')}
+      tabIndex={0}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      recycleItems={false}
+      estimatedItemSize={size.usualMessage}
+      initialScrollAtEnd={startIndex === undefined}
+      initialScrollIndex={startIndex === undefined ? undefined : { index: startIndex, viewOffset: size.usualMessage }}
+      alignItemsAtEnd
+      maintainScrollAtEnd={follow}
+      maintainVisibleContentPosition
+      onStartReached={onNearStart}
+      onStartReachedThreshold={1}
+      onEndReached={onNearEnd}
+      onEndReachedThreshold={1}
+      onLoad={() => setPlaced(true)}
+      viewabilityConfig={viewability}
+      onViewableItemsChanged={({ viewableItems }) => setLowest(viewableItems.at(-1)?.key)}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, line }) => ({
+  list: { flex: 1, outlineColor: colors.accentText, outlineOffset: -line.thick },
+  content: { paddingBottom: space.md },
+}));

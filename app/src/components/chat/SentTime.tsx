@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { Text } from '../common/Text';
+
+const clock = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
+
+interface SentTimeProps {
+  at: string;
+}
+
+/** A message's time of day, as this device writes times. */
+export function SentTime({ at }: SentTimeProps): ReactElement {
+  return (
+    <Text variant="caption" tone="faint">
+      {clock.format(new Date(at))}
+    </Text>
+  );
+}

@@ -1,0 +1,110 @@
+import type { ASTNode, RenderFunction, RenderRules } from '@ronradtke/react-native-markdown-display';
+import { Fragment } from 'react';
+import { type StyleProp, Text as Span, type TextStyle, View, type ViewStyle } from 'react-native';
+import { outsideLink } from '@/device/links';
+import { makeStyles } from '@/theme';
+import { Text } from '../common/Text';
+import { ReferenceText } from './ReferenceText';
+
+/** Deeper lists and quotes are not indented further, which would leave their text no room. */
+const maxIndents = 4;
+
+const span =
+  (style: StyleProp<TextStyle>): RenderFunction =>
+  ({ key }, children) => (
+    <Span key={key} style={style}>
+      {children}
+    </Span>
+  );
+
+const block =
+  (style: StyleProp<ViewStyle>): RenderFunction =>
+  ({ key }, children) => (
+    <View key={key} style={style}>
+      {children}
+    </View>
+  );
+
+const isTooDeep = (parents: ASTNode[]): boolean =>
+  parents.filter(({ type }) => type === 'list_item' || type === 'blockquote').length >= maxIndents;
+
+/** How each token of the protocol's parser is drawn. */
+export function markupRules(styles: ReturnType<typeof useMarkupStyles>, inverse: boolean): RenderRules {
+  const tone = inverse ? 'onInverse' : 'primary';
+  const accent = !inverse && styles.accent;
+  const reference =
+    (kind: 'person_mention' | 'room_link' | 'room_mention'): RenderFunction =>
+    ({ key, content }) => (
+      <ReferenceText
+        key={key}
+        reference={kind === 'room_mention' ? { kind } : { kind, id: content }}
+        style={[styles.reference, accent]}
+      />
+    );
+  return {
+    body: block(styles.blocks),
+    paragraph: ({ key }, children) => (
+      <Text key={key} selectable variant="message" tone={tone}>
+        {children}
+      </Text>
+    ),
+    inline: ({ key }, children) => <Fragment key={key}>{children}</Fragment>,
+    text: ({ content }) => content,
+    softbreak: () => '\n',
+    hardbreak: () => '\n',
+    strong: span(styles.strong),
+    em: span(styles.emphasis),
+    s: span(styles.struck),
+    code_inline: ({ key, content }) => (
+      <Span key={key} style={styles.code}>
+        {content}
+      </Span>
+    ),
+    fence: ({ key, content }) => (
+      <Text key={key} selectable variant="code" tone={tone} style={styles.fence}>
+        {content.replace(/\n$/, '')}
+      </Text>
+    ),
+    link: ({ key, attributes }, children) => (
+      <Span key={key} style={[styles.link, accent]} {...outsideLink(String(attributes.href))}>
+        {children.length > 0 ? children : String(attributes.href)}
+      </Span>
+    ),
+    blockquote: (node, children, parents) =>
+      block([styles.blocks, !isTooDeep(parents) && styles.quote])(node, children, parents, {}),
+    bullet_list: block(styles.list),
+    ordered_list: block(styles.list),
+    list_item: ({ key, index, markup }, children, parents) => {
+      const [list] = parents;
+      const marker = list?.type === 'ordered_list' ? `${Number(list.attributes.start ?? 1) + index}${markup}` : '•';
+      return (
+        <View key={key} style={!isTooDeep(parents) && styles.item}>
+          <Text variant="message" tone={tone} style={styles.marker}>
+            {marker}
+          </Text>
+          <View style={[styles.list, styles.itemContent]}>{children}</View>
+        </View>
+      );
+    },
+    person_mention: reference('person_mention'),
+    room_mention: reference('room_mention'),
+    room_link: reference('room_link'),
+  };
+}
+
+export const useMarkupStyles = makeStyles(({ colors, fonts, typography, space, radius, line }) => ({
+  blocks: { gap: space.sm },
+  strong: { fontFamily: fonts.semibold },
+  emphasis: { fontStyle: 'italic' },
+  struck: { textDecorationLine: 'line-through' },
+  code: { ...typography.code, backgroundColor: colors.codeTint, borderRadius: radius.xs, paddingHorizontal: space.xs },
+  fence: { padding: space.md, borderRadius: radius.sm, backgroundColor: colors.codeTint },
+  link: { textDecorationLine: 'underline' },
+  reference: { fontFamily: fonts.medium },
+  accent: { color: colors.accentText },
+  quote: { paddingLeft: space.md, borderLeftWidth: line.thick, borderColor: colors.fieldBorder },
+  list: { gap: space.xxs },
+  item: { flexDirection: 'row', gap: space.xs },
+  marker: { minWidth: space.lg },
+  itemContent: { flexShrink: 1 },
+}));

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '@/theme';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+interface SendButtonProps {
+  enabled: boolean;
+  onPress: () => void;
+}
+
+/** The round arrow at the end of the composer, filled once there is something to send. */
+export function SendButton({ enabled, onPress }: SendButtonProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  return (
+    <Touchable feedback="fade" aria-label={t('composer.send')} disabled={!enabled} onPress={onPress} style={styles.target}>
+      <View style={[styles.disc, enabled && styles.filled]}>
+        <Icon name="arrow-up" tone={enabled ? 'onInverse' : 'primary'} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, radius }) => {
+  const circle = { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' } as const;
+  return {
+    target: { ...circle, width: size.touch, height: size.touch },
+    disc: { ...circle, width: size.compact, height: size.compact },
+    filled: { backgroundColor: colors.inverse },
+  };
+});

@@ -1,0 +1,47 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { messageKey, type ShownMessage } from '@/sync/outbox/entry';
+
+/** A message, with what its neighbours decide about its look. */
+export interface TimelineRow {
+  key: string;
+  message: ShownMessage;
+  opensDay: boolean;
+  opensUnread: boolean;
+  opensGroup: boolean;
+  closesGroup: boolean;
+}
+
+interface RowOptions {
+  myId: string;
+  hasOlder: boolean;
+  /** The "New" divider goes above the first message from someone else past this `seq`. */
+  newAfter?: number;
+}
+
+const groupGapMs = 5 * 60_000;
+
+function continues(previous: ShownMessage, message: ShownMessage): boolean {
+  return (
+    previous.senderId === message.senderId &&
+    previous.kind !== 'system' &&
+    message.kind !== 'system' &&
+    Date.parse(message.createdAt) - Date.parse(previous.createdAt) < groupGapMs
+  );
+}
+
+export function buildRows(messages: ShownMessage[], { myId, hasOlder, newAfter = Infinity }: RowOptions): TimelineRow[] {
+  const firstUnread = messages.find(
+    ({ seq, senderId, kind, deletedAt }) => seq > newAfter && senderId !== myId && kind !== 'system' && !deletedAt,
+  );
+  const rows = messages.map((message, index) => {
+    const previous = messages[index - 1];
+    const opensDay = !previous || !isSameDay(previous.createdAt, message.createdAt);
+    const opensUnread = message === firstUnread;
+    return { message, opensDay, opensUnread, opensGroup: opensDay || opensUnread || !continues(previous, message) };
+  });
+  // The oldest message waits for the page before it, which may take its heading away and so move what is in view.
+  const waits = hasOlder && rows.length > 1 && !rows[0]?.opensUnread;
+  return rows
+    .map((row, index) => ({ ...row, key: messageKey(row.message), closesGroup: rows[index + 1]?.opensGroup ?? true }))
+    .slice(waits ? 1 : 0);
+}

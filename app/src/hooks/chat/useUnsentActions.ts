@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { notifyFailure } from '@/api/describeFailure';
+import { confirm } from '@/stores/confirmStore';
+import type { OutboxEntry } from '@/sync/outbox/entry';
+import { useEngine } from '../session/useWorkspace';
+
+interface UnsentActions {
+  retry: () => void;
+  /** Moves the text back into the composer, after whatever is there. */
+  takeBack: () => void;
+  discard: () => void;
+}
+
+/** What I can do with a message that the server refused. */
+export function useUnsentActions({ id, conversationId, action }: OutboxEntry): UnsentActions {
+  const { t } = useTranslation('chat');
+  const { outbox, drafts } = useEngine();
+
+  async function takeBack(): Promise<void> {
+    if (action.type !== 'send') return;
+    const place = { conversationId, threadId: action.content.threadId };
+    const draft = drafts.get(place);
+    await drafts.set({ ...draft, ...place, body: [draft?.body, action.content.body].filter(Boolean).join('\n') });
+    await outbox.discard(id);
+  }
+
+  async function discard(): Promise<void> {
+    const question = { title: t('discarding.title'), message: t('discarding.message') };
+    if (await confirm({ ...question, confirmLabel: t('message.discard'), destructive: true })) await outbox.discard(id);
+  }
+
+  return {
+    retry: () => void outbox.retry(id).catch(notifyFailure),
+    takeBack: () => void takeBack().catch(notifyFailure),
+    discard: () => void discard().catch(notifyFailure),
+  };
+}

@@ -1,0 +1,103 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import {
+  type ReactElement,
+  type Ref,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { View } from 'react-native';
+import { describeFailure, notifyFailure } from '@/api/describeFailure';
+import { JumpButton } from '@/components/chat/JumpButton';
+import { MessageList } from '@/components/chat/MessageList';
+import { PageEdge } from '@/components/chat/PageEdge';
+import { ErrorState } from '@/components/common/ErrorState';
+import { LoadingState } from '@/components/common/LoadingState';
+import { buildRows } from '@/hooks/chat/timelineRows';
+import { useLooking } from '@/hooks/chat/useLooking';
+import { useTimeline } from '@/hooks/chat/useTimeline';
+import { useUnread } from '@/hooks/chat/useUnread';
+import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
+import type { Place } from '@/sync/drafts';
+import { makeStyles } from '@/theme';
+
+export interface TimelineHandle {
+  showLatest(): void;
+}
+
+interface TimelineViewProps {
+  /** Must keep its identity. For another place, give the view another key. */
+  place: Place;
+  /** What stands above the very first message. */
+  start: ReactElement;
+  ref?: Ref<TimelineHandle>;
+}
+
+/** The messages of a conversation or a thread. It opens at the first unread one, and marks what is seen as read. */
+export function TimelineView({ place, start, ref }: TimelineViewProps): ReactElement {
+  const styles = useStyles();
+  const { readMarks } = useEngine();
+  const myId = useMyId();
+  const looking = useLooking();
+  const list = useRef<LegendListRef>(null);
+  const [atEnd, setAtEnd] = useState(true);
+  const [lowestKey, setLowestKey] = useState<string>();
+  // Each leap from an older stretch to the newest starts a new list, since the two share no row to hold on to.
+  const [leaps, setLeaps] = useState(0);
+  const { count, newAfter } = useUnread(place, looking && atEnd);
+  const [state, timeline] = useTimeline(place, newAfter === undefined ? null : newAfter + 1);
+  const { messages, loaded, hasOlder, hasNewer, error } = state;
+  const rows = useMemo(() => buildRows(messages, { myId, hasOlder, newAfter }), [messages, myId, hasOlder, newAfter]);
+  // The page that joins an older stretch to the newest is history too, so following starts only after it is in.
+  const hadNewer = useDeferredValue(hasNewer);
+
+  const lowestIndex = rows.findIndex(({ key }) => key === lowestKey);
+  const seenSeq = rows.findLast(({ message }, index) => index <= lowestIndex && message.seq > 0)?.message.seq;
+  useEffect(() => {
+    if (seenSeq) timeline.setFocus(atEnd ? null : seenSeq);
+  }, [timeline, atEnd, seenSeq]);
+  useEffect(() => {
+    if (looking && seenSeq) readMarks.markRead(place, seenSeq);
+  }, [readMarks, place, looking, seenSeq]);
+
+  async function showLatest(): Promise<void> {
+    if (!timeline.store.getState().hasNewer) return list.current?.scrollToEnd({ animated: false });
+    await timeline.goTo(null);
+    const outcome = timeline.store.getState();
+    if (outcome.hasNewer) notifyFailure(outcome.error);
+    else setLeaps((made) => made + 1);
+  }
+  useImperativeHandle(ref, () => ({ showLatest: () => void showLatest() }));
+
+  const reload = (): void => void timeline.reload();
+  const loadOlder = (): void => void timeline.loadOlder();
+  const loadNewer = (): void => void timeline.loadNewer();
+  if (!loaded && !error) return <LoadingState />;
+  if (!loaded && rows.length === 0) return <ErrorState message={describeFailure(error)} onRetry={reload} />;
+
+  const failed = error !== undefined;
+  const unreadIndex = leaps === 0 ? rows.findIndex((row) => row.opensUnread) : -1;
+  return (
+    <View style={styles.area}>
+      <MessageList
+        key={`${loaded}:${leaps}`}
+        listRef={list}
+        rows={rows}
+        startIndex={unreadIndex < 0 ? undefined : unreadIndex}
+        follow={!hasNewer && !hadNewer}
+        header={loaded && !hasOlder ? start : <PageEdge failed={failed} onRetry={loaded ? loadOlder : reload} />}
+        footer={hasNewer ? <PageEdge failed={failed} onRetry={loadNewer} /> : null}
+        onNearStart={loadOlder}
+        onNearEnd={loadNewer}
+        onAtEndChange={setAtEnd}
+        onLowestChange={setLowestKey}
+      />
+      {(hasNewer || !atEnd) && <JumpButton unreadCount={count} onPress={() => void showLatest()} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({ area: { flex: 1 } }));

@@ -1,0 +1,45 @@
+import { mayPostInRoom } from '@bpc/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '@/components/chat/Column';
+import { Notice } from '@/components/common/Notice';
+import { useConversation } from '@/hooks/messaging/useConversation';
+import { useMyId } from '@/hooks/session/useWorkspace';
+import type { Place } from '@/sync/drafts';
+import { makeStyles } from '@/theme';
+import { Composer } from './Composer';
+import { KeptDraft } from './KeptDraft';
+
+interface ComposerDockProps {
+  place: Place;
+  onSent: () => void;
+}
+
+/** The foot of a timeline: the composer, or the reason why I cannot post here. */
+export function ComposerDock({ place, onSent }: ComposerDockProps): ReactElement | null {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const conversation = useConversation(place.conversationId);
+  const myId = useMyId();
+  if (!conversation) return null;
+  const open = !conversation.archived && (Boolean(place.threadId) || mayPostInRoom(conversation, myId));
+  return (
+    <View style={{ paddingBottom: bottom }}>
+      <Column style={styles.dock}>
+        {open ? (
+          <Composer place={place} onSent={onSent} />
+        ) : (
+          <>
+            <KeptDraft place={place} />
+            <Notice message={t(conversation.archived ? 'composer.archived' : 'composer.announcement')} />
+          </>
+        )}
+      </Column>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ dock: { gap: space.sm, paddingBottom: space.lg } }));
