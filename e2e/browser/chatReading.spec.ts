@@ -1,0 +1,97 @@
+import { routes } from '@bpc/protocol';
+import { expect, type Page } from '@playwright/test';
+import { chatOn, roomOf } from '../support/chat';
+import { test } from '../support/fixtures';
+
+/** Headless pages are always visible, so this tells the app what a browser would. */
+function setVisibility(page: Page, state: DocumentVisibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  }, state);
+}
+
+test('older history loads without a jump, and news does not pull me from it', async ({ person, colleague }) => {
+  const ana = await person('Ana Silva');
+  const ben = await colleague('Ben Okafor');
+  const room = await roomOf(ana, ben);
+  await room.postNotes(ben, 80);
+  await ana.api(routes.markAllRead);
+  const chat = chatOn(ana.page);
+  let releaseOlder = () => {};
+  const released = new Promise<void>((resolve) => (releaseOlder = resolve));
+  await ana.page.route(/messages\?.*before=/, (route) => released.then(() => route.continue()));
+  await ana.page.goto(room.path);
+  await expect(chat.line('Note 80')).toBeInViewport();
+  await expect(chat.jump).toBeHidden();
+
+  const scrollToTop = () => chat.history.evaluate((list) => list.scrollTo(0, 0));
+  const top = async () => (await chat.line('Note 35').boundingBox())?.y;
+  await chat.history.hover();
+  await ana.page.mouse.wheel(0, -5000);
+  await expect(chat.history.getByLabel('Loading')).toBeInViewport({ ratio: 1 });
+  await expect(chat.line('Note 35')).toBeInViewport();
+  const before = await top();
+  releaseOlder();
+  await expect(chat.line('Note 30')).toBeAttached();
+  expect(await top()).toBeCloseTo(before!, 0);
+
+  await room.post(ben, 'News');
+  await expect(chat.jump).toHaveAccessibleName('Jump to latest, 1 unread');
+  expect(await top()).toBeCloseTo(before!, 0);
+  await scrollToTop();
+  await expect(chat.line('This is the start of Dispatch.')).toBeInViewport();
+  expect(await room.unreadOf(ana)).toBe(1);
+
+  await chat.send('Mine');
+  await expect(chat.line('Mine')).toBeInViewport();
+  await expect(chat.jump).toBeHidden();
+  await expect.poll(() => room.unreadOf(ana)).toBe(0);
+});
+
+test('a room opens at its first unread message, and only what I see is read', async ({ person, colleague }) => {
+  const ana = await person('Ana Silva');
+  const ben = await colleague('Ben Okafor');
+  const room = await roomOf(ana, ben);
+  await room.postNotes(ben, 95);
+  const chat = chatOn(ana.page);
+  await ana.page.goto(room.path);
+  await expect(chat.line('New')).toBeInViewport();
+  await expect(chat.line('Note 1')).toBeInViewport();
+  await expect.poll(() => room.unreadOf(ana)).toBeLessThan(95);
+  expect(await room.unreadOf(ana)).toBeGreaterThan(60);
+  await expect(chat.line('New')).toBeInViewport();
+
+  await chat.history.hover();
+  await expect(async () => {
+    await ana.page.mouse.wheel(0, 400);
+    await expect(chat.line('Note 60')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  expect(await room.unreadOf(ana)).toBeGreaterThan(0);
+
+  await chat.jump.click();
+  await expect(chat.line('Note 95')).toBeInViewport();
+  await expect.poll(() => room.unreadOf(ana)).toBe(0);
+  await room.post(ben, 'News');
+  await expect(chat.line('News')).toBeInViewport();
+});
+
+test('a hidden tab reads nothing, and reading clears the badge on my other device', async ({ team, colleague }) => {
+  const ana = await team.person('Ana Silva');
+  const ben = await colleague('Ben Okafor');
+  const room = await roomOf(ana, ben);
+  const other = await team.anotherDevice(ana);
+  const chat = chatOn(ana.page);
+  await ana.page.goto(room.path);
+  await expect(chat.line('You created the room')).toBeVisible();
+
+  await setVisibility(ana.page, 'hidden');
+  await room.post(ben, 'ping');
+  await expect(chat.line('ping')).toBeInViewport();
+  await expect(other.page.getByLabel('Messages, 1 unread')).toBeVisible();
+  expect(await room.unreadOf(ana)).toBe(1);
+
+  await setVisibility(ana.page, 'visible');
+  await expect(other.page.getByLabel('Messages, 1 unread')).toBeHidden();
+  await expect(chat.line('New')).toBeVisible();
+});
