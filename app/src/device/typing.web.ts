@@ -19,16 +19,17 @@ export function messageInputProps(send: () => void): object {
   };
 }
 
+function fit(field: HTMLElement | null): void {
+  const frame = field?.parentElement;
+  if (!field || !frame?.offsetHeight) return;
+  // The frame holds its height meanwhile, or the list above would grow for a moment and lose its place.
+  frame.style.height = `${frame.offsetHeight}px`;
+  field.style.height = '0';
+  field.style.height = `${field.scrollHeight}px`;
+  frame.style.height = '';
+}
+
 export function useFitToText(input: RefObject<HTMLElement | null>, text: string): void {
   const { width } = useWindowDimensions();
-  useLayoutEffect(() => {
-    const field = input.current;
-    const frame = field?.parentElement;
-    if (!field || !frame?.offsetHeight) return;
-    // The frame holds its height meanwhile, or the list above would grow for a moment and lose its place.
-    frame.style.height = `${frame.offsetHeight}px`;
-    field.style.height = '0';
-    field.style.height = `${field.scrollHeight}px`;
-    frame.style.height = '';
-  }, [input, text, width]);
+  useLayoutEffect(() => fit(input.current), [input, text, width]);
 }

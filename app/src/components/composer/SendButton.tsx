@@ -15,7 +15,13 @@ export function SendButton({ enabled, onPress }: SendButtonProps): ReactElement 
   const { t } = useTranslation('chat');
   const styles = useStyles();
   return (
-    <Touchable feedback="fade" aria-label={t('composer.send')} disabled={!enabled} onPress={onPress} style={styles.target}>
+    <Touchable
+      feedback="fade"
+      aria-label={t('composer.send')}
+      disabled={!enabled}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.disc, enabled && styles.filled]}>
         <Icon name="arrow-up" tone={enabled ? 'onInverse' : 'primary'} />
       </View>

@@ -5,7 +5,14 @@ import { buildRows } from './timelineRows';
 function said(...lines: [senderId: string, time: string, more?: Partial<ShownMessage>][]) {
   return lines.map(
     ([senderId, time, more], index) =>
-      ({ senderId, clientId: `${index}`, seq: index + 1, kind: 'text', createdAt: `2027-03-${time}`, ...more }) as ShownMessage,
+      ({
+        senderId,
+        clientId: `${index}`,
+        seq: index + 1,
+        kind: 'text',
+        createdAt: `2027-03-${time}`,
+        ...more,
+      }) as ShownMessage,
   );
 }
 

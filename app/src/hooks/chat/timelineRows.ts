@@ -29,7 +29,10 @@ function continues(previous: ShownMessage, message: ShownMessage): boolean {
   );
 }
 
-export function buildRows(messages: ShownMessage[], { myId, hasOlder, newAfter = Infinity }: RowOptions): TimelineRow[] {
+export function buildRows(
+  messages: ShownMessage[],
+  { myId, hasOlder, newAfter = Infinity }: RowOptions,
+): TimelineRow[] {
   const firstUnread = messages.find(
     ({ seq, senderId, kind, deletedAt }) => seq > newAfter && senderId !== myId && kind !== 'system' && !deletedAt,
   );

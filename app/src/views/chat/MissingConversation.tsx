@@ -33,7 +33,10 @@ export function MissingConversation({ conversationId, onBack }: MissingConversat
   const goTo = useGoTo();
   const { outbox, drafts } = useEngine();
   const check = useMembershipCheck(conversationId);
-  const entries = useStore(outbox.records.store, useShallow(() => outbox.entries(conversationId)));
+  const entries = useStore(
+    outbox.records.store,
+    useShallow(() => outbox.entries(conversationId)),
+  );
   const allDrafts = useStore(drafts.records.store);
   usePageTitle(t('title'));
   return (
