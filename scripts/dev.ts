@@ -39,6 +39,10 @@ front.listen(port, process.env.HOST || '127.0.0.1', () => {
     cwd: root,
     env: { PUBLIC_URL: `http://localhost:${port}`, ...process.env, HOST: '127.0.0.1', PORT: String(serverPort) },
   });
-  keep(tool('expo'), ['start', '--localhost', '--port', String(bundlerPort)], { cwd: appDir, env: expoEnvironment });
+  keep(tool('expo'), ['start', '--localhost', '--port', String(bundlerPort)], {
+    cwd: appDir,
+    // Otherwise Expo downloads its desktop debugger.
+    env: { ...expoEnvironment, EXPO_UNSTABLE_HEADLESS: '1' },
+  });
 });
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
