@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoStateType } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 /** True while the person is looking at the app. */
@@ -13,7 +13,7 @@ export function onFrontChange(listener: () => void): () => void {
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export function onNetworkChange(listener: () => void): () => void {
-  let last: string | undefined;
+  let last: NetInfoStateType | undefined;
   return NetInfo.addEventListener(({ type }) => {
     if (last !== undefined && type !== last) listener();
     last = type;

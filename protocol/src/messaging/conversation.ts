@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idField, positionField, timestampField } from '../fields';
+import { limits } from '../limits';
 import { messageSchema } from './message';
 
 export const notifySchema = z.enum(['all', 'mentions', 'off']);
@@ -31,6 +32,15 @@ export type ConversationInfo = z.infer<typeof conversationInfoSchema>;
 
 const countsSchema = z.object({ unreadCount: z.int(), mentionCount: z.int() });
 export type Counts = z.infer<typeof countsSchema>;
+
+export function totalCounts(parts: Counts[]): Counts {
+  const sum = (key: keyof Counts): number =>
+    Math.min(
+      limits.unreadCount,
+      parts.reduce((count, part) => count + part[key], 0),
+    );
+  return { unreadCount: sum('unreadCount'), mentionCount: sum('mentionCount') };
+}
 
 export const unreadThreadSchema = countsSchema.extend({ threadId: idField, readSeq: positionField });
 export type UnreadThread = z.infer<typeof unreadThreadSchema>;
@@ -71,4 +81,9 @@ export function mayPostInRoom(
   userId: string,
 ): boolean {
   return !conversation.announcement || conversation.ownerId === userId;
+}
+
+/** Anyone could join an open room, so any member may bring a colleague in. */
+export function mayAddMembers(room: Pick<ConversationInfo, 'open' | 'ownerId'>, userId: string): boolean {
+  return room.open || room.ownerId === userId;
 }

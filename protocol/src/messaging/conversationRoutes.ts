@@ -90,7 +90,7 @@ export const conversationRoutes = {
   addMembers: {
     method: 'POST',
     path: '/conversations/:id/members',
-    summary: 'Add people to a room that I own',
+    summary: 'Add people to a room that I own, or to an open room',
     params: idParams,
     body: z.object({ userIds: userIdsField.min(1, 'Choose someone to add.') }),
     response: conversationSchema,

@@ -1,13 +1,12 @@
 import {
   type Conversation,
   type ConversationInfo,
-  type Counts,
-  limits,
   mentionsPerson,
   type Message,
   type NewMessage,
   showsInRoom,
   type Standing,
+  totalCounts,
   type UnreadThread,
 } from '@bpc/protocol';
 
@@ -76,15 +75,6 @@ export function withChange(entry: Entry, message: NewMessage, userId: string): E
   return { ...entry, head, arrivals: [...entry.arrivals, arrival] };
 }
 
-function total(parts: Counts[]): Counts {
-  const sum = (key: keyof Counts): number =>
-    Math.min(
-      limits.unreadCount,
-      parts.reduce((count, part) => count + part[key], 0),
-    );
-  return { unreadCount: sum('unreadCount'), mentionCount: sum('mentionCount') };
-}
-
 /** The conversation as the screens show it: the server's counts, plus later arrivals, less what has been read. */
 export function present({ info, head, standing, arrivals, marks }: Entry): Conversation {
   const readSeq = Math.max(standing.readSeq, marks[info.id] ?? 0);
@@ -98,10 +88,18 @@ export function present({ info, head, standing, arrivals, marks }: Entry): Conve
     const one = { unreadCount: 1, mentionCount: Number(mention) };
     if (threadId) {
       const thread = threads.get(threadId) ?? { threadId, readSeq: seq - 1, unreadCount: 0, mentionCount: 0 };
-      threads.set(threadId, { ...thread, ...total([thread, one]) });
+      threads.set(threadId, { ...thread, ...totalCounts([thread, one]) });
     } else timelineParts.push(one);
   }
-  const timeline = total(timelineParts);
+  const timeline = totalCounts(timelineParts);
   const unreadThreads = [...threads.values()];
-  return { ...info, ...standing, ...head, ...total([timeline, ...unreadThreads]), readSeq, timeline, unreadThreads };
+  return {
+    ...info,
+    ...standing,
+    ...head,
+    ...totalCounts([timeline, ...unreadThreads]),
+    readSeq,
+    timeline,
+    unreadThreads,
+  };
 }

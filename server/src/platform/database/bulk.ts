@@ -1,30 +1,63 @@
-import { CompiledQuery, type Expression, type Insertable, type SqlBool, sql as fragment } from 'kysely';
+import {
+  CompiledQuery,
+  type Expression,
+  type Insertable,
+  sql as fragment,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
 import type { Handle, Transaction } from './database';
 import type { Tables } from './schema';
 
 /** Well under both databases' limits on parameters, for any of our tables. */
 const rowsPerStatement = 500;
 
-/** Inserts many rows of one shape. It writes the SQL itself, since building it per value costs a third of a send. */
-export async function insertRows<Table extends keyof Tables>(
+/** Writes the SQL for many rows of one shape itself, since building it value by value costs a third of a send. */
+async function runWithRows(
   { sql, engine }: Transaction,
-  table: Table,
-  rows: Insertable<Tables[Table]>[],
-  suffix = '',
+  rows: object[],
+  statement: (columns: string[], values: string) => string,
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
-  const head = `insert into "${table}" ("${columns.join('","')}") values `;
+  const quoted = columns.map((column) => `"${column}"`);
   for (let start = 0; start < rows.length; start += rowsPerStatement) {
-    const values: unknown[] = [];
+    const parameters: unknown[] = [];
     const tuples = rows.slice(start, start + rowsPerStatement).map((row) => {
       const marks = columns.map((column) => {
-        const position = values.push((row as Record<string, unknown>)[column]);
-        return engine === 'sqlite' ? '?' : `$${position}`;
+        const value = (row as Record<string, unknown>)[column];
+        const position = parameters.push(value);
+        return engine === 'sqlite' ? '?' : `$${position}${typeof value === 'number' ? '::integer' : ''}`;
       });
       return `(${marks.join()})`;
     });
-    await sql.executeQuery(CompiledQuery.raw(`${head}${tuples.join()} ${suffix}`, values));
+    await sql.executeQuery(CompiledQuery.raw(statement(quoted, `values ${tuples.join()}`), parameters));
   }
+}
+
+export function insertRows<Table extends keyof Tables>(
+  tx: Transaction,
+  table: Table,
+  rows: Insertable<Tables[Table]>[],
+  onConflict = '',
+): Promise<void> {
+  return runWithRows(
+    tx,
+    rows,
+    (columns, values) => `insert into "${table}" (${columns.join()}) ${values} ${onConflict}`,
+  );
+}
+
+/** Sets the given columns of each row, found by its id. */
+export function updateRows<Table extends keyof Tables>(
+  tx: Transaction,
+  table: Table,
+  rows: (Updateable<Tables[Table]> & { id: string })[],
+): Promise<void> {
+  return runWithRows(tx, rows, (columns, values) => {
+    const changes = columns.filter((column) => column !== '"id"').map((column) => `${column} = fresh.${column}`);
+    return `with fresh (${columns.join()}) as (${values})
+      update "${table}" set ${changes.join()} from fresh where "${table}".id = fresh.id`;
+  });
 }
 
 /** `column in (…)` with one parameter, so that a list of any length shares one prepared statement. */
@@ -32,4 +65,16 @@ export function among({ engine }: Handle, column: string, values: readonly strin
   return engine === 'sqlite'
     ? fragment<SqlBool>`${fragment.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
     : fragment<SqlBool>`${fragment.ref(column)} = any(${values})`;
+}
+
+export type Pair = readonly [string, string];
+
+/** The same for a key of two columns. */
+export function amongPairs({ engine }: Handle, [first, second]: Pair, pairs: Pair[]): Expression<SqlBool> {
+  const rows =
+    engine === 'sqlite'
+      ? // Without the casts, SQLite would use only the index's first column.
+        fragment`select cast(value ->> 0 as text), cast(value ->> 1 as text) from json_each(${JSON.stringify(pairs)})`
+      : fragment`select * from unnest(${pairs.map(([a]) => a)}::text[], ${pairs.map(([, b]) => b)}::text[])`;
+  return fragment<SqlBool>`(${fragment.ref(first)}, ${fragment.ref(second)}) in (${rows})`;
 }

@@ -52,6 +52,7 @@ export const createMessagingTables = (sql: Sql): Promise<void> =>
       body text not null,
       "threadId" text,
       "inRoom" integer not null,
+      countable integer not null,
       "quoteId" text,
       "pinnedAt" text,
       extras text,
@@ -61,7 +62,7 @@ export const createMessagingTables = (sql: Sql): Promise<void> =>
     );
     create unique index messages_once on messages ("senderId", "clientId");
     create index messages_by_rev on messages ("conversationId", rev);
-    create unique index messages_in_room on messages ("conversationId", seq) where "inRoom" = 1;
+    create index messages_in_room on messages ("conversationId", seq, countable, "senderId") where "inRoom" = 1;
     create index messages_in_thread on messages ("threadId", seq) where "threadId" is not null;
     create index messages_quoting on messages ("quoteId") where "quoteId" is not null;
     create index messages_pinned on messages ("conversationId", "pinnedAt") where "pinnedAt" is not null;

@@ -1,0 +1,53 @@
+import type { Conversation, ConversationInfo } from '@bpc/protocol';
+import type { Database } from '../../../platform/database/database';
+import { notFound } from '../../../platform/refusals';
+import { requireMember } from '../access';
+import { findPreviews } from '../messages/store';
+import { findStandings } from '../unread/standings';
+import { conversationIdsOf, findConversations, findHeads, findMembers, findRooms, type Member, toInfo } from './store';
+
+/** Conversations as one person sees them. */
+export class Listing {
+  constructor(private readonly database: Database) {}
+
+  /** All of a person's conversations, or one of them. Counts and heads come from the same moment. */
+  list(userId: string, conversationId?: string): Promise<Conversation[]> {
+    return this.database.snapshot(async (db) => {
+      const standings = await findStandings(db, { userIds: [userId], conversationId });
+      const ids = standings.map(({ standing }) => standing.conversationId);
+      const rows = new Map((await findConversations(db, ids)).map((row) => [row.id, row]));
+      const previews = new Map((await findPreviews(db, ids)).map((message) => [message.conversationId, message]));
+      return standings
+        .flatMap(({ standing }) => {
+          const row = rows.get(standing.conversationId);
+          if (!row) return [];
+          const { lastSeq, lastActivityAt } = row;
+          return { ...toInfo(row), ...standing, lastSeq, lastActivityAt, lastMessage: previews.get(row.id) ?? null };
+        })
+        .sort((a, b) => Date.parse(b.lastActivityAt) - Date.parse(a.lastActivityAt));
+    });
+  }
+
+  async get(userId: string, conversationId: string): Promise<Conversation> {
+    const [conversation] = await this.list(userId, conversationId);
+    if (!conversation) throw notFound('conversation');
+    return conversation;
+  }
+
+  ids(userId: string): Promise<string[]> {
+    return conversationIdsOf(this.database, userId);
+  }
+
+  heads(userId: string): ReturnType<typeof findHeads> {
+    return findHeads(this.database, userId);
+  }
+
+  async members(userId: string, conversationId: string): Promise<Member[]> {
+    await requireMember(this.database, conversationId, userId);
+    return findMembers(this.database, conversationId);
+  }
+
+  async openRooms(orgId: string): Promise<ConversationInfo[]> {
+    return (await findRooms(this.database, orgId, 'open')).map(toInfo);
+  }
+}

@@ -1,0 +1,115 @@
+import type { ConversationInfo } from '@bpc/protocol';
+import { among, insertRows, updateRows } from '../../../platform/database/bulk';
+import type { Handle, Transaction } from '../../../platform/database/database';
+import type { ConversationRow, MembershipRow } from '../tables';
+
+export function toInfo(row: ConversationRow): ConversationInfo {
+  const { id, orgId, kind, name, description, ownerId, memberCount, pinnedCount, version } = row;
+  return {
+    ...{ id, orgId, kind, name, description, ownerId, memberCount, pinnedCount, version },
+    archived: row.archived === 1,
+    open: row.open === 1,
+    autoJoin: row.autoJoin === 1,
+    announcement: row.announcement === 1,
+    memberIds: row.directKey?.split(',') ?? [],
+  };
+}
+
+export function findConversations(db: Handle, ids: string[]): Promise<ConversationRow[]> {
+  return db.sql
+    .selectFrom('conversations')
+    .selectAll()
+    .where(among(db, 'id', ids))
+    .execute();
+}
+
+/** On SQLite, the transaction already holds the only write lock. */
+export function lockConversations(tx: Transaction, ids: string[]): Promise<ConversationRow[]> {
+  if (tx.engine === 'sqlite') return findConversations(tx, ids);
+  return tx.sql
+    .selectFrom('conversations')
+    .selectAll()
+    .where(among(tx, 'id', ids))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+/** Stores a conversation and returns its id, or the id of the direct chat that its people already have. */
+export async function insertConversation({ sql }: Transaction, row: ConversationRow): Promise<string> {
+  await sql
+    .insertInto('conversations')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  if (!row.directKey) return row.id;
+  const chat = sql.selectFrom('conversations').select('id').where('directKey', '=', row.directKey);
+  return (await chat.executeTakeFirstOrThrow()).id;
+}
+
+export async function saveConversation({ sql }: Transaction, { id, ...columns }: ConversationRow): Promise<void> {
+  await sql.updateTable('conversations').set(columns).where('id', '=', id).execute();
+}
+
+export function saveHeads(tx: Transaction, rows: ConversationRow[]): Promise<void> {
+  const heads = rows.map(({ id, rev, lastSeq, previewSeq, lastActivityAt }) => ({
+    id,
+    rev,
+    lastSeq,
+    previewSeq,
+    lastActivityAt,
+  }));
+  return updateRows(tx, 'conversations', heads);
+}
+
+/** An organisation's unarchived rooms that are open, or that new people join. */
+export function findRooms({ sql }: Handle, orgId: string, trait: 'open' | 'autoJoin'): Promise<ConversationRow[]> {
+  return sql
+    .selectFrom('conversations')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('kind', '=', 'room')
+    .where('archived', '=', 0)
+    .where(trait, '=', 1)
+    .execute();
+}
+
+export async function conversationIdsOf({ sql }: Handle, userId: string): Promise<string[]> {
+  const rows = await sql.selectFrom('memberships').select('conversationId').where('userId', '=', userId).execute();
+  return rows.map(({ conversationId }) => conversationId);
+}
+
+export function findHeads(
+  { sql }: Handle,
+  userId: string,
+): Promise<(Pick<ConversationRow, 'id' | 'rev' | 'version'> & { stamp: number })[]> {
+  return sql
+    .selectFrom('memberships')
+    .innerJoin('conversations', 'conversations.id', 'memberships.conversationId')
+    .select(['id', 'rev', 'version', 'stamp'])
+    .where('userId', '=', userId)
+    .execute();
+}
+
+export type Member = Pick<MembershipRow, 'userId' | 'joinedAt'>;
+
+/** Longest-standing first. */
+export function findMembers({ sql }: Handle, conversationId: string): Promise<Member[]> {
+  return sql
+    .selectFrom('memberships')
+    .select(['userId', 'joinedAt'])
+    .where('conversationId', '=', conversationId)
+    .orderBy('joinSeq')
+    .orderBy('userId')
+    .execute();
+}
+
+export function insertMemberships(tx: Transaction, rows: MembershipRow[]): Promise<void> {
+  return insertRows(tx, 'memberships', rows);
+}
+
+export async function deleteMembership({ sql }: Transaction, conversationId: string, userId: string): Promise<void> {
+  for (const table of ['memberships', 'follows'] as const) {
+    await sql.deleteFrom(table).where('conversationId', '=', conversationId).where('userId', '=', userId).execute();
+  }
+}

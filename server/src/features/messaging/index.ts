@@ -1,0 +1,12 @@
+import type { Api } from '../../platform/http/api';
+import type { Sockets } from '../../platform/realtime/sockets';
+import { serveConversations } from './conversations/routes';
+import { serveMessages } from './messages/routes';
+import type { Messaging } from './messaging';
+import { serveReading } from './unread/routes';
+
+export { createMessaging, type Messaging } from './messaging';
+
+export function serveMessaging(messaging: Messaging, api: Api, sockets: Sockets): void {
+  for (const serve of [serveConversations, serveMessages, serveReading]) serve(messaging, api, sockets);
+}

@@ -1,0 +1,116 @@
+import {
+  findMentions,
+  mayPostInRoom,
+  type Mentions,
+  type Message,
+  Refusal,
+  type SendMessage,
+  showsInRoom,
+} from '@bpc/protocol';
+import type { Pair } from '../../../platform/database/bulk';
+import { notFound } from '../../../platform/refusals';
+import { checkMembers, type IsMember, requireUnarchived } from '../access';
+import { toInfo } from '../conversations/store';
+import type { Ledger } from '../ledger';
+import { impliedFollowers, ThreadUpdates } from '../threads/threadUpdates';
+import { mentionExtras, quoteOf, requireContent } from './content';
+import { findByClientIds, findMessages } from './store';
+
+export interface Post extends SendMessage {
+  senderId: string;
+}
+
+/** What a batch needs to know, fetched in a few queries however many posts it has. */
+interface Facts {
+  ledger: Ledger;
+  isMember: IsMember;
+  /** Messages by sender and `clientId`, so that a repeat gets the first answer. */
+  posted: Map<string, Message>;
+  /** Thread roots and quoted messages. */
+  referenced: Map<string, Message>;
+  threads: ThreadUpdates;
+}
+
+const repeatKey = ({ senderId, clientId }: Pick<Post, 'senderId' | 'clientId'>): string => senderId + clientId;
+
+async function gatherFacts(ledger: Ledger, posts: Post[], mentions: Mentions[]): Promise<Facts> {
+  const { tx } = ledger;
+  // A quote's source is locked too, so that deleting it cannot miss a copy that is being made.
+  const sources = await findMessages(
+    tx,
+    posts.flatMap(({ quoteId }) => quoteId ?? []),
+  );
+  await ledger.lock([...posts, ...sources].map(({ conversationId }) => conversationId));
+
+  const referencedIds = posts.flatMap(({ threadId, quoteId }) => [threadId ?? [], quoteId ?? []].flat());
+  const referenced = new Map((await findMessages(tx, referencedIds)).map((message) => [message.id, message]));
+  const pairs: Pair[] = [];
+  const roots: Message[] = [];
+  posts.forEach(({ conversationId, senderId, threadId, quoteId }, index) => {
+    const root = threadId ? referenced.get(threadId) : undefined;
+    const source = quoteId ? referenced.get(quoteId) : undefined;
+    pairs.push([conversationId, senderId]);
+    for (const userId of mentions[index]?.userIds ?? []) pairs.push([conversationId, userId]);
+    if (source) pairs.push([source.conversationId, senderId]);
+    if (root?.conversationId !== conversationId) return;
+    roots.push(root);
+    for (const userId of impliedFollowers(root, ledger.conversation(conversationId)))
+      pairs.push([conversationId, userId]);
+  });
+  const isMember = await checkMembers(tx, pairs);
+  const earlier = await findByClientIds(
+    tx,
+    posts.map(({ senderId, clientId }) => [senderId, clientId]),
+  );
+  const posted = new Map(earlier.map((message) => [repeatKey(message), message]));
+  return { ledger, isMember, posted, referenced, threads: await ThreadUpdates.open(ledger, roots, isMember) };
+}
+
+function accept({ ledger, isMember, posted, referenced, threads }: Facts, post: Post, mentions: Mentions): Message {
+  const { conversationId, senderId, clientId, body, threadId = null, quoteId } = post;
+  const first = posted.get(repeatKey(post));
+  if (first?.conversationId === conversationId) return first;
+  if (!isMember(conversationId, senderId)) throw notFound('conversation');
+  if (first) throw new Refusal('conflict', 'This clientId already names a message in another conversation.');
+  const conversation = ledger.conversation(conversationId);
+  requireUnarchived(conversation);
+  if (post.attachmentIds.length > 0) throw notFound('file');
+
+  const root = threadId ? referenced.get(threadId) : undefined;
+  if (threadId && root?.conversationId !== conversationId) throw notFound('thread');
+  if (root && (root.threadId || root.kind === 'system'))
+    throw new Refusal('invalid', 'This message cannot have a thread.');
+  const source = quoteId ? referenced.get(quoteId) : undefined;
+  if (quoteId && !(source && isMember(source.conversationId, senderId))) throw notFound('quoted message');
+
+  const draft = {
+    ...{ senderId, clientId, kind: 'text' as const, body, threadId },
+    ...mentionExtras(mentions, (userId) => isMember(conversationId, userId)),
+    alsoToRoom: (root && post.alsoToRoom) || undefined,
+    quote: source && quoteOf(source),
+  };
+  requireContent(draft);
+  if (conversation.announcement && showsInRoom(draft) && !mayPostInRoom(toInfo(conversation), senderId)) {
+    throw new Refusal('forbidden', 'Only the owner posts in an announcement room. You can reply in a thread.');
+  }
+  const message = ledger.append(conversation, draft);
+  if (root) threads.addReply(root, message);
+  posted.set(repeatKey(message), message);
+  return message;
+}
+
+/** Stores the posts that may be stored. Each gets its message, or the reason why not. */
+export async function postBatch(ledger: Ledger, posts: Post[]): Promise<(Message | Refusal)[]> {
+  const mentions = posts.map(({ body }) => findMentions(body));
+  const facts = await gatherFacts(ledger, posts, mentions);
+  const outcomes = posts.map((post, index) => {
+    try {
+      return accept(facts, post, mentions[index] as Mentions);
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  });
+  await facts.threads.save();
+  return outcomes;
+}

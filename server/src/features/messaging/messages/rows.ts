@@ -1,0 +1,56 @@
+import { type Message, type MessageExtras, messageExtrasSchema, showsInRoom } from '@bpc/protocol';
+import { flag } from '../../../platform/database/schema';
+import type { MentionRow, MessageRow } from '../tables';
+
+/** The `target` of a mention of everyone. */
+export const wholeRoom = 'room';
+
+const extraKeys = Object.keys(messageExtrasSchema.shape) as (keyof MessageExtras)[];
+
+export function toMessage(row: MessageRow): Message {
+  return {
+    id: row.id,
+    conversationId: row.conversationId,
+    senderId: row.senderId,
+    clientId: row.clientId,
+    seq: row.seq,
+    rev: row.rev,
+    kind: row.kind,
+    state: 'sent',
+    body: row.body,
+    attachmentIds: [],
+    threadId: row.threadId,
+    createdAt: row.createdAt,
+    editedAt: row.editedAt,
+    deletedAt: row.deletedAt,
+    ...(row.extras === null ? undefined : (JSON.parse(row.extras) as MessageExtras)),
+  };
+}
+
+export function toRow(message: Message): MessageRow {
+  const extras = extraKeys.filter((key) => message[key] !== undefined).map((key) => [key, message[key]]);
+  return {
+    id: message.id,
+    conversationId: message.conversationId,
+    senderId: message.senderId,
+    clientId: message.clientId,
+    seq: message.seq,
+    rev: message.rev,
+    kind: message.kind,
+    body: message.body,
+    threadId: message.threadId,
+    inRoom: flag(showsInRoom(message)),
+    countable: flag(message.kind !== 'system' && !message.deletedAt),
+    quoteId: message.quote?.id ?? null,
+    pinnedAt: message.pin?.at ?? null,
+    extras: extras.length > 0 ? JSON.stringify(Object.fromEntries(extras)) : null,
+    createdAt: message.createdAt,
+    editedAt: message.editedAt,
+    deletedAt: message.deletedAt,
+  };
+}
+
+/** A mention of the room stands for everyone, so each message counts once for each person. */
+export function toMentionRows({ id, conversationId, seq, mentionIds = [], mentionsRoom }: Message): MentionRow[] {
+  return (mentionsRoom ? [wholeRoom] : mentionIds).map((target) => ({ conversationId, target, seq, messageId: id }));
+}

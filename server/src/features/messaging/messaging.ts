@@ -1,0 +1,43 @@
+import type { Platform } from '../../platform/platform';
+import type { Accounts } from '../accounts';
+import { Listing } from './conversations/listing';
+import { Members } from './conversations/members';
+import { Rooms } from './conversations/rooms';
+import { Ledgers } from './ledger';
+import { History } from './messages/history';
+import { Posting } from './messages/posting';
+import { Revisions } from './messages/revisions';
+import { MessagingSignals } from './signals';
+import { Threads } from './threads/threads';
+import { Reading } from './unread/reading';
+
+export interface Messaging {
+  signals: MessagingSignals;
+  listing: Listing;
+  rooms: Rooms;
+  members: Members;
+  posting: Posting;
+  history: History;
+  revisions: Revisions;
+  threads: Threads;
+  reading: Reading;
+}
+
+export function createMessaging(platform: Platform, accounts: Accounts): Messaging {
+  const { database, realtime } = platform;
+  const signals = new MessagingSignals();
+  const ledgers = new Ledgers(platform, signals);
+  const members = new Members(ledgers, realtime, accounts, signals);
+  const reading = new Reading(platform, ledgers, signals);
+  return {
+    signals,
+    members,
+    reading,
+    listing: new Listing(database),
+    rooms: new Rooms(ledgers, members, accounts),
+    posting: new Posting(platform, ledgers),
+    history: new History(database),
+    revisions: new Revisions(ledgers),
+    threads: new Threads(database, ledgers, reading),
+  };
+}

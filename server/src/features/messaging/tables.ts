@@ -1,0 +1,88 @@
+import type { ConversationInfo, Message, Notify } from '@bpc/protocol';
+import type { Flag } from '../../platform/database/schema';
+
+export interface ConversationRow {
+  id: string;
+  orgId: string;
+  kind: ConversationInfo['kind'];
+  /** A direct chat's members, sorted and joined by commas, which makes it the only chat of that set. */
+  directKey: string | null;
+  name: string | null;
+  description: string | null;
+  ownerId: string | null;
+  archived: Flag;
+  open: Flag;
+  autoJoin: Flag;
+  announcement: Flag;
+  memberCount: number;
+  pinnedCount: number;
+  version: number;
+  rev: number;
+  lastSeq: number;
+  /** The newest message in the timeline that is not a system line, or 0. */
+  previewSeq: number;
+  lastActivityAt: string;
+}
+
+export interface MembershipRow {
+  conversationId: string;
+  userId: string;
+  joinedAt: string;
+  /** The conversation's last place on joining, which orders members without trusting a clock. */
+  joinSeq: number;
+  notify: Notify;
+  favourite: Flag;
+  readSeq: number;
+  lastReadAt: string;
+  stamp: number;
+}
+
+export interface MessageRow {
+  id: string;
+  conversationId: string;
+  senderId: string;
+  clientId: string;
+  seq: number;
+  rev: number;
+  kind: Message['kind'];
+  body: string;
+  threadId: string | null;
+  /** It shows in the conversation's own timeline. */
+  inRoom: Flag;
+  /** It can be unread: it is neither deleted nor a system line. */
+  countable: Flag;
+  quoteId: string | null;
+  pinnedAt: string | null;
+  /** `MessageExtras` as JSON. */
+  extras: string | null;
+  createdAt: string;
+  editedAt: string | null;
+  deletedAt: string | null;
+}
+
+export interface MentionRow {
+  conversationId: string;
+  /** A user's id, or `room`. */
+  target: string;
+  seq: number;
+  messageId: string;
+}
+
+export interface FollowRow {
+  threadId: string;
+  userId: string;
+  conversationId: string;
+  /** 0 records an unfollow, so that the next reply does not undo it. */
+  following: Flag;
+  readSeq: number;
+}
+
+declare module '../../platform/database/schema' {
+  interface Tables {
+    conversations: ConversationRow;
+    memberships: MembershipRow;
+    messages: MessageRow;
+    mentions: MentionRow;
+    follows: FollowRow;
+  }
+}

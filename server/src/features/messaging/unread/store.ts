@@ -1,0 +1,77 @@
+import { type Message, showsInRoom } from '@bpc/protocol';
+import type { Updateable } from 'kysely';
+import type { Handle, Transaction } from '../../../platform/database/database';
+import type { MembershipRow } from '../tables';
+
+export interface Seat {
+  conversationId: string;
+  userId: string;
+}
+
+export async function findMark(
+  { sql }: Handle,
+  { conversationId, userId }: Seat,
+): Promise<{ readSeq: number; lastSeq: number } | undefined> {
+  return sql
+    .selectFrom('memberships')
+    .innerJoin('conversations', 'conversations.id', 'memberships.conversationId')
+    .select(['readSeq', 'lastSeq'])
+    .where('conversationId', '=', conversationId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
+/** Changes a membership and raises its stamp. `ifReadBelow` keeps a mark from moving back in a race. */
+export async function updateMembership(
+  { sql }: Transaction,
+  { conversationId, userId }: Seat,
+  changes: Updateable<MembershipRow>,
+  ifReadBelow?: number,
+): Promise<void> {
+  await sql
+    .updateTable('memberships')
+    .set((row) => ({ ...changes, stamp: row('stamp', '+', 1) }))
+    .where('conversationId', '=', conversationId)
+    .where('userId', '=', userId)
+    .$if(ifReadBelow !== undefined, (query) => query.where('readSeq', '<', ifReadBelow ?? 0))
+    .execute();
+}
+
+/** Moves the marks of one followed thread, or of all that have something new, and says whether any moved. */
+export async function advanceThreadMarks(
+  { sql }: Transaction,
+  { conversationId, userId }: Seat,
+  threadId: string | undefined,
+  readSeq: number,
+): Promise<boolean> {
+  const marks = sql
+    .updateTable('follows')
+    .set({ readSeq })
+    .where('userId', '=', userId)
+    .where('conversationId', '=', conversationId)
+    .where('readSeq', '<', readSeq)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('messages')
+          .select('seq')
+          .whereRef('messages.threadId', '=', 'follows.threadId')
+          .whereRef('messages.seq', '>', 'follows.readSeq'),
+      ),
+    );
+  const { numUpdatedRows } = await (threadId ? marks.where('threadId', '=', threadId) : marks).executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** The members whose counts a message is, or would be, part of. */
+export async function findYetToRead({ sql }: Handle, message: Message): Promise<string[]> {
+  const { conversationId, threadId, seq } = message;
+  const rows = await (showsInRoom(message)
+    ? sql
+        .selectFrom('memberships')
+        .select('userId')
+        .where('conversationId', '=', conversationId)
+        .where('readSeq', '<', seq)
+        .execute()
+    : sql.selectFrom('follows').select('userId').where('threadId', '=', threadId).where('readSeq', '<', seq).execute());
+  return rows.map(({ userId }) => userId);
+}
