@@ -41,6 +41,20 @@ export default defineConfig(
   typedBy(['app/**/*.{ts,tsx}'], 'app/tsconfig.lint.json'),
   typedBy(['e2e/**/*.ts'], 'e2e/tsconfig.json'),
   { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    // Metro bundles all that an index exports, used or not.
+    files: ['{app,protocol}/src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...['date-fns', '@expo/vector-icons', '@expo-google-fonts/lexend'].map((name) => ({
+          name,
+          message: 'Import what you need by its own path.',
+          allowTypeImports: true,
+        })),
+      ],
+    },
+  },
   { files: ['app/**/*.tsx'], ignores: tests, rules: { 'no-restricted-syntax': ['error', ...untranslatedText] } },
   {
     // Tests need no annotations, so their values may be untyped.
