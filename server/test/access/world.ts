@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { routes } from '@bpc/protocol';
+import type { TestServer } from '../support';
+
+export type World = Awaited<ReturnType<typeof createWorld>>;
+
+/** An organisation with something to keep to itself, and the strangers who try to get at it. */
+export async function createWorld(server: TestServer) {
+  const unique = (label: string) => `${label} ${randomUUID()}`;
+  const org = await server.createOrg({ name: unique('Acme') });
+  const owner = await server.addPerson(org, unique('Owner'), { role: 'admin' });
+  const member = await server.addPerson(org, unique('Member'));
+  /** Someone for the owner to add or write to, who is not one of the strangers. */
+  const newcomer = await server.addPerson(org, unique('Newcomer'));
+  const spareDevice = await server.addDevice(owner);
+
+  const createRoom = (open: boolean) =>
+    owner.call(routes.createConversation, {
+      body: { kind: 'room', name: unique('Room'), memberIds: [member.id], open },
+    });
+  const [room, openRoom] = [await createRoom(false), await createRoom(true)];
+  const post = (threadId?: string) =>
+    owner.call(routes.postMessage, { params: { id: room.id }, body: { body: unique('Text'), threadId } });
+  const message = await post();
+  const reply = await post(message.id);
+  await owner.call(routes.pinMessage, { params: { id: message.id } });
+  await owner.call(routes.addReaction, { params: { id: message.id, emoji: '👍' } });
+
+  const roomSecrets = [room.id, room.name!, message.id, message.body, reply.id, reply.body, owner.deviceId];
+  const orgSecrets = [...roomSecrets, org.id, org.name, owner.id, owner.email, member.id, openRoom.id, openRoom.name!];
+  const strangers = {
+    signedOut: { client: server.anonymous, secrets: orgSecrets },
+    colleague: { client: await server.addPerson(org, 'Colleague'), secrets: roomSecrets },
+    administrator: { client: await server.addPerson(org, 'Administrator', { role: 'admin' }), secrets: roomSecrets },
+    foreigner: {
+      client: await server.addPerson(await server.createOrg(), 'Foreigner', { role: 'admin' }),
+      secrets: orgSecrets,
+    },
+  };
+  return { owner, member, newcomer, spareDevice, room, openRoom, message, strangers };
+}
