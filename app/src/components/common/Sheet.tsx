@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '@/device/keyboard';
+import { modalAnimation } from '@/device/modalAnimation';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { useReducedMotion } from '@/hooks/shell/useReducedMotion';
 import { makeStyles } from '@/theme';
@@ -31,7 +32,7 @@ export function Sheet({ visible, title, onClose, children, tall }: SheetProps): 
       navigationBarTranslucent
       visible={visible}
       aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={useReducedMotion() ? 'none' : modalAnimation}
       onRequestClose={onClose}
     >
       <AboveKeyboard style={[styles.scrim, wide && styles.scrimWide, { paddingTop: top }]}>

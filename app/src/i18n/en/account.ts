@@ -12,7 +12,7 @@ export const account = {
     serverInvalid: 'Enter an address, such as chat.example.com.',
     changeServer: 'Change server',
     continue: 'Continue',
-    noAccount: 'No account yet? Ask your administrator for an invitation.',
+    noAccount: 'New here? Ask your administrator for a link.',
     expired: 'Your session has ended. Sign in again, and any unsent messages will go out.',
     revoked: 'This device was signed out.',
     unfinished: 'Sign-in did not finish',
