@@ -4,6 +4,7 @@ import type { Place } from './drafts';
 import type { SyncEngine } from './engine';
 import type { Stretch, TimelineId } from './history/history';
 import type { HistoryKeeper, Viewer } from './history/historyKeeper';
+import type { Span } from './history/spans';
 import { type OutboxEntry, type ShownMessage, showUnsent, withUnsentChange } from './outbox/entry';
 
 export interface TimelineState {
@@ -41,12 +42,16 @@ export class Timeline implements Viewer {
 
   /** Starts following changes, and returns a function that stops. */
   open(): () => void {
-    const { histories, outbox, link } = this.engine;
-    this.keeper = histories.keep(this.place.conversationId);
+    const { histories, outbox, link, conversations } = this.engine;
+    const { conversationId } = this.place;
+    this.keeper = histories.keep(conversationId);
     this.keeper.viewers.add(this);
     const stops = [
       outbox.records.store.subscribe(() => this.historyChanged()),
       link.on('ready', () => void this.reload()),
+      conversations.store.subscribe(({ byId }, before) => {
+        if (byId.has(conversationId) && !before.byId.has(conversationId)) void this.reload();
+      }),
     ];
     this.historyChanged();
     return () => {
@@ -76,14 +81,12 @@ export class Timeline implements Viewer {
     this.historyChanged();
   }
 
-  async loadOlder(): Promise<void> {
-    const span = this.stretch()?.span;
-    if (span?.fromSeq) await this.load({ before: span.fromSeq });
+  loadOlder(): Promise<void> {
+    return this.extend('fromSeq', (before) => (before > 0 ? { before } : undefined));
   }
 
-  async loadNewer(): Promise<void> {
-    const beyond = this.stretch()?.span.toSeq;
-    if (typeof beyond === 'number') await this.load({ beyond });
+  loadNewer(): Promise<void> {
+    return this.extend('toSeq', (beyond) => ({ beyond }));
   }
 
   /** Fetches the part in view if it is not held, as after an error. */
@@ -91,6 +94,14 @@ export class Timeline implements Viewer {
     await this.loading;
     if (this.stretch()) this.store.setState({ error: undefined });
     else await this.load(this.focus === null ? {} : { around: this.focus });
+  }
+
+  /** Loads the page past one end of the stretch, unless the load that is under way turns out to be that one. */
+  private async extend(end: keyof Span, positionAt: (seq: number) => Position | undefined): Promise<void> {
+    const seq = this.stretch()?.span[end];
+    await this.loading;
+    const position = typeof seq === 'number' && seq === this.stretch()?.span[end] && positionAt(seq);
+    if (position) await this.load(position);
   }
 
   private load(position: Position): Promise<void> {

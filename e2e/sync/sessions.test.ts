@@ -1,0 +1,115 @@
+import { routes } from '@bpc/protocol';
+import { expect, test } from 'vitest';
+import { day, hour } from '../../server/src/platform/clock';
+import { TestClock } from '../../server/test/support';
+import { appOf, bodies, openOffice, post, rows, until } from './support';
+
+// The server's clock is days away from the device's, so each of these also runs with a wrong device clock.
+async function openWithClock() {
+  const clock = new TestClock();
+  return { clock, ...(await openOffice({ clock })) };
+}
+
+const isRefresh = (request: string) => request === 'POST /auth/token';
+
+test('an expired token, two tabs and a lost refresh reply sign nobody out', async () => {
+  const { clock, server, ana } = await openWithClock();
+  const one = await appOf(server, ana);
+  const { network } = one.device;
+  const tabs = [one, await one.device.launch()];
+  const whoAmI = async (tab: typeof one) => (await tab.workspace!.api.call(routes.getMe)).user.id;
+  await whoAmI(tabs[1]);
+
+  clock.advance(hour);
+  network.requests.length = 0;
+  const answers = await Promise.all(tabs.flatMap((tab) => Array.from({ length: 5 }, () => whoAmI(tab))));
+  expect(new Set(answers)).toEqual(new Set([ana.id]));
+  expect(network.requests.filter(isRefresh)).toHaveLength(2);
+
+  network.mishap = (request) => (isRefresh(request) ? 'lost reply' : undefined);
+  clock.advance(hour);
+  await expect(whoAmI(one)).rejects.toThrow('could not be reached');
+  clock.advance(hour);
+  network.mishap = () => undefined;
+  expect(await Promise.all(tabs.map(whoAmI))).toEqual([ana.id, ana.id]);
+});
+
+test('starting with an expired token behind a failing gateway is offline, not signed out', async () => {
+  const { clock, server, ana, ben, room } = await openWithClock();
+  await post(ben, room, 'cached');
+  const first = await appOf(server, ana);
+  await first.open(room);
+  await first.goOffline();
+  await first.send(room, 'queued');
+  await first.quit();
+
+  clock.advance(day);
+  first.device.network.mend();
+  first.device.network.mishap = () => 'bad gateway';
+  const app = await first.device.launch();
+  await until(app.engine.link.store, ({ status }) => status === 'offline');
+  const timeline = await app.open(room);
+  expect(rows(timeline)).toEqual(['cached', 'queued [pending]']);
+
+  app.device.network.mishap = () => undefined;
+  await app.goOnline();
+  await expect.poll(() => rows(timeline)).toEqual(['cached', 'queued']);
+});
+
+test('a message queued when a session ends waits for its author, unseen by the next person', async () => {
+  const { clock, server, ana, ben, room } = await openWithClock();
+  const app = await appOf(server, ana);
+  await app.goOffline();
+  await app.send(room, 'from Ana');
+  await app.engine.drafts.set({ conversationId: room, body: 'half a thought' });
+  clock.advance(1000 * day);
+  app.device.network.mend();
+  app.engine.link.reconnect();
+  await until(app.session.store, ({ workspace }) => !workspace);
+  expect(app.session.store.getState().endedBecause).toBe('expired');
+
+  const [anaAgain, benAgain] = [await server.addDevice(ana), await server.addDevice(ben)];
+  await app.signIn((await server.addDevice(ben)).tokens);
+  await app.send(room, 'from Ben');
+  await app.drained();
+  expect(rows(await app.open(room))).toEqual(['from Ben']);
+  expect(app.engine.drafts.get({ conversationId: room })).toBeUndefined();
+  await app.session.signOut();
+
+  await app.signIn(anaAgain.tokens);
+  await app.drained();
+  expect(await bodies(benAgain, room)).toEqual(['from Ben', 'from Ana']);
+  expect(app.engine.drafts.get({ conversationId: room })?.body).toBe('half a thought');
+});
+
+test.each(['online', 'offline'])('a device that is signed out from elsewhere while %s wipes itself', async (state) => {
+  const { server, ana, ben, room } = await openWithClock();
+  await post(ben, room, 'confidential');
+  const app = await appOf(server, ana);
+  await app.open(room);
+  await app.engine.drafts.set({ conversationId: room, body: 'confidential too' });
+  await app.engine.cache.flush();
+  const { items } = await app.workspace!.api.call(routes.listDevices);
+  if (state === 'offline') await app.goOffline();
+  await ana.call(routes.removeDevice, { params: items.find(({ current }) => current)! });
+  app.device.network.mend();
+  app.workspace?.engine.link.reconnect();
+
+  await expect.poll(() => [...app.device.disk.keys()]).toEqual(['session']);
+  expect(app.device.refreshToken).toBeUndefined();
+});
+
+test('signing out offline wipes every tab at once, and tells the server on the next start', async () => {
+  const { server, ana, room } = await openWithClock();
+  const app = await appOf(server, ana);
+  const otherTab = await app.device.launch();
+  await app.goOffline();
+  await app.send(room, 'never sent');
+  await app.session.signOut();
+  await until(otherTab.session.store, ({ workspace }) => !workspace);
+  await expect.poll(() => [...app.device.disk.keys()]).toEqual(['session']);
+
+  app.device.network.mend();
+  expect((await app.device.launch()).workspace).toBeNull();
+  expect((await ana.call(routes.listDevices)).items).toHaveLength(1);
+});
