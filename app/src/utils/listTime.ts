@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 const formatter = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
   new Intl.DateTimeFormat(undefined, options);
-const clock = formatter({ timeStyle: 'short' });
+export const clock = formatter({ timeStyle: 'short' });
 const weekday = formatter({ weekday: 'short' });
 const dayOfYear = formatter({ day: 'numeric', month: 'short' });
 const date = formatter({ dateStyle: 'short' });

@@ -1,7 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '@/hooks/chat/useToday';
+import { useToday } from '@/hooks/conversations/useToday';
 import { Divider } from './Divider';
 
 interface DayDividerProps {
@@ -15,7 +16,7 @@ export function DayDivider({ at }: DayDividerProps): ReactElement {
   const day = new Date(at);
   const age = differenceInCalendarDays(today, day);
   if (age === 0 || age === 1) return <Divider label={t(age === 0 ? 'today' : 'yesterday')} />;
-  const year = day.getFullYear() === today.getFullYear() ? undefined : 'numeric';
+  const year = isSameYear(today, day) ? undefined : 'numeric';
   const date = age > 0 && age < 7 ? {} : ({ day: 'numeric', month: 'long', year } as const);
   return <Divider label={day.toLocaleDateString(undefined, { weekday: 'long', ...date })} />;
 }

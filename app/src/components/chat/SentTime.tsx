@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
+import { clock } from '@/utils/listTime';
 import { Text } from '../common/Text';
-
-const clock = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
 
 interface SentTimeProps {
   at: string;
