@@ -52,7 +52,7 @@ test('refused text can be retried, edited or copied, and is never lost', async (
   const chat = chatOn(page);
   const setArchived = (archived: boolean) => ben.api(routes.updateRoom, { params: room.params, body: { archived } });
   await page.goto(room.path);
-  await expect(chat.line('Ben Okafor created the room')).toBeVisible();
+  await expect(chat.line('This is the start of Dispatch.')).toBeVisible();
 
   await ana.goOffline();
   await chat.send('Van 2 is late');
@@ -60,12 +60,13 @@ test('refused text can be retried, edited or copied, and is never lost', async (
   await setArchived(true);
   await ana.goOnline();
   await expect(chat.history.getByRole('alert')).toHaveText(/^Not sent\..*archived/);
-  await expect(page.getByText('This room is archived, so nobody can post in it.')).toBeVisible();
+  await expect(page.getByText('This room is archived and read-only.')).toBeVisible();
   await expect(chat.input).toBeHidden();
   await expectAccessible(page);
 
   await setArchived(false);
   await expect(chat.input).toHaveValue('A draft');
+  await expect(chat.line('Ben Okafor reopened the room')).toBeVisible();
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect.poll(() => room.bodies()).toEqual(['Van 2 is late']);
 

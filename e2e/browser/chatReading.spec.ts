@@ -11,12 +11,13 @@ function setVisibility(page: Page, state: DocumentVisibilityState) {
   }, state);
 }
 
-test('older history loads without a jump, and news does not pull me from it', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+test('older history loads without a jump, and news does not pull me from it', async ({ team, colleague }) => {
+  const account = await colleague('Ana Silva');
   const ben = await colleague('Ben Okafor');
-  const room = await roomOf(ana, ben);
+  const room = await roomOf(account, ben);
   await room.postNotes(ben, 80);
-  await ana.api(routes.markAllRead);
+  await account.api(routes.markAllRead);
+  const ana = await team.anotherDevice(account);
   const chat = chatOn(ana.page);
   let releaseOlder = () => {};
   const released = new Promise<void>((resolve) => (releaseOlder = resolve));
@@ -49,11 +50,12 @@ test('older history loads without a jump, and news does not pull me from it', as
   await expect.poll(() => room.unreadOf(ana)).toBe(0);
 });
 
-test('a room opens at its first unread message, and only what I see is read', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+test('a room opens at its first unread message, and only what I see is read', async ({ team, colleague }) => {
+  const account = await colleague('Ana Silva');
   const ben = await colleague('Ben Okafor');
-  const room = await roomOf(ana, ben);
+  const room = await roomOf(account, ben);
   await room.postNotes(ben, 95);
+  const ana = await team.anotherDevice(account);
   const chat = chatOn(ana.page);
   await ana.page.goto(room.path);
   await expect(chat.line('New')).toBeInViewport();
@@ -74,6 +76,14 @@ test('a room opens at its first unread message, and only what I see is read', as
   await expect.poll(() => room.unreadOf(ana)).toBe(0);
   await room.post(ben, 'News');
   await expect(chat.line('News')).toBeInViewport();
+
+  await ana.goOffline();
+  await room.post(ben, 'While you were away');
+  await room.postNotes(ben, 50);
+  await ana.goOnline();
+  await expect(chat.jump).toHaveAccessibleName(/unread/);
+  await expect(chat.line('New')).toBeInViewport();
+  await expect(chat.line('While you were away')).toBeInViewport();
 });
 
 test('a hidden tab reads nothing, and reading clears the badge on my other device', async ({ team, colleague }) => {
@@ -83,7 +93,7 @@ test('a hidden tab reads nothing, and reading clears the badge on my other devic
   const other = await team.anotherDevice(ana);
   const chat = chatOn(ana.page);
   await ana.page.goto(room.path);
-  await expect(chat.line('You created the room')).toBeVisible();
+  await expect(chat.line('This is the start of Dispatch.')).toBeVisible();
 
   await setVisibility(ana.page, 'hidden');
   await room.post(ben, 'ping');

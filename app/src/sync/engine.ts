@@ -1,4 +1,5 @@
 import type { Message } from '@bpc/protocol';
+import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/client';
 import { type KeyValueStore, scoped } from '@/utils/keyValueStore';
 import type { Tabs } from '@/utils/tabs';
@@ -32,6 +33,8 @@ export class SyncEngine {
   readonly histories: Histories;
   readonly outbox: Outbox;
   readonly drafts: Drafts;
+  /** True from connecting until what was missed meanwhile is in. */
+  readonly catchingUp = createStore<boolean>(() => false);
   private epoch?: string;
   private checkTimer?: ReturnType<typeof setInterval>;
 
@@ -99,7 +102,8 @@ export class SyncEngine {
     link.on('ready', ({ epoch }) => {
       this.enterEpoch(epoch);
       this.outbox.endPauses();
-      this.inBackground(this.catchUp(() => conversations.refresh()));
+      this.catchingUp.setState(true);
+      this.inBackground(this.catchUp(() => conversations.refresh()).finally(() => this.catchingUp.setState(false)));
     });
     conversations.store.subscribe((state) => {
       if (link.online) this.inBackground(histories.follow(state));

@@ -131,6 +131,10 @@ export class Link {
       this.drop();
     });
     socket.on('disconnect', () => this.drop());
+    // A connection that closes before it has opened raises no error until the time limit.
+    socket.io.engine.once('close', () => {
+      if (socket === this.socket) this.drop();
+    });
   }
 
   private hangUp(): void {

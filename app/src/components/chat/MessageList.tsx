@@ -14,11 +14,9 @@ interface MessageListProps {
   follow: boolean;
   header: ReactElement | null;
   footer: ReactElement | null;
-  onNearStart: () => void;
-  onNearEnd: () => void;
   onAtEndChange: (atEnd: boolean) => void;
-  /** Reports the key of the lowest row on screen. */
-  onLowestChange: (key: string | undefined) => void;
+  /** Reports the keys of the rows on screen, from the top. */
+  onShownChange: (keys: string[]) => void;
 }
 
 const keyOf = (row: TimelineRow): string => row.key;
@@ -27,16 +25,16 @@ const viewability = { viewAreaCoveragePercentThreshold: 5 };
 
 /** The scrolling rows of a timeline. It holds its place as rows are added above or below. */
 export function MessageList(props: MessageListProps): ReactElement {
-  const { listRef, rows, follow, header, footer, onNearStart, onNearEnd, onAtEndChange, onLowestChange } = props;
+  const { listRef, rows, follow, header, footer, onAtEndChange, onShownChange } = props;
   const { t } = useTranslation('chat');
   const { size } = useTheme();
   const styles = useStyles();
   const [startIndex] = useState(props.startIndex);
   const [placed, setPlaced] = useState(false);
-  const [lowest, setLowest] = useState<string>();
+  const [shown, setShown] = useState<string[]>([]);
 
   // Until the list has found its first position, the rows that it lays out are not on screen.
-  useEffect(() => onLowestChange(placed ? lowest : undefined), [placed, lowest, onLowestChange]);
+  useEffect(() => onShownChange(placed ? shown : []), [placed, shown, onShownChange]);
   useEffect(() => {
     const state = listRef.current?.getState();
     if (!placed || !state) return;
@@ -60,13 +58,9 @@ export function MessageList(props: MessageListProps): ReactElement {
       alignItemsAtEnd
       maintainScrollAtEnd={follow}
       maintainVisibleContentPosition
-      onStartReached={onNearStart}
-      onStartReachedThreshold={1}
-      onEndReached={onNearEnd}
-      onEndReachedThreshold={1}
       onLoad={() => setPlaced(true)}
       viewabilityConfig={viewability}
-      onViewableItemsChanged={({ viewableItems }) => setLowest(viewableItems.at(-1)?.key)}
+      onViewableItemsChanged={({ viewableItems }) => setShown(viewableItems.map(({ key }) => key))}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       keyboardDismissMode="interactive"
@@ -79,5 +73,5 @@ export function MessageList(props: MessageListProps): ReactElement {
 
 const useStyles = makeStyles(({ colors, space, line }) => ({
   list: { flex: 1, outlineColor: colors.accentText, outlineOffset: -line.thick },
-  content: { paddingBottom: space.md },
+  content: { paddingBottom: space.sm },
 }));

@@ -54,7 +54,7 @@ export const chat = {
     tooLong_other: 'Too long by {{count, number}} characters (max {{limit, number}})',
     notQueued: 'This device could not store the message, so it was not sent. Free some space and try again.',
     draftNotStored: 'This device could not store your draft. Send or copy it before you close the app.',
-    archived: 'This room is archived, so nobody can post in it.',
+    archived: 'This room is archived and read-only.',
     announcement: 'Only the owner posts in this room.',
   },
   missing: {

@@ -4,12 +4,14 @@ import {
   type Ref,
   useDeferredValue,
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useRef,
   useState,
 } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { describeFailure, notifyFailure } from '@/api/describeFailure';
 import { JumpButton } from '@/components/chat/JumpButton';
 import { MessageList } from '@/components/chat/MessageList';
@@ -18,11 +20,12 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { LoadingState } from '@/components/common/LoadingState';
 import { buildRows } from '@/hooks/chat/timelineRows';
 import { useLooking } from '@/hooks/chat/useLooking';
+import { useRowsInView } from '@/hooks/chat/useRowsInView';
 import { useTimeline } from '@/hooks/chat/useTimeline';
 import { useUnread } from '@/hooks/chat/useUnread';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import type { Place } from '@/sync/drafts';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 
 export interface TimelineHandle {
   showLatest(): void;
@@ -39,29 +42,36 @@ interface TimelineViewProps {
 /** The messages of a conversation or a thread. It opens at the first unread one, and marks what is seen as read. */
 export function TimelineView({ place, start, ref }: TimelineViewProps): ReactElement {
   const styles = useStyles();
-  const { readMarks } = useEngine();
+  const { size } = useTheme();
+  const catchingUp = useStore(useEngine().catchingUp);
   const myId = useMyId();
   const looking = useLooking();
   const list = useRef<LegendListRef>(null);
   const [atEnd, setAtEnd] = useState(true);
-  const [lowestKey, setLowestKey] = useState<string>();
+  const [shownKeys, setShownKeys] = useState<string[]>([]);
   // Each leap from an older stretch to the newest starts a new list, since the two share no row to hold on to.
   const [leaps, setLeaps] = useState(0);
-  const { count, newAfter } = useUnread(place, looking && atEnd);
+  const { count, newAfter } = useUnread(place, looking && atEnd && !catchingUp);
   const [state, timeline] = useTimeline(place, newAfter === undefined ? null : newAfter + 1);
   const { messages, loaded, hasOlder, hasNewer, error } = state;
   const rows = useMemo(() => buildRows(messages, { myId, hasOlder, newAfter }), [messages, myId, hasOlder, newAfter]);
-  // The page that joins an older stretch to the newest is history too, so following starts only after it is in.
-  const hadNewer = useDeferredValue(hasNewer);
+  const unreadIndex = rows.findIndex((row) => row.opensUnread);
+  const failed = error !== undefined;
+  useRowsInView(timeline, place, { rows, shownKeys, atEnd, looking, failed });
 
-  const lowestIndex = rows.findIndex(({ key }) => key === lowestKey);
-  const seenSeq = rows.findLast(({ message }, index) => index <= lowestIndex && message.seq > 0)?.message.seq;
-  useEffect(() => {
-    if (seenSeq) timeline.setFocus(atEnd ? null : seenSeq);
-  }, [timeline, atEnd, seenSeq]);
-  useEffect(() => {
-    if (looking && seenSeq) readMarks.markRead(place, seenSeq);
-  }, [readMarks, place, looking, seenSeq]);
+  // The list follows live messages only. It waits until the last page of history or of catching up is in.
+  const filling = hasNewer || catchingUp;
+  const wasFilling = useDeferredValue(filling);
+
+  // What came while I was away is shown from its beginning, unless I had scrolled elsewhere.
+  const waitedAtEnd = useRef(false);
+  const onCatchUpChange = useEffectEvent((started: boolean) => {
+    if (!started && waitedAtEnd.current && count > 0 && unreadIndex >= 0) {
+      void list.current?.scrollToIndex({ index: unreadIndex, viewOffset: size.usualMessage, animated: false });
+    }
+    waitedAtEnd.current = started && atEnd;
+  });
+  useEffect(() => onCatchUpChange(catchingUp), [catchingUp]);
 
   async function showLatest(): Promise<void> {
     if (!timeline.store.getState().hasNewer) return list.current?.scrollToEnd({ animated: false });
@@ -78,24 +88,20 @@ export function TimelineView({ place, start, ref }: TimelineViewProps): ReactEle
   if (!loaded && !error) return <LoadingState />;
   if (!loaded && rows.length === 0) return <ErrorState message={describeFailure(error)} onRetry={reload} />;
 
-  const failed = error !== undefined;
-  const unreadIndex = leaps === 0 ? rows.findIndex((row) => row.opensUnread) : -1;
   return (
     <View style={styles.area}>
       <MessageList
         key={`${loaded}:${leaps}`}
         listRef={list}
         rows={rows}
-        startIndex={unreadIndex < 0 ? undefined : unreadIndex}
-        follow={!hasNewer && !hadNewer}
+        startIndex={unreadIndex < 0 || leaps > 0 ? undefined : unreadIndex}
+        follow={!filling && !wasFilling}
         header={loaded && !hasOlder ? start : <PageEdge failed={failed} onRetry={loaded ? loadOlder : reload} />}
         footer={hasNewer ? <PageEdge failed={failed} onRetry={loadNewer} /> : null}
-        onNearStart={loadOlder}
-        onNearEnd={loadNewer}
         onAtEndChange={setAtEnd}
-        onLowestChange={setLowestKey}
+        onShownChange={setShownKeys}
       />
-      {(hasNewer || !atEnd) && <JumpButton unreadCount={count} onPress={() => void showLatest()} />}
+      {(hasNewer || (!atEnd && !catchingUp)) && <JumpButton unreadCount={count} onPress={() => void showLatest()} />}
     </View>
   );
 }

@@ -42,4 +42,6 @@ export function ComposerDock({ place, onSent }: ComposerDockProps): ReactElement
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ dock: { gap: space.sm, paddingBottom: space.lg } }));
+const useStyles = makeStyles(({ space }) => ({
+  dock: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.lg },
+}));
