@@ -44,7 +44,8 @@ export function RootNavigator(): ReactElement {
         initialState={restarting ? stateForPath(useDestination.getState().path) : undefined}
         onReady={() => {
           setLaunchedSignedIn(signedIn);
-          if (signedIn) useDestination.setState({ path: undefined });
+          // Whoever signs in next must not land where the last person left off.
+          if (signedIn || restarting) useDestination.setState({ path: undefined });
         }}
         documentTitle={{
           formatter: (options, route) =>

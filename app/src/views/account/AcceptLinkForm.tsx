@@ -1,10 +1,11 @@
-import { limits, routes } from '@bpc/protocol';
+import { routes } from '@bpc/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EntryForm } from '@/components/account/EntryForm';
-import { nameInput, newPasswordInput } from '@/components/account/fieldProps';
+import { nameInput } from '@/components/account/fieldProps';
+import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
 import { Notice } from '@/components/common/Notice';
@@ -39,13 +40,7 @@ export function AcceptLinkForm({ serverUrl, token, link }: AcceptLinkFormProps):
       {/* The phone app has no address bar to show who gets the password. */}
       {!servingOrigin && <Notice message={t('link.onServer', { host: shortAddress(serverUrl) })} />}
       {purpose === 'invite' && <FormField {...field} {...nameInput} name="displayName" label={t('fields.yourName')} />}
-      <FormField
-        {...field}
-        {...newPasswordInput}
-        name="password"
-        label={t('fields.password')}
-        hint={t('fields.passwordHint', { count: limits.passwordMinLength })}
-      />
+      <NewPasswordField {...field} name="password" />
       <Notice kind="error" message={failure} />
       <Button label={t(`link.${purpose}Submit`)} busy={busy} onPress={submit} />
       {openInApp && <Button compact variant="link" label={t('link.openApp')} onPress={openInApp} />}

@@ -1,10 +1,11 @@
-import { limits, planSchema, routes } from '@bpc/protocol';
+import { planSchema, routes } from '@bpc/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EntryForm } from '@/components/account/EntryForm';
-import { emailInput, nameInput, newPasswordInput } from '@/components/account/fieldProps';
+import { emailInput, nameInput } from '@/components/account/fieldProps';
+import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
 import { Notice } from '@/components/common/Notice';
@@ -57,13 +58,7 @@ export function SetUpForm({ serverUrl, token }: SetUpFormProps): ReactElement {
         <FormField {...field} {...nameInput} name="displayName" label={t('fields.yourName')} />
       </Section>
       <FormField {...field} {...emailInput} name="email" label={t('fields.email')} />
-      <FormField
-        {...field}
-        {...newPasswordInput}
-        name="password"
-        label={t('fields.password')}
-        hint={t('fields.passwordHint', { count: limits.passwordMinLength })}
-      />
+      <NewPasswordField {...field} name="password" />
       <Notice kind="error" message={failure} />
       <Button label={t('setUp.submit')} busy={busy} onPress={submit} />
     </EntryForm>
