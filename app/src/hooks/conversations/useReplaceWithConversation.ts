@@ -1,15 +1,10 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useGoTo } from '../shell/useGoTo';
 
-/** Once there is an id, that conversation takes the place of the screens that led to it, so Back shows the list. */
+/** Opens a conversation once there is an id. It waits for a render, by which a form has dropped its discard guard. */
 export function useReplaceWithConversation(conversationId: string | undefined): void {
-  const navigation = useNavigation();
+  const goTo = useGoTo();
   useEffect(() => {
-    if (!conversationId) return;
-    navigation.dispatch((state) => {
-      const list = state.routes.filter(({ name }) => name === 'ConversationList');
-      const routes = [...list, { name: 'Conversation', params: { conversationId } }];
-      return CommonActions.reset({ ...state, routes, index: list.length });
-    });
-  }, [navigation, conversationId]);
+    if (conversationId) goTo('Conversation', { conversationId });
+  }, [goTo, conversationId]);
 }

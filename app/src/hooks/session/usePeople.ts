@@ -1,4 +1,5 @@
 import { type List, type Person, routes } from '@bpc/protocol';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRequest } from './useRequest';
 
 export type People = ReadonlyMap<string, Person>;
@@ -16,8 +17,13 @@ function indexOf(list: List<Person>): People {
   return index;
 }
 
+/** The request behind `usePeople`, for a screen that has to show its failure. */
+export function usePeopleRequest(): UseQueryResult<List<Person>> {
+  return useRequest(routes.listPeople, undefined, { keep: true, staleTime: Infinity });
+}
+
 /** Everyone in the organisation by id, in name order. */
 export function usePeople(): People {
-  const { data } = useRequest(routes.listPeople, undefined, { keep: true, staleTime: Infinity });
+  const { data } = usePeopleRequest();
   return data ? indexOf(data) : nobody;
 }

@@ -64,7 +64,7 @@ export const conversations = {
     title: 'My notifications',
     all: 'All messages',
     mentions: 'Mentions only',
-    mentionsDetail: 'When someone writes @room or your name',
+    mentionsDetail: 'Your name, or @room',
     off: 'Off',
     offDetail: 'Not even for mentions',
   },

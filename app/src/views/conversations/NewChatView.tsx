@@ -1,4 +1,4 @@
-import { limits, routes } from '@bpc/protocol';
+import { limits } from '@bpc/protocol';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '@/api/describeFailure';
@@ -12,8 +12,7 @@ import { ShortcutRow } from '@/components/conversations/ShortcutRow';
 import { useCreateConversation } from '@/hooks/conversations/useCreateConversation';
 import { useReplaceWithConversation } from '@/hooks/conversations/useReplaceWithConversation';
 import { useMe } from '@/hooks/session/useMe';
-import { usePeople } from '@/hooks/session/usePeople';
-import { useRequest } from '@/hooks/session/useRequest';
+import { usePeople, usePeopleRequest } from '@/hooks/session/usePeople';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
@@ -26,7 +25,7 @@ export function NewChatView(): ReactElement {
   const myId = useMyId();
   const isAdmin = useMe()?.user.role === 'admin';
   const people = usePeople();
-  const { error, refetch } = useRequest(routes.listPeople, undefined, { keep: true, staleTime: Infinity });
+  const { error, refetch } = usePeopleRequest();
   const everyone = useMemo(() => [...people.values()], [people]);
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const create = useCreateConversation();
