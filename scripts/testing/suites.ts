@@ -40,6 +40,7 @@ export const suites: Record<string, Suite> = {
   postgres: { ...vitestProject('postgres'), needs: postgres },
   sync: vitestProject('sync'),
   native: {
+    usesBuild: true,
     command: (reportFile) => ({ path: tool('jest'), args: ['--json', `--outputFile=${reportFile}`], cwd: appDir }),
     count: countJestReport,
   },
