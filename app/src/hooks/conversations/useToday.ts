@@ -1,4 +1,4 @@
-import { startOfToday } from 'date-fns';
+import { startOfToday } from 'date-fns/startOfToday';
 import { useSyncExternalStore } from 'react';
 
 // A timer set for midnight would run late on a device that sleeps.

@@ -15,7 +15,7 @@ export function useGoTo(): (...destination: Destination) => void {
   return useCallback(
     (...[name, params]) => {
       const tab = tabOf[name];
-      const tabs = root?.getRootState().routes.at(-1)?.state;
+      const tabs = root?.getRootState()?.routes.at(-1)?.state;
       const openTab = tabs?.routes[tabs.index ?? 0];
       const target = openTab?.name === tab ? openTab.state?.key : undefined;
       // Sent straight to the open stack, because nested parameters close a form without asking it.
