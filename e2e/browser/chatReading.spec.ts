@@ -104,4 +104,12 @@ test('a hidden tab reads nothing, and reading clears the badge on my other devic
   await setVisibility(ana.page, 'visible');
   await expect(other.page.getByLabel('Messages, 1 unread')).toBeHidden();
   await expect(chat.line('New')).toBeVisible();
+
+  await setVisibility(ana.page, 'hidden');
+  await room.postNotes(ben, 60);
+  await expect(chat.jump).toHaveAccessibleName('Jump to latest, 60 unread');
+  await setVisibility(ana.page, 'visible');
+  await expect.poll(() => room.unreadOf(ana)).toBeLessThan(60);
+  await expect(chat.line('Note 1')).toBeInViewport();
+  expect(await room.unreadOf(ana)).toBeGreaterThan(20);
 });

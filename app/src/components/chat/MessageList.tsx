@@ -1,6 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { TimelineRow } from '@/hooks/chat/timelineRows';
 import { makeStyles, useTheme } from '@/theme';
 import { MessageRow } from './MessageRow';
@@ -12,20 +13,22 @@ interface MessageListProps {
   startIndex?: number;
   /** Whether new rows keep the list at its end while it is there. */
   follow: boolean;
+  /** Sits directly above the first row, wherever that is. */
+  start: ReactElement | false;
   header: ReactElement | null;
   footer: ReactElement | null;
+  onUserScroll: () => void;
   onAtEndChange: (atEnd: boolean) => void;
   /** Reports the keys of the rows on screen, from the top. */
   onShownChange: (keys: string[]) => void;
 }
 
 const keyOf = (row: TimelineRow): string => row.key;
-const renderRow = ({ item: { key, ...row } }: { item: TimelineRow }): ReactElement => <MessageRow key={key} {...row} />;
 const viewability = { viewAreaCoveragePercentThreshold: 5 };
 
 /** The scrolling rows of a timeline. It holds its place as rows are added above or below. */
 export function MessageList(props: MessageListProps): ReactElement {
-  const { listRef, rows, follow, header, footer, onAtEndChange, onShownChange } = props;
+  const { listRef, rows, follow, start, header, footer, onUserScroll, onAtEndChange, onShownChange } = props;
   const { t } = useTranslation('chat');
   const { size } = useTheme();
   const styles = useStyles();
@@ -50,7 +53,13 @@ export function MessageList(props: MessageListProps): ReactElement {
       tabIndex={0}
       data={rows}
       keyExtractor={keyOf}
-      renderItem={renderRow}
+      renderItem={({ item: { key, ...row } }) => (
+        <View>
+          {key === rows[0]?.key && start}
+          <MessageRow {...row} />
+        </View>
+      )}
+      extraData={start}
       recycleItems={false}
       estimatedItemSize={size.usualMessage}
       initialScrollAtEnd={startIndex === undefined}
@@ -61,7 +70,9 @@ export function MessageList(props: MessageListProps): ReactElement {
       onLoad={() => setPlaced(true)}
       viewabilityConfig={viewability}
       onViewableItemsChanged={({ viewableItems }) => setShown(viewableItems.map(({ key }) => key))}
-      ListHeaderComponent={header}
+      onUserScroll={onUserScroll}
+      ListEmptyComponent={<View>{start}</View>}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={footer}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
@@ -73,5 +84,7 @@ export function MessageList(props: MessageListProps): ReactElement {
 
 const useStyles = makeStyles(({ colors, space, line }) => ({
   list: { flex: 1, outlineColor: colors.accentText, outlineOffset: -line.thick },
+  // The list makes up for a header that changes height, but not for one that goes away.
+  header: { minHeight: space.sm },
   content: { paddingBottom: space.sm },
 }));

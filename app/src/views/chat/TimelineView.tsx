@@ -1,15 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import {
-  type ReactElement,
-  type Ref,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { describeFailure, notifyFailure } from '@/api/describeFailure';
@@ -19,13 +9,14 @@ import { PageEdge } from '@/components/chat/PageEdge';
 import { ErrorState } from '@/components/common/ErrorState';
 import { LoadingState } from '@/components/common/LoadingState';
 import { buildRows } from '@/hooks/chat/timelineRows';
+import { useFollowing } from '@/hooks/chat/useFollowing';
 import { useLooking } from '@/hooks/chat/useLooking';
 import { useRowsInView } from '@/hooks/chat/useRowsInView';
 import { useTimeline } from '@/hooks/chat/useTimeline';
 import { useUnread } from '@/hooks/chat/useUnread';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import type { Place } from '@/sync/drafts';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles } from '@/theme';
 
 export interface TimelineHandle {
   showLatest(): void;
@@ -42,38 +33,26 @@ interface TimelineViewProps {
 /** The messages of a conversation or a thread. It opens at the first unread one, and marks what is seen as read. */
 export function TimelineView({ place, start, ref }: TimelineViewProps): ReactElement {
   const styles = useStyles();
-  const { size } = useTheme();
   const catchingUp = useStore(useEngine().catchingUp);
   const myId = useMyId();
   const looking = useLooking();
+  const away = !looking || catchingUp;
   const list = useRef<LegendListRef>(null);
   const [atEnd, setAtEnd] = useState(true);
   const [shownKeys, setShownKeys] = useState<string[]>([]);
   // Each leap from an older stretch to the newest starts a new list, since the two share no row to hold on to.
   const [leaps, setLeaps] = useState(0);
-  const { count, newAfter } = useUnread(place, looking && atEnd && !catchingUp);
+  const { count, newAfter } = useUnread(place, atEnd && !away);
   const [state, timeline] = useTimeline(place, newAfter === undefined ? null : newAfter + 1);
   const { messages, loaded, hasOlder, hasNewer, error } = state;
   const rows = useMemo(() => buildRows(messages, { myId, hasOlder, newAfter }), [messages, myId, hasOlder, newAfter]);
   const unreadIndex = rows.findIndex((row) => row.opensUnread);
   const failed = error !== undefined;
   useRowsInView(timeline, place, { rows, shownKeys, atEnd, looking, failed });
-
-  // The list follows live messages only. It waits until the last page of history or of catching up is in.
-  const filling = hasNewer || catchingUp;
-  const wasFilling = useDeferredValue(filling);
-
-  // What came while I was away is shown from its beginning, unless I had scrolled elsewhere.
-  const waitedAtEnd = useRef(false);
-  const onCatchUpChange = useEffectEvent((started: boolean) => {
-    if (!started && waitedAtEnd.current && count > 0 && unreadIndex >= 0) {
-      void list.current?.scrollToIndex({ index: unreadIndex, viewOffset: size.usualMessage, animated: false });
-    }
-    waitedAtEnd.current = started && atEnd;
-  });
-  useEffect(() => onCatchUpChange(catchingUp), [catchingUp]);
+  const { follow, release } = useFollowing(list, { rows, anyUnread: count > 0, hasNewer, atEnd, away });
 
   async function showLatest(): Promise<void> {
+    release();
     if (!timeline.store.getState().hasNewer) return list.current?.scrollToEnd({ animated: false });
     await timeline.goTo(null);
     const outcome = timeline.store.getState();
@@ -88,6 +67,7 @@ export function TimelineView({ place, start, ref }: TimelineViewProps): ReactEle
   if (!loaded && !error) return <LoadingState />;
   if (!loaded && rows.length === 0) return <ErrorState message={describeFailure(error)} onRetry={reload} />;
 
+  const whole = loaded && !hasOlder;
   return (
     <View style={styles.area}>
       <MessageList
@@ -95,8 +75,10 @@ export function TimelineView({ place, start, ref }: TimelineViewProps): ReactEle
         listRef={list}
         rows={rows}
         startIndex={unreadIndex < 0 || leaps > 0 ? undefined : unreadIndex}
-        follow={!filling && !wasFilling}
-        header={loaded && !hasOlder ? start : <PageEdge failed={failed} onRetry={loaded ? loadOlder : reload} />}
+        follow={follow}
+        onUserScroll={release}
+        start={whole && start}
+        header={whole ? null : <PageEdge failed={failed} onRetry={loaded ? loadOlder : reload} />}
         footer={hasNewer ? <PageEdge failed={failed} onRetry={loadNewer} /> : null}
         onAtEndChange={setAtEnd}
         onShownChange={setShownKeys}
