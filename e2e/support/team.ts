@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { routes, type Tokens } from '@bpc/protocol';
-import { type APIRequestContext, type BrowserContextOptions, type Cookie, request } from '@playwright/test';
+import {
+  type APIRequestContext,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Cookie,
+  request,
+} from '@playwright/test';
 import { type ApiCaller, apiCaller } from './api';
 import type { Browsers } from './browsers';
 import type { ServerProcess } from './server';
@@ -20,11 +26,20 @@ interface Session {
   cookies: Cookie[];
 }
 
-/** What the app stores beside the cookie when someone signs in. */
-function signedInStorage(serverUrl: string, userId: string) {
-  const records = [{ key: 'session', value: { serverUrl, userId } }];
-  const stores = [{ name: 'values', autoIncrement: false, indexes: [], records }];
-  return { origin: serverUrl, localStorage: [], indexedDB: [{ name: 'business-phone-chat', version: 1, stores }] };
+/**
+ * Stores what the app keeps beside the cookie when someone signs in. Playwright's own `storageState` does not wait
+ * for IndexedDB to commit, so on a busy machine it can lose the record.
+ */
+async function storeSession(context: BrowserContext, session: { serverUrl: string; userId: string }) {
+  const page = await context.newPage();
+  await page.route('**/*', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto(session.serverUrl);
+  await page.evaluate(async (record) => {
+    const opening = indexedDB.open('business-phone-chat');
+    opening.onupgradeneeded = () => opening.result.createObjectStore('values').put(record, 'session');
+    await new Promise((onsuccess, onerror) => Object.assign(opening, { onsuccess, onerror }));
+  }, session);
+  await page.close();
 }
 
 interface PersonOptions {
@@ -111,9 +126,10 @@ export class Team {
   private async openApp({ cookies, ...account }: Account & Session, options?: BrowserContextOptions) {
     const browser = await this.browsers.open({
       baseURL: this.server.url,
-      storageState: { cookies, origins: [signedInStorage(this.server.url, account.id)] },
+      storageState: { cookies, origins: [] },
       ...options,
     });
+    await storeSession(browser.context, { serverUrl: this.server.url, userId: account.id });
     await browser.page.goto('/app/');
     return { ...account, ...browser };
   }
