@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { limits, routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
@@ -145,4 +146,23 @@ test('an edit outlasts a failed save, a change from elsewhere and a stray tap', 
   await wayOut.click();
   await answer(page, 'Discard');
   await expect(page.getByLabel('Description')).toBeHidden();
+});
+
+test('the picker draws few of 10,000 people, and finds any of them @wide', async ({ person }) => {
+  const ana = await person('Ana Silva');
+  const { page } = ana;
+  const [me] = (await ana.api(routes.listPeople)).items;
+  const crowd = Array.from({ length: 10_000 }, (_, number) => ({
+    ...me,
+    id: randomUUID(),
+    displayName: `Driver ${number}`,
+  }));
+  await page.route(`**${routes.listPeople.path}`, (route) =>
+    route.fulfill({ json: { items: [me, ...crowd], more: false } }),
+  );
+  await page.goto('/app/messages/new');
+  await expect(tick(page, 'Driver 0')).toBeVisible();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(100);
+  await page.getByRole('searchbox', { name: 'Search people' }).fill('drivr 9876');
+  await expect(page.getByRole('checkbox')).toHaveText([/Driver 9876/]);
 });

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 import { t } from 'i18next';
 
 const formatter = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>

@@ -1,5 +1,13 @@
 import { limits, type Person } from '@bpc/protocol';
-import { type Dispatch, type ReactElement, type ReactNode, type SetStateAction, useCallback, useState } from 'react';
+import {
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { usePeopleSearch } from '@/hooks/conversations/usePeopleSearch';
@@ -33,6 +41,7 @@ export function PeoplePicker(props: PeoplePickerProps): ReactElement {
   const [query, setQuery] = useState('');
   const matches = usePeopleSearch(people, query);
   const searching = query.trim() !== '';
+  const matchesAreCurrent = useDeferredValue(query) === query;
   const picked = new Set(pickedIds);
   const toggle = useCallback(
     (id: string) => {
@@ -43,7 +52,7 @@ export function PeoplePicker(props: PeoplePickerProps): ReactElement {
   );
   const pickBestMatch = (): void => {
     const best = matches.find(({ id }) => !picked.has(id));
-    if (searching && best && !fullMessage) toggle(best.id);
+    if (searching && matchesAreCurrent && best && !fullMessage) toggle(best.id);
   };
   const emptyMessage = searching ? t('picker.noMatch', { query }) : t('picker.nobody');
   return (

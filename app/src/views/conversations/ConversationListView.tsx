@@ -1,5 +1,5 @@
 import { limits } from '@bpc/protocol';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { notifyFailure } from '@/api/describeFailure';
@@ -32,6 +32,7 @@ export function ConversationListView({ selectedId }: ConversationListViewProps):
   const [query, setQuery] = useState('');
   const [archiveOpen, setArchiveOpen] = useState(false);
   const items = useListItems(query, archiveOpen);
+  const matchesAreCurrent = useDeferredValue(query) === query;
   const { mutate: create } = useCreateConversation();
 
   const open = useCallback(
@@ -48,7 +49,7 @@ export function ConversationListView({ selectedId }: ConversationListViewProps):
   );
   const openBestMatch = (): void => {
     const best = query.trim() ? items?.find(({ type }) => type === 'conversation' || type === 'person') : undefined;
-    if (best) (best.type === 'person' ? chatWith : open)(best.id);
+    if (best && matchesAreCurrent) (best.type === 'person' ? chatWith : open)(best.id);
   };
 
   const renderItem = ({ item }: { item: ListItem }): ReactElement => {
