@@ -4,12 +4,15 @@ import type { Problem } from './errors';
 import type { ConversationInfo, Standing } from './messaging/conversation';
 import { readMarkSchema } from './messaging/conversationRoutes';
 import { type Message, type NewMessage, sendMessageSchema } from './messaging/message';
+import type { PersonalList, SyncedDraft } from './personal/models';
+import { type Presence, presenceEvents } from './presence/presence';
 
 /** What a client may send. Each takes an optional callback, which gets an `EventAnswer`. */
 export const clientEvents = {
   'auth:renew': z.object({ token: z.string().max(2000) }),
   'message:send': sendMessageSchema,
   read: readMarkSchema,
+  ...presenceEvents,
 } as const;
 
 export type ClientEvent = keyof typeof clientEvents;
@@ -41,6 +44,14 @@ export interface ServerEvents {
   'message:new': NewMessage[];
   'message:updated': Message[];
   'unread:count': Standing;
+  'draft:updated': SyncedDraft;
+  /** One of my lists is worth fetching again. */
+  'personal:changed': { list: PersonalList };
+  'reminder:due': Message;
+  typing: { conversationId: string; threadId: string | null; userId: string };
+  presence: Presence[];
+  /** Someone has read a message of mine in this conversation. */
+  'seen:changed': { conversationId: string };
 }
 
 export type ServerEvent = keyof ServerEvents;

@@ -11,5 +11,7 @@ export * from './messaging/conversationRoutes';
 export * from './messaging/markup';
 export * from './messaging/message';
 export * from './messaging/messageRoutes';
+export * from './personal/models';
+export * from './presence/presence';
 export * from './route';
 export * from './routes';

@@ -16,4 +16,11 @@ export const limits = {
   unreadCount: 100,
   emojiPerMessage: 50,
   pinsPerConversation: 100,
+  /** UTF-16 units. A longer draft stays on its device. */
+  draftLength: 20_000,
+  drafts: 1000,
+  scheduledMessages: 500,
+  savedMessages: 2000,
+  statusLength: 100,
+  watchedPeople: 200,
 } as const;

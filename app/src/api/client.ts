@@ -29,6 +29,8 @@ export function claimsOf(accessToken: string): AccessClaims {
 
 /** One person's requests: it keeps their access token fresh, and reports when the server ends their session. */
 export class ApiClient {
+  /** This session's device, once there has been a token. */
+  deviceId?: string;
   private token?: { value: string; renewAt: number };
   private refreshing?: Promise<string>;
   private closed = false;
@@ -74,7 +76,8 @@ export class ApiClient {
   async adopt({ accessToken, refreshToken }: Tokens): Promise<void> {
     if (refreshToken) await this.options.vault.write(refreshToken);
     // Its life, not its expiry date, since the device's clock may be wrong.
-    const { iat, exp } = claimsOf(accessToken);
+    const { iat, exp, dev } = claimsOf(accessToken);
+    this.deviceId = dev;
     this.token = { value: accessToken, renewAt: Date.now() + (exp - iat) * 1000 - renewEarlyMs };
   }
 

@@ -48,7 +48,7 @@ export class SyncEngine {
     this.readMarks = new ReadMarks(api, this.link, this.conversations);
     this.histories = new Histories(api, this.cache);
     this.outbox = new Outbox(unsentWork('outbox'), this.link, tabs, createDelivery(api, this.link, this.histories));
-    this.drafts = new Drafts(unsentWork('drafts'));
+    this.drafts = new Drafts(unsentWork('drafts'), api);
     this.listen();
   }
 
@@ -70,7 +70,7 @@ export class SyncEngine {
     this.link.stop();
     this.outbox.endPauses();
     this.outbox.records.close();
-    this.drafts.records.close();
+    this.drafts.close();
     await this.cache.close();
   }
 
@@ -95,6 +95,7 @@ export class SyncEngine {
     };
     link.on('message:new', applyChanges);
     link.on('message:updated', applyChanges);
+    link.on('draft:updated', (draft) => this.inBackground(this.drafts.applyRemote(draft)));
     link.on('unread:count', (standing) => conversations.applyStanding(standing));
     link.on('conversation:updated', (info) => conversations.applyInfo(info));
     link.on('conversation:added', ({ conversationId }) => this.inBackground(conversations.refresh(conversationId)));
@@ -103,14 +104,18 @@ export class SyncEngine {
       this.enterEpoch(epoch);
       this.outbox.endPauses();
       this.catchingUp.setState(true);
-      this.inBackground(this.catchUp(() => conversations.refresh()).finally(() => this.catchingUp.setState(false)));
+      this.inBackground(
+        this.catchUp(() => Promise.all([conversations.refresh(), this.drafts.reconcile()])).finally(() =>
+          this.catchingUp.setState(false),
+        ),
+      );
     });
     conversations.store.subscribe((state) => {
       if (link.online) this.inBackground(histories.follow(state));
     });
   }
 
-  private async catchUp(refreshList: () => Promise<void>): Promise<void> {
+  private async catchUp(refreshList: () => Promise<unknown>): Promise<void> {
     this.outbox.wake();
     await Promise.all([refreshList(), this.readMarks.flush()]);
     await this.histories.follow(this.conversations.store.getState());

@@ -18,7 +18,7 @@ session.store.subscribe(({ workspace, serverUrl, endedBecause }) => {
 onNetworkChange(() => session.store.getState().workspace?.engine.link.reconnect());
 onFrontChange(() => {
   const engine = session.store.getState().workspace?.engine;
-  if (!isInFront()) void engine?.cache.flush();
+  if (!isInFront()) void Promise.all([engine?.cache.flush(), engine?.drafts.flush()]);
   else if (engine?.link.store.getState().status === 'offline') engine.link.reconnect();
   else void engine?.check();
 });

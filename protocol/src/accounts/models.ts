@@ -40,8 +40,16 @@ export const personSchema = z.object({
 });
 export type Person = z.infer<typeof personSchema>;
 
+export const preferencesSchema = z.object({
+  /** Off, nobody sees what I have read, and I do not see who has read mine. */
+  shareSeen: z.boolean(),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const defaultPreferences: Preferences = { shareSeen: true };
+
 /** The signed-in person, with the settings that only they see. */
-export const userSchema = personSchema.extend({ theme: themeChoiceSchema });
+export const userSchema = personSchema.extend({ theme: themeChoiceSchema, preferences: preferencesSchema });
 export type User = z.infer<typeof userSchema>;
 
 export const meSchema = z.object({

@@ -8,6 +8,7 @@ import {
   meSchema,
   personSchema,
   platformSchema,
+  preferencesSchema,
   roleSchema,
   themeChoiceSchema,
   tokensSchema,
@@ -137,7 +138,14 @@ export const accountRoutes = {
     method: 'PATCH',
     path: '/me',
     summary: 'Change my profile or settings',
-    body: z.object({ displayName: nameField, theme: themeChoiceSchema, timeZone: timeZoneField }).partial(),
+    body: z
+      .object({
+        displayName: nameField,
+        theme: themeChoiceSchema,
+        timeZone: timeZoneField,
+        preferences: preferencesSchema.partial(),
+      })
+      .partial(),
     response: meSchema,
   },
   listPeople: { method: 'GET', path: '/users', summary: 'Everyone in my organisation', response: listOf(personSchema) },

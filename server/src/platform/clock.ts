@@ -1,3 +1,5 @@
+import { Refusal } from '@bpc/protocol';
+
 /** Time, injected so that tests can move it. */
 export interface Clock {
   now(): Date;
@@ -21,4 +23,8 @@ export const day = 24 * hour;
 /** The time as it is stored and sent, optionally some milliseconds from now. */
 export function timestamp(clock: Clock, offsetMs = 0): string {
   return new Date(clock.now().getTime() + offsetMs).toISOString();
+}
+
+export function requireFuture(clock: Clock, time: string): void {
+  if (Date.parse(time) <= clock.now().getTime()) throw new Refusal('invalid', 'Choose a time in the future.');
 }

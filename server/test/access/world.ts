@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { routes } from '@bpc/protocol';
 import type { TestServer } from '../support';
 
+export const farFuture = '2099-01-01T00:00:00.000Z';
+
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
 /** An organisation with something to keep to itself, and the strangers who try to get at it. */
@@ -25,6 +27,13 @@ export async function createWorld(server: TestServer) {
   const reply = await post(message.id);
   await owner.call(routes.pinMessage, { params: { id: message.id } });
   await owner.call(routes.addReaction, { params: { id: message.id, emoji: '👍' } });
+  await member.call(routes.postMessage, { params: room, body: { body: unique('Text'), threadId: message.id } });
+  await owner.call(routes.saveMessage, { params: message });
+  await owner.call(routes.saveDraft, { params: room, body: { body: unique('Draft') } });
+  const scheduled = await owner.call(routes.scheduleMessage, {
+    params: room,
+    body: { body: unique('Later'), sendAt: farFuture },
+  });
 
   const roomSecrets = [room.id, room.name!, message.id, message.body, reply.id, reply.body, owner.deviceId];
   const orgSecrets = [...roomSecrets, org.id, org.name, owner.id, owner.email, member.id, openRoom.id, openRoom.name!];
@@ -37,5 +46,5 @@ export async function createWorld(server: TestServer) {
       secrets: orgSecrets,
     },
   };
-  return { owner, member, newcomer, spareDevice, room, openRoom, message, strangers };
+  return { owner, member, newcomer, spareDevice, room, openRoom, message, scheduled, strangers };
 }

@@ -22,7 +22,9 @@ test('my devices hear of all my settings, and colleagues only of my profile', as
 
   await Promise.all([mine.flush(), theirs.flush()]);
   expect(mine.received('me:updated').at(-1)).toEqual(me);
-  expect(theirs.events.slice(1)).toEqual([{ event: 'user:updated', payload: { ...me.user, theme: undefined } }]);
+  expect(theirs.events.slice(1)).toEqual([
+    { event: 'user:updated', payload: { ...me.user, theme: undefined, preferences: undefined } },
+  ]);
 });
 
 test('bad or privileged changes to a profile change nothing', async () => {

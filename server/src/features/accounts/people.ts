@@ -1,4 +1,12 @@
-import { type Invitation, type Me, type NewPerson, type Person, Refusal, type User } from '@bpc/protocol';
+import {
+  type Invitation,
+  type Me,
+  type NewPerson,
+  type Person,
+  type Preferences,
+  Refusal,
+  type User,
+} from '@bpc/protocol';
 import { v7 as uuid } from 'uuid';
 import type { Caller } from '../../platform/caller';
 import { timestamp } from '../../platform/clock';
@@ -14,16 +22,19 @@ import {
   activateUsers,
   countUsersAmong,
   insertUser,
+  preferencesAmong,
   requireUser,
   updateUser,
   usersByEmail,
   usersOf,
 } from './store/users';
 import type { UserRow } from './tables';
-import { toMe, toPerson } from './views';
+import { toMe, toPerson, toPreferences } from './views';
 
 type Newcomer = NewPerson & { businessNumber?: string };
-type ProfileChanges = Partial<Pick<User, 'displayName' | 'theme' | 'timeZone'>>;
+type ProfileChanges = Partial<Pick<User, 'displayName' | 'theme' | 'timeZone'>> & {
+  preferences?: Partial<Preferences>;
+};
 
 /** Each announcement goes to every colleague, so a larger batch waits for the apps' next fetch of the list. */
 const maxAnnouncements = 100;
@@ -48,6 +59,10 @@ export class People {
   /** Refuses unless all of them are in the organisation. Those who are only invited count. */
   async requireColleagues(db: Handle, orgId: string, userIds: string[]): Promise<void> {
     if ((await countUsersAmong(db, orgId, userIds)) < new Set(userIds).size) throw notFound('person');
+  }
+
+  async preferences(db: Handle, userIds: string[]): Promise<Map<string, Preferences>> {
+    return new Map((await preferencesAmong(db, userIds)).map((row) => [row.id, toPreferences(row)]));
   }
 
   /** The accounts of these emails, in the same order. */
@@ -91,6 +106,7 @@ export class People {
       account: 'invited',
       timeZone: null,
       theme: 'system',
+      preferences: '{}',
       passwordHash: null,
       createdAt: timestamp(this.platform.clock),
     };
@@ -107,11 +123,12 @@ export class People {
     return user;
   }
 
-  async updateProfile(userId: string, changes: ProfileChanges): Promise<Me> {
-    if (Object.keys(changes).length === 0) return this.me(userId);
+  updateProfile(userId: string, changes: ProfileChanges): Promise<Me> {
     const { database, realtime } = this.platform;
     return database.write(async (tx) => {
-      const user = await updateUser(tx, userId, changes);
+      const stored = JSON.parse((await requireUser(tx, userId)).preferences) as Partial<Preferences>;
+      const preferences = JSON.stringify({ ...stored, ...changes.preferences });
+      const user = await updateUser(tx, userId, { ...changes, preferences });
       const me = toMe(user, await requireOrganisation(tx, user.orgId));
       tx.afterCommit(() => realtime.emit(channels.user(userId), 'me:updated', me));
       if (changes.displayName || changes.timeZone) this.announce(tx, user);

@@ -22,6 +22,8 @@ export interface UserRow {
   businessNumber: string | null;
   timeZone: string | null;
   theme: ThemeChoice;
+  /** JSON of the preferences that the person has set. */
+  preferences: string;
   passwordHash: string | null;
   createdAt: string;
 }

@@ -1,4 +1,11 @@
-import { type Me, type Organisation, type Person, planFeatures } from '@bpc/protocol';
+import {
+  defaultPreferences,
+  type Preferences,
+  type Me,
+  type Organisation,
+  type Person,
+  planFeatures,
+} from '@bpc/protocol';
 import type { OrganisationRow, UserRow } from './tables';
 
 export function toOrganisation(row: OrganisationRow): Organisation {
@@ -11,7 +18,15 @@ export function toPerson(row: UserRow): Person {
   return { id, orgId, displayName, email, role, businessNumber, timeZone, account };
 }
 
+export function toPreferences(row: Pick<UserRow, 'preferences'>): Preferences {
+  return { ...defaultPreferences, ...(JSON.parse(row.preferences) as Partial<Preferences>) };
+}
+
 export function toMe(user: UserRow, organisationRow: OrganisationRow): Me {
   const organisation = toOrganisation(organisationRow);
-  return { user: { ...toPerson(user), theme: user.theme }, organisation, features: organisation.features };
+  return {
+    user: { ...toPerson(user), theme: user.theme, preferences: toPreferences(user) },
+    organisation,
+    features: organisation.features,
+  };
 }

@@ -34,9 +34,21 @@ export async function requireMember(db: Handle, conversationId: string, userId: 
   if ((await membersAmong(db, conversationId, [userId])).length === 0) throw notFound('conversation');
 }
 
+/** Those of some messages that a person may read now, by id. */
+export async function readableAmong(db: Handle, messageIds: string[], userId: string): Promise<Map<string, Message>> {
+  const messages = await findMessages(db, messageIds);
+  const isMember = await checkMembers(
+    db,
+    messages.map(({ conversationId }) => [conversationId, userId]),
+  );
+  return new Map(
+    messages.filter(({ conversationId }) => isMember(conversationId, userId)).map((message) => [message.id, message]),
+  );
+}
+
 export async function requireReadable(db: Handle, messageId: string, userId: string): Promise<Message> {
-  const [message] = await findMessages(db, [messageId]);
-  if (!message || (await membersAmong(db, message.conversationId, [userId])).length === 0) throw notFound('message');
+  const message = (await readableAmong(db, [messageId], userId)).get(messageId);
+  if (!message) throw notFound('message');
   return message;
 }
 

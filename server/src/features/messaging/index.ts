@@ -5,7 +5,9 @@ import { serveMessages } from './messages/routes';
 import type { Messaging } from './messaging';
 import { serveReading } from './unread/routes';
 
+export { conversationChannel, membersAmong, readableAmong, requireMember, requireReadable } from './access';
 export { createMessaging, type Messaging } from './messaging';
+export type { ReadStep, Revision } from './signals';
 
 export function serveMessaging(messaging: Messaging, api: Api, sockets: Sockets): void {
   for (const serve of [serveConversations, serveMessages, serveReading]) serve(messaging, api, sockets);

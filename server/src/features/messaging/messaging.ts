@@ -4,6 +4,7 @@ import { Listing } from './conversations/listing';
 import { Members } from './conversations/members';
 import { Rooms } from './conversations/rooms';
 import { Ledgers } from './ledger';
+import * as lookups from './lookups';
 import { History } from './messages/history';
 import { Posting } from './messages/posting';
 import { Revisions } from './messages/revisions';
@@ -20,6 +21,7 @@ export interface Messaging {
   history: History;
   revisions: Revisions;
   threads: Threads;
+  lookups: typeof lookups;
   reading: Reading;
 }
 
@@ -31,6 +33,7 @@ export function createMessaging(platform: Platform, accounts: Accounts): Messagi
   const reading = new Reading(platform, ledgers, signals);
   return {
     signals,
+    lookups,
     members,
     reading,
     listing: new Listing(database),

@@ -34,6 +34,14 @@ export function usersOf({ sql }: Handle, orgId: string): Promise<UserRow[]> {
   return sql.selectFrom('users').selectAll().where('orgId', '=', orgId).orderBy('id').execute();
 }
 
+export function preferencesAmong(db: Handle, ids: string[]): Promise<Pick<UserRow, 'id' | 'preferences'>[]> {
+  return db.sql
+    .selectFrom('users')
+    .select(['id', 'preferences'])
+    .where(among(db, 'id', ids))
+    .execute();
+}
+
 export async function countUsersAmong(db: Handle, orgId: string, ids: string[]): Promise<number> {
   const rows = await db.sql
     .selectFrom('users')

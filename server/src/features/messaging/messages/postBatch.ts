@@ -99,8 +99,11 @@ function accept({ ledger, isMember, posted, referenced, threads }: Facts, post: 
   return message;
 }
 
-/** Stores the posts that may be stored. Each gets its message, or the reason why not. */
-export async function postBatch(ledger: Ledger, posts: Post[]): Promise<(Message | Refusal)[]> {
+/** Enters in the ledger the posts that may be stored. Each gets its message, or the reason why not. */
+export async function judgeBatch(
+  ledger: Ledger,
+  posts: Post[],
+): Promise<{ outcomes: (Message | Refusal)[]; threads: ThreadUpdates }> {
   const mentions = posts.map(({ body }) => findMentions(body));
   const facts = await gatherFacts(ledger, posts, mentions);
   const outcomes = posts.map((post, index) => {
@@ -111,6 +114,11 @@ export async function postBatch(ledger: Ledger, posts: Post[]): Promise<(Message
       throw error;
     }
   });
-  await facts.threads.save();
+  return { outcomes, threads: facts.threads };
+}
+
+export async function postBatch(ledger: Ledger, posts: Post[]): Promise<(Message | Refusal)[]> {
+  const { outcomes, threads } = await judgeBatch(ledger, posts);
+  await threads.save();
   return outcomes;
 }

@@ -1,9 +1,10 @@
 import { type Message, Refusal } from '@bpc/protocol';
+import type { Transaction } from '../../../platform/database/database';
 import { GroupCommit } from '../../../platform/database/groupCommit';
 import type { Platform } from '../../../platform/platform';
 import type { RateLimit } from '../../../platform/rateLimits';
-import type { Ledgers } from '../ledger';
-import { type Post, postBatch } from './postBatch';
+import { Ledger, type Ledgers } from '../ledger';
+import { judgeBatch, type Post, postBatch } from './postBatch';
 
 const maxBatch = 500;
 
@@ -12,7 +13,10 @@ export class Posting {
   private readonly commits: GroupCommit<Post, Message | Refusal>;
   private readonly limit: RateLimit;
 
-  constructor(platform: Platform, ledgers: Ledgers) {
+  constructor(
+    platform: Platform,
+    private readonly ledgers: Ledgers,
+  ) {
     this.commits = new GroupCommit((posts) => ledgers.write((ledger) => postBatch(ledger, posts)), maxBatch);
     this.limit = platform.rateLimit({ name: 'messages', uses: 300, seconds: 10 });
   }
@@ -22,6 +26,19 @@ export class Posting {
     const outcome = await this.commits.add(post);
     if (outcome instanceof Refusal) throw outcome;
     return outcome;
+  }
+
+  /** Posts as part of another feature's transaction, as a scheduled message does. */
+  async postWithin(tx: Transaction, post: Post): Promise<Message | Refusal> {
+    const [outcome] = await this.ledgers.within(tx, (ledger) => postBatch(ledger, [post]));
+    return outcome as Message | Refusal;
+  }
+
+  /** Throws the refusal that posting would meet now, and stores nothing. */
+  async check(tx: Transaction, post: Post): Promise<void> {
+    // A ledger that is never closed writes nothing.
+    const [outcome] = (await judgeBatch(new Ledger(tx, ''), [post])).outcomes;
+    if (outcome instanceof Refusal) throw outcome;
   }
 
   idle(): Promise<void> {

@@ -62,6 +62,26 @@ export async function advanceThreadMarks(
   return numUpdatedRows > 0;
 }
 
+/** The members who were there for a message, and have read it. */
+export async function findReaders({ sql }: Handle, message: Message): Promise<string[]> {
+  const { conversationId, threadId, seq } = message;
+  const members = sql
+    .selectFrom('memberships')
+    .select('userId')
+    .where('conversationId', '=', conversationId)
+    .where('joinSeq', '<', seq);
+  const followers = sql
+    .selectFrom('follows')
+    .select('userId')
+    .where('threadId', '=', threadId)
+    .where('following', '=', 1)
+    .where('readSeq', '>=', seq);
+  const rows = await (
+    showsInRoom(message) ? members.where('readSeq', '>=', seq) : members.where('userId', 'in', followers)
+  ).execute();
+  return rows.map(({ userId }) => userId);
+}
+
 /** The members whose counts a message is, or would be, part of. */
 export async function findYetToRead({ sql }: Handle, message: Message): Promise<string[]> {
   const { conversationId, threadId, seq } = message;

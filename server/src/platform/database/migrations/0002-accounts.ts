@@ -26,6 +26,7 @@ export const createAccountTables = (sql: Sql): Promise<void> =>
       "businessNumber" text unique,
       "timeZone" text,
       theme text not null,
+      preferences text not null,
       "passwordHash" text,
       "createdAt" text not null
     );

@@ -3,12 +3,14 @@ import type { Engine, Sql } from '../schema';
 import { createPlatformTables } from './0001-platform';
 import { createAccountTables } from './0002-accounts';
 import { createMessagingTables } from './0003-messaging';
+import { createPersonalTables } from './0004-personal';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0001-platform': createPlatformTables,
   '0002-accounts': createAccountTables,
   '0003-messaging': createMessagingTables,
+  '0004-personal': createPersonalTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {

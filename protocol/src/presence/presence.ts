@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import { futureField, idField, idParams, lineField, listOf } from '../fields';
+import { limits } from '../limits';
+import type { Route } from '../route';
+
+export const presenceSchema = z.object({
+  userId: idField,
+  /** Offline with no device connected; otherwise busy by choice, or available. */
+  presence: z.enum(['available', 'busy', 'in_call', 'offline']),
+  status: z.object({ text: z.string(), expiresAt: z.string().nullable() }).nullable(),
+});
+export type Presence = z.infer<typeof presenceSchema>;
+
+export const typingSchema = z.object({ conversationId: idField, threadId: idField.nullish() });
+
+export const presenceEvents = {
+  typing: typingSchema,
+  'presence:set': z.object({ presence: z.enum(['available', 'busy']) }),
+  /** Replaces the people whose presence this socket gets: a snapshot of the new ones, then changes. */
+  'presence:watch': z.object({ userIds: z.array(idField).max(limits.watchedPeople) }),
+} as const;
+
+export const presenceRoutes = {
+  setStatus: {
+    method: 'PUT',
+    path: '/me/status',
+    summary: 'Set my status text and when it clears. Empty text clears it now',
+    body: z.object({ text: lineField(limits.statusLength), expiresAt: futureField.nullish() }),
+  },
+  listSeenBy: {
+    method: 'GET',
+    path: '/messages/:id/seen',
+    summary: 'Who has read a message of mine, among those who share that',
+    params: idParams,
+    response: listOf(idField),
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,118 @@
+import { type ActivityItem, limits, type List, type Message, type NewMessage, showsInRoom } from '@bpc/protocol';
+import { timestamp } from '../../../platform/clock';
+import type { Transaction } from '../../../platform/database/database';
+import type { Platform } from '../../../platform/platform';
+import { type Messaging, readableAmong, type Revision } from '../../messaging';
+import { announceChange } from '../lists';
+import type { Saved } from '../saved/saved';
+import { deleteOfMember, deleteOfMessages } from '../store';
+import type { ActivityRow } from '../tables';
+import { deleteActivity, findActivity, putActivity } from './store';
+
+type Kind = ActivityItem['kind'];
+
+const idOf = (kind: Kind, message: Message): string => `${kind}:${kind === 'reply' ? message.threadId : message.id}`;
+const without = (userIds: string[], others: string[]): string[] => {
+  const excluded = new Set(others);
+  return userIds.filter((userId) => !excluded.has(userId));
+};
+const reactionsByOthers = ({ reactions = [], senderId }: Message): number =>
+  reactions.flatMap(({ userIds }) => userIds).filter((userId) => userId !== senderId).length;
+
+/** What concerns one person. It points at messages and holds none of their text. */
+export class Activity {
+  constructor(
+    private readonly platform: Platform,
+    private readonly messaging: Messaging,
+    saved: Saved,
+  ) {
+    const { written, memberLeft } = messaging.signals;
+    written.listen(async (tx, { added, revised }) => {
+      const rows: ActivityRow[][] = [];
+      for (const message of added) {
+        if (message.mentionIds ?? message.mentionsRoom ?? message.threadId)
+          rows.push(await this.rowsForNew(tx, message));
+      }
+      for (const revision of revised) rows.push(await this.followRevision(tx, revision));
+      await this.record(tx, rows.flat());
+    });
+    memberLeft.listen(async (tx, member) => this.announce(tx, await deleteOfMember(tx, 'activity', member)));
+    saved.reminded.listen((tx, { userId, message }) => this.record(tx, this.rows('reminder', message, [userId])));
+  }
+
+  list(userId: string, before?: string): Promise<List<ActivityItem>> {
+    return this.platform.database.snapshot(async (db) => {
+      const rows = await findActivity(db, userId, before, limits.pageSize + 1);
+      const messages = await readableAmong(
+        db,
+        rows.map(({ messageId }) => messageId),
+        userId,
+      );
+      const roots = await readableAmong(
+        db,
+        [...messages.values()].flatMap(({ threadId }) => threadId ?? []),
+        userId,
+      );
+      const items = rows.slice(0, limits.pageSize).flatMap(({ id, kind, at, messageId }) => {
+        const message = messages.get(messageId);
+        return message ? { id, kind, at, message, root: roots.get(message.threadId ?? '') } : [];
+      });
+      return { items, more: rows.length > limits.pageSize };
+    });
+  }
+
+  dismiss(userId: string, id: string): Promise<void> {
+    return this.platform.database.write(async (tx) => this.announce(tx, await deleteActivity(tx, id, [userId])));
+  }
+
+  private async rowsForNew(tx: Transaction, message: NewMessage): Promise<ActivityRow[]> {
+    const mentioned = await this.mentionedBy(tx, message);
+    const followers = without(message.followerIds ?? [], [message.senderId, ...mentioned]);
+    return [...this.rows('mention', message, mentioned), ...this.rows('reply', message, followers)];
+  }
+
+  /** Removes what a change has undone, and returns what it adds. */
+  private async followRevision(tx: Transaction, { before, after }: Revision): Promise<ActivityRow[]> {
+    if (after.deletedAt) {
+      this.announce(tx, await deleteOfMessages(tx, 'activity', [after.id]));
+      return [];
+    }
+    if (before.body !== after.body) {
+      const [was, is] = [await this.mentionedBy(tx, before), await this.mentionedBy(tx, after)];
+      this.announce(tx, await deleteActivity(tx, idOf('mention', after), without(was, is)));
+      return this.rows('mention', after, without(is, was));
+    }
+    const [had, has] = [reactionsByOthers(before), reactionsByOthers(after)];
+    if (had > 0 && has === 0) this.announce(tx, await deleteActivity(tx, idOf('reaction', after), [after.senderId]));
+    return has > had ? this.rows('reaction', after, [after.senderId]) : [];
+  }
+
+  /** In a reply that stays in its thread, a mention of the room reaches the followers. */
+  private async mentionedBy(tx: Transaction, message: Message): Promise<string[]> {
+    const { findMembers, findFollows } = this.messaging.lookups;
+    const { mentionsRoom, mentionIds = [], conversationId, threadId, senderId } = message;
+    if (!mentionsRoom) return without(mentionIds, [senderId]);
+    const audience = showsInRoom(message)
+      ? await findMembers(tx, conversationId)
+      : (await findFollows(tx, [threadId ?? ''])).filter(({ following }) => following);
+    return without(
+      audience.map(({ userId }) => userId),
+      [senderId],
+    );
+  }
+
+  private rows(kind: Kind, message: Message, userIds: string[]): ActivityRow[] {
+    const { id: messageId, conversationId } = message;
+    const at = timestamp(this.platform.clock);
+    return userIds.map((userId) => ({ userId, id: idOf(kind, message), kind, conversationId, messageId, at }));
+  }
+
+  private async record(tx: Transaction, rows: ActivityRow[]): Promise<void> {
+    await putActivity(tx, rows);
+    this.announce(tx, rows);
+  }
+
+  private announce(tx: Transaction, rows: { userId: string }[]): void {
+    announceChange(tx, this.platform.realtime, 'activity', rows);
+  }
+}

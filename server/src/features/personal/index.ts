@@ -1,0 +1,2 @@
+export { createPersonal, type Personal } from './personal';
+export { servePersonal } from './routes';

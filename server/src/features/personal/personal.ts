@@ -1,0 +1,24 @@
+import type { Platform } from '../../platform/platform';
+import type { Messaging } from '../messaging';
+import { Activity } from './activity/activity';
+import { Drafts } from './drafts/drafts';
+import { Saved } from './saved/saved';
+import { Scheduler } from './scheduled/scheduler';
+
+/** What a person keeps beside their conversations, which nobody else sees. */
+export interface Personal {
+  drafts: Drafts;
+  scheduler: Scheduler;
+  saved: Saved;
+  activity: Activity;
+}
+
+export function createPersonal(platform: Platform, messaging: Messaging): Personal {
+  const saved = new Saved(platform, messaging);
+  return {
+    saved,
+    drafts: new Drafts(platform),
+    scheduler: new Scheduler(platform, messaging),
+    activity: new Activity(platform, messaging, saved),
+  };
+}

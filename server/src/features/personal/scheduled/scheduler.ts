@@ -1,0 +1,113 @@
+import { limits, type Message, Refusal, type ScheduledMessage, type SendMessage } from '@bpc/protocol';
+import { v7 as timeOrderedId } from 'uuid';
+import { requireFuture, timestamp } from '../../../platform/clock';
+import type { Transaction } from '../../../platform/database/database';
+import type { JobKind } from '../../../platform/jobs';
+import type { Platform } from '../../../platform/platform';
+import { notFound } from '../../../platform/refusals';
+import type { Messaging } from '../../messaging';
+import { announceChange, requireWithin } from '../lists';
+import type { ScheduledRow } from '../tables';
+import { findScheduled, insertScheduled, takeDue, takeScheduled } from './store';
+
+type Content = Omit<SendMessage, 'conversationId' | 'clientId'>;
+
+const contentOf = (row: ScheduledRow): Content => JSON.parse(row.content) as Content;
+
+function toScheduled(row: ScheduledRow): ScheduledMessage {
+  const { id, conversationId, sendAt, failure } = row;
+  return { ...contentOf(row), id, conversationId, sendAt, failure };
+}
+
+function toPost(row: ScheduledRow): SendMessage & { senderId: string } {
+  return { ...contentOf(row), conversationId: row.conversationId, senderId: row.userId, clientId: row.id };
+}
+
+/** Messages to send later. Each is checked when it is scheduled, and again when it is sent. */
+export class Scheduler {
+  private readonly job: JobKind<{ userId: string }>;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly messaging: Messaging,
+  ) {
+    this.job = platform.jobs.define('scheduled-send', ({ userId }: { userId: string }) => this.sendDue(userId));
+  }
+
+  async list(userId: string): Promise<ScheduledMessage[]> {
+    return (await findScheduled(this.platform.database, userId)).map(toScheduled);
+  }
+
+  schedule(
+    userId: string,
+    conversationId: string,
+    { sendAt, ...content }: Content & { sendAt: string },
+  ): Promise<ScheduledMessage> {
+    const row = {
+      id: timeOrderedId(),
+      userId,
+      conversationId,
+      content: JSON.stringify(content),
+      sendAt,
+      failure: null,
+    };
+    return this.platform.database.write((tx) => this.book(tx, row));
+  }
+
+  update(userId: string, id: string, { body, sendAt }: { body?: string; sendAt?: string }): Promise<ScheduledMessage> {
+    return this.take(userId, id, (tx, row) => {
+      const content = JSON.stringify({ ...contentOf(row), ...(body !== undefined && { body }) });
+      return this.book(tx, { ...row, content, sendAt: sendAt ?? row.sendAt, failure: null });
+    });
+  }
+
+  sendNow(userId: string, id: string): Promise<Message> {
+    return this.take(userId, id, async (tx, row) => {
+      const outcome = await this.messaging.posting.postWithin(tx, toPost(row));
+      if (outcome instanceof Refusal) throw outcome;
+      return outcome;
+    });
+  }
+
+  cancel(userId: string, id: string): Promise<void> {
+    return this.take(userId, id, () => Promise.resolve());
+  }
+
+  private take<Result>(
+    userId: string,
+    id: string,
+    use: (tx: Transaction, row: ScheduledRow) => Promise<Result>,
+  ): Promise<Result> {
+    return this.platform.database.write(async (tx) => {
+      const row = await takeScheduled(tx, userId, id);
+      if (!row) throw notFound('scheduled message');
+      await this.job.cancel(tx, id);
+      announceChange(tx, this.platform.realtime, 'scheduled', [row]);
+      return use(tx, row);
+    });
+  }
+
+  private async book(tx: Transaction, row: ScheduledRow): Promise<ScheduledMessage> {
+    const { id, userId, sendAt } = row;
+    await this.messaging.posting.check(tx, toPost(row));
+    requireFuture(this.platform.clock, sendAt);
+    await insertScheduled(tx, row);
+    await requireWithin(tx, 'scheduled', userId, limits.scheduledMessages, 'scheduled messages');
+    await this.job.schedule(tx, { userId }, { at: sendAt, key: id });
+    announceChange(tx, this.platform.realtime, 'scheduled', [row]);
+    return toScheduled(row);
+  }
+
+  /** Whichever job runs first sends all that is due, so that messages for the same minute keep their order. */
+  private sendDue(userId: string): Promise<void> {
+    const { database, clock, realtime } = this.platform;
+    return database.write(async (tx) => {
+      const due = await takeDue(tx, userId, timestamp(clock));
+      for (const row of due) {
+        const outcome = await this.messaging.posting.postWithin(tx, toPost(row));
+        if (outcome instanceof Refusal) await insertScheduled(tx, { ...row, failure: outcome.message });
+      }
+      announceChange(tx, realtime, 'scheduled', due);
+    });
+  }
+}

@@ -1,0 +1,47 @@
+import type { ActivityItem } from '@bpc/protocol';
+
+export interface DraftRow {
+  userId: string;
+  /** The thread's id, or the conversation's. */
+  place: string;
+  conversationId: string;
+  body: string;
+  deviceId: string;
+}
+
+export interface ScheduledRow {
+  id: string;
+  userId: string;
+  conversationId: string;
+  /** The message's content as JSON. */
+  content: string;
+  sendAt: string;
+  failure: string | null;
+}
+
+export interface SaveRow {
+  userId: string;
+  messageId: string;
+  conversationId: string;
+  savedAt: string;
+  remindAt: string | null;
+}
+
+export interface ActivityRow {
+  userId: string;
+  /** The kind and its subject, a message or a thread, so that a newer event replaces the older. */
+  id: string;
+  kind: ActivityItem['kind'];
+  conversationId: string;
+  messageId: string;
+  at: string;
+}
+
+declare module '../../platform/database/schema' {
+  interface Tables {
+    drafts: DraftRow;
+    scheduled: ScheduledRow;
+    saves: SaveRow;
+    activity: ActivityRow;
+  }
+}

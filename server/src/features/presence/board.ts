@@ -1,0 +1,105 @@
+import type { Presence } from '@bpc/protocol';
+import { requireFuture, second, timestamp } from '../../platform/clock';
+import { flag } from '../../platform/database/schema';
+import type { JobKind } from '../../platform/jobs';
+import type { Platform } from '../../platform/platform';
+import type { Connection } from '../../platform/realtime/connection';
+import type { Accounts } from '../accounts';
+import { findStatuses, putStatus } from './store';
+
+/** The sockets that are showing a person. Telling everyone of every change would not scale. */
+const watchersOf = (userId: string): string => `p:${userId}`;
+
+/** Who is around, combined across their devices. Changes go out once a second, which also hides a brief drop. */
+export class PresenceBoard {
+  private readonly socketCounts = new Map<string, number>();
+  private readonly watched = new WeakMap<Connection, Set<string>>();
+  private readonly changed = new Set<string>();
+  private readonly expiry: JobKind<string>;
+  private cancelFlush?: () => void;
+  private stopped = false;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly accounts: Accounts,
+  ) {
+    this.expiry = platform.jobs.define('status-expiry', (userId: string) => this.publish([userId]));
+  }
+
+  track(connection: Connection): void {
+    const { userId } = connection.caller;
+    this.count(userId, 1);
+    connection.onClose(() => this.count(userId, -1));
+  }
+
+  async watch(connection: Connection, userIds: string[]): Promise<void> {
+    const wanted = new Set(userIds);
+    const before = this.watched.get(connection) ?? new Set();
+    this.watched.set(connection, wanted);
+    connection.leave([...before].filter((id) => !wanted.has(id)).map(watchersOf));
+    const added = [...wanted].filter((id) => !connection.isIn(watchersOf(id)));
+    await this.accounts.people.requireColleagues(this.platform.database, connection.caller.orgId, added);
+    // A later request may have overtaken this one.
+    connection.join(added.filter((id) => this.watched.get(connection)?.has(id)).map(watchersOf));
+    if (added.length > 0) connection.emit('presence', await this.read(added));
+  }
+
+  setBusy(userId: string, busy: boolean): Promise<void> {
+    return this.platform.database.write(async (tx) => {
+      await putStatus(tx, userId, { busy: flag(busy) });
+      tx.afterCommit(() => this.publish([userId]));
+    });
+  }
+
+  setStatus(userId: string, text: string, expiresAt: string | null): Promise<void> {
+    return this.platform.database.write(async (tx) => {
+      if (expiresAt) {
+        requireFuture(this.platform.clock, expiresAt);
+        await this.expiry.schedule(tx, userId, { at: expiresAt, key: userId });
+      }
+      await putStatus(tx, userId, { text, expiresAt });
+      tx.afterCommit(() => this.publish([userId]));
+    });
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.cancelFlush?.();
+  }
+
+  private count(userId: string, step: 1 | -1): void {
+    const before = this.socketCounts.get(userId) ?? 0;
+    if (before + step > 0) this.socketCounts.set(userId, before + step);
+    else this.socketCounts.delete(userId);
+    if (this.stopped || before > 0 === before + step > 0) return;
+    this.changed.add(userId);
+    this.cancelFlush ??= this.platform.clock.after(second, () => this.flush());
+  }
+
+  private flush(): void {
+    const userIds = [...this.changed];
+    this.changed.clear();
+    this.cancelFlush = undefined;
+    this.publish(userIds).catch((err: unknown) => this.platform.log.error({ err }, 'could not publish presence'));
+  }
+
+  private async publish(userIds: string[]): Promise<void> {
+    for (const presence of await this.read(userIds)) {
+      this.platform.realtime.emit(watchersOf(presence.userId), 'presence', [presence]);
+    }
+  }
+
+  private async read(userIds: string[]): Promise<Presence[]> {
+    const now = timestamp(this.platform.clock);
+    const rows = new Map((await findStatuses(this.platform.database, userIds)).map((row) => [row.userId, row]));
+    return userIds.map((userId) => {
+      const { busy, text = '', expiresAt = null } = rows.get(userId) ?? {};
+      const whenConnected = busy ? 'busy' : 'available';
+      return {
+        userId,
+        presence: this.socketCounts.has(userId) ? whenConnected : 'offline',
+        status: text && !(expiresAt && expiresAt <= now) ? { text, expiresAt } : null,
+      };
+    });
+  }
+}
