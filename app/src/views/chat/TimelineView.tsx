@@ -13,6 +13,8 @@ import { useFollowing } from '@/hooks/chat/useFollowing';
 import { useLooking } from '@/hooks/chat/useLooking';
 import { useRowsInView } from '@/hooks/chat/useRowsInView';
 import { useTimeline } from '@/hooks/chat/useTimeline';
+import { type TimelineScope, TimelineScopeContext } from '@/hooks/chat/useTimelineScope';
+import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useUnread } from '@/hooks/chat/useUnread';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import type { Place } from '@/sync/drafts';
@@ -51,6 +53,19 @@ export function TimelineView({ place, start, ref }: TimelineViewProps): ReactEle
   useRowsInView(timeline, place, { rows, shownKeys, atEnd, looking, failed });
   const { follow, release } = useFollowing(list, { rows, anyUnread: count > 0, hasNewer, atEnd, away });
 
+  const goTo = useGoTo();
+  const { readMarks } = useEngine();
+  const lastOwnId = messages.slice(-10).findLast(({ senderId, kind }) => senderId === myId && kind !== 'system')?.id;
+  const scope = useMemo<TimelineScope>(
+    () => ({
+      place,
+      lastOwnId,
+      openThread: (thread) => goTo('Conversation', { conversationId: place.conversationId, thread }),
+      markUnread: ({ id }) => void readMarks.markUnread(id).catch(notifyFailure),
+    }),
+    [place, lastOwnId, goTo, readMarks],
+  );
+
   async function showLatest(): Promise<void> {
     release();
     if (!timeline.store.getState().hasNewer) return list.current?.scrollToEnd({ animated: false });
@@ -70,19 +85,21 @@ export function TimelineView({ place, start, ref }: TimelineViewProps): ReactEle
   const whole = loaded && !hasOlder;
   return (
     <View style={styles.area}>
-      <MessageList
-        key={`${loaded}:${leaps}`}
-        listRef={list}
-        rows={rows}
-        startIndex={unreadIndex < 0 || leaps > 0 ? undefined : unreadIndex}
-        follow={follow}
-        onUserScroll={release}
-        start={whole && start}
-        header={whole ? null : <PageEdge failed={failed} onRetry={loaded ? loadOlder : reload} />}
-        footer={hasNewer ? <PageEdge failed={failed} onRetry={loadNewer} /> : null}
-        onAtEndChange={setAtEnd}
-        onShownChange={setShownKeys}
-      />
+      <TimelineScopeContext value={scope}>
+        <MessageList
+          key={`${loaded}:${leaps}`}
+          listRef={list}
+          rows={rows}
+          startIndex={unreadIndex < 0 || leaps > 0 ? undefined : unreadIndex}
+          follow={follow}
+          onUserScroll={release}
+          start={whole && start}
+          header={whole ? null : <PageEdge failed={failed} onRetry={loaded ? loadOlder : reload} />}
+          footer={hasNewer ? <PageEdge failed={failed} onRetry={loadNewer} /> : null}
+          onAtEndChange={setAtEnd}
+          onShownChange={setShownKeys}
+        />
+      </TimelineScopeContext>
       {(hasNewer || (!atEnd && !catchingUp)) && <JumpButton unreadCount={count} onPress={() => void showLatest()} />}
     </View>
   );
