@@ -6,6 +6,7 @@ export type MessagesParams = {
   ConversationList: undefined;
   NewConversation: undefined;
   NewRoom: undefined;
+  Scheduled: undefined;
   Conversation: { conversationId: string; thread?: string; message?: string };
   RoomSettings: { conversationId: string };
 };
@@ -43,6 +44,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   ConversationList: 'Messages',
   NewConversation: 'Messages',
   NewRoom: 'Messages',
+  Scheduled: 'Messages',
   Conversation: 'Messages',
   RoomSettings: 'Messages',
   Calls: 'Calls',

@@ -3,10 +3,11 @@ import { initReactI18next } from 'react-i18next';
 import { account } from './en/account';
 import { chat } from './en/chat';
 import { common } from './en/common';
+import { composer } from './en/composer';
 import { conversations } from './en/conversations';
 import { shell } from './en/shell';
 
-const en = { common, account, shell, conversations, chat };
+const en = { common, composer, account, shell, conversations, chat };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

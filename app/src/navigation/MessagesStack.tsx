@@ -7,6 +7,7 @@ import { ConversationListScreen } from '@/screens/conversations/ConversationList
 import { NewConversationScreen } from '@/screens/conversations/NewConversationScreen';
 import { NewRoomScreen } from '@/screens/conversations/NewRoomScreen';
 import { RoomSettingsScreen } from '@/screens/conversations/RoomSettingsScreen';
+import { ScheduledScreen } from '@/screens/scheduled/ScheduledScreen';
 import { MessagesNavigator } from './MessagesNavigator';
 import { useStackOptions } from './useStackOptions';
 
@@ -19,6 +20,7 @@ export function MessagesStack(): ReactElement {
       <Stack.Screen name="ConversationList" component={ConversationListScreen} />
       <Stack.Screen name="NewConversation" component={NewConversationScreen} />
       <Stack.Screen name="NewRoom" component={NewRoomScreen} />
+      <Stack.Screen name="Scheduled" component={ScheduledScreen} />
       <Stack.Screen name="Conversation" component={ConversationScreen} />
       <Stack.Screen name="RoomSettings" component={RoomSettingsScreen} />
     </Stack.Navigator>

@@ -21,6 +21,7 @@ const config: LinkingOptions<RootParams>['config'] = {
             ConversationList: 'messages',
             NewConversation: 'messages/new',
             NewRoom: 'messages/new-room',
+            Scheduled: 'messages/scheduled',
             Conversation: 'messages/:conversationId',
             RoomSettings: 'messages/:conversationId/settings',
           },

@@ -13,13 +13,13 @@ interface LengthCounterProps {
 
 /** Counts characters near the limit, and says why Send is off past it. */
 export function LengthCounter({ length }: LengthCounterProps): ReactElement | null {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation('composer');
   const styles = useStyles();
   if (length < shownFrom) return null;
   const over = length > limit;
   return (
     <Text variant="caption" tone={over ? 'danger' : 'secondary'} role={over ? 'alert' : undefined} style={styles.count}>
-      {over ? t('composer.tooLong', { count: length - limit, limit }) : t('composer.counter', { length, limit })}
+      {over ? t('tooLong', { count: length - limit, limit }) : t('counter', { length, limit })}
     </Text>
   );
 }

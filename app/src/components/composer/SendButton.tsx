@@ -12,12 +12,12 @@ interface SendButtonProps {
 
 /** The round arrow at the end of the composer, filled once there is something to send. */
 export function SendButton({ enabled, onPress }: SendButtonProps): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation('composer');
   const styles = useStyles();
   return (
     <Touchable
       feedback="fade"
-      aria-label={t('composer.send')}
+      aria-label={t('send')}
       disabled={!enabled}
       onPress={onPress}
       style={styles.target}

@@ -25,7 +25,7 @@ function without(text: string, sent: string): string {
 
 /** The text of a place's composer. It leaves the draft only once the outbox has stored it. */
 export function useComposer(place: Place, onSent: () => void): ComposerState {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation('composer');
   const { drafts, outbox } = useEngine();
   const text = useDraftText(place);
   // The parts of the draft that the outbox is storing right now. Another Enter must not send them again.
@@ -33,7 +33,7 @@ export function useComposer(place: Place, onSent: () => void): ComposerState {
   const typed = (): string => drafts.get(place)?.body ?? '';
 
   function setText(body: string): void {
-    drafts.set({ ...place, body }).catch(() => notify(t('composer.draftNotStored'), 'error'));
+    drafts.set({ ...place, body }).catch(() => notify(t('draftNotStored'), 'error'));
   }
 
   async function send(): Promise<void> {
@@ -47,7 +47,7 @@ export function useComposer(place: Place, onSent: () => void): ComposerState {
       setText(without(typed(), part));
       onSent();
     } catch {
-      notify(t('composer.notQueued'), 'error');
+      notify(t('notQueued'), 'error');
     }
     leaving.current.splice(leaving.current.indexOf(part), 1);
   }

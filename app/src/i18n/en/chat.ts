@@ -46,17 +46,6 @@ export const chat = {
     showLess: 'Show less',
   },
   discarding: { title: 'Discard this message?', message: 'It has not been sent, and its text will be gone.' },
-  composer: {
-    label: 'Message',
-    send: 'Send',
-    counter: '{{length, number}} / {{limit, number}}',
-    tooLong_one: 'Too long by {{count}} character (max {{limit, number}})',
-    tooLong_other: 'Too long by {{count, number}} characters (max {{limit, number}})',
-    notQueued: 'This device could not store the message, so it was not sent. Free some space and try again.',
-    draftNotStored: 'This device could not store your draft. Send or copy it before you close the app.',
-    archived: 'This room is archived and read-only.',
-    announcement: 'Only the owner posts in this room.',
-  },
   missing: {
     message: 'You are not in this conversation.',
     detail: 'If it is a room, ask its owner to add you.',

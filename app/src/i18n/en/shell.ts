@@ -7,6 +7,7 @@ export const shell = {
     ConversationList: 'Messages',
     NewConversation: 'New message',
     NewRoom: 'New room',
+    Scheduled: 'Scheduled',
     Conversation: 'Messages',
     RoomSettings: 'Room settings',
     Calls: 'Calls',

@@ -15,7 +15,7 @@ interface ComposerProps {
 
 /** The pill in which messages to a conversation or a thread are written. */
 export function Composer({ place, onSent }: ComposerProps): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation('composer');
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
@@ -26,7 +26,7 @@ export function Composer({ place, onSent }: ComposerProps): ReactElement {
       <View style={[styles.pill, focused && styles.focused]}>
         <ComposerInput
           inputRef={input}
-          label={t('composer.label')}
+          label={t('label')}
           value={text}
           onChangeText={setText}
           onSend={send}

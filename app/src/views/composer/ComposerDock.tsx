@@ -19,7 +19,7 @@ interface ComposerDockProps {
 
 /** The foot of a timeline: the composer, or the reason why I cannot post here. */
 export function ComposerDock({ place, onSent }: ComposerDockProps): ReactElement | null {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation('composer');
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const conversation = useConversation(place.conversationId);
@@ -34,7 +34,7 @@ export function ComposerDock({ place, onSent }: ComposerDockProps): ReactElement
         ) : (
           <>
             <KeptDraft place={place} />
-            <Notice message={t(conversation.archived ? 'composer.archived' : 'composer.announcement')} />
+            <Notice message={t(conversation.archived ? 'archived' : 'announcement')} />
           </>
         )}
       </Column>

@@ -1,0 +1,31 @@
+import type { Message } from '@bpc/protocol';
+import { t } from 'i18next';
+import { changeMode, type ComposerMode, modeOf } from '@/stores/composerStore';
+import { confirm } from '@/stores/confirmStore';
+import { type Place, placeKey } from '@/sync/drafts';
+
+type Subject = Pick<Message, 'id' | 'conversationId' | 'senderId' | 'body' | 'createdAt'>;
+
+interface ComposerIntent {
+  edit: (place: Place, message: Subject) => void;
+  quote: (place: Place, message: Subject) => void;
+}
+
+/** Ends an edit that is under way, after asking if that would lose typing, and hands the composer its next job. */
+async function summon(place: Place, change: ComposerMode): Promise<void> {
+  const key = placeKey(place);
+  const { edit, summons = 0 } = modeOf(key);
+  if (edit && edit.messageId === change.edit?.messageId) return changeMode(key, { summons: summons + 1 });
+  const question = { title: t('composer:edit.dropTitle'), confirmLabel: t('composer:edit.drop'), destructive: true };
+  if (edit && edit.body !== edit.original && !(await confirm(question))) return;
+  changeMode(key, { edit: undefined, ...change, summons: summons + 1 });
+}
+
+const intent: ComposerIntent = {
+  edit: (place, { id, body }) => void summon(place, { edit: { messageId: id, original: body, body } }),
+  quote: (place, { id, conversationId, senderId, body, createdAt }) =>
+    void summon(place, { quote: { id, conversationId, senderId, body, createdAt, deleted: false } }),
+};
+
+/** Asks a place's composer to edit or quote a message. */
+export const useComposerIntent = (): ComposerIntent => intent;

@@ -1,0 +1,27 @@
+import type { Quote } from '@bpc/protocol';
+import { create } from 'zustand';
+import { useSession } from './sessionStore';
+
+/** What a composer is doing besides holding its draft. */
+export interface ComposerMode {
+  /** A sent message that is being reworded. The draft waits underneath. */
+  edit?: { messageId: string; original: string; body: string };
+  quote?: Quote;
+  alsoToRoom?: boolean;
+  /** Rises each time something outside the composer wants the focus put in it. */
+  summons?: number;
+}
+
+/** By the key of each place. */
+export const useComposerModes = create<Record<string, ComposerMode | undefined>>(() => ({}));
+
+export const modeOf = (key: string): ComposerMode => useComposerModes.getState()[key] ?? {};
+
+export function changeMode(key: string, change: ComposerMode): void {
+  useComposerModes.setState({ [key]: { ...modeOf(key), ...change } });
+}
+
+// The next person to sign in on this device may be in the same rooms.
+useSession.subscribe(({ phase }) => {
+  if (phase !== 'signedIn') useComposerModes.setState({}, true);
+});
