@@ -12,7 +12,7 @@ export const countryField = z
 /** A full number with its country code, normalised to E.164. */
 export const businessNumberField = z.string().transform((text, context) => {
   const number = parsePhoneNumberFromString(text, { extract: false });
-  if (number?.isPossible()) return number.number as string;
+  if (number?.isPossible()) return number.number;
   context.addIssue('Enter the number with its country code, such as +12025550100.');
   return z.NEVER;
 });

@@ -50,9 +50,10 @@ export async function advanceThreadMarks(
     .where('userId', '=', userId)
     .where('conversationId', '=', conversationId)
     .where('readSeq', '<', readSeq)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('messages')
+    .where((follow) =>
+      follow.exists(
+        follow
+          .selectFrom('messages')
           .select('seq')
           .whereRef('messages.threadId', '=', 'follows.threadId')
           .whereRef('messages.seq', '>', 'follows.readSeq'),
