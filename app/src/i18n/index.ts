@@ -1,13 +1,14 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account } from './en/account';
+import { actions } from './en/actions';
 import { chat } from './en/chat';
 import { common } from './en/common';
 import { composer } from './en/composer';
 import { conversations } from './en/conversations';
 import { shell } from './en/shell';
 
-const en = { common, composer, account, shell, conversations, chat };
+const en = { common, actions, composer, account, shell, conversations, chat };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -26,6 +26,9 @@ export const typography = {
   /** Tab names and badges. */
   tiny: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
   code: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
+  emoji: { fontFamily: fonts.regular, fontSize: 24, lineHeight: 32 },
+  /** A message of emoji alone. */
+  largeEmoji: { fontFamily: fonts.regular, fontSize: 40, lineHeight: 52 },
 } as const;
 export type TextVariant = keyof typeof typography;
 
