@@ -11,6 +11,8 @@ import { Histories } from './history/histories';
 import { Link } from './link';
 import { createDelivery } from './outbox/delivery';
 import { Outbox } from './outbox/outbox';
+import { PresenceWatch } from './presence/presenceWatch';
+import { Typists } from './presence/typists';
 import { SharedRecords } from './sharedRecords';
 
 export interface EngineParts {
@@ -29,6 +31,8 @@ export class SyncEngine {
   readonly cache: Cache;
   readonly link: Link;
   readonly conversations: ConversationBook;
+  readonly presence: PresenceWatch;
+  readonly typists: Typists;
   readonly readMarks: ReadMarks;
   readonly histories: Histories;
   readonly outbox: Outbox;
@@ -44,6 +48,8 @@ export class SyncEngine {
     this.userId = userId;
     this.cache = new Cache(scoped(storage, 'cache'));
     this.link = new Link(api);
+    this.presence = new PresenceWatch(this.link, userId);
+    this.typists = new Typists(this.link, userId);
     this.conversations = new ConversationBook(api, this.cache, userId, (work) => this.inBackground(work));
     this.readMarks = new ReadMarks(api, this.link, this.conversations);
     this.histories = new Histories(api, this.cache);

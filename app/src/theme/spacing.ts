@@ -22,6 +22,7 @@ export const size = {
   collapsedMessage: 288,
   usualMessage: 64,
   icon: { xs: 12, sm: 16, md: 20, lg: 24, xl: 32 },
+  presenceDot: { sm: 10, md: 12, lg: 14, xl: 20 },
   avatar: { sm: 24, md: 32, lg: 40, xl: 64 },
 };
 

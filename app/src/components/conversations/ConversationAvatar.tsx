@@ -1,19 +1,30 @@
 import type { ConversationInfo } from '@bpc/protocol';
 import type { ReactElement } from 'react';
+import { useMyId } from '@/hooks/session/useWorkspace';
 import { Avatar } from '../common/Avatar';
+import type { IconName } from '../common/Icon';
+import { PersonAvatar } from '../people/PersonAvatar';
 
 interface ConversationAvatarProps {
   /** Undefined for one that I am no longer in. */
   conversation: ConversationInfo | undefined;
   title: string;
-  size?: 'lg' | 'xl';
+  size?: 'sm' | 'md' | 'lg' | 'xl';
 }
 
-/** Initials for a chat with one person, and an icon for a group or a room. */
+function roomIcon({ archived, announcement, open }: ConversationInfo): IconName {
+  if (archived) return 'archive-outline';
+  if (announcement) return 'megaphone-outline';
+  return open ? 'globe-outline' : 'people-outline';
+}
+
+/** Initials and presence for a chat with one person, and an icon for a group or for each kind of room. */
 export function ConversationAvatar({ conversation, title, size }: ConversationAvatarProps): ReactElement {
+  const myId = useMyId();
   const shared = { name: title, size };
   if (!conversation) return <Avatar {...shared} kind="room" icon="lock-closed-outline" />;
-  const { kind, archived, memberCount } = conversation;
-  if (kind === 'room') return <Avatar {...shared} kind="room" icon={archived ? 'archive-outline' : undefined} />;
-  return <Avatar {...shared} icon={memberCount > 2 ? 'chatbubbles-outline' : undefined} />;
+  const { kind, memberCount, memberIds } = conversation;
+  if (kind === 'room') return <Avatar {...shared} kind="room" icon={roomIcon(conversation)} />;
+  if (memberCount > 2) return <Avatar {...shared} icon="chatbubbles-outline" />;
+  return <PersonAvatar {...shared} userId={memberIds.find((id) => id !== myId) ?? myId} />;
 }
