@@ -6,11 +6,12 @@ import { chat } from './en/chat';
 import { common } from './en/common';
 import { composer } from './en/composer';
 import { conversations } from './en/conversations';
+import { inbox } from './en/inbox';
 import { people } from './en/people';
 import { rooms } from './en/rooms';
 import { shell } from './en/shell';
 
-const en = { common, actions, composer, account, shell, conversations, chat, people, rooms };
+const en = { common, actions, composer, account, shell, conversations, chat, people, rooms, inbox };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,12 +1,19 @@
-import { type List, type Me, type Person, routes } from '@bpc/protocol';
+import { type List, type Me, type Person, type PersonalList, type Route, routes } from '@bpc/protocol';
 import { dehydrate, type DehydratedState, hydrate, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { keyOf } from '@/api/queryKeys';
 import type { SyncEngine } from './engine';
+import { followHeldMessages } from './heldMessages';
 
 const cacheKey = 'queries';
+const personalLists: Record<PersonalList, Route> = {
+  activity: routes.listActivity,
+  saved: routes.listSaved,
+  scheduled: routes.listScheduled,
+};
 
 /** Server data other than messages. Queries marked `meta: { keep: true }` are saved for starting offline. */
-export async function openQueries({ cache, link }: SyncEngine): Promise<QueryClient> {
+export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
+  const { cache, link } = engine;
   // The link says when the server is back, and events say what changed, so nothing polls or guesses.
   const client = new QueryClient({
     defaultOptions: {
@@ -23,7 +30,7 @@ export async function openQueries({ cache, link }: SyncEngine): Promise<QueryCli
   const saved = await cache.store.get<DehydratedState>(cacheKey);
   if (saved) hydrate(client, saved);
   client.getQueryCache().subscribe(({ type, query }) => {
-    if (type !== 'updated' || !query.meta?.keep) return;
+    if ((type !== 'updated' && type !== 'removed') || !query.meta?.keep) return;
     cache.put(cacheKey, () =>
       dehydrate(client, {
         shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.keep) && state.data !== undefined,
@@ -31,6 +38,8 @@ export async function openQueries({ cache, link }: SyncEngine): Promise<QueryCli
       }),
     );
   });
+
+  followHeldMessages(client, engine);
 
   const refetch = (queryKey?: QueryKey): void => void client.invalidateQueries({ queryKey });
   link.on('ready', () => refetch());
@@ -45,5 +54,10 @@ export async function openQueries({ cache, link }: SyncEngine): Promise<QueryCli
     if (client.isFetching({ queryKey })) refetch(queryKey);
   });
   link.on('conversation:updated', ({ id }) => refetch(keyOf(routes.listMembers, { params: { id } })));
+  link.on('personal:changed', ({ list }) => {
+    const queryKey = keyOf(personalLists[list]);
+    // Without the cancelling, a first answer that is on its way would be taken as current.
+    void client.cancelQueries({ queryKey }).then(() => refetch(queryKey));
+  });
   return client;
 }

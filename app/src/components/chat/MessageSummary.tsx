@@ -1,0 +1,105 @@
+import type { Message } from '@bpc/protocol';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePersonName } from '@/hooks/chat/usePersonName';
+import { useToday } from '@/hooks/conversations/useToday';
+import { useConversation } from '@/hooks/messaging/useConversation';
+import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
+import { useMessageGist } from '@/hooks/messaging/useMessageGist';
+import { makeStyles } from '@/theme';
+import { listTime } from '@/utils/listTime';
+import { Avatar } from '../common/Avatar';
+import { Dot } from '../common/Dot';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+interface MessageSummaryProps {
+  message: Message;
+  onPress: () => void;
+  /** Whose name and avatar lead the row, if not the sender's. */
+  personId?: string;
+  /** The time shown, if not when it was sent. */
+  at?: string;
+  /** Words the line about where it is, given the place's name. Null leaves the line out. */
+  where?: ((place: string) => string) | null;
+  /** In place of the plain text, as for highlighted matches. */
+  preview?: ReactNode;
+  unread?: boolean;
+  /** A control beside the row. */
+  trailing?: ReactNode;
+  /** Controls under the text. */
+  footer?: ReactNode;
+}
+
+/** A message as a row in a list: who, where, when, and how it begins. */
+export function MessageSummary(props: MessageSummaryProps): ReactElement {
+  const { message, personId = message.senderId, at = message.createdAt, where, unread, trailing, footer } = props;
+  const { t } = useTranslation('inbox', { keyPrefix: 'summary' });
+  const styles = useStyles();
+  const name = usePersonName()(personId);
+  const time = listTime(at, useToday());
+  const gist = useMessageGist()(message);
+  const titleOf = useConversationTitle();
+  const conversation = useConversation(message.conversationId);
+  const named = conversation && (conversation.kind === 'room' || conversation.memberCount > 2);
+  const place = named ? titleOf(conversation) : t('direct');
+  const context = where === null ? '' : (where?.(place) ?? t(message.threadId ? 'inThread' : 'in', { place }));
+  return (
+    <View style={styles.frame}>
+      <View style={styles.beside}>
+        <Touchable
+          aria-label={[name, unread && t('unread'), context, gist, time].filter(Boolean).join(', ')}
+          onPress={props.onPress}
+          style={styles.row}
+        >
+          <Avatar name={name} size="md" />
+          <View style={styles.grow}>
+            <View style={styles.line}>
+              <Text variant="label" weight={unread ? 'bold' : 'medium'} numberOfLines={1} style={styles.grow}>
+                {name}
+              </Text>
+              {unread && <Dot />}
+              <Text variant="caption" tone="secondary">
+                {time}
+              </Text>
+            </View>
+            {context ? (
+              <Text variant="caption" tone="secondary" numberOfLines={1}>
+                {context}
+              </Text>
+            ) : null}
+            <Text variant="small" numberOfLines={2} style={styles.preview}>
+              {props.preview ?? gist}
+            </Text>
+          </View>
+        </Touchable>
+        {trailing}
+      </View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space, radius, line }) => ({
+  frame: { marginHorizontal: space.sm },
+  beside: { flexDirection: 'row', alignItems: 'flex-start' },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xxs,
+    borderRadius: radius.md,
+    outlineOffset: -line.thick,
+  },
+  grow: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  preview: { marginTop: space.xxs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    marginLeft: size.avatar.md + 2 * space.md,
+  },
+}));

@@ -1,0 +1,62 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import { Platform, Pressable, Text } from 'react-native';
+import { makeStyles, useTheme } from '@/theme';
+import { momentName } from '@/utils/timeChoices';
+
+export interface MomentInputProps {
+  label: string;
+  value: Date;
+  /** The date is invalid while a browser's field is incomplete. */
+  onChange: (value: Date) => void;
+}
+
+/** The system's picker for a date and a time. Android asks for one and then the other. */
+export function MomentInput({ label, value, onChange }: MomentInputProps): ReactElement {
+  const { scheme } = useTheme();
+  const styles = useStyles();
+  if (Platform.OS === 'ios') {
+    return (
+      <DateTimePicker
+        aria-label={label}
+        mode="datetime"
+        display="spinner"
+        themeVariant={scheme}
+        value={value}
+        onValueChange={(_, moment) => onChange(moment)}
+      />
+    );
+  }
+  const askTime = (day: Date): void =>
+    DateTimePickerAndroid.open({ mode: 'time', value: day, onValueChange: (_, moment) => onChange(moment) });
+  const askDay = (): void =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value,
+      minimumDate: new Date(),
+      onValueChange: (_, day) => askTime(day),
+    });
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}, ${momentName(value)}`}
+      style={({ pressed }) => [styles.field, pressed && styles.pressed]}
+      onPress={askDay}
+    >
+      <Text style={styles.text}>{momentName(value)}</Text>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, typography, size, space, radius, line }) => ({
+  field: {
+    minHeight: size.control,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderWidth: line.thin,
+    borderColor: colors.fieldBorder,
+    borderRadius: radius.sm,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  text: { ...typography.body, color: colors.text },
+}));

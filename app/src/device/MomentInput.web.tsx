@@ -1,0 +1,32 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { type ReactElement, useState } from 'react';
+import { useTheme } from '@/theme';
+import type { MomentInputProps } from './MomentInput';
+
+/** The browser's own field for a date and a time. */
+export function MomentInput({ label, value, onChange }: MomentInputProps): ReactElement {
+  const { colors, typography, size, space, radius, line, scheme } = useTheme();
+  const [firstValue] = useState(() => lightFormat(value, "yyyy-MM-dd'T'HH:mm"));
+  return (
+    <input
+      autoFocus
+      type="datetime-local"
+      aria-label={label}
+      defaultValue={firstValue}
+      onChange={({ target }) => onChange(new Date(target.value))}
+      style={{
+        fontFamily: typography.body.fontFamily,
+        fontSize: typography.body.fontSize,
+        boxSizing: 'border-box',
+        minHeight: size.control,
+        paddingInline: space.lg,
+        border: `${line.thin}px solid ${colors.fieldBorder}`,
+        borderRadius: radius.sm,
+        outlineColor: colors.accentText,
+        color: colors.text,
+        colorScheme: scheme,
+        background: colors.page,
+      }}
+    />
+  );
+}
