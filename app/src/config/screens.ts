@@ -6,6 +6,7 @@ export type MessagesParams = {
   ConversationList: undefined;
   NewConversation: undefined;
   NewRoom: undefined;
+  Directory: undefined;
   Scheduled: undefined;
   Conversation: { conversationId: string; thread?: string; message?: string };
   RoomSettings: { conversationId: string };
@@ -44,6 +45,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   ConversationList: 'Messages',
   NewConversation: 'Messages',
   NewRoom: 'Messages',
+  Directory: 'Messages',
   Scheduled: 'Messages',
   Conversation: 'Messages',
   RoomSettings: 'Messages',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useThemeSync } from '@/hooks/settings/useThemeSync';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { EmptyTabScreen } from '@/screens/shell/EmptyTabScreen';
+import { ProfileHost } from '@/views/people/ProfileHost';
 import { AccountStack } from './AccountStack';
 import type { TabParams } from './linking';
 import { mainRegion } from './mainRegion';
@@ -16,18 +17,21 @@ export function HomeTabs(): ReactElement {
   const { wide } = useLayout();
   useThemeSync();
   return (
-    <Tabs.Navigator
-      backBehavior="fullHistory"
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={mainRegion}
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-    >
-      <Tabs.Screen name="Messages" component={MessagesStack} />
-      <Tabs.Screen name="Calls" component={EmptyTabScreen} />
-      <Tabs.Screen name="Meetings" component={EmptyTabScreen} />
-      <Tabs.Screen name="Texts" component={EmptyTabScreen} />
-      <Tabs.Screen name="Tasks" component={EmptyTabScreen} />
-      <Tabs.Screen name="Account" component={AccountStack} options={{ popToTopOnBlur: true }} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={mainRegion}
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      >
+        <Tabs.Screen name="Messages" component={MessagesStack} />
+        <Tabs.Screen name="Calls" component={EmptyTabScreen} />
+        <Tabs.Screen name="Meetings" component={EmptyTabScreen} />
+        <Tabs.Screen name="Texts" component={EmptyTabScreen} />
+        <Tabs.Screen name="Tasks" component={EmptyTabScreen} />
+        <Tabs.Screen name="Account" component={AccountStack} options={{ popToTopOnBlur: true }} />
+      </Tabs.Navigator>
+      <ProfileHost />
+    </>
   );
 }

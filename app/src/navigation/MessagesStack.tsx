@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { MessagesParams } from '@/config/screens';
 import { ConversationScreen } from '@/screens/chat/ConversationScreen';
 import { ConversationListScreen } from '@/screens/conversations/ConversationListScreen';
+import { DirectoryScreen } from '@/screens/conversations/DirectoryScreen';
 import { NewConversationScreen } from '@/screens/conversations/NewConversationScreen';
 import { NewRoomScreen } from '@/screens/conversations/NewRoomScreen';
 import { RoomSettingsScreen } from '@/screens/conversations/RoomSettingsScreen';
@@ -19,6 +20,7 @@ export function MessagesStack(): ReactElement {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="ConversationList" component={ConversationListScreen} />
       <Stack.Screen name="NewConversation" component={NewConversationScreen} />
+      <Stack.Screen name="Directory" component={DirectoryScreen} />
       <Stack.Screen name="NewRoom" component={NewRoomScreen} />
       <Stack.Screen name="Scheduled" component={ScheduledScreen} />
       <Stack.Screen name="Conversation" component={ConversationScreen} />

@@ -20,6 +20,7 @@ const config: LinkingOptions<RootParams>['config'] = {
           screens: {
             ConversationList: 'messages',
             NewConversation: 'messages/new',
+            Directory: 'messages/directory',
             NewRoom: 'messages/new-room',
             Scheduled: 'messages/scheduled',
             Conversation: 'messages/:conversationId',

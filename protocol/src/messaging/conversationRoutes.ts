@@ -3,6 +3,7 @@ import { idField, idParams, listOf, nameField, positionField, textField, timesta
 import { limits } from '../limits';
 import type { Route } from '../route';
 import { conversationInfoSchema, conversationSchema, notifySchema, standingSchema } from './conversation';
+import { clientIdField } from './message';
 
 const userIdsField = z
   .array(idField)
@@ -25,6 +26,8 @@ export const newRoomSchema = roomSettingsSchema.extend({
   kind: z.literal('room'),
   name: nameField,
   memberIds: userIdsField.default([]),
+  /** Repeating a request with the same key gives the room that the first one made. */
+  clientId: clientIdField.optional(),
 });
 export type NewRoom = z.infer<typeof newRoomSchema>;
 

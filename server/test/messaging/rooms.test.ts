@@ -24,6 +24,18 @@ test('there is one direct chat for any set of up to eight people', async () => {
   await expect(open(ana, [outsider.id])).rejects.toMatchObject({ code: 'not_found' });
 });
 
+test('creating a room again with the same key gives the first one, and keys are personal', async () => {
+  const { ana, ben, cleo } = await openOffice();
+  const create = (owner: typeof ana, clientId: string) => createRoom(owner, [cleo], { clientId });
+  const [first, racing] = await Promise.all([create(ana, 'één'), create(ana, 'één')]);
+  expect([racing, await create(ana, 'één')]).toEqual([first, first]);
+  expect(await view(ana, first)).toMatchObject({ memberCount: 2 });
+
+  await create(ben, 'één');
+  await create(ana, 'two');
+  expect((await cleo.call(routes.listConversations)).items).toHaveLength(3);
+});
+
 test('the list is ordered by activity, which system lines are not', async () => {
   const { ana, cleo, room } = await openOffice();
   const other = await createRoom(ana, []);

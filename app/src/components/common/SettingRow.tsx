@@ -12,6 +12,8 @@ interface SettingRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
   /** In place of the icon: an avatar, say. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A second control, outside the row's own target. */
+  beside?: ReactNode;
   /** Shows that the row leads to another screen or a sheet. */
   chevron?: boolean;
   danger?: boolean;
@@ -21,7 +23,7 @@ interface SettingRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
 
 /** One line of a settings list or a menu, over a hairline. Its container gives the side margins. */
 export function SettingRow(props: SettingRowProps): ReactElement {
-  const { label, detail, icon, leading, trailing, chevron, danger, onPress, ...control } = props;
+  const { label, detail, icon, leading, trailing, beside, chevron, danger, onPress, ...control } = props;
   const styles = useStyles();
   const content = (
     <>
@@ -47,13 +49,21 @@ export function SettingRow(props: SettingRowProps): ReactElement {
       ) : (
         <View style={styles.row}>{content}</View>
       )}
+      {beside}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
-  ruled: { borderBottomWidth: line.thin, borderColor: colors.border },
+  ruled: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    borderBottomWidth: line.thin,
+    borderColor: colors.border,
+  },
   row: {
+    flex: 1,
     minHeight: size.header,
     flexDirection: 'row',
     alignItems: 'center',

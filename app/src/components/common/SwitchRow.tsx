@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
+import type { IconName } from './Icon';
 import { SettingRow } from './SettingRow';
 
 interface SwitchRowProps {
   label: string;
   detail?: string;
+  icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;

@@ -1,9 +1,10 @@
 import type { Person } from '@bpc/protocol';
 import { memo, type ReactElement } from 'react';
 import { usePersonLines } from '@/hooks/conversations/usePersonLines';
-import { Avatar } from '../common/Avatar';
+import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { PersonAvatar } from '../people/PersonAvatar';
 import { ListRow } from './ListRow';
 
 interface PersonRowProps {
@@ -18,6 +19,7 @@ interface PersonRowProps {
 export const PersonRow = memo(function PersonRow(props: PersonRowProps): ReactElement {
   const { person, checked, disabled, onPress } = props;
   const { name, detail } = usePersonLines(person);
+  const presence = usePresenceLine(person.id);
   const tickable = checked !== undefined;
   const tick = (
     <Icon name={checked ? 'checkmark-circle' : 'ellipse-outline'} size="lg" tone={checked ? 'accent' : 'faint'} />
@@ -25,10 +27,10 @@ export const PersonRow = memo(function PersonRow(props: PersonRowProps): ReactEl
   return (
     <ListRow
       role={tickable ? 'checkbox' : 'button'}
-      aria-label={`${name}, ${detail}`}
+      aria-label={[name, detail, presence].filter(Boolean).join(', ')}
       aria-checked={checked}
       disabled={disabled}
-      leading={<Avatar name={person.displayName} />}
+      leading={<PersonAvatar userId={person.id} name={person.displayName} />}
       trailing={tickable && tick}
       onPress={() => onPress(person.id)}
     >

@@ -1,10 +1,12 @@
-import type { Message } from '@bpc/protocol';
+import type { Message, Person } from '@bpc/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useShortName } from '@/hooks/people/useShortName';
 import { useSeenBy } from '@/hooks/presence/useSeenBy';
 import { usePeople } from '@/hooks/session/usePeople';
+import { showProfile } from '@/stores/profileStore';
 import { makeStyles } from '@/theme';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
@@ -35,6 +37,10 @@ export function SeenLine({ message }: SeenLineProps): ReactElement | null {
     </Text>
   );
   if (direct) return words;
+  const openProfile = ({ id }: Person): void => {
+    setListing(false);
+    showProfile(id);
+  };
   return (
     <>
       <Touchable feedback="fade" onPress={() => setListing(true)} style={styles.target}>
@@ -42,7 +48,9 @@ export function SeenLine({ message }: SeenLineProps): ReactElement | null {
       </Touchable>
       {listing && (
         <Sheet visible title={t('title')} onClose={() => setListing(false)}>
-          <MemberList members={readerIds.flatMap((id) => people.get(id) ?? [])} />
+          <View>
+            <MemberList members={readerIds.flatMap((id) => people.get(id) ?? [])} onPress={openProfile} />
+          </View>
         </Sheet>
       )}
     </>

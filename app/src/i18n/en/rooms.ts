@@ -2,7 +2,7 @@ export const rooms = {
   access: {
     title: 'Who can join',
     private: 'Private',
-    privateDetail: 'Only people whom the owner adds',
+    privateDetail: 'Only the people that the owner adds',
     open: 'Open',
     openDetail: 'Anyone in the organisation can find it, join and read its history',
     openTitle: 'Open {{name}} to everyone?',
@@ -16,6 +16,8 @@ export const rooms = {
     autoJoin: 'New people join automatically',
     autoJoinDetail: 'Everyone invited to the organisation from now on is added, and can read its history.',
   },
+  kinds: { private: 'Private room', open: 'Open room', announcement: '{{kind}} · Only the owner posts' },
+  leaveOpen: 'You can join again from Browse rooms.',
   favourite: 'Favourite',
   favouriteDetail: 'Stays at the top of your list',
   handOver: {
@@ -24,6 +26,7 @@ export const rooms = {
     confirmTitle: 'Make {{name}} the owner?',
     confirmMessage: 'You stay a member. Only they will be able to change the room, or hand it back.',
     confirm: 'Hand over',
+    chooseAgain: 'Choose someone else',
   },
   directory: {
     row: 'Browse rooms',
@@ -31,7 +34,7 @@ export const rooms = {
     search: 'Search rooms',
     members_one: '{{count}} member',
     members_other: '{{count}} members',
-    joined: 'Joined',
+    joined: 'Joined · {{members}}',
     join: 'Join',
     joinNamed: 'Join {{name}}',
     open: 'Open',

@@ -6,6 +6,7 @@ export const shell = {
     Messages: 'Messages',
     ConversationList: 'Messages',
     NewConversation: 'New message',
+    Directory: 'Browse rooms',
     NewRoom: 'New room',
     Scheduled: 'Scheduled',
     Conversation: 'Messages',

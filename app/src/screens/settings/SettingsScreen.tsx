@@ -15,12 +15,14 @@ import { useGoBack } from '@/hooks/shell/useGoBack';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { setThemeChoice, useThemeChoice } from '@/stores/themeStore';
+import { AvailabilitySection } from '@/views/presence/AvailabilitySection';
+import { PrivacySection } from '@/views/settings/PrivacySection';
 import { ProfileRow } from '@/views/settings/ProfileRow';
 import { OfflineBar } from '@/views/shell/OfflineBar';
 
 const themeIcons = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' } as const;
 
-/** My name, the theme, my organisation, and signing out. */
+/** My name and availability, privacy, the theme, my organisation, and signing out. */
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['account', 'shell']);
   const { wide } = useLayout();
@@ -41,6 +43,8 @@ export function SettingsScreen(): ReactElement {
       <OfflineBar />
       <FormScroll>
         {me && <ProfileRow user={me.user} />}
+        <AvailabilitySection />
+        {me && <PrivacySection preferences={me.user.preferences} />}
         <Section title={t('settings.theme')}>
           <RadioChoices
             label={t('settings.theme')}

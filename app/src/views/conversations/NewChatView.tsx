@@ -17,9 +17,9 @@ import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
 
-/** Picks the people for a direct chat, and leads on to creating a room. */
+/** Picks the people for a direct chat, and leads on to creating or finding a room. */
 export function NewChatView(): ReactElement {
-  const { t } = useTranslation('conversations');
+  const { t } = useTranslation(['conversations', 'rooms']);
   const goTo = useGoTo();
   const { wide } = useLayout();
   const myId = useMyId();
@@ -53,6 +53,12 @@ export function NewChatView(): ReactElement {
         label={t('direct.room')}
         detail={t('direct.roomDetail')}
         onPress={() => goTo('NewRoom')}
+      />
+      <ShortcutRow
+        icon="globe-outline"
+        label={t('rooms:directory.row')}
+        detail={t('rooms:directory.rowDetail')}
+        onPress={() => goTo('Directory')}
       />
       <ListHeading title={t('list.people')} />
     </>

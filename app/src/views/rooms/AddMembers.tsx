@@ -13,7 +13,7 @@ interface AddMembersProps {
   candidates: Person[];
 }
 
-/** The owner's way to add people. Their picks last until they are added, also if the sheet closes. */
+/** Adds people to a room. The picks last until they are added, also if the sheet closes. */
 export function AddMembers({ roomId, candidates }: AddMembersProps): ReactElement {
   const { t } = useTranslation('conversations');
   const [picking, setPicking] = useState(false);

@@ -8,14 +8,16 @@ import { useRemoveMember, useUpdateRoom } from '@/hooks/rooms/useRoomChanges';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { confirm } from '@/stores/confirmStore';
+import { HandOverRow } from './HandOverRow';
 
 interface ExitSectionProps {
   room: Conversation;
 }
 
-/** Archiving, which is the owner's and can be undone, and leaving. */
+/** Handing over and archiving, which are the owner's, and leaving. */
 export function ExitSection({ room }: ExitSectionProps): ReactElement {
   const { t } = useTranslation('conversations', { keyPrefix: 'exit' });
+  const { t: tRooms } = useTranslation('rooms');
   const { id, archived, ownerId, memberCount } = room;
   const name = room.name ?? '';
   const goTo = useGoTo();
@@ -30,7 +32,8 @@ export function ExitSection({ room }: ExitSectionProps): ReactElement {
   };
   const leave = async (): Promise<void> => {
     const asOwner = memberCount > 1 ? 'leaveAsOwner' : 'leaveAsLast';
-    const message = t(isOwner ? asOwner : 'leaveAsMember');
+    const asMember = room.open && !archived ? tRooms('leaveOpen') : t('leaveAsMember');
+    const message = isOwner ? t(asOwner) : asMember;
     const question = { title: t('leaveTitle', { name }), message, confirmLabel: t('leave'), destructive: true };
     if (!(await confirm(question))) return;
     await remove.mutateAsync(myId);
@@ -38,6 +41,7 @@ export function ExitSection({ room }: ExitSectionProps): ReactElement {
   };
   return (
     <View>
+      {isOwner && !archived && <HandOverRow room={room} />}
       {isOwner && (
         <SettingRow
           icon="archive-outline"

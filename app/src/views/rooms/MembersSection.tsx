@@ -1,4 +1,4 @@
-import type { Conversation, Person } from '@bpc/protocol';
+import { type Conversation, mayAddMembers, type Person } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure, notifyFailure } from '@/api/describeFailure';
@@ -8,6 +8,7 @@ import { Section } from '@/components/common/Section';
 import { MemberList } from '@/components/rooms/MemberList';
 import { useMembers } from '@/hooks/rooms/useMembers';
 import { useRemoveMember } from '@/hooks/rooms/useRoomChanges';
+import { useMyId } from '@/hooks/session/useWorkspace';
 import { confirm } from '@/stores/confirmStore';
 import { AddMembers } from './AddMembers';
 
@@ -16,10 +17,11 @@ interface MembersSectionProps {
   editable: boolean;
 }
 
-/** Who is in a conversation. A room's owner adds and removes people here. */
+/** Who is in a conversation. A room's owner adds and removes people here, and in an open room anyone adds. */
 export function MembersSection({ conversation, editable }: MembersSectionProps): ReactElement {
   const { t } = useTranslation('conversations', { keyPrefix: 'members' });
   const { id, ownerId, memberCount } = conversation;
+  const mayAdd = mayAddMembers(conversation, useMyId()) && !conversation.archived;
   const { members, others, error, retry } = useMembers(conversation);
   const { mutateAsync: removeMember } = useRemoveMember(id);
 
@@ -32,7 +34,7 @@ export function MembersSection({ conversation, editable }: MembersSectionProps):
   const waiting = error ? <ErrorState message={describeFailure(error)} onRetry={retry} /> : <LoadingState />;
   return (
     <Section title={t('counted', { total: memberCount })}>
-      {members && editable && <AddMembers roomId={id} candidates={others} />}
+      {members && mayAdd && <AddMembers roomId={id} candidates={others} />}
       {members ? <MemberList members={members} ownerId={ownerId} onRemove={editable ? remove : undefined} /> : waiting}
     </Section>
   );

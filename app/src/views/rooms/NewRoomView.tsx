@@ -1,3 +1,4 @@
+import { nanoid } from 'nanoid/non-secure';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '@/api/describeFailure';
@@ -9,6 +10,7 @@ import { AddPeopleRow } from '@/components/rooms/AddPeopleRow';
 import { AddPeopleSheet } from '@/components/rooms/AddPeopleSheet';
 import { MemberList } from '@/components/rooms/MemberList';
 import { RoomFields } from '@/components/rooms/RoomFields';
+import { type RoomKind, RoomKindFields } from '@/components/rooms/RoomKindFields';
 import { useCreateConversation } from '@/hooks/conversations/useCreateConversation';
 import { useReplaceWithConversation } from '@/hooks/conversations/useReplaceWithConversation';
 import { useDiscardGuard } from '@/hooks/rooms/useDiscardGuard';
@@ -23,6 +25,8 @@ export function NewRoomView(): ReactElement {
   const people = usePeople();
   const { control, handleSubmit, formState } = useRoomForm('', '');
   const [memberIds, setMemberIds] = useState<string[]>([]);
+  const [kind, setKind] = useState<RoomKind>({ open: false, announcement: false, autoJoin: false });
+  const [clientIds] = useState(() => new Map<string, string>());
   const [picking, setPicking] = useState(false);
   const others = useMemo(() => [...people.values()].filter(({ id }) => id !== myId), [people, myId]);
   const members = useMemo(() => [myId, ...memberIds].flatMap((id) => people.get(id) ?? []), [people, myId, memberIds]);
@@ -32,11 +36,18 @@ export function NewRoomView(): ReactElement {
 
   const submit = (): void =>
     void handleSubmit(({ name, description }) => {
-      if (!create.isPending) create.mutate({ kind: 'room', name, description: description || null, memberIds });
+      if (create.isPending) return;
+      const room = { ...kind, name, description: description || null, memberIds };
+      // The same room asked for again keeps its key, so a lost reply cannot make a second one.
+      const wish = JSON.stringify(room);
+      const clientId = clientIds.get(wish) ?? nanoid();
+      clientIds.set(wish, clientId);
+      create.mutate({ ...room, kind: 'room', clientId });
     })();
   return (
     <FormScroll width="column">
       <RoomFields control={control} autoFocus onSubmit={submit} />
+      <RoomKindFields kind={kind} onChange={(change) => setKind({ ...kind, ...change })} />
       <Section title={t('members.title')}>
         <AddPeopleRow onPress={() => setPicking(true)} />
         <MemberList

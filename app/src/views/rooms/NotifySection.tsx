@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RadioChoices } from '@/components/common/RadioChoices';
 import { Section } from '@/components/common/Section';
-import { useNotifyChoice } from '@/hooks/rooms/useNotifyChoice';
+import { useMembershipChoice } from '@/hooks/rooms/useMembershipChoice';
 
 interface NotifySectionProps {
   conversation: Conversation;
@@ -12,7 +12,7 @@ interface NotifySectionProps {
 /** Which of a conversation's messages ask for my attention. */
 export function NotifySection({ conversation }: NotifySectionProps): ReactElement {
   const { t } = useTranslation('conversations', { keyPrefix: 'notify' });
-  const [choice, choose] = useNotifyChoice(conversation);
+  const [choice, choose] = useMembershipChoice(conversation, 'notify');
   return (
     <Section title={t('title')}>
       <RadioChoices

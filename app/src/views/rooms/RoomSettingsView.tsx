@@ -10,6 +10,8 @@ import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { DetailsSection } from './DetailsSection';
 import { ExitSection } from './ExitSection';
+import { FavouriteRow } from './FavouriteRow';
+import { KindSection } from './KindSection';
 import { MembersSection } from './MembersSection';
 import { NotifySection } from './NotifySection';
 
@@ -17,7 +19,7 @@ interface RoomSettingsViewProps {
   conversationId: string;
 }
 
-/** A room's settings. A direct chat has only its people and my notifications. */
+/** A room's settings. A direct chat has only its people and my own choices. */
 export function RoomSettingsView({ conversationId }: RoomSettingsViewProps): ReactElement {
   const { t } = useTranslation('conversations', { keyPrefix: 'settings' });
   const goTo = useGoTo();
@@ -35,8 +37,10 @@ export function RoomSettingsView({ conversationId }: RoomSettingsViewProps): Rea
     <FormScroll width="column">
       <DetailsSection conversation={conversation} editable={editable} />
       <Notice message={archived ? t('archived') : undefined} />
+      <FavouriteRow conversation={conversation} />
       <NotifySection conversation={conversation} />
       <MembersSection conversation={conversation} editable={editable} />
+      {editable && <KindSection room={conversation} />}
       {kind === 'room' && <ExitSection room={conversation} />}
     </FormScroll>
   );

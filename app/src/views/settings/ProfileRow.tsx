@@ -5,13 +5,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { nameInput } from '@/components/account/fieldProps';
-import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
 import { Icon } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Sheet } from '@/components/common/Sheet';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { useUpdateMe } from '@/hooks/settings/useUpdateMe';
 import { useSubmit } from '@/hooks/shell/useSubmit';
 
@@ -22,7 +22,7 @@ interface ProfileRowProps {
 }
 
 /** Who I am, and a sheet for changing my name. Closing the sheet keeps what was typed. */
-export function ProfileRow({ user: { displayName, email } }: ProfileRowProps): ReactElement {
+export function ProfileRow({ user: { id, displayName, email } }: ProfileRowProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const [editing, setEditing] = useState(false);
   const updateMe = useUpdateMe();
@@ -34,7 +34,7 @@ export function ProfileRow({ user: { displayName, email } }: ProfileRowProps): R
   return (
     <>
       <SettingRow
-        leading={<Avatar name={displayName} size="xl" />}
+        leading={<PersonAvatar userId={id} name={displayName} size="xl" />}
         label={displayName}
         detail={email}
         trailing={<Icon name="create-outline" tone="secondary" label={t('settings.changeName')} />}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/common/Avatar';
 import { Touchable } from '@/components/common/Touchable';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { useMe } from '@/hooks/session/useMe';
+import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { makeStyles } from '@/theme';
 
@@ -10,15 +11,16 @@ interface MyAvatarButtonProps {
   size: 'md' | 'lg';
 }
 
-/** My initials, which lead to Settings. */
+/** My initials and presence, which lead to Settings. */
 export function MyAvatarButton({ size }: MyAvatarButtonProps): ReactElement {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const goTo = useGoTo();
+  const myId = useMyId();
   const name = useMe()?.user.displayName ?? '';
   return (
     <Touchable feedback="fade" aria-label={t('titles.Settings')} onPress={() => goTo('Settings')} style={styles.target}>
-      <Avatar name={name} size={size} />
+      <PersonAvatar userId={myId} name={name} size={size} />
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type NewRoom, Refusal, type RoomChanges } from '@bpc/protocol';
+import { v5 as nameBasedUuid } from 'uuid';
 import type { Caller } from '../../../platform/caller';
 import { flag } from '../../../platform/database/schema';
 import type { Accounts } from '../../accounts';
@@ -55,7 +56,9 @@ export class Rooms {
   async createRoom(caller: Caller, room: NewRoom): Promise<string> {
     requireAdminForAutoJoin(caller, room);
     const userIds = [...new Set([caller.userId, ...room.memberIds])];
-    return this.create(caller, userIds, { ...toColumns(room), kind: 'room', ownerId: caller.userId });
+    // A repeat works out the same id, which the table already holds.
+    const id = room.clientId ? nameBasedUuid(room.clientId, caller.userId) : randomUUID();
+    return this.create(caller, userIds, { ...toColumns(room), id, kind: 'room', ownerId: caller.userId });
   }
 
   async openDirect(caller: Caller, memberIds: string[]): Promise<string> {
@@ -63,7 +66,7 @@ export class Rooms {
     if (userIds.length > limits.directMembers) {
       throw new Refusal('limit_reached', `A direct chat holds at most ${limits.directMembers} people. Create a room.`);
     }
-    return this.create(caller, userIds, { kind: 'direct', directKey: userIds.join() });
+    return this.create(caller, userIds, { id: randomUUID(), kind: 'direct', directKey: userIds.join() });
   }
 
   update(caller: Caller, id: string, changes: RoomChanges): Promise<void> {
@@ -87,13 +90,13 @@ export class Rooms {
   private create(
     { orgId }: Caller,
     userIds: string[],
-    columns: Partial<ConversationRow> & Pick<ConversationRow, 'kind'>,
+    columns: Partial<ConversationRow> & Pick<ConversationRow, 'id' | 'kind'>,
   ): Promise<string> {
     return this.ledgers.write(async (ledger) => {
       await this.accounts.people.requireColleagues(ledger.tx, orgId, userIds);
-      const row = { ...blank, id: randomUUID(), orgId, lastActivityAt: ledger.now, ...columns };
-      const id = await insertConversation(ledger.tx, row);
-      if (id === row.id) {
+      const row = { ...blank, orgId, lastActivityAt: ledger.now, ...columns };
+      const { id, created } = await insertConversation(ledger.tx, row);
+      if (created) {
         await ledger.lock([id]);
         await this.members.seat(ledger, ledger.conversation(id), userIds);
       }

@@ -35,16 +35,20 @@ export function lockConversations(tx: Transaction, ids: string[]): Promise<Conve
     .execute();
 }
 
-/** Stores a conversation and returns its id, or the id of the direct chat that its people already have. */
-export async function insertConversation({ sql }: Transaction, row: ConversationRow): Promise<string> {
-  await sql
+/** Stores a conversation, unless its id is taken or its people already have a direct chat. */
+export async function insertConversation(
+  { sql }: Transaction,
+  row: ConversationRow,
+): Promise<{ id: string; created: boolean }> {
+  const inserted = await sql
     .insertInto('conversations')
     .values(row)
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  if (!row.directKey) return row.id;
+    .returning('id')
+    .executeTakeFirst();
+  if (inserted || !row.directKey) return { id: row.id, created: Boolean(inserted) };
   const chat = sql.selectFrom('conversations').select('id').where('directKey', '=', row.directKey);
-  return (await chat.executeTakeFirstOrThrow()).id;
+  return { ...(await chat.executeTakeFirstOrThrow()), created: false };
 }
 
 export async function saveConversation({ sql }: Transaction, { id, ...columns }: ConversationRow): Promise<void> {
