@@ -2,105 +2,108 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { describeFailure, notifyFailure } from '@/api/describeFailure';
+import { describeFailure } from '@/api/describeFailure';
 import { JumpButton } from '@/components/chat/JumpButton';
 import { MessageList } from '@/components/chat/MessageList';
 import { PageEdge } from '@/components/chat/PageEdge';
 import { ErrorState } from '@/components/common/ErrorState';
 import { LoadingState } from '@/components/common/LoadingState';
+import { ThreadRoot } from '@/components/threads/ThreadRoot';
 import { buildRows } from '@/hooks/chat/timelineRows';
 import { useFollowing } from '@/hooks/chat/useFollowing';
+import { useLeaps } from '@/hooks/chat/useLeaps';
 import { useLooking } from '@/hooks/chat/useLooking';
+import type { Target } from '@/hooks/chat/useMessageLink';
 import { useRowsInView } from '@/hooks/chat/useRowsInView';
+import { useScopeValue } from '@/hooks/chat/useScopeValue';
 import { useTimeline } from '@/hooks/chat/useTimeline';
-import { type TimelineScope, TimelineScopeContext } from '@/hooks/chat/useTimelineScope';
-import { useGoTo } from '@/hooks/shell/useGoTo';
+import { TimelineScopeContext } from '@/hooks/chat/useTimelineScope';
 import { useUnread } from '@/hooks/chat/useUnread';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import type { Place } from '@/sync/drafts';
 import { makeStyles } from '@/theme';
 
 export interface TimelineHandle {
-  showLatest(): void;
+  afterSend(): void;
 }
 
 interface TimelineViewProps {
   /** Must keep its identity. For another place, give the view another key. */
   place: Place;
-  /** What stands above the very first message. */
-  start: ReactElement;
+  /** What stands above a conversation's very first message. A thread has its root there. */
+  start?: ReactElement;
+  target?: Target;
+  /** Another pane lies over it, so nothing in it is being read. */
+  covered?: boolean;
   ref?: Ref<TimelineHandle>;
 }
 
 /** The messages of a conversation or a thread. It opens at the first unread one, and marks what is seen as read. */
-export function TimelineView({ place, start, ref }: TimelineViewProps): ReactElement {
+export function TimelineView({ place, start, target, covered, ref }: TimelineViewProps): ReactElement {
   const styles = useStyles();
   const catchingUp = useStore(useEngine().catchingUp);
   const myId = useMyId();
-  const looking = useLooking();
+  const looking = useLooking() && !covered;
   const away = !looking || catchingUp;
   const list = useRef<LegendListRef>(null);
   const [atEnd, setAtEnd] = useState(true);
   const [shownKeys, setShownKeys] = useState<string[]>([]);
-  // Each leap from an older stretch to the newest starts a new list, since the two share no row to hold on to.
-  const [leaps, setLeaps] = useState(0);
-  const { count, newAfter } = useUnread(place, atEnd && !away);
-  const [state, timeline] = useTimeline(place, newAfter === undefined ? null : newAfter + 1);
-  const { messages, loaded, hasOlder, hasNewer, error } = state;
-  const rows = useMemo(() => buildRows(messages, { myId, hasOlder, newAfter }), [messages, myId, hasOlder, newAfter]);
-  const unreadIndex = rows.findIndex((row) => row.opensUnread);
-  const failed = error !== undefined;
-  useRowsInView(timeline, place, { rows, shownKeys, atEnd, looking, failed });
-  const { follow, release } = useFollowing(list, { rows, anyUnread: count > 0, hasNewer, atEnd, away });
-
-  const goTo = useGoTo();
-  const { readMarks } = useEngine();
-  const lastOwnId = messages.slice(-10).findLast(({ senderId, kind }) => senderId === myId && kind !== 'system')?.id;
-  const scope = useMemo<TimelineScope>(
-    () => ({
-      place,
-      lastOwnId,
-      openThread: (thread) => goTo('Conversation', { conversationId: place.conversationId, thread }),
-      markUnread: ({ id }) => void readMarks.markUnread(id).catch(notifyFailure),
-    }),
-    [place, lastOwnId, goTo, readMarks],
+  const unread = useUnread(place, atEnd && !away);
+  const { count, newAfter } = unread;
+  const [state, timeline] = useTimeline(place, target?.seq ?? (newAfter === undefined ? null : newAfter + 1));
+  const { messages, root, loaded, hasOlder, hasNewer, error } = state;
+  const { leap, leaping, highlightedId, leapTo } = useLeaps(timeline, { target, unread, shownKeys });
+  const rootAt = root?.createdAt;
+  const rows = useMemo(
+    () => buildRows(messages, { myId, hasOlder, newAfter, rootAt, openAt: leap.seq }),
+    [messages, myId, hasOlder, newAfter, rootAt, leap.seq],
   );
+  const failed = error !== undefined;
+  const reading = looking && unread.mayRead && !leaping;
+  useRowsInView(timeline, place, { rows, shownKeys, atEnd, reading, failed });
+  const { follow, release } = useFollowing(list, { rows, anyUnread: count > 0, hasNewer, atEnd, away });
+  const scope = useScopeValue(place, messages, highlightedId);
 
-  async function showLatest(): Promise<void> {
+  function showLatest(): void {
     release();
-    if (!timeline.store.getState().hasNewer) return list.current?.scrollToEnd({ animated: false });
-    await timeline.goTo(null);
-    const outcome = timeline.store.getState();
-    if (outcome.hasNewer) notifyFailure(outcome.error);
-    else setLeaps((made) => made + 1);
+    if (timeline.store.getState().hasNewer) leapTo(null);
+    else void list.current?.scrollToEnd({ animated: false });
   }
-  useImperativeHandle(ref, () => ({ showLatest: () => void showLatest() }));
+  useImperativeHandle(ref, () => ({
+    afterSend() {
+      unread.resume();
+      showLatest();
+    },
+  }));
 
   const reload = (): void => void timeline.reload();
-  const loadOlder = (): void => void timeline.loadOlder();
-  const loadNewer = (): void => void timeline.loadNewer();
-  if (!loaded && !error) return <LoadingState />;
-  if (!loaded && rows.length === 0) return <ErrorState message={describeFailure(error)} onRetry={reload} />;
+  if (!loaded && !error && !root) return <LoadingState />;
+  if (!loaded && !root && rows.length === 0) return <ErrorState message={describeFailure(error)} onRetry={reload} />;
 
-  const whole = loaded && !hasOlder;
+  const edge = (load: () => Promise<void>): ReactElement => <PageEdge failed={failed} onRetry={() => void load()} />;
+  // A root is worth showing while its replies are on their way.
+  const whole = !hasOlder && (loaded || root !== undefined);
+  const { seq } = leap;
+  const startIndex = rows.findIndex((row) => (seq === undefined ? row.opensUnread : row.message.seq >= (seq ?? Infinity)));
   return (
     <View style={styles.area}>
       <TimelineScopeContext value={scope}>
         <MessageList
-          key={`${loaded}:${leaps}`}
+          key={`${loaded}:${leap.number}`}
           listRef={list}
           rows={rows}
-          startIndex={unreadIndex < 0 || leaps > 0 ? undefined : unreadIndex}
+          inThread={Boolean(place.threadId)}
+          startIndex={startIndex < 0 ? undefined : startIndex}
           follow={follow}
           onUserScroll={release}
-          start={whole && start}
-          header={whole ? null : <PageEdge failed={failed} onRetry={loaded ? loadOlder : reload} />}
-          footer={hasNewer ? <PageEdge failed={failed} onRetry={loadNewer} /> : null}
+          start={whole && (root ? <ThreadRoot root={root} /> : start)}
+          header={!whole && edge(() => (loaded ? timeline.loadOlder() : timeline.reload()))}
+          footer={(hasNewer || (whole && !loaded)) && edge(() => (loaded ? timeline.loadNewer() : timeline.reload()))}
           onAtEndChange={setAtEnd}
           onShownChange={setShownKeys}
         />
       </TimelineScopeContext>
-      {(hasNewer || (!atEnd && !catchingUp)) && <JumpButton unreadCount={count} onPress={() => void showLatest()} />}
+      {(hasNewer || (!atEnd && !catchingUp)) && <JumpButton unreadCount={count} onPress={showLatest} />}
     </View>
   );
 }

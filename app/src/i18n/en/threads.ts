@@ -1,0 +1,18 @@
+export const threads = {
+  title: 'Thread',
+  history: 'Replies',
+  close: 'Close thread',
+  follow: 'Follow',
+  unfollow: 'Unfollow',
+  replies_zero: 'No replies yet',
+  replies_one: '{{count}} reply',
+  replies_other: '{{count, number}} replies',
+  newReplies_one: '{{count}} new reply',
+  newReplies_other: '{{count, number}} new replies',
+  inThreads_one: '{{replies}} in a thread',
+  inThreads_other: '{{replies}} in {{count, number}} threads',
+  unreadTitle: 'Threads with new replies',
+  markRead: 'Mark these read',
+  missing: 'This thread could not be found.',
+  toRoom: 'Back to the conversation',
+} as const;
