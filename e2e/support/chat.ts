@@ -19,6 +19,8 @@ export async function roomOf(owner: Member, ...members: Member[]) {
     params,
     path: `/app/messages/${id}`,
     post,
+    reply: (sender: Member, root: { id: string }, body: string) =>
+      sender.api(routes.postMessage, { params, body: { body, threadId: root.id } }),
     /** Posts "Note 1", "Note 2" and so on. */
     async postNotes(sender: Member, count: number) {
       for (let number = 1; number <= count; number++) await post(sender, `Note ${number}`);
@@ -49,6 +51,27 @@ export function chatOn(page: Page) {
       await input.fill(text);
       await sendButton.click();
       await history.getByText(text, { exact: true }).waitFor();
+    },
+  };
+}
+
+/** The parts of the open thread. */
+export function threadOn(page: Page) {
+  const pane = page.getByRole('region', { name: 'Thread', exact: true });
+  const button = (name: string | RegExp) => pane.getByRole('button', { name, exact: true });
+  const line = (text: string) => pane.getByRole('region', { name: 'Replies' }).getByText(text, { exact: true });
+  const input = pane.getByRole('textbox');
+  return {
+    pane,
+    input,
+    line,
+    follow: button('Follow'),
+    unfollow: button('Unfollow'),
+    close: button(/^(Back|Close thread)$/),
+    async send(text: string) {
+      await input.fill(text);
+      await button('Send').click();
+      await line(text).waitFor();
     },
   };
 }

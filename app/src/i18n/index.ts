@@ -10,8 +10,9 @@ import { inbox } from './en/inbox';
 import { people } from './en/people';
 import { rooms } from './en/rooms';
 import { shell } from './en/shell';
+import { threads } from './en/threads';
 
-const en = { common, actions, composer, account, shell, conversations, chat, people, rooms, inbox };
+const en = { threads, common, actions, composer, account, shell, conversations, chat, people, rooms, inbox };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -73,12 +73,14 @@ export class Timeline implements Viewer {
     this.focus = seq ?? span?.toSeq ?? null;
   }
 
-  /** Shows the stretch around a `seq`, or the newest. It resolves once that is held, or has failed to load. */
-  async goTo(seq: number | null): Promise<void> {
+  /** Shows the stretch around a `seq`, or the newest. It resolves to false if that could not be loaded. */
+  async goTo(seq: number | null): Promise<boolean> {
     await this.loading;
     if (!this.keeper.history.stretchAt(this.timeline, seq)) await this.load(seq === null ? {} : { around: seq });
-    if (this.keeper.history.stretchAt(this.timeline, seq)) this.focus = seq;
+    const held = this.keeper.history.stretchAt(this.timeline, seq) !== undefined;
+    if (held) this.focus = seq;
     this.historyChanged();
+    return held;
   }
 
   loadOlder(): Promise<void> {

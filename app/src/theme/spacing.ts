@@ -14,6 +14,7 @@ export const size = {
   badge: 20,
   rail: 88,
   sideList: 320,
+  sidePane: 360,
   column: 700,
   form: 400,
   dialog: 440,
@@ -26,6 +27,6 @@ export const size = {
   avatar: { sm: 24, md: 32, lg: 40, xl: 64 },
 };
 
-export const breakpoints = { wide: 768, roomy: 1024 };
+export const breakpoints = { wide: 768, roomy: 1180 };
 
 export const opacity = { hovered: 0.88, pressed: 0.72, disabled: 0.45 };

@@ -9,14 +9,16 @@ import { MessageRow } from './MessageRow';
 interface MessageListProps {
   listRef: RefObject<LegendListRef | null>;
   rows: TimelineRow[];
+  /** A thread reads down from its root, where a conversation rests on its composer. */
+  inThread: boolean;
   /** The row to open at. Without one, the list opens at its end. */
   startIndex?: number;
   /** Whether new rows keep the list at its end while it is there. */
   follow: boolean;
   /** Sits directly above the first row, wherever that is. */
-  start: ReactElement | false;
-  header: ReactElement | null;
-  footer: ReactElement | null;
+  start?: ReactElement | false;
+  header: ReactElement | false;
+  footer: ReactElement | false;
   onUserScroll: () => void;
   onAtEndChange: (atEnd: boolean) => void;
   /** Reports the keys of the rows on screen, from the top. */
@@ -29,7 +31,7 @@ const viewability = { viewAreaCoveragePercentThreshold: 5 };
 /** The scrolling rows of a timeline. It holds its place as rows are added above or below. */
 export function MessageList(props: MessageListProps): ReactElement {
   const { listRef, rows, follow, start, header, footer, onUserScroll, onAtEndChange, onShownChange } = props;
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(props.inThread ? 'threads' : 'chat');
   const { size } = useTheme();
   const styles = useStyles();
   const [startIndex] = useState(props.startIndex);
@@ -64,7 +66,7 @@ export function MessageList(props: MessageListProps): ReactElement {
       estimatedItemSize={size.usualMessage}
       initialScrollAtEnd={startIndex === undefined}
       initialScrollIndex={startIndex === undefined ? undefined : { index: startIndex, viewOffset: size.usualMessage }}
-      alignItemsAtEnd
+      alignItemsAtEnd={!props.inThread}
       maintainScrollAtEnd={follow}
       maintainVisibleContentPosition
       onLoad={() => setPlaced(true)}
@@ -73,7 +75,7 @@ export function MessageList(props: MessageListProps): ReactElement {
       onUserScroll={onUserScroll}
       ListEmptyComponent={<View>{start}</View>}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={footer}
+      ListFooterComponent={footer || null}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       style={styles.list}

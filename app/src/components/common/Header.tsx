@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface HeaderProps {
   title: string;
@@ -13,11 +14,13 @@ interface HeaderProps {
   onBack?: () => void;
   /** Sits before the title: an avatar, say. */
   leading?: ReactNode;
+  /** Makes the title, with what leads it, a button. */
+  titleAction?: { label: string; onPress: () => void };
   actions?: ReactNode;
 }
 
 /** The bar above an inner screen. It keeps clear of the status bar by itself. */
-export function Header({ title, subtitle, onBack, leading, actions }: HeaderProps): ReactElement {
+export function Header({ title, subtitle, onBack, leading, titleAction, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -25,16 +28,25 @@ export function Header({ title, subtitle, onBack, leading, actions }: HeaderProp
     <View style={[styles.bar, { paddingTop: top }]}>
       <View style={[styles.row, onBack && styles.rowWithBack]}>
         {onBack && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
-        {leading && <View style={styles.leading}>{leading}</View>}
-        <View style={styles.titles}>
-          <Text role="heading" variant="strong" numberOfLines={1}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="secondary" numberOfLines={1}>
-              {subtitle}
+        <View style={styles.about}>
+          {leading && <View style={styles.leading}>{leading}</View>}
+          <View style={styles.titles}>
+            <Text role="heading" variant="strong" numberOfLines={1}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="caption" tone="secondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {titleAction && (
+            <Touchable
+              aria-label={titleAction.label}
+              onPress={titleAction.onPress}
+              style={[StyleSheet.absoluteFill, styles.target]}
+            />
+          )}
         </View>
         {actions}
       </View>
@@ -42,7 +54,7 @@ export function Header({ title, subtitle, onBack, leading, actions }: HeaderProp
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space, line }) => ({
+const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
   bar: { backgroundColor: colors.bar, borderBottomWidth: line.thin, borderColor: colors.border },
   row: {
     minHeight: size.header - line.thin,
@@ -53,5 +65,7 @@ const useStyles = makeStyles(({ colors, size, space, line }) => ({
   },
   rowWithBack: { paddingLeft: space.xs },
   leading: { marginRight: space.md },
-  titles: { flex: 1, marginRight: space.sm },
+  about: { flex: 1, minHeight: size.touch, flexDirection: 'row', alignItems: 'center', marginRight: space.sm },
+  titles: { flex: 1 },
+  target: { left: -space.sm, borderRadius: radius.sm },
 }));

@@ -16,6 +16,10 @@ interface RowOptions {
   hasOlder: boolean;
   /** The "New" divider goes above the first message from someone else past this `seq`. */
   newAfter?: number;
+  /** When a thread's root was sent. Replies from that day need no date above them. */
+  rootAt?: string;
+  /** The `seq` that the list opens at, which must have a row. */
+  openAt?: number | null;
 }
 
 const groupGapMs = 5 * 60_000;
@@ -31,19 +35,25 @@ function continues(previous: ShownMessage, message: ShownMessage): boolean {
 
 export function buildRows(
   messages: ShownMessage[],
-  { myId, hasOlder, newAfter = Infinity }: RowOptions,
+  { myId, hasOlder, newAfter = Infinity, rootAt, openAt }: RowOptions,
 ): TimelineRow[] {
   const firstUnread = messages.find(
     ({ seq, senderId, kind, deletedAt }) => seq > newAfter && senderId !== myId && kind !== 'system' && !deletedAt,
   );
   const rows = messages.map((message, index) => {
     const previous = messages[index - 1];
-    const opensDay = !previous || !isSameDay(previous.createdAt, message.createdAt);
+    const previousAt = previous?.createdAt ?? rootAt;
+    const opensDay = !previousAt || !isSameDay(previousAt, message.createdAt);
     const opensUnread = message === firstUnread;
-    return { message, opensDay, opensUnread, opensGroup: opensDay || opensUnread || !continues(previous, message) };
+    return {
+      message,
+      opensDay,
+      opensUnread,
+      opensGroup: !previous || opensDay || opensUnread || !continues(previous, message),
+    };
   });
   // The oldest message waits for the page before it, which may take its heading away and so move what is in view.
-  const waits = hasOlder && rows.length > 1 && !rows[0]?.opensUnread;
+  const waits = hasOlder && rows.length > 1 && !rows[0]?.opensUnread && messages[0]?.seq !== openAt;
   return rows
     .map((row, index) => ({ ...row, key: messageKey(row.message), closesGroup: rows[index + 1]?.opensGroup ?? true }))
     .slice(waits ? 1 : 0);

@@ -8,7 +8,7 @@ interface RowsInView {
   rows: TimelineRow[];
   shownKeys: string[];
   atEnd: boolean;
-  looking: boolean;
+  reading: boolean;
   /** After a page has failed, the next one waits for Try again or a new connection. */
   failed: boolean;
 }
@@ -18,7 +18,7 @@ const rowsAhead = 15;
 
 /** Acts on what is on screen: marks it read, keeps it in memory, and loads the pages beside it. */
 export function useRowsInView(timeline: Timeline, place: Place, view: RowsInView): void {
-  const { rows, shownKeys, atEnd, looking, failed } = view;
+  const { rows, shownKeys, atEnd, reading, failed } = view;
   const { readMarks } = useEngine();
   const isShown = ({ key }: TimelineRow): boolean => shownKeys.includes(key);
   const top = rows.findIndex(isShown);
@@ -31,8 +31,8 @@ export function useRowsInView(timeline: Timeline, place: Place, view: RowsInView
   }, [timeline, atEnd, seenSeq]);
 
   useEffect(() => {
-    if (looking && seenSeq) readMarks.markRead(place, seenSeq);
-  }, [readMarks, place, looking, seenSeq]);
+    if (reading && seenSeq) readMarks.markRead(place, seenSeq);
+  }, [readMarks, place, reading, seenSeq]);
 
   useEffect(() => {
     if (failed || top < 0) return;

@@ -9,7 +9,7 @@ export interface TimelineScope {
   /** My newest message, while it is near the end. */
   lastOwnId?: string;
   openThread: (rootId: string) => void;
-  markUnread: (message: Pick<Message, 'id' | 'seq'>) => void;
+  markUnread: (message: Pick<Message, 'id' | 'seq' | 'threadId' | 'alsoToRoom'>) => void;
 }
 
 export const TimelineScopeContext = createContext<TimelineScope | undefined>(undefined);

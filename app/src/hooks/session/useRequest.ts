@@ -9,6 +9,7 @@ interface RequestOptions {
   /** Saves the answer on the device, for starting offline. */
   keep?: boolean;
   staleTime?: number;
+  gcTime?: number;
 }
 
 /** A route's answer, cached under `keyOf(route, input)` and fetched again after each reconnection. */

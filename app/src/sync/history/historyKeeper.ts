@@ -56,7 +56,9 @@ export class HistoryKeeper {
       history.addPage(timeline, page);
       // Fetched after the page, so that it is no older than a cursor that the page has just set.
       if (timeline && !history.get(timeline)) {
-        history.merge([await this.api.call(routes.getMessage, { params: { id: timeline } })]);
+        const root = await this.api.call(routes.getMessage, { params: { id: timeline } });
+        // A mistyped link can pair a thread with the wrong conversation.
+        if (root.conversationId === this.conversationId) history.merge([root]);
       }
     });
     if (this.isBehind()) await this.catchUp();

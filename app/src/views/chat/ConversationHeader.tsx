@@ -1,42 +1,69 @@
 import type { Conversation } from '@bpc/protocol';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/common/Avatar';
 import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
+import { Sheet } from '@/components/common/Sheet';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
+import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
+import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { usePageTitle } from '@/hooks/shell/usePageTitle';
+import { showProfile } from '@/stores/profileStore';
+import { PinnedMessages } from './PinnedMessages';
 
 interface ConversationHeaderProps {
   conversation: Conversation;
   onBack?: () => void;
 }
 
-/** Names a conversation and leads to its settings. */
+/** Names a conversation, and leads to its pinned messages, its settings and the person it is with. */
 export function ConversationHeader({ conversation, onBack }: ConversationHeaderProps): ReactElement {
   const { t } = useTranslation('chat');
   const goTo = useGoTo();
+  const myId = useMyId();
   const title = useConversationTitle()(conversation);
   usePageTitle(title);
-  const { id, kind, memberCount, archived } = conversation;
+  const [pinsOpen, setPinsOpen] = useState(false);
+  const { id, kind, memberCount, memberIds, archived, pinnedCount } = conversation;
   const onePerson = kind === 'direct' && memberCount <= 2;
-  const members = t('members', { count: memberCount });
-  const aboutGroup = archived ? t('archivedMembers', { members }) : members;
-  const aboutPerson = memberCount === 1 ? t('justYou') : undefined;
-  return (
-    <Header
-      title={title}
-      subtitle={onePerson ? aboutPerson : aboutGroup}
-      onBack={onBack}
-      leading={onePerson && <Avatar name={title} size="md" />}
-      actions={
-        <IconButton
-          icon="information-circle-outline"
-          label={t(kind === 'room' ? 'roomSettings' : 'chatSettings')}
-          onPress={() => goTo('RoomSettings', { conversationId: id })}
-        />
+  const personId = onePerson ? (memberIds.find((memberId) => memberId !== myId) ?? myId) : undefined;
+  const presence = usePresenceLine(personId);
+  const pins =
+    pinnedCount > 0 ? { label: t('pins.open', { count: pinnedCount }), onPress: () => setPinsOpen(true) } : undefined;
+  const facts = [
+    archived && t('archived'),
+    t('members', { count: memberCount }),
+    pins && t('pins.count', { count: pinnedCount }),
+  ];
+  const about = personId
+    ? {
+        subtitle: personId === myId ? t('justYou') : presence,
+        leading: <PersonAvatar userId={personId} size="md" />,
+        titleAction: { label: t('viewProfile', { name: title }), onPress: () => showProfile(personId) },
       }
-    />
+    : { subtitle: facts.filter(Boolean).join(' · '), titleAction: pins };
+  return (
+    <>
+      <Header
+        title={title}
+        onBack={onBack}
+        {...about}
+        actions={
+          <>
+            {onePerson && pins && <IconButton icon="pin-outline" {...pins} />}
+            <IconButton
+              icon="information-circle-outline"
+              label={t(kind === 'room' ? 'roomSettings' : 'chatSettings')}
+              onPress={() => goTo('RoomSettings', { conversationId: id })}
+            />
+          </>
+        }
+      />
+      <Sheet tall visible={pinsOpen} title={t('pins.title')} onClose={() => setPinsOpen(false)}>
+        <PinnedMessages conversation={conversation} onLeave={() => setPinsOpen(false)} />
+      </Sheet>
+    </>
   );
 }

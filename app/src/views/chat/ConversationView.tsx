@@ -1,6 +1,7 @@
 import type { Conversation } from '@bpc/protocol';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { LoadingState } from '@/components/common/LoadingState';
+import { TypingLine } from '@/components/presence/TypingLine';
 import { AboveKeyboard } from '@/device/keyboard';
 import type { Target } from '@/hooks/chat/useMessageLink';
 import { makeStyles } from '@/theme';
@@ -46,6 +47,7 @@ export function ConversationView(props: ConversationViewProps): ReactElement {
           start={<ConversationStart conversation={conversation} />}
         />
       )}
+      <TypingLine place={place} />
       <ComposerDock place={place} onSent={() => timeline.current?.afterSend()} />
     </AboveKeyboard>
   );

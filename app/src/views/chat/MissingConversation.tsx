@@ -1,3 +1,4 @@
+import { routes } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -11,6 +12,7 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { Header } from '@/components/common/Header';
 import { LoadingState } from '@/components/common/LoadingState';
 import { useMembershipCheck } from '@/hooks/chat/useMembershipCheck';
+import { useRequest } from '@/hooks/session/useRequest';
 import { useEngine } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { usePageTitle } from '@/hooks/shell/usePageTitle';
@@ -18,6 +20,7 @@ import { placeKey } from '@/sync/drafts';
 import { makeStyles } from '@/theme';
 import { KeptDraft } from '../composer/KeptDraft';
 import { OfflineBar } from '../shell/OfflineBar';
+import { JoinRoom } from './JoinRoom';
 import { StrandedMessage } from './StrandedMessage';
 
 interface MissingConversationProps {
@@ -33,6 +36,9 @@ export function MissingConversation({ conversationId, onBack }: MissingConversat
   const goTo = useGoTo();
   const { outbox, drafts } = useEngine();
   const check = useMembershipCheck(conversationId);
+  const directory = useRequest(routes.listOpenRooms, undefined, { staleTime: 0 });
+  const openRoom = directory.data?.items.find(({ id }) => id === conversationId);
+  const pending = check.isPending || (check.isSuccess && directory.isPending);
   const entries = useStore(
     outbox.records.store,
     useShallow(() => outbox.entries(conversationId)),
@@ -44,9 +50,10 @@ export function MissingConversation({ conversationId, onBack }: MissingConversat
       <Header title={t('title')} onBack={onBack} />
       <OfflineBar />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom }]}>
-        {check.isPending && <LoadingState />}
+        {pending && <LoadingState />}
         {check.isError && <ErrorState message={describeFailure(check.error)} onRetry={() => void check.refetch()} />}
-        {check.isSuccess && (
+        {check.isSuccess && openRoom && <JoinRoom room={openRoom} />}
+        {check.isSuccess && !pending && !openRoom && (
           <EmptyState
             icon="lock-closed-outline"
             message={t('missing.message')}

@@ -84,7 +84,9 @@ export function TimelineView({ place, start, target, covered, ref }: TimelineVie
   // A root is worth showing while its replies are on their way.
   const whole = !hasOlder && (loaded || root !== undefined);
   const { seq } = leap;
-  const startIndex = rows.findIndex((row) => (seq === undefined ? row.opensUnread : row.message.seq >= (seq ?? Infinity)));
+  const startIndex = rows.findIndex((row) =>
+    seq === undefined ? row.opensUnread : row.message.seq >= (seq ?? Infinity),
+  );
   return (
     <View style={styles.area}>
       <TimelineScopeContext value={scope}>

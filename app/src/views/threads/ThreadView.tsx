@@ -6,6 +6,7 @@ import { isRefusedAs } from '@/api/failure';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
+import { TypingLine } from '@/components/presence/TypingLine';
 import { AboveKeyboard } from '@/device/keyboard';
 import type { Target } from '@/hooks/chat/useMessageLink';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
@@ -64,6 +65,7 @@ export function ThreadView({ conversation, threadId, target }: ThreadViewProps):
       ) : (
         <>
           <TimelineView ref={timeline} place={place} target={target} />
+          <TypingLine place={place} />
           <ComposerDock place={place} onSent={() => timeline.current?.afterSend()} />
         </>
       )}

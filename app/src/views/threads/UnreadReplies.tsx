@@ -55,4 +55,4 @@ export function UnreadReplies({ conversation, openThreadId }: UnreadRepliesProps
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ rows: { marginHorizontal: -space.md } }));
+const useStyles = makeStyles(({ space }) => ({ rows: { marginHorizontal: space.xs - space.xl } }));

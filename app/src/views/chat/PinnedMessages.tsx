@@ -1,0 +1,57 @@
+import { type Conversation, routes } from '@bpc/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { describeFailure, notifyFailure } from '@/api/describeFailure';
+import { MessageSummary } from '@/components/chat/MessageSummary';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ErrorState } from '@/components/common/ErrorState';
+import { IconButton } from '@/components/common/IconButton';
+import { LoadingState } from '@/components/common/LoadingState';
+import { useOpenMessage } from '@/hooks/chat/useOpenMessage';
+import { usePins } from '@/hooks/chat/usePins';
+import { useApi } from '@/hooks/session/useWorkspace';
+
+interface PinnedMessagesProps {
+  conversation: Conversation;
+  /** Called as one of them is opened. */
+  onLeave: () => void;
+}
+
+/** A conversation's pinned messages, most recently pinned first. */
+export function PinnedMessages({ conversation, onLeave }: PinnedMessagesProps): ReactElement {
+  const { t } = useTranslation('chat', { keyPrefix: 'pins' });
+  const api = useApi();
+  const openMessage = useOpenMessage();
+  const { data, error, refetch } = usePins(conversation.id);
+  if (!data)
+    return error ? <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} /> : <LoadingState />;
+  if (data.items.length === 0) return <EmptyState icon="pin-outline" message={t('none')} detail={t('hint')} />;
+  const unpin = (id: string): void => void api.call(routes.unpinMessage, { params: { id } }).catch(notifyFailure);
+  return (
+    <FlatList
+      data={data.items}
+      renderItem={({ item: message }) => (
+        <MessageSummary
+          message={message}
+          where={message.threadId ? undefined : null}
+          onPress={() => {
+            onLeave();
+            openMessage(message);
+          }}
+          trailing={
+            !conversation.archived && (
+              <IconButton
+                icon="remove-circle-outline"
+                size="md"
+                tone="secondary"
+                label={t('unpin')}
+                onPress={() => unpin(message.id)}
+              />
+            )
+          }
+        />
+      )}
+    />
+  );
+}
