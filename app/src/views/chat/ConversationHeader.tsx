@@ -40,7 +40,7 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
   const about = personId
     ? {
         subtitle: personId === myId ? t('justYou') : presence,
-        leading: <PersonAvatar userId={personId} size="md" />,
+        leading: <PersonAvatar userId={personId} name={title} size="md" />,
         titleAction: { label: t('viewProfile', { name: title }), onPress: () => showProfile(personId) },
       }
     : { subtitle: facts.filter(Boolean).join(' · '), titleAction: pins };

@@ -1,5 +1,6 @@
 import type { Conversation } from '@bpc/protocol';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { Column } from '@/components/chat/Column';
 import { LoadingState } from '@/components/common/LoadingState';
 import { TypingLine } from '@/components/presence/TypingLine';
 import { AboveKeyboard } from '@/device/keyboard';
@@ -47,7 +48,9 @@ export function ConversationView(props: ConversationViewProps): ReactElement {
           start={<ConversationStart conversation={conversation} />}
         />
       )}
-      <TypingLine place={place} />
+      <Column>
+        <TypingLine place={place} />
+      </Column>
       <ComposerDock place={place} onSent={() => timeline.current?.afterSend()} />
     </AboveKeyboard>
   );

@@ -22,7 +22,7 @@ export function JoinRoom({ room: { id, name, description } }: JoinRoomProps): Re
   return (
     <EmptyState
       icon="people-outline"
-      message={t('missing.open', { name })}
+      message={t('missing.open', { name: name ?? '' })}
       detail={description ?? undefined}
       action={{ label: t('missing.join'), onPress: () => !isPending && mutate() }}
     />

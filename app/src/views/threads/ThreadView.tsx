@@ -3,6 +3,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusedAs } from '@/api/failure';
+import { Column } from '@/components/chat/Column';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
@@ -65,7 +66,9 @@ export function ThreadView({ conversation, threadId, target }: ThreadViewProps):
       ) : (
         <>
           <TimelineView ref={timeline} place={place} target={target} />
-          <TypingLine place={place} />
+          <Column>
+            <TypingLine place={place} />
+          </Column>
           <ComposerDock place={place} onSent={() => timeline.current?.afterSend()} />
         </>
       )}
