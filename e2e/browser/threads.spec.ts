@@ -63,6 +63,7 @@ test('Back and Esc close a thread, and the room keeps its place', async ({ team,
 
   await page.getByRole('button', { name: '1 new reply in a thread' }).click();
   await expect(thread.line('I do')).toBeVisible();
+  await expect.poll(() => room.unreadOf(account)).toBe(0);
   await page.goBack();
   await expect(thread.pane).toBeHidden();
   await expect(chat.jump).toBeVisible();
