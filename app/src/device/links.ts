@@ -1,8 +1,12 @@
-import { t } from 'i18next';
-import { Linking, type TextProps } from 'react-native';
-import { notify } from '@/utils/notify';
+import type { TextProps } from 'react-native';
+import { openOutside } from './openOutside';
 
-/** Props that make a piece of text open an address outside the app. */
-export function outsideLink(url: string): TextProps {
-  return { role: 'link', onPress: () => void Linking.openURL(url).catch(() => notify(t('unexpected'), 'error')) };
+/** Props that make a piece of text lead to an address outside the app. With `instead`, a press runs that. */
+export function outsideLink(url: string, instead?: () => void): TextProps {
+  return insideLink(instead ?? (() => openOutside(url)));
+}
+
+/** Props that make a piece of text open something in the app. */
+export function insideLink(open: () => void): TextProps {
+  return { role: 'link', onPress: open };
 }

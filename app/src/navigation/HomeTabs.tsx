@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useThemeSync } from '@/hooks/settings/useThemeSync';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { EmptyTabScreen } from '@/screens/shell/EmptyTabScreen';
+import { MessageDialogHost } from '@/views/actions/MessageDialogHost';
 import { ProfileHost } from '@/views/people/ProfileHost';
 import { AccountStack } from './AccountStack';
 import type { TabParams } from './linking';
@@ -31,6 +32,7 @@ export function HomeTabs(): ReactElement {
         <Tabs.Screen name="Tasks" component={EmptyTabScreen} />
         <Tabs.Screen name="Account" component={AccountStack} options={{ popToTopOnBlur: true }} />
       </Tabs.Navigator>
+      <MessageDialogHost />
       <ProfileHost />
     </>
   );

@@ -8,6 +8,7 @@ const fills = {
   paper: '#FFFFFF',
   ink: '#000000',
   clear: 'transparent',
+  shadow: 'rgba(0, 0, 0, 0.16)',
   /** Shades the page and the inverse bubble alike. */
   codeTint: 'rgba(128, 128, 128, 0.18)',
 };

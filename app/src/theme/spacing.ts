@@ -18,6 +18,7 @@ export const size = {
   column: 700,
   form: 400,
   dialog: 440,
+  menu: 256,
   qrCode: 192,
   composerInput: 168,
   collapsedMessage: 288,

@@ -14,13 +14,13 @@ interface FailureNoteProps {
 
 /** Why a message was not sent, and what can be done about it. */
 export function FailureNote({ entry, reason }: FailureNoteProps): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'actions']);
   const styles = useStyles();
   const { retry, takeBack, discard } = useUnsentActions(entry);
   return (
     <View style={styles.note}>
       <Text role="alert" variant="caption" tone="danger" style={styles.reason}>
-        {t('message.failed', { reason })}
+        {t(entry.action.type === 'edit' ? 'actions:failedEdit.note' : 'message.failed', { reason })}
       </Text>
       <View style={styles.actions}>
         <Button compact variant="link" label={t('message.discard')} onPress={discard} />

@@ -1,6 +1,7 @@
 import { markup } from '@bpc/protocol';
 import { AstRenderer, tokensToAST } from '@ronradtke/react-native-markdown-display';
 import { memo, type ReactElement } from 'react';
+import { byTouch } from '@/device/pointer';
 import { Text } from '../common/Text';
 import { markupRules, useMarkupStyles } from './markupRules';
 
@@ -13,12 +14,12 @@ interface MarkupTextProps {
   inverse: boolean;
 }
 
-/** A body with its formatting, links and mentions. Most bodies have none, and skip the parser. */
+/** A body with its formatting, links and mentions. Most bodies have none, and skip the parser. A finger's long press opens the menu, so it selects nothing. */
 export const MarkupText = memo(function MarkupText({ body, inverse }: MarkupTextProps): ReactElement {
   const styles = useMarkupStyles();
   if (!mayHoldMarkup.test(body)) {
     return (
-      <Text selectable variant="message" tone={inverse ? 'onInverse' : 'primary'}>
+      <Text selectable={!byTouch} variant="message" tone={inverse ? 'onInverse' : 'primary'}>
         {body}
       </Text>
     );

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ShownMessage } from '@/sync/outbox/entry';
 import { makeStyles } from '@/theme';
+import { isOnlyEmoji } from '@/utils/emoji';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { MarkupText } from './MarkupText';
@@ -11,30 +11,32 @@ const longLines = 16;
 const longLength = 1500;
 
 interface MessageBodyProps {
-  message: ShownMessage;
-  mine: boolean;
+  body: string;
+  deleted: boolean;
+  inBubble: boolean;
 }
 
 /** What a message says. A long one shows its beginning until it is asked for whole. */
-export function MessageBody({ message: { body, deletedAt }, mine }: MessageBodyProps): ReactElement {
+export function MessageBody({ body, deleted, inBubble }: MessageBodyProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const [expanded, setExpanded] = useState(false);
-  if (deletedAt) {
+  if (deleted) {
     return (
       <Text variant="message" tone="faint" style={styles.deleted}>
         {t('message.deleted')}
       </Text>
     );
   }
+  if (isOnlyEmoji(body)) return <Text variant="largeEmoji">{body.trim()}</Text>;
   const beginning = body.split('\n', longLines).join('\n');
   const long = body.length > Math.min(beginning.length, longLength);
   const collapsed = long && !expanded;
   return (
     <>
-      <View style={mine && styles.bubble}>
+      <View style={inBubble && styles.bubble}>
         <View style={collapsed && styles.collapsed}>
-          <MarkupText body={collapsed ? beginning : body} inverse={mine} />
+          <MarkupText body={collapsed ? beginning : body} inverse={inBubble} />
         </View>
       </View>
       {long && (

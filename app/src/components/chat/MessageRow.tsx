@@ -1,16 +1,23 @@
+import { isBlank, mentionsPerson } from '@bpc/protocol';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TimelineRow } from '@/hooks/chat/timelineRows';
+import { useTimelineScope } from '@/hooks/chat/useTimelineScope';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { makeStyles } from '@/theme';
+import { ActionableRow } from '../actions/ActionableRow';
+import { SeenBy } from '../presence/SeenBy';
 import { Column } from './Column';
 import { DayDivider } from './DayDivider';
 import { Divider } from './Divider';
 import { MessageBody } from './MessageBody';
 import { MessageFooter } from './MessageFooter';
+import { MessageQuote } from './MessageQuote';
+import { MessageResponses } from './MessageResponses';
 import { SenderLine } from './SenderLine';
 import { SystemLine } from './SystemLine';
+import { ThreadOrigin } from './ThreadOrigin';
 
 type MessageRowProps = Omit<TimelineRow, 'key'>;
 
@@ -19,8 +26,16 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   const { message, opensDay, opensUnread, opensGroup, closesGroup } = props;
   const { t } = useTranslation('chat');
   const styles = useStyles();
-  const { senderId, createdAt, system } = message;
-  const mine = senderId === useMyId();
+  const scope = useTimelineScope();
+  const myId = useMyId();
+  const { id, conversationId, senderId, createdAt, system, body, quote, threadId, reactions, replies } = message;
+  const subject = { message, scope };
+  const mine = senderId === myId;
+  const headed = opensGroup && !mine;
+  // An edit that came too late keeps its text on screen, to be copied.
+  const deleted = message.deletedAt !== null && message.unsent?.action.type !== 'edit';
+  const forwarded = quote !== undefined && quote.conversationId !== conversationId;
+  const mention = !mine && !deleted && mentionsPerson(message, myId) ? 'mention' : undefined;
   return (
     <Column>
       {opensDay && <DayDivider at={createdAt} />}
@@ -30,10 +45,22 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           <SystemLine event={system} actorId={senderId} />
         </View>
       ) : (
-        <View role="article" style={[opensGroup ? styles.first : styles.next, mine && styles.mine]}>
-          {opensGroup && !mine && <SenderLine senderId={senderId} at={createdAt} />}
-          <MessageBody message={message} mine={mine} />
-          <MessageFooter message={message} showTime={mine && closesGroup} />
+        <View style={opensGroup && (mine ? styles.firstOfMine : styles.first)}>
+          <ActionableRow
+            subject={subject}
+            mine={mine}
+            headed={headed}
+            tint={scope.highlightedId === id ? 'highlight' : mention}
+          >
+            {headed && <SenderLine senderId={senderId} at={createdAt} />}
+            {threadId && !scope.place.threadId && <ThreadOrigin rootId={threadId} />}
+            {quote && !forwarded && <MessageQuote quote={quote} forwarded={false} />}
+            {(deleted || !isBlank(body)) && <MessageBody body={body} deleted={deleted} inBubble={mine} />}
+            {forwarded && <MessageQuote quote={quote} forwarded />}
+            {reactions?.length || replies?.count ? <MessageResponses subject={subject} mine={mine} /> : null}
+            <MessageFooter message={message} showTime={mine && closesGroup} />
+            {scope.lastOwnId === id && <SeenBy message={message} />}
+          </ActionableRow>
         </View>
       )}
     </Column>
@@ -42,7 +69,6 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
 
 const useStyles = makeStyles(({ space }) => ({
   system: { paddingTop: space.md },
-  first: { paddingTop: space.lg },
-  next: { paddingTop: space.xs },
-  mine: { alignItems: 'flex-end' },
+  first: { paddingTop: space.sm },
+  firstOfMine: { paddingTop: space.md },
 }));

@@ -1,26 +1,30 @@
 import type { Reference } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { type StyleProp, Text as Span, type TextStyle } from 'react-native';
-import { useConversation } from '@/hooks/messaging/useConversation';
+import { insideLink } from '@/device/links';
+import { useRowTabIndex } from '@/hooks/actions/rowFocus';
+import { useConversationFact } from '@/hooks/actions/useConversationFact';
 import { useReferenceLabel } from '@/hooks/messaging/useReferenceLabel';
+import { usePeople } from '@/hooks/session/usePeople';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { showProfile } from '@/stores/profileStore';
 
 interface ReferenceTextProps {
   reference: Reference;
   style: StyleProp<TextStyle>;
 }
 
-/** A mention, or a room's name, which opens the room if I am in it. */
+/** A mention, which opens the person's card, or a room's name, which opens the room if I am in it. */
 export function ReferenceText({ reference, style }: ReferenceTextProps): ReactElement {
+  const { id = '' } = reference;
   const label = useReferenceLabel();
   const goTo = useGoTo();
-  const room = useConversation(reference.kind === 'room_link' ? reference.id : '');
+  const tabIndex = useRowTabIndex();
+  const isPerson = usePeople().has(id);
+  const isRoom = useConversationFact(id, () => true);
+  const open = (): void => (isPerson ? showProfile(id) : goTo('Conversation', { conversationId: id }));
   return (
-    <Span
-      style={style}
-      role={room && 'link'}
-      onPress={room && (() => goTo('Conversation', { conversationId: room.id }))}
-    >
+    <Span style={style} {...((isPerson || isRoom) && { tabIndex, ...insideLink(open) })}>
       {label(reference)}
     </Span>
   );

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { byTouch } from '@/device/pointer';
 import { usePersonName } from '@/hooks/chat/usePersonName';
+import { showProfile } from '@/stores/profileStore';
 import { makeStyles } from '@/theme';
+import { RowButton } from '../actions/RowButton';
 import { Avatar } from '../common/Avatar';
 import { Text } from '../common/Text';
 import { SentTime } from './SentTime';
@@ -11,22 +14,30 @@ interface SenderLineProps {
   at: string;
 }
 
-/** Who wrote the messages below, and when. */
+/** Who wrote the messages below, and when. The name opens their card. */
 export function SenderLine({ senderId, at }: SenderLineProps): ReactElement {
   const styles = useStyles();
   const name = usePersonName()(senderId);
   return (
     <View style={styles.line}>
-      <Avatar name={name} size="sm" />
-      <Text variant="label" numberOfLines={1} style={styles.name}>
-        {name}
-      </Text>
+      <RowButton onPress={() => showProfile(senderId)} style={styles.name}>
+        <Avatar name={name} size="sm" />
+        <Text variant="label" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+      </RowButton>
       <SentTime at={at} />
     </View>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.xs },
+const useStyles = makeStyles(({ size, space }) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    // The target is taller than the line looks.
+    marginVertical: byTouch ? (size.compact - size.touch) / 2 : 0,
+  },
   name: { flexShrink: 1 },
 }));

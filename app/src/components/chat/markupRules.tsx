@@ -1,9 +1,11 @@
 import type { ASTNode, RenderFunction, RenderRules } from '@ronradtke/react-native-markdown-display';
 import { Fragment } from 'react';
 import { type StyleProp, Text as Span, type TextStyle, View, type ViewStyle } from 'react-native';
-import { outsideLink } from '@/device/links';
+import { byTouch } from '@/device/pointer';
 import { makeStyles } from '@/theme';
+import { hidesAddress } from '@/utils/messageLinks';
 import { Text } from '../common/Text';
+import { LinkText } from './LinkText';
 import { ReferenceText } from './ReferenceText';
 
 /** Deeper lists and quotes are not indented further, which would leave their text no room. */
@@ -28,6 +30,8 @@ const block =
 const isTooDeep = (parents: ASTNode[]): boolean =>
   parents.filter(({ type }) => type === 'list_item' || type === 'blockquote').length >= maxIndents;
 
+const wordsOf = ({ content, children }: ASTNode): string => children.map(wordsOf).join('') || content;
+
 /** How each token of the protocol's parser is drawn. */
 export function markupRules(styles: ReturnType<typeof useMarkupStyles>, inverse: boolean): RenderRules {
   const tone = inverse ? 'onInverse' : 'primary';
@@ -44,7 +48,7 @@ export function markupRules(styles: ReturnType<typeof useMarkupStyles>, inverse:
   return {
     body: block(styles.blocks),
     paragraph: ({ key }, children) => (
-      <Text key={key} selectable variant="message" tone={tone}>
+      <Text key={key} selectable={!byTouch} variant="message" tone={tone}>
         {children}
       </Text>
     ),
@@ -61,15 +65,20 @@ export function markupRules(styles: ReturnType<typeof useMarkupStyles>, inverse:
       </Span>
     ),
     fence: ({ key, content }) => (
-      <Text key={key} selectable variant="code" tone={tone} style={styles.fence}>
+      <Text key={key} selectable={!byTouch} variant="code" tone={tone} style={styles.fence}>
         {content.replace(/\n$/, '')}
       </Text>
     ),
-    link: ({ key, attributes }, children) => (
-      <Span key={key} style={[styles.link, accent]} {...outsideLink(String(attributes.href))}>
-        {children.length > 0 ? children : String(attributes.href)}
-      </Span>
-    ),
+    link: (node, children) => {
+      const url = String(node.attributes.href);
+      // Only a link written in brackets has no markup of its own, and a text apart from its address.
+      const masked = !node.markup && hidesAddress(wordsOf(node), url);
+      return (
+        <LinkText key={node.key} url={url} masked={masked} style={[styles.link, accent]}>
+          {children.length > 0 ? children : url}
+        </LinkText>
+      );
+    },
     blockquote: (node, children, parents) =>
       block([styles.blocks, !isTooDeep(parents) && styles.quote])(node, children, parents, {}),
     bullet_list: block(styles.list),

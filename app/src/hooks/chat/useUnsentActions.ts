@@ -13,7 +13,7 @@ interface UnsentActions {
 
 /** What I can do with a message that the server refused. */
 export function useUnsentActions({ id, conversationId, action }: OutboxEntry): UnsentActions {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'actions']);
   const { outbox, drafts } = useEngine();
 
   async function takeBack(): Promise<void> {
@@ -25,7 +25,8 @@ export function useUnsentActions({ id, conversationId, action }: OutboxEntry): U
   }
 
   async function discard(): Promise<void> {
-    const question = { title: t('discarding.title'), message: t('discarding.message') };
+    const title = t(action.type === 'edit' ? 'actions:failedEdit.discard' : 'discarding.title');
+    const question = { title, message: t('discarding.message') };
     if (await confirm({ ...question, confirmLabel: t('message.discard'), destructive: true })) await outbox.discard(id);
   }
 

@@ -14,3 +14,4 @@ function useWorkspace(): Workspace {
 export const useApi = (): ApiClient => useWorkspace().api;
 export const useEngine = (): SyncEngine => useWorkspace().engine;
 export const useMyId = (): string => useWorkspace().account.userId;
+export const useServerUrl = (): string => useWorkspace().account.serverUrl;

@@ -45,6 +45,7 @@ export class Outbox {
     this.lastOrder = Math.max(Date.now(), this.lastOrder + 1, (this.entries().at(-1)?.order ?? 0) + 1);
     const entry = { id: nanoid(), conversationId, order: this.lastOrder, createdAt: new Date().toISOString(), action };
     await this.records.write(entry.id, entry);
+    if (action.type === 'edit' || action.type === 'delete') await this.dropFailedEdits(action.messageId);
     this.wake(conversationId);
   }
 
@@ -72,6 +73,13 @@ export class Outbox {
     for (const lane of this.lanes.values()) {
       clearTimeout(lane.pause);
       lane.pause = undefined;
+    }
+  }
+
+  /** Left in place, a refused edit would go on covering the newer text, or outlive the deletion. */
+  private async dropFailedEdits(messageId: string): Promise<void> {
+    for (const { id, action, failure } of this.entries()) {
+      if (failure && action.type === 'edit' && action.messageId === messageId) await this.discard(id);
     }
   }
 

@@ -1,0 +1,7 @@
+import { createContext, use } from 'react';
+
+/** Whether the keyboard is on this row. */
+export const RowFocusContext = createContext(true);
+
+/** For the controls inside a message. Tab reaches them only from their own row, so a timeline is one stop. */
+export const useRowTabIndex = (): 0 | -1 => (use(RowFocusContext) ? 0 : -1);
