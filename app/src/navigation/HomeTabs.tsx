@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useReminderNotices } from '@/hooks/activity/useReminderNotices';
 import { useThemeSync } from '@/hooks/settings/useThemeSync';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { EmptyTabScreen } from '@/screens/shell/EmptyTabScreen';
 import { MessageDialogHost } from '@/views/actions/MessageDialogHost';
 import { ProfileHost } from '@/views/people/ProfileHost';
+import { ShortcutHost } from '@/views/shortcuts/ShortcutHost';
 import { AccountStack } from './AccountStack';
 import type { TabParams } from './linking';
 import { mainRegion } from './mainRegion';
@@ -17,6 +19,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function HomeTabs(): ReactElement {
   const { wide } = useLayout();
   useThemeSync();
+  useReminderNotices();
   return (
     <>
       <Tabs.Navigator
@@ -34,6 +37,7 @@ export function HomeTabs(): ReactElement {
       </Tabs.Navigator>
       <MessageDialogHost />
       <ProfileHost />
+      <ShortcutHost />
     </>
   );
 }

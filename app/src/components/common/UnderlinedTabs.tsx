@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
+import { Dot } from './Dot';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface UnderlinedTabsProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  /** A `mark` shows as a dot, and is read out after the label. */
+  options: readonly { value: Value; label: string; mark?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -16,12 +18,13 @@ export function UnderlinedTabs<Value extends string>(props: UnderlinedTabsProps<
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={props.label} style={styles.row}>
-      {props.options.map(({ value, label }) => {
+      {props.options.map(({ value, label, mark }) => {
         const chosen = value === props.value;
         return (
           <Touchable
             key={value}
             role="tab"
+            aria-label={mark && `${label}, ${mark}`}
             aria-selected={chosen}
             onPress={() => props.onChange(value)}
             style={[styles.tab, chosen && styles.chosen]}
@@ -29,6 +32,7 @@ export function UnderlinedTabs<Value extends string>(props: UnderlinedTabsProps<
             <Text variant="label" tone={chosen ? 'primary' : 'secondary'} numberOfLines={1}>
               {label}
             </Text>
+            {mark ? <Dot /> : null}
           </Touchable>
         );
       })}
@@ -40,6 +44,8 @@ const useStyles = makeStyles(({ colors, size, space, line }) => ({
   row: { flexDirection: 'row', paddingHorizontal: space.sm, borderBottomWidth: line.thin, borderColor: colors.border },
   tab: {
     flex: 1,
+    flexDirection: 'row',
+    gap: space.xs,
     minHeight: size.touch,
     alignItems: 'center',
     justifyContent: 'center',

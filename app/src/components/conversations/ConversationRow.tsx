@@ -18,20 +18,23 @@ interface ConversationRowProps {
   preview: Preview;
   current: boolean;
   onPress: () => void;
+  onMenu?: () => void;
 }
 
 /** One conversation in the Messages list. An accent count is part of the tab's badge, and a grey one is not. */
 export function ConversationRow({ conversation, title, time, preview, ...row }: ConversationRowProps): ReactElement {
   const { t } = useTranslation('conversations');
   const styles = useStyles();
-  const { unreadCount = 0, mentionCount = 0, notify } = conversation ?? {};
+  const { unreadCount = 0, mentionCount = 0, notify, favourite } = conversation ?? {};
   const alerting = conversation ? badgeCount(conversation) : 0;
-  const state = preview.state && t(`preview.${preview.state}`);
+  const state = preview.state && t(preview.threadId ? 'preview.threadDraft' : `preview.${preview.state}`);
   const spoken = [
     title,
     unreadCount > 0 && t('list.unread', { count: unreadCount }),
     mentionCount > 0 && t('list.mentions', { count: mentionCount }),
     notify === 'off' && t('list.muted'),
+    favourite && t('list.favourite'),
+    preview.hiddenDraft && t('list.hasDraft'),
     state,
     preview.text,
     time,
@@ -47,6 +50,7 @@ export function ConversationRow({ conversation, title, time, preview, ...row }: 
           <Text weight={unreadCount > 0 ? 'semibold' : 'regular'} numberOfLines={1} style={styles.shrinking}>
             {title}
           </Text>
+          {favourite && <Icon name="star" size="xs" tone="accent" />}
           {notify === 'off' && <Icon name="notifications-off-outline" size="xs" tone="secondary" />}
         </View>
         <Text variant="caption" tone="secondary">
@@ -61,6 +65,7 @@ export function ConversationRow({ conversation, title, time, preview, ...row }: 
             {preview.text}
           </Text>
         </View>
+        {preview.hiddenDraft && <Icon name="pencil" size="xs" tone="danger" />}
         <Badge count={alerting || unreadCount} mention={mentionCount > 0} quiet={alerting === 0} />
       </View>
     </ListRow>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
+import { menuTriggerProps } from '@/device/keys';
 import { makeStyles } from '@/theme';
 import { Touchable } from '../common/Touchable';
 
@@ -11,13 +12,21 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 
   current?: boolean;
   disabled?: boolean;
   onPress: () => void;
+  /** Called on a long press, a right click or the menu's key. */
+  onMenu?: () => void;
 }
 
 /** The frame of a row in a list of conversations or people: an avatar, two lines, and a rounded tint. */
-export function ListRow({ leading, children, trailing, current, ...control }: ListRowProps): ReactElement {
+export function ListRow({ leading, children, trailing, current, onMenu, ...control }: ListRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable {...control} aria-current={current} style={[styles.row, current && styles.current]}>
+    <Touchable
+      {...control}
+      {...(onMenu && menuTriggerProps(onMenu))}
+      onLongPress={onMenu}
+      aria-current={current}
+      style={[styles.row, current && styles.current]}
+    >
       {leading}
       <View style={styles.lines}>{children}</View>
       {trailing}

@@ -1,9 +1,10 @@
 import { badgeCount, type Conversation, type Person } from '@bpc/protocol';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useConversationTitle } from '../messaging/useConversationTitle';
 import { usePeople } from '../session/usePeople';
 import { useEngine, useMyId } from '../session/useWorkspace';
+import { byActivity, isUnstarted, partnerOf } from './listOrder';
 import { useNameSearch } from './useNameSearch';
 import { usePeopleSearch } from './usePeopleSearch';
 import { useIdsWithUnsentText } from './useUnsentText';
@@ -15,17 +16,17 @@ export type ListItem = { id: string } & (
   | { type: 'person'; person: Person }
 );
 
+interface ListChoices {
+  query: string;
+  archiveOpen: boolean;
+  unreadOnly: boolean;
+  selectedId: string | undefined;
+}
+
+const favouritesFirst = (a: Conversation, b: Conversation): number =>
+  Number(b.favourite) - Number(a.favourite) || byActivity(a, b);
+
 const rowOf = ({ id }: { id: string }): ListItem => ({ type: 'conversation', id });
-
-function byActivity(a: Conversation, b: Conversation): number {
-  return Date.parse(b.lastActivityAt) - Date.parse(a.lastActivityAt) || (a.id < b.id ? -1 : 1);
-}
-
-/** The person of a one-to-one chat, or myself for the chat that holds only me. */
-function partnerOf({ memberIds }: Conversation, myId: string): string[] {
-  if (memberIds.length === 1) return memberIds;
-  return memberIds.length === 2 ? memberIds.filter((id) => id !== myId) : [];
-}
 
 function under(heading: 'people' | 'archive', rows: ListItem[]): ListItem[] {
   return rows.length > 0 ? [{ type: 'heading', id: heading }, ...rows] : [];
@@ -38,27 +39,42 @@ function archiveOf(rooms: Conversation[], open: boolean): ListItem[] {
   return [{ type: 'archiveHeading', id: 'archive', total: rooms.length, unread }, ...(open ? rooms.map(rowOf) : [])];
 }
 
+/** The open conversation, if it was unread: reading it must not pull its row from under the pointer. */
+function useKeptId(selected: Conversation | undefined, unreadOnly: boolean): string | undefined {
+  const [keptId, setKeptId] = useState<string>();
+  const keeps = unreadOnly && selected && (selected.unreadCount > 0 || selected.id === keptId);
+  const id = keeps ? selected.id : undefined;
+  if (id !== keptId) setKeptId(id);
+  return id;
+}
+
 /** The rows of the Messages list, or undefined until there is a list to show. */
-export function useListItems(query: string, archiveOpen: boolean): ListItem[] | undefined {
+export function useListItems({ query, archiveOpen, unreadOnly, selectedId }: ListChoices): ListItem[] | undefined {
   const { byId, loaded } = useStore(useEngine().conversations.store);
   const people = usePeople();
   const myId = useMyId();
   const unsentIds = useIdsWithUnsentText();
-  const conversations = useMemo(() => [...byId.values()].sort(byActivity), [byId]);
+  const conversations = useMemo(() => [...byId.values()].sort(favouritesFirst), [byId]);
   const everyone = useMemo(() => [...people.values()], [people]);
   const matches = useNameSearch(conversations, useConversationTitle(), query);
   const peopleMatches = usePeopleSearch(everyone, query);
+  const keptId = useKeptId(byId.get(selectedId ?? ''), unreadOnly);
   if (!loaded) return undefined;
+  if (unreadOnly) return conversations.filter(({ id, unreadCount }) => unreadCount > 0 || id === keptId).map(rowOf);
 
-  const active = matches.filter(({ archived }) => !archived).map(rowOf);
+  const active = matches.filter(({ archived }) => !archived);
   const archived = matches.filter(({ archived }) => archived);
   if (!query.trim()) {
-    const gone = [...new Set(unsentIds.flat())].filter((id) => !byId.has(id)).map((id) => rowOf({ id }));
-    return [...gone, ...active, ...archiveOf(archived, archiveOpen)];
+    const written = new Set(unsentIds.flat());
+    const inUse = active.filter(
+      (chat) => !isUnstarted(chat) || chat.favourite || chat.id === selectedId || written.has(chat.id),
+    );
+    const gone = [...written].filter((id) => !byId.has(id)).map((id) => rowOf({ id }));
+    return [...gone, ...inUse.map(rowOf), ...archiveOf(archived, archiveOpen)];
   }
   const partners = new Set(conversations.flatMap((conversation) => partnerOf(conversation, myId)));
   const others = peopleMatches
     .filter(({ id }) => !partners.has(id))
     .map((person): ListItem => ({ type: 'person', id: person.id, person }));
-  return [...active, ...under('people', others), ...under('archive', archived.map(rowOf))];
+  return [...active.map(rowOf), ...under('people', others), ...under('archive', archived.map(rowOf))];
 }

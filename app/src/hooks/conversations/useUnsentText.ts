@@ -6,6 +6,8 @@ import { useEngine } from '../session/useWorkspace';
 export interface UnsentText {
   state: 'failed' | 'pending' | 'draft';
   body: string;
+  /** Set for a draft of a reply. */
+  threadId?: string;
 }
 
 function textOf({ action }: OutboxEntry): string | undefined {
@@ -20,9 +22,12 @@ export function useUnsentText(conversationId: string): UnsentText | undefined {
     const entries = outbox.entries(conversationId).reverse();
     return entries.find(({ failure }) => failure) ?? entries.find(({ action }) => action.type === 'send');
   });
-  const draft = useStore(drafts.records.store, () => drafts.get({ conversationId })?.body);
+  const draft = useStore(drafts.records.store, () => {
+    const held = drafts.records.values().filter((one) => one.conversationId === conversationId && one.body.trim());
+    return held.find(({ threadId }) => !threadId) ?? held[0];
+  });
   if (queued) return { state: queued.failure ? 'failed' : 'pending', body: textOf(queued) ?? '' };
-  return draft?.trim() ? { state: 'draft', body: draft } : undefined;
+  return draft && { state: 'draft', body: draft.body, threadId: draft.threadId ?? undefined };
 }
 
 /** The conversations that hold such text, whether or not I am still in them. */

@@ -16,6 +16,9 @@ export const conversations = {
     mentions_one: '{{count}} mention',
     mentions_other: '{{count}} mentions',
     muted: 'Notifications off',
+    favourite: 'Favourite',
+    hasDraft: 'Has a draft',
+    allRead: 'You have read everything.',
     yesterday: 'Yesterday',
   },
   preview: {
@@ -24,6 +27,7 @@ export const conversations = {
     deleted: 'Message deleted',
     none: 'No messages yet',
     draft: 'Draft',
+    threadDraft: 'Draft reply',
     pending: 'Waiting to send',
     failed: 'Not sent',
   },

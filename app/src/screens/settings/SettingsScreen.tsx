@@ -8,12 +8,14 @@ import { Page } from '@/components/common/Page';
 import { RadioChoices } from '@/components/common/RadioChoices';
 import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
+import { modifierNames } from '@/device/keys';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useMe } from '@/hooks/session/useMe';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoBack } from '@/hooks/shell/useGoBack';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
+import { showShortcutSheet } from '@/stores/shortcutSheetStore';
 import { setThemeChoice, useThemeChoice } from '@/stores/themeStore';
 import { AvailabilitySection } from '@/views/presence/AvailabilitySection';
 import { PrivacySection } from '@/views/settings/PrivacySection';
@@ -24,7 +26,7 @@ const themeIcons = { system: 'contrast-outline', light: 'sunny-outline', dark: '
 
 /** My name and availability, privacy, the theme, my organisation, and signing out. */
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'shell']);
+  const { t } = useTranslation(['account', 'shell', 'inbox']);
   const { wide } = useLayout();
   const goTo = useGoTo();
   const goBack = useGoBack();
@@ -68,6 +70,16 @@ export function SettingsScreen(): ReactElement {
                 onPress={() => goTo('InvitePeople')}
               />
             )}
+          </Section>
+        )}
+        {modifierNames && (
+          <Section title={t('inbox:help.section')}>
+            <SettingRow
+              chevron
+              icon="keypad-outline"
+              label={t('inbox:help.title')}
+              onPress={() => showShortcutSheet('help')}
+            />
           </Section>
         )}
         <Button variant="secondary" icon="log-out-outline" label={t('settings.signOut')} onPress={() => signOut()} />

@@ -10,12 +10,13 @@ interface ConversationItemProps {
   id: string;
   current: boolean;
   today: number;
-  onOpen: (conversationId: string) => void;
+  onOpen: (conversationId: string, threadId?: string) => void;
+  onMenu: (conversationId: string) => void;
 }
 
 /** A row that follows its own conversation, so that a new message redraws that row alone. */
 export const ConversationItem = memo(function ConversationItem(props: ConversationItemProps): ReactElement {
-  const { id, current, today, onOpen } = props;
+  const { id, current, today, onOpen, onMenu } = props;
   const { t } = useTranslation('conversations');
   const conversation = useConversation(id);
   const titleOf = useConversationTitle();
@@ -27,7 +28,8 @@ export const ConversationItem = memo(function ConversationItem(props: Conversati
       time={conversation && listTime(conversation.lastActivityAt, today)}
       preview={preview}
       current={current}
-      onPress={() => onOpen(id)}
+      onPress={() => onOpen(id, conversation && preview.threadId)}
+      onMenu={conversation && (() => onMenu(id))}
     />
   );
 });

@@ -1,0 +1,20 @@
+import type { ReactElement, Ref } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+import { makeStyles } from '@/theme';
+
+type SideListProps<Item> = FlatListProps<Item> & { ref?: Ref<FlatList<Item>> };
+
+/** The scrolling rows under the Messages tabs. */
+export function SideList<Item>(props: SideListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      windowSize={7}
+      initialNumToRender={16}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().rows}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ rows: { flexGrow: 1, paddingVertical: space.xs } }));
