@@ -27,14 +27,14 @@ export const people = {
   },
   availability: {
     title: 'My availability',
-    busyDetail: 'Colleagues see that you may be slow to answer',
+    busyDetail: 'You may be slow to answer',
   },
   status: {
     set: 'Set a status',
     setDetail: 'Say where you are or what you are doing',
     title: 'My status',
     text: 'Status',
-    clears: 'Clear it',
+    clears: 'When it clears',
     until: 'Until {{time}}',
     unchanged: 'As before',
     kept: 'Until you clear it',

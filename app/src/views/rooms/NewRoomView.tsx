@@ -3,6 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '@/api/describeFailure';
 import { Button } from '@/components/common/Button';
+import { FormFoot } from '@/components/common/FormFoot';
 import { FormScroll } from '@/components/common/FormScroll';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
@@ -45,28 +46,32 @@ export function NewRoomView(): ReactElement {
       create.mutate({ ...room, kind: 'room', clientId });
     })();
   return (
-    <FormScroll width="column">
-      <RoomFields control={control} autoFocus onSubmit={submit} />
-      <RoomKindFields kind={kind} onChange={(change) => setKind({ ...kind, ...change })} />
-      <Section title={t('members.title')}>
-        <AddPeopleRow onPress={() => setPicking(true)} />
-        <MemberList
-          members={members}
-          ownerId={myId}
-          onRemove={(person) => setMemberIds(memberIds.filter((id) => id !== person.id))}
-        />
-      </Section>
-      <Notice kind="error" message={create.error ? describeFailure(create.error) : undefined} />
-      <Button label={t('room.create')} busy={create.isPending} onPress={submit} />
-      <AddPeopleSheet
-        visible={picking}
-        people={others}
-        pickedIds={memberIds}
-        onChange={setMemberIds}
-        onClose={() => setPicking(false)}
-      >
-        <Button label={t('picker.done')} onPress={() => setPicking(false)} />
-      </AddPeopleSheet>
-    </FormScroll>
+    <>
+      <FormScroll width="column">
+        <RoomFields control={control} autoFocus onSubmit={submit} />
+        <RoomKindFields kind={kind} onChange={(change) => setKind({ ...kind, ...change })} />
+        <Section title={t('members.title')}>
+          <AddPeopleRow onPress={() => setPicking(true)} />
+          <MemberList
+            members={members}
+            ownerId={myId}
+            onRemove={(person) => setMemberIds(memberIds.filter((id) => id !== person.id))}
+          />
+        </Section>
+        <AddPeopleSheet
+          visible={picking}
+          people={others}
+          pickedIds={memberIds}
+          onChange={setMemberIds}
+          onClose={() => setPicking(false)}
+        >
+          <Button label={t('picker.done')} onPress={() => setPicking(false)} />
+        </AddPeopleSheet>
+      </FormScroll>
+      <FormFoot>
+        <Notice kind="error" message={create.error ? describeFailure(create.error) : undefined} />
+        <Button label={t('room.create')} busy={create.isPending} onPress={submit} />
+      </FormFoot>
+    </>
   );
 }
