@@ -8,8 +8,8 @@ export interface ComposerMode {
   edit?: { messageId: string; original: string; body: string };
   quote?: Quote;
   alsoToRoom?: boolean;
-  /** Rises each time something outside the composer wants the focus put in it. */
-  summons?: number;
+  /** The composer has yet to take the focus for its new job. */
+  summoned?: boolean;
 }
 
 /** By the key of each place. */

@@ -11,6 +11,8 @@ const fills = {
   shadow: 'rgba(0, 0, 0, 0.16)',
   /** Shades the page and the inverse bubble alike. */
   codeTint: 'rgba(128, 128, 128, 0.18)',
+  /** Behind a mention that is being written. */
+  mentionTint: 'rgba(239, 160, 78, 0.3)',
 };
 
 const light = {

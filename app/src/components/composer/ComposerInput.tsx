@@ -1,51 +1,85 @@
 import type { ReactElement, RefObject } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
-import { messageInputProps, useFitToText } from '@/device/typing';
+import { Text as NativeText, TextInput, type TextInputProps, View } from 'react-native';
+import { inputTakesStyledText, type KeyHandler, messageInputProps, useFitToText } from '@/device/typing';
+import type { Editor } from '@/hooks/composer/useEditor';
+import type { Picker } from '@/hooks/composer/usePicker';
 import { makeStyles, useTheme } from '@/theme';
 
-interface ComposerInputProps extends Pick<TextInputProps, 'onChangeText' | 'onFocus' | 'onBlur'> {
+interface ComposerInputProps extends Pick<TextInputProps, 'placeholder' | 'onFocus' | 'onBlur'> {
   label: string;
-  value: string;
-  onSend: () => void;
+  editor: Editor;
+  picker?: Picker;
+  onKeys: KeyHandler;
   inputRef: RefObject<TextInput | null>;
 }
 
-/** The composer's text field, which grows with its text and then scrolls. */
-export function ComposerInput({ label, value, onSend, inputRef, ...events }: ComposerInputProps): ReactElement {
+/** The composer's text field, which marks real mentions, grows with its text and then scrolls. */
+export function ComposerInput({ label, editor, picker, onKeys, inputRef, ...rest }: ComposerInputProps): ReactElement {
   const { colors, scheme } = useTheme();
-  useFitToText(inputRef, value);
+  const styles = useStyles();
+  const { text, marks } = editor;
+  useFitToText(inputRef, text);
+  const pieces = marks.flatMap(({ start, end }, index) => [
+    text.slice(marks[index - 1]?.end ?? 0, start),
+    <NativeText key={start} style={styles.mark}>
+      {text.slice(start, end)}
+    </NativeText>,
+  ]);
+  pieces.push(text.slice(marks.at(-1)?.end ?? 0));
+  const pickerLinks = picker && {
+    'aria-controls': picker.id,
+    'aria-activedescendant': `${picker.id}-${picker.active}`,
+  };
   return (
-    <TextInput
-      ref={inputRef}
-      multiline
-      aria-label={label}
-      placeholder={label}
-      placeholderTextColor={colors.faintText}
-      keyboardAppearance={scheme}
-      value={value}
-      style={useStyles().input}
-      {...events}
-      {...messageInputProps(onSend)}
-    />
+    <View style={styles.field}>
+      {!inputTakesStyledText && marks.length > 0 && (
+        <View aria-hidden style={styles.behind}>
+          <NativeText style={[styles.text, styles.unseen]}>
+            {pieces}
+            {'\n'}
+          </NativeText>
+        </View>
+      )}
+      <TextInput
+        ref={inputRef}
+        multiline
+        aria-label={label}
+        aria-autocomplete="list"
+        placeholderTextColor={colors.faintText}
+        keyboardAppearance={scheme}
+        style={[styles.text, styles.input]}
+        onChangeText={editor.onText}
+        onSelectionChange={({ nativeEvent }) => editor.onSelection(nativeEvent.selection)}
+        {...(inputTakesStyledText ? { children: <NativeText>{pieces}</NativeText> } : { value: text })}
+        {...pickerLinks}
+        {...rest}
+        {...messageInputProps(onKeys)}
+      />
+    </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, typography, size, space }) => {
+const useStyles = makeStyles(({ colors, typography, size, space, radius }) => {
   const padding = (size.touch - typography.body.lineHeight) / 2;
   return {
-    input: {
+    field: { flex: 1, minWidth: 0 },
+    text: {
       ...typography.body,
-      flex: 1,
-      minWidth: 0,
-      minHeight: size.touch,
-      maxHeight: size.composerInput,
       paddingTop: padding,
       paddingBottom: padding,
       paddingLeft: space.lg,
       paddingRight: space.xs,
+    },
+    input: {
+      position: 'relative',
+      minHeight: size.touch,
+      maxHeight: size.composerInput,
       color: colors.text,
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
+    behind: { position: 'absolute', inset: 0, overflow: 'hidden' },
+    unseen: { color: colors.clear },
+    mark: { backgroundColor: colors.mentionTint, borderRadius: radius.xs },
   };
 });

@@ -7,23 +7,26 @@ import { Touchable } from '../common/Touchable';
 
 interface SendButtonProps {
   enabled: boolean;
+  /** Shows a tick, since the text goes to a message that exists. */
+  saves: boolean;
   onPress: () => void;
+  onLongPress?: () => void;
 }
 
 /** The round arrow at the end of the composer, filled once there is something to send. */
-export function SendButton({ enabled, onPress }: SendButtonProps): ReactElement {
+export function SendButton({ enabled, saves, ...presses }: SendButtonProps): ReactElement {
   const { t } = useTranslation('composer');
   const styles = useStyles();
   return (
     <Touchable
       feedback="fade"
-      aria-label={t('send')}
+      aria-label={t(saves ? 'edit.save' : 'send')}
       disabled={!enabled}
-      onPress={onPress}
+      {...presses}
       style={styles.target}
     >
       <View style={[styles.disc, enabled && styles.filled]}>
-        <Icon name="arrow-up" tone={enabled ? 'onInverse' : 'primary'} />
+        <Icon name={saves ? 'checkmark' : 'arrow-up'} tone={enabled ? 'onInverse' : 'primary'} />
       </View>
     </Touchable>
   );

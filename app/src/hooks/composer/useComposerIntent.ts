@@ -14,11 +14,11 @@ interface ComposerIntent {
 /** Ends an edit that is under way, after asking if that would lose typing, and hands the composer its next job. */
 async function summon(place: Place, change: ComposerMode): Promise<void> {
   const key = placeKey(place);
-  const { edit, summons = 0 } = modeOf(key);
-  if (edit && edit.messageId === change.edit?.messageId) return changeMode(key, { summons: summons + 1 });
+  const { edit } = modeOf(key);
+  if (edit && edit.messageId === change.edit?.messageId) return changeMode(key, { summoned: true });
   const question = { title: t('composer:edit.dropTitle'), confirmLabel: t('composer:edit.drop'), destructive: true };
   if (edit && edit.body !== edit.original && !(await confirm(question))) return;
-  changeMode(key, { edit: undefined, ...change, summons: summons + 1 });
+  changeMode(key, { edit: undefined, ...change, summoned: true });
 }
 
 const intent: ComposerIntent = {

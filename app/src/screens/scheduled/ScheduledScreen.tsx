@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/common/Page';
+import { AboveKeyboard } from '@/device/keyboard';
+import { makeStyles } from '@/theme';
 import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScheduledView } from '@/views/scheduled/ScheduledView';
 
 export function ScheduledScreen(): ReactElement {
   const { t } = useTranslation('shell');
+  const styles = useStyles();
   return (
     <Page>
-      <ScreenTop title={t('titles.Scheduled')} />
+      <AboveKeyboard style={styles.pane}>
+        <ScreenTop title={t('titles.Scheduled')} />
+        <ScheduledView />
+      </AboveKeyboard>
     </Page>
   );
 }
+
+const useStyles = makeStyles(() => ({ pane: { flex: 1 } }));

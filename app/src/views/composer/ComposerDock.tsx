@@ -7,7 +7,7 @@ import { Column } from '@/components/chat/Column';
 import { Notice } from '@/components/common/Notice';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useMyId } from '@/hooks/session/useWorkspace';
-import type { Place } from '@/sync/drafts';
+import { type Place, placeKey } from '@/sync/drafts';
 import { makeStyles } from '@/theme';
 import { Composer } from './Composer';
 import { KeptDraft } from './KeptDraft';
@@ -30,7 +30,7 @@ export function ComposerDock({ place, onSent }: ComposerDockProps): ReactElement
     <View style={{ paddingBottom: bottom }}>
       <Column style={styles.dock}>
         {open ? (
-          <Composer place={place} onSent={onSent} />
+          <Composer key={placeKey(place)} conversation={conversation} place={place} onSent={onSent} />
         ) : (
           <>
             <KeptDraft place={place} />

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useGoTo } from '../shell/useGoTo';
+
+/** An entry of the `/` menu. What was typed to reach it is gone from the text by the time it runs. */
+export interface Command {
+  /** Typed after the slash. */
+  name: string;
+  title: string;
+  run: () => void;
+}
+
+interface CommandContext {
+  conversationId: string;
+  sendLater: () => void;
+  editLast: () => void;
+  startCodeBlock: () => void;
+}
+
+/** The `/` menu. A feature joins it with a line here. */
+export function useCommands({ conversationId, sendLater, editLast, startCodeBlock }: CommandContext): Command[] {
+  const { t } = useTranslation('composer');
+  const goTo = useGoTo();
+  return [
+    { name: 'later', title: t('commands.later'), run: sendLater },
+    { name: 'scheduled', title: t('commands.scheduled'), run: () => goTo('Scheduled') },
+    { name: 'edit', title: t('commands.edit'), run: editLast },
+    { name: 'code', title: t('commands.code'), run: startCodeBlock },
+    { name: 'settings', title: t('commands.settings'), run: () => goTo('RoomSettings', { conversationId }) },
+  ];
+}
