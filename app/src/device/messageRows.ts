@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { RowListeners } from '@/utils/rowInput';
 
 /** Props that let a mouse and a keyboard work a message's row. A phone has the long press. */
-export const rowInputProps: (listeners: RowListeners) => object = () => ({});
+export const useRowInput: (listeners: RowListeners) => object = () => ({});
 
 /** Lets a part of a row hang over the rows beside it, while it is mounted. */
 export const useOverhang: (part: RefObject<View | null>) => void = () => {};

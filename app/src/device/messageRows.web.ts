@@ -15,7 +15,7 @@ const rowSelector = '[data-message]';
 const happenedIn = ({ currentTarget, target }: FocusEvent | MouseEvent): boolean =>
   currentTarget.contains(target as Node);
 
-export function rowInputProps({ onHover, onKeyboardFocus, onMenu, onKey }: RowListeners): object {
+export function useRowInput({ onHover, onKeyboardFocus, onMenu, onKey }: RowListeners): object {
   return {
     dataSet: { message: '' },
     tabIndex: -1,

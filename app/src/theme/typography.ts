@@ -7,6 +7,8 @@ export const fonts = {
   medium: 'Lexend_500Medium',
   semibold: 'Lexend_600SemiBold',
   bold: 'Lexend_700Bold',
+  /** Left to choose, a browser on Linux draws many emoji as plain outlines. */
+  emoji: Platform.select({ web: '"Apple Color Emoji", "Segoe UI Emoji", "Noto Color Emoji", sans-serif' }),
   mono: Platform.select({ ios: 'Menlo', android: 'monospace', default: 'ui-monospace, Menlo, Consolas, monospace' }),
 };
 export type Weight = keyof typeof fonts;
@@ -26,9 +28,9 @@ export const typography = {
   /** Tab names and badges. */
   tiny: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
   code: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
-  emoji: { fontFamily: fonts.regular, fontSize: 24, lineHeight: 32 },
+  emoji: { fontFamily: fonts.emoji, fontSize: 24, lineHeight: 32 },
   /** A message of emoji alone. */
-  largeEmoji: { fontFamily: fonts.regular, fontSize: 40, lineHeight: 52 },
+  largeEmoji: { fontFamily: fonts.emoji, fontSize: 40, lineHeight: 52 },
 } as const;
 export type TextVariant = keyof typeof typography;
 

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 import { onHold } from '@/device/longPress';
-import { rowInputProps, useSpokenActions } from '@/device/messageRows';
+import { useRowInput, useSpokenActions } from '@/device/messageRows';
 import { byTouch } from '@/device/pointer';
 import { openMessageDialog, refreshMessageDialog, type Subject, useMessageDialog } from '@/hooks/actions/messageDialog';
 import { RowFocusContext } from '@/hooks/actions/rowFocus';
@@ -45,12 +45,13 @@ export function ActionableRow({ subject, mine, headed, tint, children }: Actiona
     return run !== undefined;
   }
 
+  const input = useRowInput({ onHover: setHovered, onKeyboardFocus: setFocused, onMenu: openMenu, onKey });
   return (
     <Pressable
       role="article"
       accessible={false}
       {...onHold(openMenu)}
-      {...rowInputProps({ onHover: setHovered, onKeyboardFocus: setFocused, onMenu: openMenu, onKey })}
+      {...input}
       style={[styles.row, mine && styles.mine, (hovered || inDialog) && styles.active, tint && styles[tint]]}
     >
       <RowFocusContext value={focused}>{children}</RowFocusContext>

@@ -33,7 +33,9 @@ export function HoverBar({ subject, actionsRef, style }: HoverBarProps): ReactEl
       {actions.some(({ name }) => name === 'react') &&
         quick.map((emoji) => (
           <BarButton key={emoji} label={reactions.labelOf(emoji)} onPress={() => reactions.toggle(emoji)}>
-            <Text selectable={false}>{emoji}</Text>
+            <Text weight="emoji" selectable={false}>
+              {emoji}
+            </Text>
           </BarButton>
         ))}
       {actions

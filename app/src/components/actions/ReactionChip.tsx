@@ -51,8 +51,11 @@ export function ReactionChip({
       style={styles.target}
     >
       <View style={[styles.chip, mine && styles.mine]}>
+        <Text variant="label" weight="emoji" selectable={false}>
+          {emoji}
+        </Text>
         <Text variant="label" selectable={false}>
-          {emoji} {userIds.length}
+          {userIds.length}
         </Text>
       </View>
       {hovered && <Tooltip text={names} side={side} />}
@@ -70,7 +73,9 @@ const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
   },
   chip: {
     minWidth: size.touch,
+    flexDirection: 'row',
     alignItems: 'center',
+    gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xxs,
     borderRadius: radius.round,

@@ -7,7 +7,7 @@ import { Touchable } from '../common/Touchable';
 /** A line inside a message that leads somewhere: as tall as a finger needs, and shorter for a mouse. */
 export function RowButton({ style, ...rest }: ComponentProps<typeof Touchable>): ReactElement {
   const styles = useStyles();
-  return <Touchable feedback="fade" tabIndex={useRowTabIndex()} {...rest} style={[styles.button, style]} />;
+  return <Touchable tabIndex={useRowTabIndex()} {...rest} style={[styles.button, style]} />;
 }
 
 const useStyles = makeStyles(({ size, space, radius }) => ({
@@ -18,6 +18,8 @@ const useStyles = makeStyles(({ size, space, radius }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    marginHorizontal: -space.xs,
+    paddingHorizontal: space.xs,
     borderRadius: radius.sm,
   },
 }));

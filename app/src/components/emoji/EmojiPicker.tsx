@@ -135,7 +135,7 @@ export function EmojiPicker({ onPick }: EmojiPickerProps): ReactElement {
 
 const useStyles = makeStyles(({ size, space }) => ({
   picker: { flex: 1, paddingHorizontal: space.lg, gap: space.xs },
-  groups: { flexGrow: 0, flexShrink: 0 },
+  groups: { flexGrow: 0, flexShrink: 0, marginRight: -space.lg },
   row: { height: size.touch, flexDirection: 'row', alignItems: 'center' },
   heading: { paddingLeft: space.sm, paddingTop: space.sm },
   status: { minHeight: size.compact, paddingHorizontal: space.sm },
