@@ -18,13 +18,13 @@ interface MessageLink {
 }
 
 /** Finds the message that the address names, and opens its thread if it is a reply. */
-export function useMessageLink(conversationId: string, messageId: string | undefined): MessageLink {
+export function useMessageLink(conversationId: string, messageId?: string, openThreadId?: string): MessageLink {
   const { t } = useTranslation('chat');
   const api = useApi();
   const { histories } = useEngine();
   const navigation = useNavigation();
   const { roomy } = useLayout();
-  const { mutate, data, isPending } = useMutation({
+  const { mutate, data, isPending, reset } = useMutation({
     async mutationFn(id: string): Promise<Target | undefined> {
       const held = histories.peek(conversationId)?.history.get(id);
       const message = held ?? (await api.call(routes.getMessage, { params: { id } }));
@@ -48,6 +48,12 @@ export function useMessageLink(conversationId: string, messageId: string | undef
     if (threadId || !roomy) navigation.dispatch(CommonActions.setParams({ thread: threadId ?? undefined }));
   });
   useEffect(() => data && showPane(data), [data]);
+
+  // Opened again by hand, a thread must not go back to the linked reply.
+  const leaveThread = useEffectEvent((threadId?: string) => {
+    if (threadId && data?.threadId === threadId) reset();
+  });
+  useEffect(() => () => leaveThread(openThreadId), [openThreadId]);
 
   return { target: data, finding: Boolean(messageId) || isPending };
 }

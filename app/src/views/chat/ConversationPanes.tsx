@@ -20,7 +20,7 @@ interface ConversationPanesProps {
 export function ConversationPanes({ conversation, threadId, messageId, onBack }: ConversationPanesProps): ReactElement {
   const styles = useStyles();
   const { roomy } = useLayout();
-  const { target, finding } = useMessageLink(conversation.id, messageId);
+  const { target, finding } = useMessageLink(conversation.id, messageId, threadId);
   const covered = Boolean(threadId) && !roomy;
   return (
     <View style={styles.panes}>

@@ -63,6 +63,10 @@ export function TimelineView({ place, start, target, covered, ref }: TimelineVie
   useRowsInView(timeline, place, { rows, shownKeys, atEnd, reading, failed });
   const { follow, release } = useFollowing(list, { rows, anyUnread: count > 0, hasNewer, atEnd, away });
   const scope = useScopeValue(place, messages, highlightedId);
+  // A list can open within reach of its end, and still hide the last of the unread.
+  const [sawEnd, setSawEnd] = useState(false);
+  if (!sawEnd && shownKeys.length > 0 && shownKeys.at(-1) === rows.at(-1)?.key) setSawEnd(true);
+  const shortOfEnd = !atEnd || (!sawEnd && count > 0 && shownKeys.length > 0);
 
   function showLatest(): void {
     release();
@@ -105,7 +109,7 @@ export function TimelineView({ place, start, target, covered, ref }: TimelineVie
           onShownChange={setShownKeys}
         />
       </TimelineScopeContext>
-      {(hasNewer || (!atEnd && !catchingUp)) && <JumpButton unreadCount={count} onPress={showLatest} />}
+      {(hasNewer || (shortOfEnd && !catchingUp)) && <JumpButton unreadCount={count} onPress={showLatest} />}
     </View>
   );
 }
