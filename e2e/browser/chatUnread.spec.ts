@@ -24,3 +24,32 @@ test('what I read on another device is not new after a cold start', { tag: '@wid
   await expect(chat.line('Note 45')).toBeInViewport();
   await expect(chat.line('New')).toBeHidden();
 });
+
+test('a message that I mark unread stays so until I come back or send', async ({ person, colleague, isMobile }) => {
+  const ana = await person('Ana Silva');
+  const ben = await colleague('Ben Okafor');
+  const room = await roomOf(ana, ben);
+  await room.postNotes(ben, 3);
+  await ana.api(routes.markAllRead);
+  const chat = chatOn(ana.page);
+  await ana.page.goto(room.path);
+  await chat.line('Note 2').click({ button: 'right' });
+  await ana.page.getByText('Mark unread', { exact: true }).click();
+  await expect.poll(() => room.unreadOf(ana)).toBe(2);
+  await room.post(ben, 'Note 4');
+
+  if (isMobile) {
+    await expect(ana.page).toHaveURL('/app/messages');
+    await ana.page.getByText('Dispatch').click();
+  }
+  await expect(chat.line('Note 4')).toBeInViewport();
+  const top = async (text: string) => (await chat.line(text).boundingBox())!.y;
+  expect(await top('New')).toBeGreaterThan(await top('Note 1'));
+  expect(await top('New')).toBeLessThan(await top('Note 2'));
+  if (!isMobile) {
+    await chat.input.fill('On it');
+    expect(await room.unreadOf(ana)).toBe(3);
+    await chat.sendButton.click();
+  }
+  await expect.poll(() => room.unreadOf(ana)).toBe(0);
+});

@@ -44,7 +44,7 @@ test('two people talk in a thread, and follow or unfollow it', async ({ person }
   await expect(anas.input).toHaveValue('Half a thought');
 });
 
-test('Back and Esc close a thread, and the room keeps its place', async ({ team, colleague }) => {
+test('Back and Esc close a thread, and the room keeps its place', async ({ team, colleague, isMobile }) => {
   const account = await colleague('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(account, ben);
@@ -74,6 +74,7 @@ test('Back and Esc close a thread, and the room keeps its place', async ({ team,
   await expect(thread.pane).toBeHidden();
   await expect(page).toHaveURL(room.path);
   expect(await top()).toBe(before);
+  if (!isMobile) await expect(chat.input).toBeFocused();
 });
 
 test('a room under a thread is not being read', { tag: '@phone' }, async ({ person, colleague }) => {

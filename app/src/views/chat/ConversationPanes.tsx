@@ -1,9 +1,11 @@
 import type { Conversation } from '@bpc/protocol';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { concealed } from '@/device/concealed';
+import { hasKeys } from '@/device/typing';
 import { useMessageLink } from '@/hooks/chat/useMessageLink';
 import { useLayout } from '@/hooks/shell/useLayout';
+import { changeMode } from '@/stores/composerStore';
 import { makeStyles } from '@/theme';
 import { ThreadView } from '../threads/ThreadView';
 import { ConversationView } from './ConversationView';
@@ -22,6 +24,12 @@ export function ConversationPanes({ conversation, threadId, messageId, onBack }:
   const { roomy } = useLayout();
   const { target, finding } = useMessageLink(conversation.id, messageId, threadId);
   const covered = Boolean(threadId) && !roomy;
+  const hadThread = useRef(false);
+  useEffect(() => {
+    // The focus would otherwise go with the closed pane.
+    if (hadThread.current && !threadId && hasKeys()) changeMode(conversation.id, { summoned: true });
+    hadThread.current = Boolean(threadId);
+  }, [threadId, conversation.id]);
   return (
     <View style={styles.panes}>
       <View style={styles.room} {...(covered && concealed)}>
