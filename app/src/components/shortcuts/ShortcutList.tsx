@@ -1,26 +1,25 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { shortcutGroups } from '@/config/shortcuts';
 import { modifierNames } from '@/device/keys';
+import { useShortcutGroups } from '@/hooks/shortcuts/useShortcutGroups';
 import { makeStyles } from '@/theme';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 
-const keyNames: Record<string, string | undefined> = { ...modifierNames };
+const keyNames: Record<string, string | undefined> = { Mod: modifierNames?.command, Alt: modifierNames?.alt };
 
 /** Every keyboard shortcut, with the modifiers named as this keyboard names them. */
 export function ShortcutList(): ReactElement {
-  const { t } = useTranslation('inbox', { keyPrefix: 'help' });
+  const groups = useShortcutGroups();
   const styles = useStyles();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.groups}>
-      {shortcutGroups.map(({ group, shortcuts }) => (
-        <Section key={group} title={t(`groups.${group}`)}>
-          {shortcuts.map(([action, ...keys]) => (
-            <View key={action} style={styles.row}>
+      {groups.map(({ title, shortcuts }) => (
+        <Section key={title} title={title}>
+          {shortcuts.map(({ label, keys }) => (
+            <View key={label} style={styles.row}>
               <Text variant="small" style={styles.action}>
-                {t(`actions.${action}`)}
+                {label}
               </Text>
               {keys.map((key) => (
                 <Text key={key} variant="caption" centered style={styles.key}>

@@ -4,7 +4,7 @@ import { inCodeBlock } from './text/triggers';
 import type { Editor } from './useEditor';
 
 // Mod+K, the usual keys for a link, switches conversation.
-const formatKeys: Record<string, Format> = {
+export const formatKeys: Record<string, Format> = {
   'Mod+B': 'bold',
   'Mod+I': 'italic',
   'Mod+Shift+X': 'strike',

@@ -30,7 +30,9 @@ export function usePreview(id: string, conversation: Conversation | undefined, o
     const { state, threadId } = unsent;
     return { state, threadId, text: state === 'pending' ? t('preview.mine', { text }) : text };
   }
-  const latestOf = ({ lastMessage, kind, memberCount }: Conversation): string => {
+  const latestOf = ({ lastMessage, kind, memberCount, timeline, unreadCount }: Conversation): string => {
+    // The latest message would not explain a count that comes from threads alone.
+    if (unreadCount > 0 && timeline.unreadCount === 0) return t('preview.replies', { count: unreadCount });
     if (!lastMessage) return t('preview.none');
     const text = gistOf(lastMessage);
     if (lastMessage.deletedAt) return text;

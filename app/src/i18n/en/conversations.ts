@@ -27,6 +27,8 @@ export const conversations = {
     deleted: 'Message deleted',
     none: 'No messages yet',
     draft: 'Draft',
+    replies_one: 'New reply in a thread',
+    replies_other: 'New thread replies',
     threadDraft: 'Draft reply',
     pending: 'Waiting to send',
     failed: 'Not sent',

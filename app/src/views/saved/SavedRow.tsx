@@ -3,6 +3,7 @@ import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageSummary } from '@/components/chat/MessageSummary';
 import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { TimeChoiceSheet } from '@/components/common/TimeChoiceSheet';
 import { useOpenMessage } from '@/hooks/chat/useOpenMessage';
 import { useToday } from '@/hooks/conversations/useToday';
@@ -30,18 +31,20 @@ export const SavedRow = memo(function SavedRow({ item: { message, remindAt } }: 
       <MessageSummary
         message={message}
         onPress={() => openMessage(message)}
+        trailing={
+          <IconButton icon="bookmark" size="md" tone="accent" label={t('remove')} onPress={() => void unsave()} />
+        }
         footer={
-          <>
+          when && (
             <Button
               compact
               variant="secondary"
-              icon={when ? 'alarm' : 'alarm-outline'}
-              label={when ? when.charAt(0).toLocaleUpperCase() + when.slice(1) : t('remind')}
-              spokenLabel={when ? t('reminder', { when }) : undefined}
+              icon="alarm-outline"
+              label={when.charAt(0).toLocaleUpperCase() + when.slice(1)}
+              spokenLabel={t('reminder', { when })}
               onPress={() => setChoosing(true)}
             />
-            <Button compact variant="link" label={t('remove')} onPress={() => void unsave()} />
-          </>
+          )
         }
       />
       {choosing && (
@@ -51,7 +54,7 @@ export const SavedRow = memo(function SavedRow({ item: { message, remindAt } }: 
           onPick={(at) => void remind(at)}
           onClose={() => setChoosing(false)}
         >
-          {when && <Button variant="secondary" label={t('clear')} onPress={clear} />}
+          <Button variant="secondary" label={t('clear')} onPress={clear} />
         </TimeChoiceSheet>
       )}
     </>

@@ -41,7 +41,7 @@ export function ShortcutHost(): ReactElement | null {
 
   if (!open) return null;
   return (
-    <Sheet key={open} visible tall title={t(`${open}.title`)} onClose={close}>
+    <Sheet visible tall title={t(`${open}.title`)} onClose={close}>
       {open === 'switcher' ? <Switcher onPick={pick} /> : <ShortcutList />}
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { FlatList, View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { SearchField } from '@/components/common/SearchField';
 import { SwitcherRow } from '@/components/shortcuts/SwitcherRow';
+import { listboxProps } from '@/device/typing';
 import { stepOf, useStrokes } from '@/hooks/shortcuts/useStrokes';
 import { type SwitcherTarget, useSwitcherTargets } from '@/hooks/shortcuts/useSwitcherTargets';
 import { makeStyles } from '@/theme';
@@ -57,7 +58,7 @@ export function Switcher({ onPick }: SwitcherProps): ReactElement {
           key={query}
           ref={list}
           id={listId}
-          role={'listbox' as 'list'}
+          {...listboxProps}
           aria-label={t('switcher.matches')}
           data={targets}
           initialNumToRender={targets.length}
