@@ -36,7 +36,7 @@ export const inbox = {
   },
   scheduled: {
     title: 'Scheduled ({{total}})',
-    next: 'Next {{when}}',
+    next: 'Next: {{when}}',
     failed: '{{count}} could not be sent',
   },
   activity: {
