@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { onHold } from '@/device/longPress';
 import { makeStyles } from '@/theme';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -14,7 +15,7 @@ interface SendButtonProps {
 }
 
 /** The round arrow at the end of the composer, filled once there is something to send. */
-export function SendButton({ enabled, saves, ...presses }: SendButtonProps): ReactElement {
+export function SendButton({ enabled, saves, onPress, onLongPress }: SendButtonProps): ReactElement {
   const { t } = useTranslation('composer');
   const styles = useStyles();
   return (
@@ -22,7 +23,9 @@ export function SendButton({ enabled, saves, ...presses }: SendButtonProps): Rea
       feedback="fade"
       aria-label={t(saves ? 'edit.save' : 'send')}
       disabled={!enabled}
-      {...presses}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      {...(onLongPress && onHold(onLongPress))}
       style={styles.target}
     >
       <View style={[styles.disc, enabled && styles.filled]}>

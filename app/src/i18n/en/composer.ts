@@ -66,7 +66,7 @@ export const composer = {
     needsText: 'Write the message first, then choose when to send it.',
     offline: 'Scheduling needs a connection. Your text is kept.',
     waiting_one: '1 message goes out {{time}}',
-    waiting_other: '{{count, number}} scheduled, the next {{time}}',
+    waiting_other: '{{count, number}} scheduled, next {{time}}',
     failed_one: 'A scheduled message was not sent',
     failed_other: '{{count, number}} scheduled messages were not sent',
     view: 'View',

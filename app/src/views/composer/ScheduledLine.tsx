@@ -27,12 +27,12 @@ export function ScheduledLine({ place }: ScheduledLineProps): ReactElement | nul
   return (
     <Touchable role="link" onPress={() => goTo('Scheduled')} style={styles.line}>
       <Icon name={failed ? 'alert-circle-outline' : 'time-outline'} size="sm" tone={tone} />
-      <Text variant="small" tone={tone} style={styles.words}>
+      <Text variant="caption" tone={tone} style={styles.words}>
         {failed
           ? t('later.failed', { count: failed })
           : t('later.waiting', { count: here.length, time: momentName(here[0].sendAt, today) })}
       </Text>
-      <Text variant="label" tone="accent">
+      <Text variant="caption" weight="medium" tone="accent">
         {t('later.view')}
       </Text>
     </Touchable>
