@@ -2,6 +2,7 @@ import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
 import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
+import { actionsOn } from '../support/messageActions';
 
 test('what I read on another device is not new after a cold start', { tag: '@wide' }, async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
@@ -33,8 +34,7 @@ test('a message that I mark unread stays so until I come back or send', async ({
   await ana.api(routes.markAllRead);
   const chat = chatOn(ana.page);
   await ana.page.goto(room.path);
-  await chat.line('Note 2').click({ button: 'right' });
-  await ana.page.getByText('Mark unread', { exact: true }).click();
+  await actionsOn(ana.page, isMobile).act('Note 2', 'Mark unread');
   await expect.poll(() => room.unreadOf(ana)).toBe(2);
   await room.post(ben, 'Note 4');
 

@@ -34,9 +34,11 @@ export function useLeaps(timeline: Timeline, { target, unread, shownKeys }: Situ
   const [reached, setReached] = useState<Target>();
   const [faded, setFaded] = useState<Target>();
 
-  async function leapTo(seq: number | null): Promise<void> {
-    if (await timeline.goTo(seq)) setLeap(({ number }) => ({ number: number + 1, seq }));
-    else notifyFailure(timeline.store.getState().error);
+  function leapTo(seq: number | null): Promise<void> {
+    return timeline.goTo(seq).then((held) => {
+      if (held) setLeap(({ number }) => ({ number: number + 1, seq }));
+      else notifyFailure(timeline.store.getState().error);
+    });
   }
 
   const reach = useEffectEvent(async (wanted: Target) => {
