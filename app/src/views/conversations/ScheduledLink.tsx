@@ -1,9 +1,8 @@
-import { routes } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShortcutRow } from '@/components/conversations/ShortcutRow';
 import { useToday } from '@/hooks/conversations/useToday';
-import { useRequest } from '@/hooks/session/useRequest';
+import { useScheduled } from '@/hooks/scheduled/useScheduled';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { momentName } from '@/utils/timeChoices';
 
@@ -12,7 +11,7 @@ export function ScheduledLink(): ReactElement | null {
   const { t } = useTranslation('inbox', { keyPrefix: 'scheduled' });
   const goTo = useGoTo();
   const today = useToday();
-  const items = useRequest(routes.listScheduled, undefined, { keep: true }).data?.items ?? [];
+  const items = useScheduled().data?.items ?? [];
   const failures = items.filter(({ failure }) => failure).length;
   if (!items[0]) return null;
   return (
