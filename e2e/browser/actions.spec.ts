@@ -60,7 +60,7 @@ test('a deletion takes the text out of quotes, forwards and previews', async ({ 
   await hers.answer('Cy Tran');
   await hers.dialog.getByLabel('Note (optional)').fill('For the gate');
   await hers.answer('Close');
-  await hers.answer('Cancel');
+  await hers.answer('Keep writing');
   await expectAccessible(ana.page);
   await hers.answer('Forward');
   await cy.page.getByText('For the gate').click();

@@ -19,16 +19,16 @@ export function useRowInput({ onHover, onKeyboardFocus, onMenu, onKey }: RowList
   return {
     dataSet: { message: '' },
     tabIndex: -1,
-    onPointerMove: (event: PointerEvent) => onHover(event.pointerType === 'mouse' && happenedIn(event)),
+    onPointerMove: (event: PointerEvent) => onHover(!byTouch && event.pointerType === 'mouse' && happenedIn(event)),
     onPointerLeave: () => onHover(false),
     onFocus: (event: FocusEvent) => onKeyboardFocus(happenedIn(event) && event.target.matches(':focus-visible')),
     onBlur: (event: FocusEvent) => event.currentTarget.contains(event.relatedTarget) || onKeyboardFocus(false),
-    onContextMenu(event: MouseEvent) {
+    onContextMenu(event: PointerEvent) {
       // A link and a selection keep the browser's own menu.
       const selecting = !byTouch && getSelection()?.isCollapsed === false;
       if (!happenedIn(event) || selecting || (event.target as Element).closest('a')) return;
       event.preventDefault();
-      if (!byTouch) onMenu({ x: event.clientX, y: event.clientY });
+      if (!byTouch || event.nativeEvent.pointerType === 'mouse') onMenu({ x: event.clientX, y: event.clientY });
     },
     onKeyDown(event: ReactKeyboardEvent) {
       const { key, ctrlKey, metaKey, altKey, repeat, target, currentTarget } = event;

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { byTouch } from '@/device/pointer';
 import { makeStyles } from '@/theme';
 import { isOnlyEmoji } from '@/utils/emoji';
 import { Button } from '../common/Button';
@@ -28,7 +29,12 @@ export function MessageBody({ body, deleted, inBubble }: MessageBodyProps): Reac
       </Text>
     );
   }
-  if (isOnlyEmoji(body)) return <Text variant="largeEmoji">{body.trim()}</Text>;
+  if (isOnlyEmoji(body))
+    return (
+      <Text variant="largeEmoji" selectable={!byTouch}>
+        {body.trim()}
+      </Text>
+    );
   const beginning = body.split('\n', longLines).join('\n');
   const long = body.length > Math.min(beginning.length, longLength);
   const collapsed = long && !expanded;

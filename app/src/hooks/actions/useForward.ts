@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { ShownMessage } from '@/sync/outbox/entry';
 import { nameSearch } from '@/utils/nameSearch';
+import { byActivity, partnerOf } from '../conversations/listOrder';
 import { useNameSearch } from '../conversations/useNameSearch';
 import { useConversationTitle } from '../messaging/useConversationTitle';
 import { usePeople } from '../session/usePeople';
@@ -32,12 +33,12 @@ export function useForwardTargets(query: string): ForwardTargets {
   const targets = useMemo(() => {
     const open = [...byId.values()]
       .filter((conversation) => !conversation.archived && mayPostInRoom(conversation, myId))
-      .sort((a, b) => b.lastActivityAt.localeCompare(a.lastActivityAt));
-    const partners = new Set(open.flatMap(({ memberIds }) => (memberIds.length <= 2 ? memberIds : [])));
+      .sort(byActivity);
+    const partners = new Set(open.flatMap((conversation) => partnerOf(conversation, myId)));
     return [
       ...open.map((conversation) => ({ id: conversation.id, title: nameOf(conversation), conversation })),
       ...[...people.values()]
-        .filter(({ id }) => id !== myId && !partners.has(id))
+        .filter(({ id }) => !partners.has(id))
         .map(({ id, displayName }) => ({ id, title: displayName })),
     ];
   }, [byId, people, myId, nameOf]);

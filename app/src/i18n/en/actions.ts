@@ -49,6 +49,7 @@ export const actions = {
     queued: 'It goes to {{title}} when you are back online.',
     dropTitle: 'Discard your note?',
     drop: 'Discard',
+    keep: 'Keep writing',
   },
   link: { title: 'Open this address?', open: 'Open' },
   emoji: {

@@ -15,7 +15,6 @@ import { closeMessageDialog } from '@/hooks/actions/messageDialog';
 import { forwardedPart, type ForwardTarget, useForward } from '@/hooks/actions/useForward';
 import { useOffline } from '@/hooks/session/useOffline';
 import { useSubmit } from '@/hooks/shell/useSubmit';
-import { confirm } from '@/stores/confirmStore';
 import type { ShownMessage } from '@/sync/outbox/entry';
 import { notify } from '@/utils/notify';
 import { ForwardTargets } from './ForwardTargets';
@@ -32,6 +31,7 @@ export function ForwardSheet({ message }: ForwardSheetProps): ReactElement {
   const forward = useForward(message);
   const offline = useOffline();
   const [target, setTarget] = useState<ForwardTarget>();
+  const [leaving, setLeaving] = useState(false);
   const form = useForm({ resolver: zodResolver(noteSchema), defaultValues: { note: '' } });
   const { submit, busy, failure } = useSubmit(form, async ({ note }) => {
     if (!target) return;
@@ -40,13 +40,19 @@ export function ForwardSheet({ message }: ForwardSheetProps): ReactElement {
     notify(t(offline ? 'forwarding.queued' : 'forwarding.done', { title: target.title }));
   });
 
-  async function close(): Promise<void> {
-    const question = { title: t('forwarding.dropTitle'), confirmLabel: t('forwarding.drop'), destructive: true };
-    if (!form.getValues('note').trim() || (await confirm(question))) closeMessageDialog();
+  // Asked in this same sheet, since iOS shows no dialog over another.
+  if (leaving) {
+    return (
+      <Sheet visible title={t('forwarding.dropTitle')} onClose={() => setLeaving(false)}>
+        <Button variant="danger" label={t('forwarding.drop')} onPress={closeMessageDialog} />
+        <Button variant="secondary" label={t('forwarding.keep')} onPress={() => setLeaving(false)} />
+      </Sheet>
+    );
   }
 
+  const close = (): void => (form.getValues('note').trim() ? setLeaving(true) : closeMessageDialog());
   return (
-    <Sheet visible tall={!target} title={t('do.forward')} onClose={() => void close()}>
+    <Sheet visible tall={!target} title={t('do.forward')} onClose={close}>
       {target ? (
         <>
           <SettingRow

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { EmojiButton } from '@/components/emoji/EmojiButton';
 import { EmojiPicker } from '@/components/emoji/EmojiPicker';
 import { menuKeyProps } from '@/device/menuKeys';
+import { afterModalCloses } from '@/device/modalAnimation';
 import { closeMessageDialog, type MessageDialog } from '@/hooks/actions/messageDialog';
 import { forwardedPart } from '@/hooks/actions/useForward';
 import { actionForKey, type MessageAction, useMessageActions } from '@/hooks/actions/useMessageActions';
@@ -37,8 +38,7 @@ export function MessageMenu({ dialog }: MessageMenuProps): ReactElement {
   function choose({ name, run }: MessageAction): void {
     if (name === 'react') return run(anchor);
     closeMessageDialog();
-    // A frame later, once the menu has handed the focus back, so that the action can take it.
-    requestAnimationFrame(() => run(anchor));
+    afterModalCloses(() => run(anchor));
   }
 
   function onKey(key: string): boolean {
