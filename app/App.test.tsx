@@ -6,7 +6,7 @@ import { configure, fireEvent, render, screen, userEvent, waitFor } from '@testi
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Transport } from '@/api/transport';
 import { session } from '@/sync/session';
-import { ServerProcess } from '../e2e/support/server';
+import { ServerProcess } from '../scripts/serverProcess';
 import { App } from './App';
 
 // This finds the project through `import.meta`, which Jest does not have.

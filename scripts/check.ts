@@ -18,6 +18,7 @@ const checks: Record<string, [string, ...string[]]> = {
     'protocol',
     'server',
     'e2e',
+    'bench',
     'scripts',
   ],
   'unused code': ['knip', '--cache'],

@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 
 export interface Service {
+  pid: number | undefined;
   /** All that it has printed so far. */
   output(): string;
   /** Waits until its output matches. */
@@ -51,6 +52,7 @@ export async function startService(command: string, args: string[], options: Ser
 
   await printed(options.ready);
   return {
+    pid: child.pid,
     output: () => output,
     printed,
     async stop(signal) {

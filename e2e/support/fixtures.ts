@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { Browsers } from './browsers';
-import { type ServerOptions, ServerProcess } from './server';
+import { type ServerOptions, ServerProcess } from '../../scripts/serverProcess';
 import { Team } from './team';
 
 interface TestFixtures {

@@ -9,7 +9,7 @@ import {
 } from '@playwright/test';
 import { type ApiCaller, apiCaller } from './api';
 import type { Browsers } from './browsers';
-import type { ServerProcess } from './server';
+import type { ServerProcess } from '../../scripts/serverProcess';
 
 const password = 'a long enough passphrase';
 const device = { platform: 'web', name: 'Chromium' } as const;

@@ -7,6 +7,7 @@ export const limits = {
   /** Code points, with a mention counting as one. */
   messageLength: 4000,
   attachmentsPerMessage: 10,
+  fileBytes: 100 * 2 ** 20,
   directMembers: 8,
   roomMembers: 10_000,
   membersPerRequest: 1000,
@@ -23,4 +24,6 @@ export const limits = {
   savedMessages: 2000,
   statusLength: 100,
   watchedPeople: 200,
+  searchLength: 500,
+  searchTerms: 64,
 } as const;

@@ -12,6 +12,8 @@ export interface Route {
   body?: z.ZodType;
   /** Left out, the answer is 204. */
   response?: z.ZodType;
+  /** The answer is a file. */
+  bytes?: true;
 }
 
 type Part = 'params' | 'query' | 'body';
@@ -20,7 +22,11 @@ type Part = 'params' | 'query' | 'body';
 export type RouteInput<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> };
 /** What a handler receives, once validated. */
 export type RouteRequest<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> };
-export type RouteAnswer<R extends Route> = R extends { response: z.ZodType } ? z.output<R['response']> : void;
+export type RouteAnswer<R extends Route> = R extends { response: z.ZodType }
+  ? z.output<R['response']>
+  : R extends { bytes: true }
+    ? unknown
+    : void;
 
 export function fillPath(route: Route, params: unknown): string {
   return route.path.replace(/:(\w+)/g, (_, name: string) =>

@@ -1,13 +1,17 @@
 import { accountRoutes } from './accounts/routes';
+import { attachmentRoutes } from './messaging/attachmentRoutes';
 import { conversationRoutes } from './messaging/conversationRoutes';
 import { messageRoutes } from './messaging/messageRoutes';
 import { personalRoutes } from './personal/routes';
 import { presenceRoutes } from './presence/presence';
+import { searchRoutes } from './search/routes';
 
 export const routes = {
   ...accountRoutes,
   ...conversationRoutes,
   ...messageRoutes,
+  ...attachmentRoutes,
+  ...searchRoutes,
   ...personalRoutes,
   ...presenceRoutes,
 } as const;

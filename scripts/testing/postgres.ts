@@ -16,8 +16,8 @@ function idOfNobody(flag: '-u' | '-g'): number {
   return Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
 }
 
-/** Vitest's global set-up: a throwaway PostgreSQL on loopback for the length of the run. */
-export async function setup(project: TestProject): Promise<() => Promise<void>> {
+/** A throwaway PostgreSQL on loopback. It does not wait for the disk. */
+export async function startPostgres(): Promise<{ url: string; stop: () => Promise<void> }> {
   const server = realpathSync(pathOf(postgres));
   const dataDir = mkdtempSync(join(tmpdir(), 'bpc-postgres-'));
   // PostgreSQL refuses to run as root.
@@ -38,10 +38,18 @@ export async function setup(project: TestProject): Promise<() => Promise<void>> 
   ];
   const ready = /ready to accept connections/;
   const service = await startService(server, ['-D', dataDir, ...settings], { ...options, ready });
-  project.provide('postgresUrl', `postgres://test@127.0.0.1:${port}/postgres`);
-
-  return async () => {
-    await service.stop('SIGINT');
-    rmSync(dataDir, { recursive: true, force: true });
+  return {
+    url: `postgres://test@127.0.0.1:${port}/postgres`,
+    async stop() {
+      await service.stop('SIGINT');
+      rmSync(dataDir, { recursive: true, force: true });
+    },
   };
+}
+
+/** Vitest's global set-up. */
+export async function setup(project: TestProject): Promise<() => Promise<void>> {
+  const { url, stop } = await startPostgres();
+  project.provide('postgresUrl', url);
+  return stop;
 }

@@ -2,6 +2,7 @@ import { type Accounts, createAccounts, serveAccounts } from './features/account
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
 import { createPersonal, type Personal, servePersonal } from './features/personal';
 import { createPresence, type PresenceFeature, servePresence } from './features/presence';
+import { Search, serveSearch } from './features/search';
 import type { Api } from './platform/http/api';
 import type { Platform } from './platform/platform';
 import type { Sockets } from './platform/realtime/sockets';
@@ -11,6 +12,7 @@ export interface Features {
   messaging: Messaging;
   personal: Personal;
   presence: PresenceFeature;
+  search: Search;
 }
 
 /** Builds the features in the order in which they depend on each other, for the server and for commands. */
@@ -22,6 +24,7 @@ export function createFeatures(platform: Platform): Features {
     messaging,
     personal: createPersonal(platform, messaging),
     presence: createPresence(platform, accounts, messaging),
+    search: new Search(platform, accounts, messaging),
   };
 }
 
@@ -30,4 +33,5 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveMessaging(features.messaging, api, sockets);
   servePersonal(features.personal, api);
   servePresence(features.presence, api, sockets);
+  serveSearch(features.search, api);
 }

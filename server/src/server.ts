@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { createFeatures, type Features, serveFeatures } from './features';
 import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
+import { sweepScratch } from './platform/files/scratch';
 import { Api } from './platform/http/api';
 import { createHttpServer } from './platform/http/httpServer';
 import { serveWebApp } from './platform/http/webApp';
@@ -24,6 +25,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
   const deliver = deliverThrough(io);
   const platform = await openPlatform(config, clock, deliver);
   try {
+    await sweepScratch(config.dataDir);
     defineRelay(platform.jobs, deliver);
     const features = createFeatures(platform);
     const { authenticate } = features.accounts;

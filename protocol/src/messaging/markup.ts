@@ -76,14 +76,23 @@ export function findMentions(body: string): Mentions {
   };
 }
 
+export function hasLink(body: string): boolean {
+  return /:\/\/|]\(/.test(body) && leavesOf(body).some((leaf) => /^http/i.test(leaf.attrGet('href') ?? ''));
+}
+
+/** Most messages have none of these, and parsing them would cost more than storing them. */
+const mayHoldMarkup = /[*_~`<[\\\n]|:\/\/|^\s*([->+]|\d+[.)])/;
+const onOneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
 /** The body on one line without its markup, for previews and notifications. */
 export function plainText(body: string, label: (reference: Reference) => string): string {
+  if (!mayHoldMarkup.test(body)) return onOneLine(body);
   const pieces = leavesOf(body).map(({ type, content, block }) => {
     if (type === 'person_mention' || type === 'room_link') return label({ kind: type, id: content });
     if (type === 'room_mention') return label({ kind: type });
     return block || type.endsWith('break') ? ` ${content}` : content;
   });
-  return pieces.join('').replace(/\s+/g, ' ').trim();
+  return onOneLine(pieces.join(''));
 }
 
 /** The length that the limit applies to: code points, with a reference as one. */

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idField, positionField, textField, timestampField } from '../fields';
 import { limits } from '../limits';
+import { sharedFileSchema } from './attachment';
 import { bodyLength } from './markup';
 
 /** What a system line reports. The app words it; the message's sender is who did it. */
@@ -19,6 +20,7 @@ export const quoteSchema = z.object({
   body: z.string(),
   createdAt: timestampField,
   deleted: z.boolean(),
+  attachments: z.array(sharedFileSchema).optional(),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
@@ -34,6 +36,7 @@ export const messageExtrasSchema = z
     /** The members that the body mentions. */
     mentionIds: z.array(idField),
     mentionsRoom: z.literal(true),
+    attachments: z.array(sharedFileSchema),
     quote: quoteSchema,
     reactions: z.array(reactionSchema),
     replies: z.object({ count: z.int(), userIds: z.array(idField), lastAt: timestampField }),

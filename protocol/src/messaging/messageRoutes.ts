@@ -5,6 +5,8 @@ import type { Route } from '../route';
 import { standingSchema } from './conversation';
 import { bodyField, clientIdField, emojiField, messageContentSchema, messageSchema } from './message';
 
+export const pageSizeParam = positionParam.pipe(z.number().min(1).max(limits.maxPageSize));
+
 export const historyQuerySchema = z
   .object({
     /** Messages below this `seq`. */
@@ -17,7 +19,7 @@ export const historyQuerySchema = z
     after: positionParam,
     /** A thread's replies, in place of the conversation's timeline. */
     threadId: idField,
-    limit: positionParam.pipe(z.number().min(1).max(limits.maxPageSize)),
+    limit: pageSizeParam,
   })
   .partial()
   .refine(

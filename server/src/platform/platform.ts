@@ -2,6 +2,8 @@ import { mkdirSync } from 'node:fs';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import { type Database, openDatabase } from './database/database';
+import { diskStore } from './files/diskStore';
+import type { FileStore } from './files/fileStore';
 import { type Identity, loadIdentity } from './identity';
 import { Jobs } from './jobs';
 import { createLog, type Log } from './log';
@@ -14,6 +16,7 @@ export interface Platform {
   clock: Clock;
   log: Log;
   database: Database;
+  files: FileStore;
   identity: Identity;
   jobs: Jobs;
   realtime: Realtime;
@@ -30,6 +33,7 @@ export async function openPlatform(config: Config, clock: Clock, deliver: Delive
       clock,
       log,
       database,
+      files: diskStore(config.dataDir),
       identity: await loadIdentity(config, database),
       jobs: new Jobs(database, clock, log),
       realtime: new Realtime(deliver),

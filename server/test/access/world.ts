@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@bpc/protocol';
+import { upload } from '../files/upload';
 import type { TestServer } from '../support';
 
 export const farFuture = '2099-01-01T00:00:00.000Z';
@@ -35,7 +36,22 @@ export async function createWorld(server: TestServer) {
     body: { body: unique('Later'), sendAt: farFuture },
   });
 
-  const roomSecrets = [room.id, room.name!, message.id, message.body, reply.id, reply.body, owner.deviceId];
+  const contents = unique('Contents');
+  const file = await upload(owner, `${unique('File')}.txt`, contents);
+  await owner.call(routes.postMessage, { params: room, body: { attachmentIds: [file.id] } });
+
+  const roomSecrets = [
+    file.id,
+    file.fileName,
+    contents,
+    room.id,
+    room.name!,
+    message.id,
+    message.body,
+    reply.id,
+    reply.body,
+    owner.deviceId,
+  ];
   const orgSecrets = [...roomSecrets, org.id, org.name, owner.id, owner.email, member.id, openRoom.id, openRoom.name!];
   const strangers = {
     signedOut: { client: server.anonymous, secrets: orgSecrets },
@@ -46,5 +62,5 @@ export async function createWorld(server: TestServer) {
       secrets: orgSecrets,
     },
   };
-  return { owner, member, newcomer, spareDevice, room, openRoom, message, scheduled, strangers };
+  return { owner, member, newcomer, spareDevice, room, openRoom, message, scheduled, file, strangers };
 }

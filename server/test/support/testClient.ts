@@ -27,10 +27,10 @@ export class TestClient {
     return undefined;
   }
 
-  /** Any request, with whatever answer it gets. `URLSearchParams` go as a form, and other bodies as JSON. */
+  /** Any request, with whatever answer it gets. `URLSearchParams` and `FormData` go as forms, and other bodies as JSON. */
   async request(method: string, path: string, body?: unknown, headers: Record<string, string> = {}): Promise<Answer> {
     const token = await this.accessToken();
-    const isJson = body !== undefined && !(body instanceof URLSearchParams);
+    const isJson = body !== undefined && !(body instanceof URLSearchParams || body instanceof FormData);
     const response = await fetch(new URL(path, this.url), {
       method,
       redirect: 'manual',

@@ -1,6 +1,6 @@
 import type { Platform } from '../../platform/platform';
 import type { RateLimit } from '../../platform/rateLimits';
-import { hashSecret, newSecret, seal, unseal } from './secrets';
+import { hashSecret, newSecret, seal, unseal } from '../../platform/secrets';
 
 export interface Guesser {
   email: string;

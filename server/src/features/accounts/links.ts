@@ -1,7 +1,7 @@
 import { Refusal } from '@bpc/protocol';
 import { type Clock, day, timestamp } from '../../platform/clock';
 import type { Transaction } from '../../platform/database/database';
-import { hashSecret, newSecret } from './secrets';
+import { hashSecret, newSecret } from '../../platform/secrets';
 import { insertLink, takeLinks } from './store/links';
 import type { LinkRow } from './tables';
 

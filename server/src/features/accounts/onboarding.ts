@@ -6,7 +6,7 @@ import { issueLink, linkExpired, spendLink } from './links';
 import type { Organisations } from './organisations';
 import { hashPassword } from './passwords';
 import type { People } from './people';
-import { hashSecret } from './secrets';
+import { hashSecret } from '../../platform/secrets';
 import type { Session, Sessions } from './sessions';
 import { liveLink } from './store/links';
 import { anyOrganisationExists } from './store/organisations';

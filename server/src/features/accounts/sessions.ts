@@ -9,7 +9,7 @@ import { channels } from '../../platform/realtime/realtime';
 import { notFound } from '../../platform/refusals';
 import { audit } from './audit';
 import type { People } from './people';
-import { hashSecret, newSecret } from './secrets';
+import { hashSecret, newSecret } from '../../platform/secrets';
 import {
   advanceGeneration,
   deviceByRefreshHash,
@@ -69,6 +69,10 @@ export class Sessions {
     }
     const tokenExpiresAt = new Date(claims.exp * second);
     return { userId: claims.sub, orgId: claims.org, deviceId: claims.dev, role: state.role, tokenExpiresAt };
+  }
+
+  async isLive(deviceId: string): Promise<boolean> {
+    return (await this.readState(deviceId))?.endedAs === null;
   }
 
   open(userId: string, device: NewDevice): Promise<Session> {

@@ -3,7 +3,7 @@ import { minute, timestamp } from '../../platform/clock';
 import type { Platform } from '../../platform/platform';
 import { type Guesser, GuessThrottle } from './guessThrottle';
 import { matchesPassword } from './passwords';
-import { hashSecret, newSecret } from './secrets';
+import { hashSecret, newSecret } from '../../platform/secrets';
 import type { Session, Sessions } from './sessions';
 import { insertCode, takeCode } from './store/signInCodes';
 import { usersByEmail } from './store/users';

@@ -4,7 +4,7 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { type Clock, minute, second } from '../../platform/clock';
 import type { Identity } from '../../platform/identity';
-import { seal, unseal } from './secrets';
+import { seal, unseal } from '../../platform/secrets';
 
 const accessLifeMs = 15 * minute;
 

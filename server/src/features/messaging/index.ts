@@ -1,5 +1,6 @@
 import type { Api } from '../../platform/http/api';
 import type { Sockets } from '../../platform/realtime/sockets';
+import { serveAttachments } from './attachments/routes';
 import { serveConversations } from './conversations/routes';
 import { serveMessages } from './messages/routes';
 import type { Messaging } from './messaging';
@@ -10,5 +11,6 @@ export { createMessaging, type Messaging } from './messaging';
 export type { ReadStep, Revision } from './signals';
 
 export function serveMessaging(messaging: Messaging, api: Api, sockets: Sockets): void {
-  for (const serve of [serveConversations, serveMessages, serveReading]) serve(messaging, api, sockets);
+  for (const serve of [serveConversations, serveMessages, serveReading, serveAttachments])
+    serve(messaging, api, sockets);
 }

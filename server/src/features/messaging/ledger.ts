@@ -67,7 +67,7 @@ export class Ledger {
       seq: ++conversation.lastSeq,
       rev: ++conversation.rev,
       state: 'sent',
-      attachmentIds: [],
+      attachmentIds: draft.attachments?.map((file) => file.id) ?? [],
       threadId: null,
       createdAt: this.now,
       editedAt: null,

@@ -1,5 +1,8 @@
 import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
+import { Downloads } from './attachments/downloads';
+import { Holds } from './attachments/holds';
+import { Uploads } from './attachments/uploads';
 import { Listing } from './conversations/listing';
 import { Members } from './conversations/members';
 import { Rooms } from './conversations/rooms';
@@ -23,6 +26,9 @@ export interface Messaging {
   threads: Threads;
   lookups: typeof lookups;
   reading: Reading;
+  holds: Holds;
+  uploads: Uploads;
+  downloads: Downloads;
 }
 
 export function createMessaging(platform: Platform, accounts: Accounts): Messaging {
@@ -31,7 +37,11 @@ export function createMessaging(platform: Platform, accounts: Accounts): Messagi
   const ledgers = new Ledgers(platform, signals);
   const members = new Members(ledgers, realtime, accounts, signals);
   const reading = new Reading(platform, ledgers, signals);
+  const holds = new Holds(platform, signals);
   return {
+    holds,
+    uploads: new Uploads(platform, holds),
+    downloads: new Downloads(platform, accounts),
     signals,
     lookups,
     members,

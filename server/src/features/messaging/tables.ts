@@ -77,6 +77,27 @@ export interface FollowRow {
   readSeq: number;
 }
 
+export interface AttachmentRow {
+  /** Also its key in the file store. */
+  id: string;
+  ownerId: string;
+  fileName: string;
+  mime: string;
+  sizeBytes: number;
+  width: number | null;
+  height: number | null;
+  createdAt: string;
+  /** Until then it stays even if no message holds it. Empty once it waits for none. */
+  keepUntil: string;
+}
+
+interface HoldRow {
+  attachmentId: string;
+  messageId: string;
+  conversationId: string;
+  seq: number;
+}
+
 declare module '../../platform/database/schema' {
   interface Tables {
     conversations: ConversationRow;
@@ -84,5 +105,7 @@ declare module '../../platform/database/schema' {
     messages: MessageRow;
     mentions: MentionRow;
     follows: FollowRow;
+    attachments: AttachmentRow;
+    holds: HoldRow;
   }
 }

@@ -42,7 +42,7 @@ export class Api {
           query: route.query && parseInput(route.query, request.query),
           body: route.body && parseInput(route.body, request.body),
         } as unknown as Call<R>);
-        return route.response ? answer : reply.code(204).send();
+        return (route.response ?? route.bytes) ? answer : reply.code(204).send();
       },
     });
   }

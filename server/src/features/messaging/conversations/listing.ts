@@ -38,6 +38,11 @@ export class Listing {
     return conversationIdsOf(this.database, userId);
   }
 
+  /** The same without counts or previews. */
+  async infos(userId: string): Promise<ConversationInfo[]> {
+    return (await findConversations(this.database, await this.ids(userId))).map(toInfo);
+  }
+
   heads(userId: string): ReturnType<typeof findHeads> {
     return findHeads(this.database, userId);
   }

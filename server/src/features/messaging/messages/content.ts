@@ -1,7 +1,7 @@
 import { isBlank, type Mentions, type Message, type MessageExtras, type Quote, Refusal } from '@bpc/protocol';
 
-export function requireContent({ body, quote }: Pick<Message, 'body' | 'quote'>): void {
-  if (isBlank(body) && !quote) throw new Refusal('invalid', 'A message cannot be blank.');
+export function requireContent({ body, quote, attachments }: Pick<Message, 'body' | 'quote' | 'attachments'>): void {
+  if (isBlank(body) && !quote && !attachments) throw new Refusal('invalid', 'A message cannot be blank.');
 }
 
 /** Only members are mentioned: anyone else hears nothing of it, even if they join later. */
@@ -14,8 +14,8 @@ export function mentionExtras(
 }
 
 export function quoteOf(source: Message): Quote {
-  const { id, conversationId, senderId, body, createdAt, deletedAt, quote } = source;
+  const { id, conversationId, senderId, body, createdAt, deletedAt, quote, attachments } = source;
   // A bare forward says nothing itself, so it passes on what it holds.
-  if (quote && isBlank(body)) return quote;
-  return { id, conversationId, senderId, body, createdAt, deleted: deletedAt !== null };
+  if (quote && isBlank(body) && !attachments) return quote;
+  return { id, conversationId, senderId, body, attachments, createdAt, deleted: deletedAt !== null };
 }

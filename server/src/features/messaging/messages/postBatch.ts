@@ -10,8 +10,10 @@ import {
 import type { Pair } from '../../../platform/database/bulk';
 import { notFound } from '../../../platform/refusals';
 import { checkMembers, type IsMember, requireUnarchived } from '../access';
+import { lockAttachments, toSharedFile } from '../attachments/store';
 import { toInfo } from '../conversations/store';
 import type { Ledger } from '../ledger';
+import type { AttachmentRow } from '../tables';
 import { impliedFollowers, ThreadUpdates } from '../threads/threadUpdates';
 import { mentionExtras, quoteOf, requireContent } from './content';
 import { findByClientIds, findMessages } from './store';
@@ -28,6 +30,7 @@ interface Facts {
   posted: Map<string, Message>;
   /** Thread roots and quoted messages. */
   referenced: Map<string, Message>;
+  files: Map<string, AttachmentRow>;
   threads: ThreadUpdates;
 }
 
@@ -63,10 +66,19 @@ async function gatherFacts(ledger: Ledger, posts: Post[], mentions: Mentions[]):
     posts.map(({ senderId, clientId }) => [senderId, clientId]),
   );
   const posted = new Map(earlier.map((message) => [repeatKey(message), message]));
-  return { ledger, isMember, posted, referenced, threads: await ThreadUpdates.open(ledger, roots, isMember) };
+  const attached = await lockAttachments(
+    tx,
+    posts.flatMap(({ attachmentIds }) => attachmentIds),
+  );
+  const files = new Map(attached.map((file) => [file.id, file]));
+  return { ledger, isMember, posted, referenced, files, threads: await ThreadUpdates.open(ledger, roots, isMember) };
 }
 
-function accept({ ledger, isMember, posted, referenced, threads }: Facts, post: Post, mentions: Mentions): Message {
+function accept(
+  { ledger, isMember, posted, referenced, files, threads }: Facts,
+  post: Post,
+  mentions: Mentions,
+): Message {
   const { conversationId, senderId, clientId, body, threadId = null, quoteId } = post;
   const first = posted.get(repeatKey(post));
   if (first?.conversationId === conversationId) return first;
@@ -74,7 +86,11 @@ function accept({ ledger, isMember, posted, referenced, threads }: Facts, post: 
   if (first) throw new Refusal('conflict', 'This clientId already names a message in another conversation.');
   const conversation = ledger.conversation(conversationId);
   requireUnarchived(conversation);
-  if (post.attachmentIds.length > 0) throw notFound('file');
+  const attachments = [...new Set(post.attachmentIds)].map((id) => {
+    const file = files.get(id);
+    if (file?.ownerId !== senderId) throw notFound('file');
+    return toSharedFile(file);
+  });
 
   const root = threadId ? referenced.get(threadId) : undefined;
   if (threadId && root?.conversationId !== conversationId) throw notFound('thread');
@@ -87,6 +103,7 @@ function accept({ ledger, isMember, posted, referenced, threads }: Facts, post: 
     ...{ senderId, clientId, kind: 'text' as const, body, threadId },
     ...mentionExtras(mentions, (userId) => isMember(conversationId, userId)),
     alsoToRoom: (root && post.alsoToRoom) || undefined,
+    attachments: attachments.length > 0 ? attachments : undefined,
     quote: source && quoteOf(source),
   };
   requireContent(draft);

@@ -8,6 +8,7 @@ export const wholeRoom = 'room';
 const extraKeys = Object.keys(messageExtrasSchema.shape) as (keyof MessageExtras)[];
 
 export function toMessage(row: MessageRow): Message {
+  const extras = row.extras === null ? undefined : (JSON.parse(row.extras) as MessageExtras);
   return {
     id: row.id,
     conversationId: row.conversationId,
@@ -18,12 +19,12 @@ export function toMessage(row: MessageRow): Message {
     kind: row.kind,
     state: 'sent',
     body: row.body,
-    attachmentIds: [],
+    attachmentIds: extras?.attachments?.map(({ id }) => id) ?? [],
     threadId: row.threadId,
     createdAt: row.createdAt,
     editedAt: row.editedAt,
     deletedAt: row.deletedAt,
-    ...(row.extras === null ? undefined : (JSON.parse(row.extras) as MessageExtras)),
+    ...extras,
   };
 }
 

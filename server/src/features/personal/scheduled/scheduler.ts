@@ -92,6 +92,7 @@ export class Scheduler {
     await this.messaging.posting.check(tx, toPost(row));
     requireFuture(this.platform.clock, sendAt);
     await insertScheduled(tx, row);
+    await this.messaging.holds.keepFor(tx, contentOf(row).attachmentIds, sendAt);
     await requireWithin(tx, 'scheduled', userId, limits.scheduledMessages, 'scheduled messages');
     await this.job.schedule(tx, { userId }, { at: sendAt, key: id });
     announceChange(tx, this.platform.realtime, 'scheduled', [row]);

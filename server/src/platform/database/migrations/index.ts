@@ -4,6 +4,8 @@ import { createPlatformTables } from './0001-platform';
 import { createAccountTables } from './0002-accounts';
 import { createMessagingTables } from './0003-messaging';
 import { createPersonalTables } from './0004-personal';
+import { createFileTables } from './0005-files';
+import { createSearchTables } from './0006-search';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -11,6 +13,8 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0002-accounts': createAccountTables,
   '0003-messaging': createMessagingTables,
   '0004-personal': createPersonalTables,
+  '0005-files': createFileTables,
+  '0006-search': createSearchTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {

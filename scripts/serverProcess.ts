@@ -3,8 +3,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { root } from '../../scripts/commands';
-import { freePort, type Service, startService } from '../../scripts/services';
+import { root } from './commands';
+import { freePort, type Service, startService } from './services';
 
 const program = join(root, 'dist/server/main.mjs');
 
@@ -14,7 +14,7 @@ export interface ServerOptions {
   settings?: Record<string, string>;
 }
 
-async function writeCertificate(host: string, folder: string) {
+async function writeCertificate(host: string, folder: string): Promise<Record<string, string>> {
   const { generate } = await import('selfsigned');
   const pair = await generate([{ name: 'commonName', value: host }], { keyType: 'ec', algorithm: 'sha256' });
   const files = { TLS_CERT: join(folder, 'cert.pem'), TLS_KEY: join(folder, 'key.pem') };
@@ -36,7 +36,7 @@ export class ServerProcess {
     private readonly settings: Record<string, string | undefined>,
   ) {}
 
-  static async launch({ httpsHost, settings }: ServerOptions = {}) {
+  static async launch({ httpsHost, settings }: ServerOptions = {}): Promise<ServerProcess> {
     const folder = mkdtempSync(join(tmpdir(), 'bpc-browser-'));
     const port = await freePort();
     const scheme = httpsHost ? 'https' : 'http';
@@ -55,40 +55,44 @@ export class ServerProcess {
   }
 
   /** What it has printed since it last started. */
-  get output() {
+  get output(): string {
     return this.service?.output() ?? '';
   }
 
+  get pid(): number | undefined {
+    return this.service?.pid;
+  }
+
   /** The one-time link that a server with no organisation prints. */
-  async setUpLink() {
+  async setUpLink(): Promise<string> {
     const [link] = await this.service!.printed(/https?:\/\/\S+\/app\/\S*set-?up\S+(?=\s)/);
     return link;
   }
 
-  async start() {
+  async start(): Promise<void> {
     const ready = new RegExp(this.url);
     this.service = await startService(process.execPath, [program, 'start'], { env: this.settings, ready });
   }
 
   /** `SIGKILL` makes it a crash. The data stays, and `start` brings it back on the same port. */
-  async stop(signal?: NodeJS.Signals) {
+  async stop(signal?: NodeJS.Signals): Promise<void> {
     await this.service?.stop(signal);
   }
 
-  async restart(signal?: NodeJS.Signals) {
+  async restart(signal?: NodeJS.Signals): Promise<void> {
     await this.stop(signal);
     await this.start();
   }
 
   /** Runs a command with `--json`, and gives the first object that it prints. */
-  async cli<Printed = Record<string, string>>(...args: string[]) {
+  async cli<Printed = Record<string, string>>(...args: string[]): Promise<Printed> {
     const { stdout } = await promisify(execFile)(process.execPath, [program, ...args, '--json'], {
       env: this.settings,
     });
     return JSON.parse(stdout.split('\n')[0]!) as Printed;
   }
 
-  async dispose() {
+  async dispose(): Promise<void> {
     await this.stop();
     rmSync(this.folder, { recursive: true, force: true });
   }

@@ -1,0 +1,91 @@
+import type { Attachment, SharedFile } from '@bpc/protocol';
+import { among } from '../../../platform/database/bulk';
+import type { Handle, Transaction } from '../../../platform/database/database';
+import type { AttachmentRow } from '../tables';
+
+export function toSharedFile({ id, fileName, mime, sizeBytes, width, height }: AttachmentRow): SharedFile {
+  return { id, fileName, mime, sizeBytes, ...(width && height ? { picture: { width, height } } : undefined) };
+}
+
+export function toAttachment(row: AttachmentRow): Attachment {
+  return { ...toSharedFile(row), ownerId: row.ownerId, createdAt: row.createdAt };
+}
+
+export async function insertAttachment({ sql }: Transaction, row: AttachmentRow): Promise<void> {
+  await sql.insertInto('attachments').values(row).execute();
+}
+
+export function findAttachment({ sql }: Handle, id: string): Promise<AttachmentRow | undefined> {
+  return sql.selectFrom('attachments').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** Locked, so that a file cannot be swept while a message is taking hold of it. */
+export async function lockAttachments(tx: Transaction, ids: string[]): Promise<AttachmentRow[]> {
+  if (ids.length === 0) return [];
+  const rows = tx.sql
+    .selectFrom('attachments')
+    .selectAll()
+    .where(among(tx, 'id', ids))
+    .orderBy('id');
+  return (tx.engine === 'postgres' ? rows.forUpdate() : rows).execute();
+}
+
+export async function extendKeep(tx: Transaction, ids: string[], keepUntil: string): Promise<void> {
+  await tx.sql
+    .updateTable('attachments')
+    .set({ keepUntil })
+    .where(among(tx, 'id', ids))
+    .where('keepUntil', '<', keepUntil)
+    .execute();
+}
+
+/** A file that a message has held needs no more time to be sent. */
+export async function endFirstKeep(tx: Transaction, ids: string[], ifBefore: string): Promise<void> {
+  await tx.sql
+    .updateTable('attachments')
+    .set({ keepUntil: '' })
+    .where(among(tx, 'id', ids))
+    .where('keepUntil', '<=', ifBefore)
+    .execute();
+}
+
+export async function deleteAttachment({ sql }: Transaction, id: string): Promise<void> {
+  await sql.deleteFrom('attachments').where('id', '=', id).execute();
+}
+
+export async function findHolders({ sql }: Handle, attachmentId: string): Promise<string[]> {
+  const rows = await sql
+    .selectFrom('holds')
+    .select('conversationId')
+    .distinct()
+    .where('attachmentId', '=', attachmentId)
+    .execute();
+  return rows.map(({ conversationId }) => conversationId);
+}
+
+export async function deleteHolds(tx: Transaction, messageId: string, attachmentIds: string[]): Promise<void> {
+  await tx.sql
+    .deleteFrom('holds')
+    .where(among(tx, 'attachmentId', attachmentIds))
+    .where('messageId', '=', messageId)
+    .execute();
+}
+
+/** The ids of a conversation's messages that hold files, newest first. */
+export async function findHoldingMessages(
+  { sql }: Handle,
+  conversationId: string,
+  beforeSeq: number | undefined,
+  limit: number,
+): Promise<string[]> {
+  const rows = await sql
+    .selectFrom('holds')
+    .select(['seq', 'messageId'])
+    .distinct()
+    .where('conversationId', '=', conversationId)
+    .$if(beforeSeq !== undefined, (query) => query.where('seq', '<', beforeSeq ?? 0))
+    .orderBy('seq', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(({ messageId }) => messageId);
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { extname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { type Attachment, limits, Refusal } from '@bpc/protocol';
+import { fileTypeFromFile } from 'file-type';
+import { lookup as mimeByName } from 'mime-types';
+import { timestamp } from '../../../platform/clock';
+import { withScratch } from '../../../platform/files/scratch';
+import type { Platform } from '../../../platform/platform';
+import type { RateLimit } from '../../../platform/rateLimits';
+import { type Holds, thumbnailKey } from './holds';
+import { preparePicture } from './pictures';
+import { insertAttachment, toAttachment } from './store';
+
+const maxNameLength = 200;
+
+export const tooLarge = (): Refusal =>
+  new Refusal('too_large', `A file can be at most ${limits.fileBytes / 2 ** 20} MB.`);
+
+/** Without folders, control characters, or the direction marks that can disguise an extension. */
+function cleanName(given: string): string {
+  const name = given
+    .normalize('NFC')
+    .replace(/^.*[\\/]/s, '')
+    .replace(/[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu, '')
+    .trim();
+  const extension = [...extname(name)].length < 16 ? extname(name) : '';
+  const stem = [...name.slice(0, name.length - extension.length)].slice(0, maxNameLength).join('');
+  return stem + extension || 'file';
+}
+
+/** A name alone never makes a file a picture, a sound or a video, which browsers would open. */
+async function detectMime(path: string, fileName: string): Promise<string> {
+  const detected = await fileTypeFromFile(path).catch(() => undefined);
+  const byName = mimeByName(extname(fileName)) || '';
+  const [mime = ''] = (detected?.mime ?? (/^(image\/(?!svg)|audio\/|video\/)/.test(byName) ? '' : byName)).split(';');
+  return mime || 'application/octet-stream';
+}
+
+/** Takes files in. The bytes stream to a scratch folder, and reach the store only once they are whole. */
+export class Uploads {
+  private readonly limit: RateLimit;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly holds: Holds,
+  ) {
+    this.limit = platform.rateLimit({ name: 'uploads', uses: 120, seconds: 60 });
+  }
+
+  async receive(ownerId: string, givenName: string, bytes: Readable): Promise<Attachment> {
+    const { config, database, clock, files } = this.platform;
+    await this.limit.use(ownerId);
+    return withScratch(config.dataDir, async (folder) => {
+      const path = join(folder, 'file');
+      await pipeline(bytes, createWriteStream(path, { mode: 0o600 }));
+      const fileName = cleanName(givenName);
+      const mime = await detectMime(path, fileName);
+      const picture = await preparePicture(path, mime);
+      const row = {
+        id: randomUUID(),
+        ownerId,
+        fileName,
+        mime,
+        sizeBytes: (await stat(path)).size,
+        width: picture?.width ?? null,
+        height: picture?.height ?? null,
+        createdAt: timestamp(clock),
+        keepUntil: '',
+      };
+      // The record and its sweep come first, so that no crash can leave bytes that nothing knows of.
+      await database.write(async (tx) => {
+        await insertAttachment(tx, row);
+        await this.holds.keepFor(tx, [row.id], row.createdAt);
+      });
+      await files.put(row.id, path);
+      if (picture) await files.put(thumbnailKey(row.id), picture.thumbnailPath);
+      return toAttachment(row);
+    });
+  }
+}

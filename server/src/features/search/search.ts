@@ -1,0 +1,112 @@
+import {
+  isEmptyQuery,
+  isSearchable,
+  limits,
+  type List,
+  type Message,
+  parseQuery,
+  resolveQuery,
+  type RouteRequest,
+  type routes,
+  searchableText,
+  type SearchQuery,
+  tokenise,
+  traitsOf,
+  type TypedQuery,
+} from '@bpc/protocol';
+import type { Caller } from '../../platform/caller';
+import type { Transaction } from '../../platform/database/database';
+import type { Platform } from '../../platform/platform';
+import type { Accounts } from '../accounts';
+import { type Messaging, readableAmong, type Revision } from '../messaging';
+import { postgresIndex } from './postgresStore';
+import type { Entry, SearchIndex, Wanted } from './searchIndex';
+import { sqliteIndex } from './sqliteStore';
+import { findPlace, findPlaceBefore } from './store';
+
+type Request = RouteRequest<typeof routes.search>['query'];
+
+/**
+ * Where a message is, who sent it and what it has are terms too, so the index narrows by them itself.
+ * No text makes such a term, since the tokeniser keeps a symbol apart from the letters after it.
+ */
+const fact = (kind: 'in' | 'from' | 'has', value: string): string => `§${kind}${value.replaceAll('-', '')}`;
+const anyOf = (kind: 'in' | 'from' | 'has', values: string[]): Wanted[number] =>
+  values.map((value) => ({ terms: [fact(kind, value)], prefix: false }));
+
+function toEntry(message: Message): Entry {
+  const { id: messageId, createdAt, conversationId, senderId } = message;
+  if (!isSearchable(message)) return { messageId, createdAt, terms: [] };
+  const terms = tokenise(searchableText(message)).map(({ term }) => term);
+  terms.push(
+    fact('in', conversationId),
+    fact('from', senderId),
+    ...traitsOf(message).map((trait) => fact('has', trait)),
+  );
+  return { messageId, createdAt, terms };
+}
+
+function toWanted({ phrases, conversationIds, senderIds, has }: SearchQuery): Wanted {
+  return [
+    ...phrases.map((phrase) => [phrase]),
+    ...has.map((trait) => anyOf('has', [trait])),
+    ...(senderIds ? [anyOf('from', senderIds)] : []),
+    anyOf('in', conversationIds),
+  ];
+}
+
+/** Message search. The index is written in each message's own transaction, so it is never behind. */
+export class Search {
+  private readonly index: SearchIndex;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly accounts: Accounts,
+    private readonly messaging: Messaging,
+  ) {
+    this.index = { sqlite: sqliteIndex, postgres: postgresIndex }[platform.database.engine];
+    messaging.signals.written.listen((tx, { added, revised }) => this.follow(tx, added, revised));
+  }
+
+  async find(caller: Caller, { q, before, timeZone, limit = limits.pageSize }: Request): Promise<List<Message>> {
+    const nothing = { items: [], more: false };
+    const typed = parseQuery(q);
+    if (isEmptyQuery(typed)) return nothing;
+    const query = await this.resolve(caller, typed, timeZone);
+    const wanted = toWanted(query);
+    if (wanted.some((group) => group.length === 0)) return nothing;
+
+    return this.platform.database.snapshot(async (db) => {
+      const fromN = query.since ? (await findPlaceBefore(db, query.since)) + 1 : 0;
+      const toN = Math.min(
+        query.until ? await findPlaceBefore(db, query.until) : Number.MAX_SAFE_INTEGER,
+        before ? ((await findPlace(db, before)) ?? 0) - 1 : Infinity,
+      );
+      const ids = await this.index.find(db, wanted, { fromN, toN, limit: limit + 1 });
+      const messages = await readableAmong(db, ids.slice(0, limit), caller.userId);
+      return { items: ids.flatMap((id) => messages.get(id) ?? []), more: ids.length > limit };
+    });
+  }
+
+  private async resolve({ userId, orgId }: Caller, typed: TypedQuery, timeZone?: string): Promise<SearchQuery> {
+    const { people } = this.accounts;
+    const namesAnyone = typed.from.length + typed.in.length > 0;
+    return resolveQuery(typed, {
+      myId: userId,
+      now: this.platform.clock.now(),
+      timeZone: timeZone ?? (await people.me(userId)).user.timeZone ?? 'UTC',
+      people: namesAnyone ? await people.list(orgId) : [],
+      conversations: await this.messaging.listing.infos(userId),
+    });
+  }
+
+  private async follow(tx: Transaction, added: Message[], revised: Revision[]): Promise<void> {
+    const entries = added.filter(isSearchable).map(toEntry);
+    if (entries.length > 0) await this.index.add(tx, entries);
+    for (const { before, after } of revised) {
+      const reworded =
+        before.body !== after.body || before.quote !== after.quote || before.deletedAt !== after.deletedAt;
+      if (reworded) await this.index.replace(tx, toEntry(after));
+    }
+  }
+}

@@ -1,0 +1,27 @@
+import type { Phrase } from '@bpc/protocol';
+import type { Handle, Transaction } from '../../platform/database/database';
+
+export interface Entry {
+  messageId: string;
+  createdAt: string;
+  terms: string[];
+}
+
+/** Entries that hold one phrase of each group. */
+export type Wanted = Pick<Phrase, 'terms' | 'prefix'>[][];
+
+export interface Window {
+  /** Bounds on an entry's `n`, both included. */
+  fromN: number;
+  toN: number;
+  limit: number;
+}
+
+/** What each database does its own way. No term holds ASCII punctuation, so none can be read as syntax. */
+export interface SearchIndex {
+  add(tx: Transaction, entries: Entry[]): Promise<void>;
+  /** With no terms, the entry keeps its place, so that a page can still start from a message that was deleted. */
+  replace(tx: Transaction, entry: Entry): Promise<void>;
+  /** Message ids, newest first. */
+  find(db: Handle, wanted: Wanted, window: Window): Promise<string[]>;
+}

@@ -1,0 +1,46 @@
+import { sql as fragment } from 'kysely';
+import { insertRows } from '../../platform/database/bulk';
+import type { SearchIndex, Wanted } from './searchIndex';
+import { findLastPlace, findPlace } from './store';
+
+function toMatch(wanted: Wanted): string {
+  const groups = wanted.map((group) => group.map(({ terms, prefix }) => `"${terms.join(' ')}"${prefix ? '*' : ''}`));
+  return groups.map((group) => `(${group.join(' OR ')})`).join(' AND ');
+}
+
+export const sqliteIndex: SearchIndex = {
+  async add(tx, entries) {
+    const first = (await findLastPlace(tx)) + 1;
+    await insertRows(
+      tx,
+      'searchEntries',
+      entries.map(({ messageId, createdAt }, index) => ({ n: first + index, messageId, createdAt })),
+    );
+    await insertRows(
+      tx,
+      'searchTerms',
+      entries.map(({ terms }, index) => ({ rowid: first + index, terms: terms.join(' ') })),
+    );
+  },
+
+  async replace(tx, { messageId, terms }) {
+    const rowid = await findPlace(tx, messageId);
+    if (rowid === undefined) return;
+    await tx.sql
+      .deleteFrom('searchTerms')
+      .where('rowid', '=', fragment<number>`cast(${rowid} as integer)`)
+      .execute();
+    if (terms.length > 0) await insertRows(tx, 'searchTerms', [{ rowid, terms: terms.join(' ') }]);
+  },
+
+  // Ordering by FTS5's own rowid lets it stop at a full page. It takes bounds only as integers, which JavaScript lacks.
+  async find({ sql }, wanted, { fromN, toN, limit }) {
+    const { rows } = await fragment<{ messageId: string }>`
+      select "messageId" from (
+        select rowid as hit from "searchTerms" where "searchTerms" match ${toMatch(wanted)}
+          and rowid between cast(${fromN} as integer) and cast(${toN} as integer)
+        order by rowid desc limit ${limit}
+      ) cross join "searchEntries" where n = hit order by n desc`.execute(sql);
+    return rows.map(({ messageId }) => messageId);
+  },
+};
