@@ -4,6 +4,7 @@ import type { Problem } from './errors';
 import type { ConversationInfo, Standing } from './messaging/conversation';
 import { readMarkSchema } from './messaging/conversationRoutes';
 import { type Message, type NewMessage, sendMessageSchema } from './messaging/message';
+import type { PushServices } from './notifications/push';
 import type { PersonalList, SyncedDraft } from './personal/models';
 import { type Presence, presenceEvents } from './presence/presence';
 
@@ -48,6 +49,7 @@ export interface ServerEvents {
   /** One of my lists is worth fetching again. */
   'personal:changed': { list: PersonalList };
   'reminder:due': Message;
+  'push:changed': PushServices;
   typing: { conversationId: string; threadId: string | null; userId: string };
   presence: Presence[];
   /** Someone has read a message of mine in this conversation. */

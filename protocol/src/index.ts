@@ -12,6 +12,8 @@ export * from './messaging/conversationRoutes';
 export * from './messaging/markup';
 export * from './messaging/message';
 export * from './messaging/messageRoutes';
+export * from './notifications/attention';
+export * from './notifications/push';
 export * from './personal/models';
 export * from './presence/presence';
 export * from './route';

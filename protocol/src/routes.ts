@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
 import { conversationRoutes } from './messaging/conversationRoutes';
 import { messageRoutes } from './messaging/messageRoutes';
+import { pushRoutes } from './notifications/push';
 import { personalRoutes } from './personal/routes';
 import { presenceRoutes } from './presence/presence';
 import { searchRoutes } from './search/routes';
@@ -12,6 +13,7 @@ export const routes = {
   ...messageRoutes,
   ...attachmentRoutes,
   ...searchRoutes,
+  ...pushRoutes,
   ...personalRoutes,
   ...presenceRoutes,
 } as const;

@@ -1,5 +1,6 @@
 import { type Accounts, createAccounts, serveAccounts } from './features/accounts';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
+import { createNotifications, type Notifications, serveNotifications } from './features/notifications';
 import { createPersonal, type Personal, servePersonal } from './features/personal';
 import { createPresence, type PresenceFeature, servePresence } from './features/presence';
 import { Search, serveSearch } from './features/search';
@@ -13,18 +14,20 @@ export interface Features {
   personal: Personal;
   presence: PresenceFeature;
   search: Search;
+  notifications: Notifications;
 }
 
 /** Builds the features in the order in which they depend on each other, for the server and for commands. */
 export function createFeatures(platform: Platform): Features {
   const accounts = createAccounts(platform);
   const messaging = createMessaging(platform, accounts);
+  const personal = createPersonal(platform, messaging);
+  const presence = createPresence(platform, accounts, messaging);
+  const core = { accounts, messaging, personal, presence };
   return {
-    accounts,
-    messaging,
-    personal: createPersonal(platform, messaging),
-    presence: createPresence(platform, accounts, messaging),
+    ...core,
     search: new Search(platform, accounts, messaging),
+    notifications: createNotifications(platform, core),
   };
 }
 
@@ -34,4 +37,5 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   servePersonal(features.personal, api);
   servePresence(features.presence, api, sockets);
   serveSearch(features.search, api);
+  serveNotifications(features.notifications, features.messaging, api);
 }

@@ -49,6 +49,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
     const stop = async (): Promise<void> => {
       await fastify.close();
       await platform.jobs.stop();
+      features.notifications.targets.gateways.close();
       await features.messaging.posting.idle();
       await platform.database.close();
     };

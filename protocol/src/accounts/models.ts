@@ -43,10 +43,27 @@ export type Person = z.infer<typeof personSchema>;
 export const preferencesSchema = z.object({
   /** Off, nobody sees what I have read, and I do not see who has read mine. */
   shareSeen: z.boolean(),
+  /** `direct` is direct chats, mentions and followed threads. A conversation's own setting can only narrow this. */
+  alertFor: z.enum(['all', 'direct', 'nothing']),
+  alertThreads: z.boolean(),
+  alertRoomMentions: z.boolean(),
+  /** My other devices stay quiet while I am using one. */
+  quietElsewhere: z.boolean(),
+  sound: z.boolean(),
+  /** Notifications outside the app show the message's words. */
+  showPreviews: z.boolean(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export const defaultPreferences: Preferences = { shareSeen: true };
+export const defaultPreferences: Preferences = {
+  shareSeen: true,
+  alertFor: 'all',
+  alertThreads: true,
+  alertRoomMentions: true,
+  quietElsewhere: true,
+  sound: true,
+  showPreviews: false,
+};
 
 /** The signed-in person, with the settings that only they see. */
 export const userSchema = personSchema.extend({ theme: themeChoiceSchema, preferences: preferencesSchema });

@@ -16,6 +16,8 @@ export const typingSchema = z.object({ conversationId: idField, threadId: idFiel
 export const presenceEvents = {
   typing: typingSchema,
   'presence:set': z.object({ presence: z.enum(['available', 'busy']) }),
+  /** Whether the person is using this device now. It starts false on each connection. */
+  'presence:active': z.object({ active: z.boolean() }),
   /** Replaces the people whose presence this socket gets: a snapshot of the new ones, then changes. */
   'presence:watch': z.object({ userIds: z.array(idField).max(limits.watchedPeople) }),
 } as const;

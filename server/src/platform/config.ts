@@ -33,10 +33,25 @@ const settingsSchema = z
     WEB_APP_DIR: z.string().optional(),
     SECRET_KEY: z.string().min(32, 'Use at least 32 characters.').optional(),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Use a postgres:// address.' }).optional(),
+    OUTBOUND_ALLOW: z.string().default(''),
+    APNS_KEY_FILE: z.string().optional(),
+    APNS_KEY_ID: z.string().default(''),
+    APNS_TEAM_ID: z.string().default(''),
+    APNS_TOPIC: z.string().default(''),
+    APNS_URL: z.url().default('https://api.push.apple.com'),
+    FCM_KEY_FILE: z.string().optional(),
+    FCM_URL: z.url().default('https://fcm.googleapis.com'),
     RATE_LIMITS: z.enum(['on', 'off'], 'Use on or off.').default('on'),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   })
-  .refine((settings) => !settings.TLS_CERT === !settings.TLS_KEY, 'Set both TLS_CERT and TLS_KEY, or neither.');
+  .refine((settings) => !settings.TLS_CERT === !settings.TLS_KEY, 'Set both TLS_CERT and TLS_KEY, or neither.')
+  .refine(
+    (settings) => !settings.APNS_KEY_FILE || (settings.APNS_KEY_ID && settings.APNS_TEAM_ID && settings.APNS_TOPIC),
+    'With APNS_KEY_FILE, set APNS_KEY_ID, APNS_TEAM_ID and APNS_TOPIC too.',
+  );
+
+export type ApnsSettings = Record<'keyFile' | 'keyId' | 'teamId' | 'topic' | 'url', string>;
+export type FcmSettings = Record<'keyFile' | 'url', string>;
 
 export interface Config {
   port: number;
@@ -49,6 +64,10 @@ export interface Config {
   webAppDir?: string;
   secretKey?: string;
   databaseUrl?: string;
+  /** Private hosts that addresses from users may lead to. */
+  outboundAllow: string[];
+  apns?: ApnsSettings;
+  fcm?: FcmSettings;
   rateLimits: boolean;
   logLevel: string;
 }
@@ -68,6 +87,19 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     webAppDir: settings.WEB_APP_DIR && resolve(settings.WEB_APP_DIR),
     secretKey: settings.SECRET_KEY,
     databaseUrl: settings.DATABASE_URL,
+    outboundAllow: settings.OUTBOUND_ALLOW.toLowerCase()
+      .split(/[\s,]+/)
+      .filter(Boolean),
+    apns: settings.APNS_KEY_FILE
+      ? {
+          keyFile: settings.APNS_KEY_FILE,
+          keyId: settings.APNS_KEY_ID,
+          teamId: settings.APNS_TEAM_ID,
+          topic: settings.APNS_TOPIC,
+          url: settings.APNS_URL,
+        }
+      : undefined,
+    fcm: settings.FCM_KEY_FILE ? { keyFile: settings.FCM_KEY_FILE, url: settings.FCM_URL } : undefined,
     rateLimits: settings.RATE_LIMITS === 'on',
     logLevel: settings.LOG_LEVEL,
   };

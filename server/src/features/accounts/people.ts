@@ -22,9 +22,9 @@ import {
   activateUsers,
   countUsersAmong,
   insertUser,
-  preferencesAmong,
   requireUser,
   updateUser,
+  usersAmong,
   usersByEmail,
   usersOf,
 } from './store/users';
@@ -62,7 +62,11 @@ export class People {
   }
 
   async preferences(db: Handle, userIds: string[]): Promise<Map<string, Preferences>> {
-    return new Map((await preferencesAmong(db, userIds)).map((row) => [row.id, toPreferences(row)]));
+    return new Map((await usersAmong(db, userIds)).map((row) => [row.id, toPreferences(row)]));
+  }
+
+  async names(db: Handle, userIds: string[]): Promise<Map<string, string>> {
+    return new Map((await usersAmong(db, userIds)).map(({ id, displayName }) => [id, displayName]));
   }
 
   /** The accounts of these emails, in the same order. */

@@ -7,6 +7,7 @@ import type { Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
 import { notFound } from '../../platform/refusals';
+import { Signal } from '../../platform/signal';
 import { audit } from './audit';
 import type { People } from './people';
 import { hashSecret, newSecret } from '../../platform/secrets';
@@ -42,6 +43,8 @@ function sessionEnded(how?: SessionEnd | null): Refusal {
 
 /** One session for each signed-in device. */
 export class Sessions {
+  /** Emitted with the devices whose sessions end. */
+  readonly ended = new Signal<string[]>();
   private readonly accessTokens: AccessTokens;
   private readonly refreshTokens: RefreshTokens;
   private readonly readState: ReturnType<typeof sessionStateReader>;
@@ -174,6 +177,7 @@ export class Sessions {
   private async end(tx: Transaction, deviceIds: string[], how: SessionEnd): Promise<void> {
     const { realtime } = this.platform;
     await endDevices(tx, deviceIds, how);
+    await this.ended.emit(tx, deviceIds);
     tx.afterCommit(() => {
       const sockets = deviceIds.map(channels.device);
       if (how === 'revoked') realtime.emit(sockets, 'session:revoked', null);

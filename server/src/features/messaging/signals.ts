@@ -18,6 +18,8 @@ export class MessagingSignals {
 export interface ReadStep {
   conversationId: string;
   threadId: string | null;
+  /** The conversation was read with all its threads. */
+  everything: boolean;
   userId: string;
   fromSeq: number;
   toSeq: number;

@@ -13,6 +13,7 @@ const watchersOf = (userId: string): string => `p:${userId}`;
 /** Who is around, combined across their devices. Changes go out once a second, which also hides a brief drop. */
 export class PresenceBoard {
   private readonly socketCounts = new Map<string, number>();
+  private readonly inUse = new Map<string, Set<Connection>>();
   private readonly watched = new WeakMap<Connection, Set<string>>();
   private readonly changed = new Set<string>();
   private readonly expiry: JobKind<string>;
@@ -29,7 +30,26 @@ export class PresenceBoard {
   track(connection: Connection): void {
     const { userId } = connection.caller;
     this.count(userId, 1);
-    connection.onClose(() => this.count(userId, -1));
+    connection.onClose(() => {
+      this.setActive(connection, false);
+      this.count(userId, -1);
+    });
+  }
+
+  setActive(connection: Connection, active: boolean): void {
+    const { userId } = connection.caller;
+    const connections = this.inUse.get(userId) ?? new Set();
+    if (active && connection.isOpen) connections.add(connection);
+    else connections.delete(connection);
+    if (connections.size > 0) this.inUse.set(userId, connections);
+    else this.inUse.delete(userId);
+  }
+
+  /** The devices that each of these people is using now. */
+  activeDevices(userIds: string[]): Promise<Map<string, string[]>> {
+    const devicesOf = (userId: string): string[] =>
+      [...(this.inUse.get(userId) ?? [])].map(({ caller }) => caller.deviceId);
+    return Promise.resolve(new Map(userIds.map((userId) => [userId, devicesOf(userId)])));
   }
 
   async watch(connection: Connection, userIds: string[]): Promise<void> {

@@ -26,6 +26,7 @@ export function servePresence({ board, seen, realtime }: PresenceFeature, api: A
   api.fastify.addHook('onClose', () => board.stop());
   sockets.on('presence:watch', ({ userIds }, connection) => board.watch(connection, userIds));
   sockets.on('presence:set', ({ presence }, { caller }) => board.setBusy(caller.userId, presence === 'busy'));
+  sockets.on('presence:active', ({ active }, connection) => board.setActive(connection, active));
   sockets.on('typing', ({ conversationId, threadId = null }, connection) => {
     const channel = conversationChannel(conversationId);
     // Being subscribed is the access check's standing result, so a keystroke costs no query.

@@ -16,8 +16,8 @@ export class Connection {
     this.onClose(() => this.cancelExpiry());
   }
 
-  get id(): string {
-    return this.socket.id;
+  get isOpen(): boolean {
+    return this.socket.connected;
   }
 
   emit<Event extends ServerEvent>(event: Event, payload: ServerEvents[Event]): void {

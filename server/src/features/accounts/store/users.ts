@@ -34,10 +34,10 @@ export function usersOf({ sql }: Handle, orgId: string): Promise<UserRow[]> {
   return sql.selectFrom('users').selectAll().where('orgId', '=', orgId).orderBy('id').execute();
 }
 
-export function preferencesAmong(db: Handle, ids: string[]): Promise<Pick<UserRow, 'id' | 'preferences'>[]> {
+export function usersAmong(db: Handle, ids: string[]): Promise<Pick<UserRow, 'id' | 'displayName' | 'preferences'>[]> {
   return db.sql
     .selectFrom('users')
-    .select(['id', 'preferences'])
+    .select(['id', 'displayName', 'preferences'])
     .where(among(db, 'id', ids))
     .execute();
 }

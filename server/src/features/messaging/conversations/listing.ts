@@ -1,4 +1,4 @@
-import type { Conversation, ConversationInfo } from '@bpc/protocol';
+import { badgeCount, type Conversation, type ConversationInfo } from '@bpc/protocol';
 import type { Database } from '../../../platform/database/database';
 import { notFound } from '../../../platform/refusals';
 import { requireMember } from '../access';
@@ -41,6 +41,15 @@ export class Listing {
   /** The same without counts or previews. */
   async infos(userId: string): Promise<ConversationInfo[]> {
     return (await findConversations(this.database, await this.ids(userId))).map(toInfo);
+  }
+
+  /** Each person's Messages badge. */
+  async badges(userIds: string[]): Promise<Map<string, number>> {
+    const badges = new Map<string, number>();
+    for (const { userId, standing } of await this.database.snapshot((db) => findStandings(db, { userIds }))) {
+      badges.set(userId, (badges.get(userId) ?? 0) + badgeCount(standing));
+    }
+    return badges;
   }
 
   heads(userId: string): ReturnType<typeof findHeads> {

@@ -108,6 +108,17 @@ export function findMembers({ sql }: Handle, conversationId: string): Promise<Me
     .execute();
 }
 
+export function findSeats(
+  { sql }: Handle,
+  conversationId: string,
+): Promise<Pick<MembershipRow, 'userId' | 'notify' | 'readSeq'>[]> {
+  return sql
+    .selectFrom('memberships')
+    .select(['userId', 'notify', 'readSeq'])
+    .where('conversationId', '=', conversationId)
+    .execute();
+}
+
 export function insertMemberships(tx: Transaction, rows: MembershipRow[]): Promise<void> {
   return insertRows(tx, 'memberships', rows);
 }

@@ -143,7 +143,14 @@ export class Reading {
     if (threadsMoved) await updateMembership(tx, read, { lastReadAt });
     if (timelineMoved) await updateMembership(tx, read, { readSeq: toSeq, lastReadAt }, toSeq);
     if (!threadsMoved && !timelineMoved) return undefined;
-    return { conversationId, userId, threadId, fromSeq: threadId ? 0 : fromSeq, toSeq };
+    return {
+      conversationId,
+      userId,
+      threadId,
+      everything: readsThreads && !threadId,
+      fromSeq: threadId ? 0 : fromSeq,
+      toSeq,
+    };
   }
 
   /** Who is affected is decided in the snapshot that counts, so a mark that moves meanwhile is not missed. */

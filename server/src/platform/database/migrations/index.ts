@@ -6,6 +6,7 @@ import { createMessagingTables } from './0003-messaging';
 import { createPersonalTables } from './0004-personal';
 import { createFileTables } from './0005-files';
 import { createSearchTables } from './0006-search';
+import { createPushTables } from './0007-push';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -15,6 +16,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0004-personal': createPersonalTables,
   '0005-files': createFileTables,
   '0006-search': createSearchTables,
+  '0007-push': createPushTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {

@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { defaultPreferences } from '../accounts/models';
+import type { Message } from '../messaging/message';
+import { attention } from './attention';
+
+const me = { mentionIds: ['me'] };
+const everyone = { mentionsRoom: true };
+const reply = { threadId: 'root' };
+
+test.for<[string, object, string]>([
+  ['a message', {}, 'alert'],
+  ['my own', { message: { senderId: 'me' } }, 'silent'],
+  ['a system line', { message: { kind: 'system' } }, 'silent'],
+  ['what I am looking at', { message: me, looking: true }, 'silent'],
+  ['a message while I am active elsewhere', { activeElsewhere: true }, 'silent'],
+  ['the same, if I want it everywhere', { activeElsewhere: true, preferences: { quietElsewhere: false } }, 'alert'],
+  ['chatter in a room set to mentions', { notify: 'mentions' }, 'silent'],
+  ['a mention there', { notify: 'mentions', message: me }, 'alert'],
+  ['@room there', { notify: 'mentions', message: everyone }, 'alert'],
+  [
+    '@room, if I ignore it',
+    { notify: 'mentions', message: everyone, preferences: { alertRoomMentions: false } },
+    'silent',
+  ],
+  ['a mention in a room that is off', { notify: 'off', message: me }, 'silent'],
+  ['a reply that I do not follow', { message: { ...reply, ...everyone } }, 'silent'],
+  ['a reply that I follow', { message: reply, following: true }, 'alert'],
+  ['the same, with threads off', { message: reply, following: true, preferences: { alertThreads: false } }, 'silent'],
+  ['a reply also sent to the room', { message: { ...reply, alsoToRoom: true } }, 'alert'],
+  ['chatter, if I want only what is for me', { preferences: { alertFor: 'direct' } }, 'silent'],
+  ['a direct message then', { direct: true, preferences: { alertFor: 'direct' } }, 'alert'],
+  ['a mention, if I want nothing', { message: me, preferences: { alertFor: 'nothing' } }, 'silent'],
+  ['an edit', { before: {} }, 'silent'],
+  ['an edit that newly mentions me', { before: {}, message: me }, 'alert'],
+  ['an edit that still mentions me', { before: me, message: me }, 'silent'],
+  [
+    'my reminder, whatever else',
+    { type: 'reminder', activeElsewhere: true, preferences: { alertFor: 'nothing' } },
+    'alert',
+  ],
+])('%s', ([, given, expected]) => {
+  const { message, preferences, ...rest } = given as { message?: object; preferences?: object };
+  const person = { id: 'me', preferences: { ...defaultPreferences, ...preferences } };
+  const usual = {
+    type: 'message',
+    notify: 'all',
+    direct: false,
+    following: false,
+    looking: false,
+    activeElsewhere: false,
+  } as const;
+  const situation = {
+    ...usual,
+    ...rest,
+    message: { senderId: 'ana', kind: 'text', threadId: null, ...message } as Message,
+  };
+  expect(attention(person, situation, situation)).toBe(expected);
+});

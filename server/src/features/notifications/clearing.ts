@@ -1,0 +1,51 @@
+import type { Transaction } from '../../platform/database/database';
+import type { JobKind } from '../../platform/jobs';
+import type { Platform } from '../../platform/platform';
+import type { Messaging, ReadStep } from '../messaging';
+import { deleteShownAlerts, findShownAlerts, findTargets } from './store';
+import type { ShownAlertRow } from './tables';
+import type { Targets } from './targets';
+
+type Cleared = Pick<ShownAlertRow, 'userId' | 'tag'>;
+
+function covers(step: ReadStep, alert: ShownAlertRow): boolean {
+  if (step.userId !== alert.userId || step.conversationId !== alert.conversationId || step.toSeq < alert.seq)
+    return false;
+  return step.everything || alert.tag === (step.threadId ?? step.conversationId);
+}
+
+/** Takes an alert off a person's phones once they have read it elsewhere. Phones may drop such a push, so it is tried once. */
+export class Clearing {
+  private readonly job: JobKind<Cleared>;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly messaging: Messaging,
+    private readonly targets: Targets,
+  ) {
+    this.job = platform.jobs.define('push-clear', (cleared: Cleared) => this.send(cleared));
+    messaging.signals.read.listen((tx, steps) => this.follow(tx, steps));
+  }
+
+  private async follow(tx: Transaction, steps: ReadStep[]): Promise<void> {
+    const shown = await findShownAlerts(
+      tx,
+      steps.map(({ userId }) => userId),
+    );
+    const read = shown.filter((alert) => steps.some((step) => covers(step, alert)));
+    if (read.length === 0) return;
+    await deleteShownAlerts(
+      tx,
+      read.map(({ userId, tag }) => [userId, tag]),
+    );
+    for (const { userId, tag } of read) await this.job.schedule(tx, { userId, tag });
+  }
+
+  private async send({ userId, tag }: Cleared): Promise<void> {
+    const phones = (await findTargets(this.platform.database, 'userId', [userId])).filter(
+      ({ service }) => service !== 'web',
+    );
+    const badge = (await this.messaging.listing.badges([userId])).get(userId) ?? 0;
+    await Promise.all(phones.map((phone) => this.targets.send(phone, { type: 'clear', tag, badge })));
+  }
+}

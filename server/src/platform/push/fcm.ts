@@ -1,0 +1,82 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { messageChannel, parseInput, type PushNote } from '@bpc/protocol';
+import { SignJWT } from 'jose';
+import * as z from 'zod';
+import { type Clock, hour, minute } from '../clock';
+import type { FcmSettings } from '../config';
+import { Credential } from './credential';
+import { answerTimeoutMs, outcomeOf, pushLifeSeconds, type PushOutcome, type PushSender } from './sender';
+
+const serviceAccountSchema = z.object({
+  project_id: z.string(),
+  client_email: z.string(),
+  private_key: z.string(),
+  token_uri: z.url(),
+});
+
+interface FcmError {
+  error?: { status?: string; details?: { errorCode?: string; fieldViolations?: { field: string }[] }[] };
+}
+
+/** Data alone, under the keys from which expo-notifications draws a notification. With no title, it draws none. */
+function toData(note: PushNote): Record<string, string> {
+  const body = JSON.stringify(note);
+  return note.type === 'alert'
+    ? { title: note.title, message: note.body, tag: note.tag, channelId: messageChannel, body }
+    : { body };
+}
+
+/** Google's push gateway, by its HTTP v1 interface and a service account. */
+export class Fcm implements PushSender<'fcm'> {
+  private readonly account: z.infer<typeof serviceAccountSchema>;
+  private readonly credential: Credential;
+
+  constructor(
+    private readonly settings: FcmSettings,
+    private readonly clock: Clock,
+  ) {
+    this.account = parseInput(serviceAccountSchema, JSON.parse(readFileSync(settings.keyFile, 'utf8')));
+    const key = createPrivateKey(this.account.private_key);
+    this.credential = new Credential(clock, 50 * minute, () => this.signIn(key));
+  }
+
+  async send({ token }: { token: string }, note: PushNote): Promise<PushOutcome> {
+    const android = { priority: note.type === 'alert' ? 'HIGH' : 'NORMAL', ttl: `${pushLifeSeconds}s` };
+    const response = await fetch(`${this.settings.url}/v1/projects/${this.account.project_id}/messages:send`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${await this.credential.get()}`, 'content-type': 'application/json' },
+      body: JSON.stringify({ message: { token, data: toData(note), android } }),
+      signal: AbortSignal.timeout(answerTimeoutMs),
+    });
+    const { status = '', details = [] } = ((await response.json()) as FcmError).error ?? {};
+    const isDead = details.some(
+      ({ errorCode = '', fieldViolations = [] }) =>
+        ['UNREGISTERED', 'SENDER_ID_MISMATCH'].includes(errorCode) ||
+        fieldViolations.some(({ field }) => field === 'message.token'),
+    );
+    if (isDead) return { result: 'gone' };
+    if (response.status !== 401) return outcomeOf(response.status, status, response.headers.get('retry-after'));
+    this.credential.forget();
+    return { result: 'retry', reason: status };
+  }
+
+  private async signIn(key: KeyObject): Promise<string> {
+    const { client_email: issuer, token_uri: url } = this.account;
+    const now = this.clock.now();
+    const assertion = await new SignJWT({ scope: 'https://www.googleapis.com/auth/firebase.messaging' })
+      .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
+      .setIssuer(issuer)
+      .setAudience(url)
+      .setIssuedAt(now)
+      .setExpirationTime(new Date(now.getTime() + hour))
+      .sign(key);
+    const response = await fetch(url, {
+      method: 'POST',
+      body: new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion }),
+      signal: AbortSignal.timeout(answerTimeoutMs),
+    });
+    if (!response.ok) throw new Error(`Google refused the service account (${response.status}).`);
+    return ((await response.json()) as { access_token: string }).access_token;
+  }
+}
