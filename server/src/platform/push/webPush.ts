@@ -22,9 +22,12 @@ export class WebPush implements PushSender<'web'> {
   }
 
   async send(target: Extract<PushTarget, { service: 'web' }>, note: PushNote): Promise<PushOutcome> {
-    const [{ default: webPush }, { guardedRequest }] = await Promise.all([import('web-push'), import('../outbound')]);
+    const [{ generateRequestDetails }, { guardedRequest }] = await Promise.all([
+      import('web-push'),
+      import('../outbound'),
+    ]);
     const { publicKey, privateKey, config } = this;
-    const { headers, body } = webPush.generateRequestDetails(target, JSON.stringify(note), {
+    const { headers, body } = generateRequestDetails(target, JSON.stringify(note), {
       vapidDetails: { subject: config.publicUrl.replace(/^http:/, 'https:'), publicKey, privateKey },
       TTL: pushLifeSeconds,
       urgency: 'high',
