@@ -11,7 +11,10 @@ import { apnsGateway, fcmGateway, type Gateway, type Reply, webGateway } from '.
 async function openWith(startGateway: (clock: Clock) => Promise<Gateway>, settings = {}) {
   const clock = new TestClock();
   const gateway = await startGateway(clock);
-  const office = await openOffice({ clock, settings: { ...gateway.settings, LOG_LEVEL: 'silent', ...settings } });
+  const office = await openOffice({
+    clock,
+    settings: { ...gateway.settings, LOG_LEVEL: 'silent', PUBLIC_URL: 'https://chat.example.com', ...settings },
+  });
   const phone = await office.server.addDevice(office.ben);
   await office.ana.call(routes.switchWebPush, { body: { on: true } });
   await phone.call(routes.setPushTarget, { body: gateway.target });
