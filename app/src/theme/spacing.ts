@@ -20,6 +20,7 @@ export const size = {
   dialog: 440,
   menu: 256,
   qrCode: 192,
+  fileCard: 304,
   composerInput: 168,
   collapsedMessage: 288,
   usualMessage: 64,
