@@ -61,7 +61,7 @@ test('search finds rooms, and people that I have no chat with', async ({ person,
   await search.fill('job 2041');
   await expect(listRow(page, 'Job \\d+')).toHaveText([/Job 2041/]);
   await search.fill('payroll');
-  await expect(page.getByText('No conversation or person matches “payroll”.')).toBeVisible();
+  await expect(page.getByText('Nothing found.')).toBeVisible();
   await search.fill('muller');
   await listRow(page, 'Zoë Müller').click();
   await expect(page.getByRole('heading', { name: 'Zoë Müller' })).toBeVisible();

@@ -7,19 +7,21 @@ import { momentName } from '@/utils/timeChoices';
 export interface MomentInputProps {
   label: string;
   value: Date;
+  /** Asks for a day alone, which may be past. */
+  dayOnly?: boolean;
   /** The date is invalid while a browser's field is incomplete. */
   onChange: (value: Date) => void;
 }
 
 /** The system's picker for a date and a time. Android asks for one and then the other. */
-export function MomentInput({ label, value, onChange }: MomentInputProps): ReactElement {
+export function MomentInput({ label, value, dayOnly, onChange }: MomentInputProps): ReactElement {
   const { scheme } = useTheme();
   const styles = useStyles();
   if (Platform.OS === 'ios') {
     return (
       <DateTimePicker
         aria-label={label}
-        mode="datetime"
+        mode={dayOnly ? 'date' : 'datetime'}
         display="spinner"
         themeVariant={scheme}
         value={value}
@@ -33,17 +35,18 @@ export function MomentInput({ label, value, onChange }: MomentInputProps): React
     DateTimePickerAndroid.open({
       mode: 'date',
       value,
-      minimumDate: new Date(),
-      onValueChange: (_, day) => askTime(day),
+      minimumDate: dayOnly ? undefined : new Date(),
+      onValueChange: (_, day) => (dayOnly ? onChange : askTime)(day),
     });
+  const shown = dayOnly ? value.toLocaleDateString() : momentName(value);
   return (
     <Pressable
       role="button"
-      aria-label={`${label}, ${momentName(value)}`}
+      aria-label={`${label}, ${shown}`}
       style={({ pressed }) => [styles.field, pressed && styles.pressed]}
       onPress={askDay}
     >
-      <Text style={styles.text}>{momentName(value)}</Text>
+      <Text style={styles.text}>{shown}</Text>
     </Pressable>
   );
 }

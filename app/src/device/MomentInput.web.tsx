@@ -4,16 +4,17 @@ import { useTheme } from '@/theme';
 import type { MomentInputProps } from './MomentInput';
 
 /** The browser's own field for a date and a time. */
-export function MomentInput({ label, value, onChange }: MomentInputProps): ReactElement {
+export function MomentInput({ label, value, dayOnly, onChange }: MomentInputProps): ReactElement {
   const { colors, typography, size, space, radius, line, scheme } = useTheme();
-  const [firstValue] = useState(() => lightFormat(value, "yyyy-MM-dd'T'HH:mm"));
+  const [firstValue] = useState(() => lightFormat(value, dayOnly ? 'yyyy-MM-dd' : "yyyy-MM-dd'T'HH:mm"));
   return (
     <input
       autoFocus
-      type="datetime-local"
+      type={dayOnly ? 'date' : 'datetime-local'}
       aria-label={label}
       defaultValue={firstValue}
-      onChange={({ target }) => onChange(new Date(target.value))}
+      // A day with no time would be read as UTC.
+      onChange={({ target }) => onChange(new Date(dayOnly ? `${target.value}T12:00` : target.value))}
       style={{
         fontFamily: typography.body.fontFamily,
         fontSize: typography.body.fontSize,

@@ -9,10 +9,11 @@ import { conversations } from './en/conversations';
 import { inbox } from './en/inbox';
 import { people } from './en/people';
 import { rooms } from './en/rooms';
+import { search } from './en/search';
 import { shell } from './en/shell';
 import { threads } from './en/threads';
 
-const en = { threads, common, actions, composer, account, shell, conversations, chat, people, rooms, inbox };
+const en = { threads, common, actions, composer, account, shell, conversations, chat, people, rooms, search, inbox };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

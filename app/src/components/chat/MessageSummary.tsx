@@ -25,6 +25,14 @@ interface MessageSummaryProps {
   where?: ((place: string) => string) | null;
   /** In place of the plain text, as for highlighted matches. */
   preview?: ReactNode;
+  /** What a screen reader hears in place of the plain text. */
+  spoken?: string;
+  /** Further lines under the text. */
+  details?: ReactNode;
+  /** The row's element, for a field that points at it. */
+  id?: string;
+  /** Reached by the arrow keys. */
+  current?: boolean;
   unread?: boolean;
   /** A control beside the row. */
   trailing?: ReactNode;
@@ -49,9 +57,11 @@ export function MessageSummary(props: MessageSummaryProps): ReactElement {
     <View style={styles.frame}>
       <View style={styles.beside}>
         <Touchable
-          aria-label={[name, unread && t('unread'), context, gist, time].filter(Boolean).join(', ')}
+          aria-label={[name, unread && t('unread'), context, props.spoken ?? gist, time].filter(Boolean).join(', ')}
           onPress={props.onPress}
-          style={styles.row}
+          id={props.id}
+          aria-current={props.current}
+          style={[styles.row, props.current && styles.current]}
         >
           <Avatar name={name} size="md" />
           <View style={styles.grow}>
@@ -72,6 +82,7 @@ export function MessageSummary(props: MessageSummaryProps): ReactElement {
             <Text variant="small" numberOfLines={2} style={styles.preview}>
               {props.preview ?? gist}
             </Text>
+            {props.details}
           </View>
         </Touchable>
         {trailing}
@@ -81,7 +92,7 @@ export function MessageSummary(props: MessageSummaryProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ size, space, radius, line }) => ({
+const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
   frame: { marginHorizontal: space.sm },
   beside: { flexDirection: 'row', alignItems: 'flex-start' },
   row: {
@@ -93,6 +104,7 @@ const useStyles = makeStyles(({ size, space, radius, line }) => ({
     borderRadius: radius.md,
     outlineOffset: -line.thick,
   },
+  current: { backgroundColor: colors.selected },
   grow: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   preview: { marginTop: space.xxs },

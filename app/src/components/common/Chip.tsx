@@ -35,6 +35,8 @@ const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
   target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.round },
   pill: {
     minHeight: size.compact,
+    minWidth: size.touch,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

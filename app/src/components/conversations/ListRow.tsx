@@ -5,10 +5,11 @@ import { makeStyles } from '@/theme';
 import { Touchable } from '../common/Touchable';
 
 interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
+  id?: string;
   leading: ReactNode;
   children: ReactNode;
   trailing?: ReactNode;
-  /** Open beside the list. */
+  /** Open beside the list, or reached by the arrow keys. */
   current?: boolean;
   disabled?: boolean;
   onPress: () => void;

@@ -1,23 +1,15 @@
-import { badgeCount, type Conversation, type Person } from '@bpc/protocol';
+import { badgeCount, type Conversation } from '@bpc/protocol';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useConversationTitle } from '../messaging/useConversationTitle';
-import { usePeople } from '../session/usePeople';
-import { useEngine, useMyId } from '../session/useWorkspace';
-import { byActivity, isUnstarted, partnerOf } from './listOrder';
-import { useNameSearch } from './useNameSearch';
-import { usePeopleSearch } from './usePeopleSearch';
+import { useEngine } from '../session/useWorkspace';
+import { byActivity, isUnstarted } from './listOrder';
 import { useIdsWithUnsentText } from './useUnsentText';
 
 export type ListItem = { id: string } & (
-  | { type: 'conversation' }
-  | { type: 'archiveHeading'; total: number; unread: number }
-  | { type: 'heading'; id: 'people' | 'archive' }
-  | { type: 'person'; person: Person }
+  { type: 'conversation' } | { type: 'archiveHeading'; total: number; unread: number }
 );
 
 interface ListChoices {
-  query: string;
   archiveOpen: boolean;
   unreadOnly: boolean;
   selectedId: string | undefined;
@@ -27,10 +19,6 @@ const favouritesFirst = (a: Conversation, b: Conversation): number =>
   Number(b.favourite) - Number(a.favourite) || byActivity(a, b);
 
 const rowOf = ({ id }: { id: string }): ListItem => ({ type: 'conversation', id });
-
-function under(heading: 'people' | 'archive', rows: ListItem[]): ListItem[] {
-  return rows.length > 0 ? [{ type: 'heading', id: heading }, ...rows] : [];
-}
 
 function archiveOf(rooms: Conversation[], open: boolean): ListItem[] {
   if (rooms.length === 0) return [];
@@ -49,32 +37,20 @@ function useKeptId(selected: Conversation | undefined, unreadOnly: boolean): str
 }
 
 /** The rows of the Messages list, or undefined until there is a list to show. */
-export function useListItems({ query, archiveOpen, unreadOnly, selectedId }: ListChoices): ListItem[] | undefined {
+export function useListItems({ archiveOpen, unreadOnly, selectedId }: ListChoices): ListItem[] | undefined {
   const { byId, loaded } = useStore(useEngine().conversations.store);
-  const people = usePeople();
-  const myId = useMyId();
   const unsentIds = useIdsWithUnsentText();
   const conversations = useMemo(() => [...byId.values()].sort(favouritesFirst), [byId]);
-  const everyone = useMemo(() => [...people.values()], [people]);
-  const matches = useNameSearch(conversations, useConversationTitle(), query);
-  const peopleMatches = usePeopleSearch(everyone, query);
   const keptId = useKeptId(byId.get(selectedId ?? ''), unreadOnly);
   if (!loaded) return undefined;
   if (unreadOnly) return conversations.filter(({ id, unreadCount }) => unreadCount > 0 || id === keptId).map(rowOf);
 
-  const active = matches.filter(({ archived }) => !archived);
-  const archived = matches.filter(({ archived }) => archived);
-  if (!query.trim()) {
-    const written = new Set(unsentIds.flat());
-    const inUse = active.filter(
-      (chat) => !isUnstarted(chat) || chat.favourite || chat.id === selectedId || written.has(chat.id),
-    );
-    const gone = [...written].filter((id) => !byId.has(id)).map((id) => rowOf({ id }));
-    return [...gone, ...inUse.map(rowOf), ...archiveOf(archived, archiveOpen)];
-  }
-  const partners = new Set(conversations.flatMap((conversation) => partnerOf(conversation, myId)));
-  const others = peopleMatches
-    .filter(({ id }) => !partners.has(id))
-    .map((person): ListItem => ({ type: 'person', id: person.id, person }));
-  return [...active.map(rowOf), ...under('people', others), ...under('archive', archived.map(rowOf))];
+  const active = conversations.filter(({ archived }) => !archived);
+  const archived = conversations.filter(({ archived }) => archived);
+  const written = new Set(unsentIds.flat());
+  const inUse = active.filter(
+    (chat) => !isUnstarted(chat) || chat.favourite || chat.id === selectedId || written.has(chat.id),
+  );
+  const gone = [...written].filter((id) => !byId.has(id)).map((id) => rowOf({ id }));
+  return [...gone, ...inUse.map(rowOf), ...archiveOf(archived, archiveOpen)];
 }

@@ -10,6 +10,7 @@ interface ShortcutGroup {
 
 const moving = [
   ['switcher', 'Mod+K'],
+  ['search', 'Mod+F'],
   ['step', 'Alt+↑ ↓'],
   ['stepUnread', 'Alt+Shift+↑ ↓'],
   ['rowMenu', '.'],

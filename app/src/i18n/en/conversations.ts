@@ -9,7 +9,6 @@ export const conversations = {
     pick: 'Choose a conversation, or start a new one.',
     noMatch: 'No conversation or person matches “{{query}}”.',
     archived: 'Archived ({{total}})',
-    archive: 'Archived',
     people: 'People',
     gone: 'Unavailable conversation',
     unread: '{{count}} unread',

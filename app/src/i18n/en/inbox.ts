@@ -61,6 +61,7 @@ export const inbox = {
     groups: { moving: 'Getting around', writing: 'Writing' },
     actions: {
       switcher: 'Go to a room or a person',
+      search: 'Search the open conversation',
       step: 'Previous or next conversation',
       stepUnread: 'Previous or next unread one',
       rowMenu: 'Menu of the focused conversation',

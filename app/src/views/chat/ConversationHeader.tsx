@@ -7,6 +7,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
 import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
+import { useStartSearch } from '@/hooks/search/useStartSearch';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { usePageTitle } from '@/hooks/shell/usePageTitle';
@@ -18,10 +19,11 @@ interface ConversationHeaderProps {
   onBack?: () => void;
 }
 
-/** Names a conversation, and leads to its pinned messages, its settings and the person it is with. */
+/** Names a conversation, and leads to its pinned messages, its search, its settings and the person it is with. */
 export function ConversationHeader({ conversation, onBack }: ConversationHeaderProps): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'search']);
   const goTo = useGoTo();
+  const startSearch = useStartSearch();
   const myId = useMyId();
   const title = useConversationTitle()(conversation);
   usePageTitle(title);
@@ -53,6 +55,7 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
         actions={
           <>
             {onePerson && pins && <IconButton icon="pin-outline" {...pins} />}
+            <IconButton icon="search-outline" label={t('search:inConversation')} onPress={() => startSearch(id)} />
             <IconButton
               icon="information-circle-outline"
               label={t(kind === 'room' ? 'roomSettings' : 'chatSettings')}

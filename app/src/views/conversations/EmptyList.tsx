@@ -7,19 +7,17 @@ import { useGoTo } from '@/hooks/shell/useGoTo';
 
 interface EmptyListProps {
   loaded: boolean;
-  query: string;
   unreadOnly: boolean;
 }
 
 /** Says why the Messages list has no rows. */
-export function EmptyList({ loaded, query, unreadOnly }: EmptyListProps): ReactElement {
+export function EmptyList({ loaded, unreadOnly }: EmptyListProps): ReactElement {
   const { t } = useTranslation('conversations');
   const goTo = useGoTo();
   const offline = useOffline();
   if (!loaded) {
     return offline ? <EmptyState icon="cloud-offline-outline" message={t('list.waiting')} /> : <LoadingState />;
   }
-  if (query) return <EmptyState icon="search-outline" message={t('list.noMatch', { query })} />;
   if (unreadOnly) return <EmptyState icon="checkmark-done-outline" message={t('list.allRead')} />;
   return (
     <EmptyState

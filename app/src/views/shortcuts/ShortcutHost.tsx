@@ -4,6 +4,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { ShortcutList } from '@/components/shortcuts/ShortcutList';
 import type { Stroke } from '@/device/keys';
 import { useChatWith } from '@/hooks/conversations/useChatWith';
+import { useSearchShortcut } from '@/hooks/search/useStartSearch';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useStrokes } from '@/hooks/shortcuts/useStrokes';
 import type { SwitcherTarget } from '@/hooks/shortcuts/useSwitcherTargets';
@@ -30,6 +31,7 @@ export function ShortcutHost(): ReactElement | null {
     (conversation ? openConversation : chatWith)(id);
   };
 
+  useSearchShortcut();
   useEffect(() => close, []);
   useStrokes((stroke) => {
     const wanted = sheetFor(stroke);
