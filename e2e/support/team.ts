@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { routes, type Tokens } from '@bpc/protocol';
+import { type Attachment, routes, type Tokens } from '@bpc/protocol';
 import {
   type APIRequestContext,
   type BrowserContext,
@@ -120,7 +120,16 @@ export class Team {
     const { accessToken } = await getTokens(http);
     const domain = new URL(this.server.url).hostname;
     const cookies = (await http.storageState()).cookies.map((cookie) => ({ ...cookie, domain }));
-    return { api: apiCaller(http, accessToken), cookies };
+    const upload = async (name: string, buffer: Buffer): Promise<Attachment> => {
+      const response = await http.post(routes.uploadAttachment.path, {
+        params: { name },
+        multipart: { file: { name, buffer, mimeType: 'application/octet-stream' } },
+        headers: { authorization: `Bearer ${accessToken}` },
+        failOnStatusCode: true,
+      });
+      return response.json();
+    };
+    return { api: apiCaller(http, accessToken), upload, cookies };
   }
 
   private async openApp({ cookies, ...account }: Account & Session, options?: BrowserContextOptions) {
