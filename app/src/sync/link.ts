@@ -133,7 +133,8 @@ export class Link {
     socket.on('disconnect', () => this.drop());
     // A connection that closes before it has opened raises no error until the time limit.
     socket.io.engine.once('close', () => {
-      if (socket === this.socket) this.drop();
+      // A refusal closes the connection first, and gives its reason just after.
+      queueMicrotask(() => socket === this.socket && this.drop());
     });
   }
 
