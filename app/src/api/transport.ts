@@ -8,6 +8,12 @@ const timeoutMs = 15_000;
 export type Arguments<R extends Route> =
   object extends RouteInput<R> ? [input?: RouteInput<R>] : [input: RouteInput<R>];
 
+/** The error that an unsuccessful answer stands for. */
+export function failureOf(answer: { error?: unknown } | undefined): Error {
+  const { data: problem } = problemSchema.safeParse(answer?.error);
+  return problem ? new Refusal(problem.code, problem.message, problem.retryAfterMs) : new Unreachable();
+}
+
 /** Requests to one server. Every failure comes out as a `Refusal` or as `Unreachable`. */
 export class Transport {
   private readonly http: AxiosInstance;
@@ -36,7 +42,6 @@ export class Transport {
     // A captive portal answers 200 too, with a page.
     const answered = !route.response || typeof response.data === 'object';
     if (response.status < 300 && answered) return response.data as RouteAnswer<R>;
-    const { data: problem } = problemSchema.safeParse(response.data?.error);
-    throw problem ? new Refusal(problem.code, problem.message, problem.retryAfterMs) : new Unreachable();
+    throw failureOf(response.data);
   }
 }

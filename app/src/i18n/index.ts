@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account } from './en/account';
 import { actions } from './en/actions';
+import { attaching } from './en/attaching';
 import { chat } from './en/chat';
 import { common } from './en/common';
 import { composer } from './en/composer';
@@ -13,7 +14,21 @@ import { search } from './en/search';
 import { shell } from './en/shell';
 import { threads } from './en/threads';
 
-const en = { threads, common, actions, composer, account, shell, conversations, chat, people, rooms, search, inbox };
+const en = {
+  attaching,
+  threads,
+  common,
+  actions,
+  composer,
+  account,
+  shell,
+  conversations,
+  chat,
+  people,
+  rooms,
+  search,
+  inbox,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,6 @@
 import type { Quote } from '@bpc/protocol';
 import { create } from 'zustand';
+import type { RefusedFile } from '@/utils/fileShelf';
 import { useSession } from './sessionStore';
 
 /** What a composer is doing besides holding its draft. */
@@ -8,6 +9,7 @@ export interface ComposerMode {
   edit?: { messageId: string; original: string; body: string };
   quote?: Quote;
   alsoToRoom?: boolean;
+  refusedFiles?: RefusedFile[];
   /** The composer has yet to take the focus for its new job. */
   summoned?: boolean;
 }

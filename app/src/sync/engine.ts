@@ -1,12 +1,15 @@
 import type { Message } from '@bpc/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/client';
+import type { FileShelf } from '@/utils/fileShelf';
 import { type KeyValueStore, scoped } from '@/utils/keyValueStore';
 import type { Tabs } from '@/utils/tabs';
 import { Cache } from './cache';
 import { ConversationBook } from './conversations/conversationBook';
 import { ReadMarks } from './conversations/readMarks';
 import { Drafts } from './drafts';
+import { Trays } from './files/trays';
+import { Uploads } from './files/uploads';
 import { Histories } from './history/histories';
 import { Link } from './link';
 import { createDelivery } from './outbox/delivery';
@@ -20,6 +23,7 @@ export interface EngineParts {
   userId: string;
   /** This person's part of the device's storage, for this server. */
   storage: KeyValueStore;
+  shelf: FileShelf;
   tabs: Tabs;
 }
 
@@ -37,12 +41,14 @@ export class SyncEngine {
   readonly histories: Histories;
   readonly outbox: Outbox;
   readonly drafts: Drafts;
+  readonly uploads: Uploads;
+  readonly trays: Trays;
   /** True from connecting until what was missed meanwhile is in. */
   readonly catchingUp = createStore<boolean>(() => false);
   private epoch?: string;
   private checkTimer?: ReturnType<typeof setInterval>;
 
-  constructor({ api, userId, storage, tabs }: EngineParts) {
+  constructor({ api, userId, storage, shelf, tabs }: EngineParts) {
     const unsentWork = <Value>(name: string): SharedRecords<Value> =>
       new SharedRecords(this.cache.givingWayTo(scoped(storage, name)), tabs, `${userId}/${name}`);
     this.userId = userId;
@@ -53,7 +59,10 @@ export class SyncEngine {
     this.conversations = new ConversationBook(api, this.cache, userId, (work) => this.inBackground(work));
     this.readMarks = new ReadMarks(api, this.link, this.conversations);
     this.histories = new Histories(api, this.cache);
-    this.outbox = new Outbox(unsentWork('outbox'), this.link, tabs, createDelivery(api, this.link, this.histories));
+    this.uploads = new Uploads(unsentWork('uploads'), shelf, api, this.link, tabs);
+    const deliver = createDelivery(api, this.link, this.histories, this.uploads);
+    this.outbox = new Outbox(unsentWork('outbox'), this.link, tabs, deliver);
+    this.trays = new Trays(unsentWork('trays'), this.outbox.records, this.uploads);
     this.drafts = new Drafts(unsentWork('drafts'), api);
     this.listen();
   }
@@ -66,7 +75,10 @@ export class SyncEngine {
       this.histories.open(),
       this.outbox.records.open(),
       this.drafts.records.open(),
+      this.trays.records.open(),
+      this.uploads.open(),
     ]);
+    this.trays.start();
     this.link.start();
     this.checkTimer = setInterval(() => void this.check(), checkEveryMs);
   }
@@ -77,6 +89,8 @@ export class SyncEngine {
     this.outbox.endPauses();
     this.outbox.records.close();
     this.drafts.close();
+    this.trays.records.close();
+    this.uploads.close();
     await this.cache.close();
   }
 

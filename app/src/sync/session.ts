@@ -1,5 +1,6 @@
 import type { Tokens } from '@bpc/protocol';
 import { isInFront, onFrontChange, onNetworkChange } from '@/device/activity';
+import { openShelf } from '@/device/fileShelf';
 import { servingOrigin } from '@/device/servingOrigin';
 import { storage } from '@/device/storage';
 import { tabs } from '@/device/tabs';
@@ -8,7 +9,7 @@ import { useSession } from '@/stores/sessionStore';
 import { SessionKeeper } from './sessionKeeper';
 
 /** This device's session, on its real storage. */
-export const session = new SessionKeeper({ storage, tabs, vault: tokenVault });
+export const session = new SessionKeeper({ storage, openShelf, tabs, vault: tokenVault });
 
 session.store.subscribe(({ workspace, serverUrl, endedBecause }) => {
   const phase = workspace ? 'signedIn' : workspace === null ? 'signedOut' : 'starting';

@@ -2,6 +2,7 @@ import type { Tokens } from '@bpc/protocol';
 import type { QueryClient } from '@tanstack/react-query';
 import { ApiClient, type SessionEnd, type TokenVault } from '@/api/client';
 import { Transport } from '@/api/transport';
+import type { FileShelf } from '@/utils/fileShelf';
 import { clearAll, type KeyValueStore, scoped } from '@/utils/keyValueStore';
 import type { Tabs } from '@/utils/tabs';
 import { SyncEngine } from './engine';
@@ -14,6 +15,7 @@ export interface Account {
 
 export interface DeviceParts {
   storage: KeyValueStore;
+  openShelf: (userId: string) => FileShelf;
   vault: TokenVault;
   tabs: Tabs;
 }
@@ -24,13 +26,13 @@ export interface Workspace {
   api: ApiClient;
   engine: SyncEngine;
   queries: QueryClient;
-  /** `wipe` removes all of the person's data. Without it, their outbox and drafts wait for their next sign-in. */
+  /** `wipe` removes all of the person's data. Without it, their outbox, drafts and files wait for their next sign-in. */
   close(wipe: boolean): Promise<void>;
 }
 
 export async function openWorkspace(
   account: Account,
-  { storage: deviceStorage, vault, tabs }: DeviceParts,
+  { storage: deviceStorage, openShelf, vault, tabs }: DeviceParts,
   onSessionEnd: (reason: SessionEnd) => void,
   tokens?: Tokens,
 ): Promise<Workspace> {
@@ -38,7 +40,8 @@ export async function openWorkspace(
   const storage = scoped(deviceStorage, `${encodeURIComponent(serverUrl)}/${userId}`);
   const api = new ApiClient({ transport: new Transport(serverUrl), vault, tabs, userId, onSessionEnd });
   if (tokens) await api.adopt(tokens);
-  const engine = new SyncEngine({ api, userId, storage, tabs });
+  const shelf = openShelf(userId);
+  const engine = new SyncEngine({ api, userId, storage, shelf, tabs });
   const queries = await openQueries(engine);
   await engine.start();
   return {
@@ -51,6 +54,7 @@ export async function openWorkspace(
       await engine.stop();
       queries.clear();
       await clearAll(wipe ? storage : engine.cache.store);
+      if (wipe) await engine.uploads.wipe();
     },
   };
 }

@@ -3,7 +3,8 @@ import type { Place } from '@/sync/drafts';
 import type { MessageContent } from '@/sync/outbox/entry';
 import { SessionKeeper } from '@/sync/sessionKeeper';
 import { Timeline } from '@/sync/timeline';
-import type { KeyValueStore } from '@/utils/keyValueStore';
+import { blobShelf } from '@/utils/blobShelf';
+import { type KeyValueStore, scoped } from '@/utils/keyValueStore';
 import type { Tabs } from '@/utils/tabs';
 import { Network } from './network';
 
@@ -12,6 +13,8 @@ export class Device {
   readonly disk = new Map<string, string>();
   /** How many characters the disk holds. */
   capacity = Infinity;
+  /** The bytes of unsent files. */
+  readonly blobs = new Map<string, Blob>();
   refreshToken?: string;
   private readonly apps = new Set<App>();
   private readonly locks = new Map<string, Promise<unknown>>();
@@ -34,7 +37,9 @@ export class Device {
       read: async () => this.refreshToken,
       write: async (token?: string) => void (this.refreshToken = token),
     };
-    const app: App = new App(this, new SessionKeeper({ storage: this.storage(), vault, tabs: this.tabs(tab) }), () => {
+    const openShelf = (userId: string) => blobShelf(scoped(this.blobStorage(), userId));
+    const parts = { storage: this.storage(), openShelf, vault, tabs: this.tabs(tab) };
+    const app: App = new App(this, new SessionKeeper(parts), () => {
       this.apps.delete(app);
       for (const entry of this.listeners) if (entry.tab === tab) this.listeners.delete(entry);
     });
@@ -59,6 +64,18 @@ export class Device {
       },
       remove: async (keys) => keys.forEach((key) => this.disk.delete(key)),
       keys: async () => [...this.disk.keys()],
+    };
+  }
+
+  private blobStorage(): KeyValueStore {
+    return {
+      get: async (key) => this.blobs.get(key) as never,
+      set: async (key, blob) => {
+        if (this.used + (blob as Blob).size > this.capacity) throw new Error('The disk is full.');
+        this.blobs.set(key, blob as Blob);
+      },
+      remove: async (keys) => keys.forEach((key) => this.blobs.delete(key)),
+      keys: async () => [...this.blobs.keys()],
     };
   }
 

@@ -7,6 +7,7 @@ import { useTimelineScope } from '@/hooks/chat/useTimelineScope';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { makeStyles } from '@/theme';
 import { ActionableRow } from '../actions/ActionableRow';
+import { UnsentFiles } from '../attaching/UnsentFiles';
 import { SeenBy } from '../presence/SeenBy';
 import { Column } from './Column';
 import { DayDivider } from './DayDivider';
@@ -56,6 +57,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             {threadId && !scope.place.threadId && <ThreadOrigin rootId={threadId} />}
             {quote && !forwarded && <MessageQuote quote={quote} forwarded={false} />}
             {(deleted || !isBlank(body)) && <MessageBody body={body} deleted={deleted} inBubble={mine} />}
+            {message.unsent && <UnsentFiles entry={message.unsent} />}
             {forwarded && <MessageQuote quote={quote} forwarded />}
             {reactions?.length || replies?.count ? <MessageResponses subject={subject} mine={mine} /> : null}
             <MessageFooter message={message} showTime={mine && closesGroup} />

@@ -5,6 +5,7 @@ import { notifyFailure } from '@/api/describeFailure';
 import { Unreachable } from '@/api/failure';
 import { changeMode, modeOf } from '@/stores/composerStore';
 import { type Place, placeKey } from '@/sync/drafts';
+import type { KeptFile } from '@/sync/files/keptFile';
 import type { MessageContent } from '@/sync/outbox/entry';
 import { notify } from '@/utils/notify';
 import { momentName } from '@/utils/timeChoices';
@@ -21,7 +22,8 @@ interface ComposerState extends BodySource {
   schedule: (sendAt: string) => void;
 }
 
-export const isSendable = (body: string): boolean => !isBlank(body) && bodyLength(body) <= limits.messageLength;
+export const isSendable = (body: string, fileCount = 0): boolean =>
+  (fileCount > 0 || !isBlank(body)) && bodyLength(body) <= limits.messageLength;
 
 /** What was typed around a part that has been sent. */
 function without(text: string, sent: string): string {
@@ -29,11 +31,11 @@ function without(text: string, sent: string): string {
   return text.endsWith(sent) ? text.slice(0, -sent.length) : text;
 }
 
-/** A place's draft. Text leaves it only once the outbox has stored it, or the server has scheduled it. */
+/** A place's draft. Text and files leave it only once the outbox has stored them, or the server has scheduled them. */
 export function useComposer(place: Place, onSent: (body: string) => void): ComposerState {
   const { t } = useTranslation('composer');
   const api = useApi();
-  const { drafts, outbox } = useEngine();
+  const { drafts, outbox, trays, uploads } = useEngine();
   const label = useReferenceLabel();
   const signalTyping = useTypingSignal(place);
   const refetchScheduled = useRefetchScheduled();
@@ -41,29 +43,40 @@ export function useComposer(place: Place, onSent: (body: string) => void): Compo
   const key = placeKey(place);
   // The parts of the draft that are being handed over right now. Another Enter must not send them again.
   const leaving = useRef<string[]>([]);
+  const leavingFiles = useRef(new Set<string>());
   const read = (): string => drafts.get(place)?.body ?? '';
 
   function store(body: string): void {
     drafts.set({ ...place, body }).catch(() => notify(t('draftNotStored'), 'error'));
   }
 
-  async function handOver(take: (content: MessageContent) => Promise<unknown>): Promise<string | undefined> {
+  async function handOver(
+    take: (content: MessageContent, files: KeptFile[]) => Promise<unknown>,
+  ): Promise<string | undefined> {
     const part = leaving.current.reduce(without, read());
     const body = settledBody(part, label);
-    if (!isSendable(body)) return undefined;
+    const files = trays
+      .at(place)
+      .filter(({ id }) => !leavingFiles.current.has(id))
+      // A message that is taken back can overfill the tray. The rest waits for the next one.
+      .slice(0, limits.attachmentsPerMessage);
+    if (!isSendable(body, files.length)) return undefined;
     const { quote, alsoToRoom } = modeOf(key);
     leaving.current.push(part);
+    for (const { id } of files) leavingFiles.current.add(id);
     try {
-      const taking = take({ body, attachmentIds: [], threadId, alsoToRoom, quoteId: quote?.id });
-      changeMode(key, { quote: undefined, alsoToRoom: undefined });
+      const taking = take({ body, attachmentIds: [], threadId, alsoToRoom, quoteId: quote?.id }, files);
+      changeMode(key, { quote: undefined, alsoToRoom: undefined, refusedFiles: undefined });
       await taking;
       store(without(read(), part));
+      void trays.remove(files);
       return body;
     } catch (error) {
       changeMode(key, { quote, alsoToRoom });
       throw error;
     } finally {
       leaving.current.splice(leaving.current.indexOf(part), 1);
+      for (const { id } of files) leavingFiles.current.delete(id);
     }
   }
 
@@ -75,16 +88,22 @@ export function useComposer(place: Place, onSent: (body: string) => void): Compo
       if (body) signalTyping();
     },
     send() {
-      handOver((content) => outbox.add(conversationId, { type: 'send', content, quote: modeOf(key).quote })).then(
-        (body) => body && onSent(body),
+      handOver((content, files) =>
+        outbox.add(conversationId, { type: 'send', content, files, quote: modeOf(key).quote }),
+      ).then(
+        (body) => body !== undefined && onSent(body),
         () => notify(t('notQueued'), 'error'),
       );
     },
     schedule(sendAt) {
       const params = { id: conversationId };
-      handOver((content) => api.call(routes.scheduleMessage, { params, body: { ...content, sendAt } })).then(
+      handOver((content, files) =>
+        uploads.whenUploaded(files, (attachmentIds) =>
+          api.call(routes.scheduleMessage, { params, body: { ...content, attachmentIds, sendAt } }),
+        ),
+      ).then(
         (body) => {
-          if (body) notify(t('later.done', { time: momentName(sendAt) }));
+          if (body !== undefined) notify(t('later.done', { time: momentName(sendAt) }));
           return refetchScheduled();
         },
         (error) => (error instanceof Unreachable ? notify(t('later.offline'), 'error') : notifyFailure(error)),

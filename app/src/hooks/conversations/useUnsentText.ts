@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import type { OutboxEntry } from '@/sync/outbox/entry';
+import type { KeptFile } from '@/sync/files/keptFile';
+import { filesOfEntry, type OutboxEntry } from '@/sync/outbox/entry';
+import { useTray } from '../attaching/useTray';
 import { useEngine } from '../session/useWorkspace';
 
 export interface UnsentText {
@@ -10,14 +12,18 @@ export interface UnsentText {
   threadId?: string;
 }
 
-function textOf({ action }: OutboxEntry): string | undefined {
-  if (action.type === 'send') return action.content.body;
+const namesOf = (files: KeptFile[]): string => files.map(({ name }) => name).join(', ');
+
+function textOf(entry: OutboxEntry): string | undefined {
+  const { action } = entry;
+  if (action.type === 'send') return action.content.body || namesOf(filesOfEntry(entry));
   return action.type === 'edit' ? action.body : undefined;
 }
 
 /** What I wrote in a conversation and the server does not have: a failure first, then the queue, then a draft. */
 export function useUnsentText(conversationId: string): UnsentText | undefined {
   const { outbox, drafts } = useEngine();
+  const attached = useTray({ conversationId });
   const queued = useStore(outbox.records.store, () => {
     const entries = outbox.entries(conversationId).reverse();
     return entries.find(({ failure }) => failure) ?? entries.find(({ action }) => action.type === 'send');
@@ -27,6 +33,7 @@ export function useUnsentText(conversationId: string): UnsentText | undefined {
     return held.find(({ threadId }) => !threadId) ?? held[0];
   });
   if (queued) return { state: queued.failure ? 'failed' : 'pending', body: textOf(queued) ?? '' };
+  if (!draft && attached.length > 0) return { state: 'draft', body: namesOf(attached) };
   return draft && { state: 'draft', body: draft.body, threadId: draft.threadId ?? undefined };
 }
 

@@ -1,5 +1,6 @@
 import { type Message, routes } from '@bpc/protocol';
 import type { ApiClient } from '@/api/client';
+import type { Uploads } from '../files/uploads';
 import type { Histories } from '../history/histories';
 import type { Link } from '../link';
 import type { Action, OutboxEntry } from './entry';
@@ -17,6 +18,7 @@ export function createDelivery(
   api: ApiClient,
   link: Link,
   histories: Histories,
+  uploads: Uploads,
 ): (entry: OutboxEntry) => Promise<void> {
   return async ({ id, conversationId, action }) => {
     const keeper = histories.peek(conversationId);
@@ -24,7 +26,11 @@ export function createDelivery(
       await (keeper ? keeper.mergeAnswer(() => change(api, action)) : change(api, action));
       return;
     }
-    await link.ask('message:send', { ...action.content, conversationId, clientId: id });
+    const { content, files = [] } = action;
+    await uploads.whenUploaded(files, (uploaded) => {
+      const attachmentIds = [...content.attachmentIds, ...uploaded];
+      return link.ask('message:send', { ...content, attachmentIds, conversationId, clientId: id });
+    });
     if (keeper && !keeper.history.all().some(({ clientId }) => clientId === id)) await keeper.catchUp();
   };
 }

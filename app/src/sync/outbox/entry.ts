@@ -1,10 +1,11 @@
 import { type Message, type Problem, type Quote, type SendMessage, withReaction } from '@bpc/protocol';
+import type { KeptFile } from '../files/keptFile';
 
 export type MessageContent = Omit<SendMessage, 'conversationId' | 'clientId'>;
 
 export type Action =
   /** `quote` is how the quoted message looks until the server has its own copy. */
-  | { type: 'send'; content: MessageContent; quote?: Quote }
+  | { type: 'send'; content: MessageContent; quote?: Quote; files?: KeptFile[] }
   | { type: 'edit'; messageId: string; body: string }
   | { type: 'delete'; messageId: string }
   | { type: 'react'; messageId: string; emoji: string; on: boolean };
@@ -27,6 +28,8 @@ export interface ShownMessage extends Omit<Message, 'state'> {
   /** The outbox entry that a pending or failed state belongs to, for Retry and Discard. */
   unsent?: OutboxEntry;
 }
+
+export const filesOfEntry = ({ action }: OutboxEntry): KeptFile[] => (action.type === 'send' && action.files) || [];
 
 const stateOf = (entry: OutboxEntry): ShownMessage['state'] => (entry.failure ? 'failed' : 'pending');
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeptText } from '@/components/chat/KeptText';
 import { useUnsentActions } from '@/hooks/chat/useUnsentActions';
-import type { OutboxEntry } from '@/sync/outbox/entry';
+import { filesOfEntry, type OutboxEntry } from '@/sync/outbox/entry';
 
 interface StrandedMessageProps {
   entry: OutboxEntry;
@@ -15,5 +15,6 @@ export function StrandedMessage({ entry }: StrandedMessageProps): ReactElement |
   const { action } = entry;
   if (action.type !== 'send' && action.type !== 'edit') return null;
   const { body } = action.type === 'send' ? action.content : action;
-  return <KeptText title={t('unsent.title')} text={body} onDiscard={discard} />;
+  const text = [body, ...filesOfEntry(entry).map(({ name }) => name)].filter(Boolean).join('\n');
+  return <KeptText title={t('unsent.title')} text={text} onDiscard={discard} />;
 }

@@ -2,6 +2,9 @@ import { bodyLength, type Conversation, findMentions, isBlank, mayPostInRoom } f
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
+import { AttachButtons } from '@/components/attaching/AttachButtons';
+import { FileTray } from '@/components/attaching/FileTray';
+import { RefusedFiles } from '@/components/attaching/RefusedFiles';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { TimeChoiceSheet } from '@/components/common/TimeChoiceSheet';
@@ -11,6 +14,7 @@ import { FormatBar } from '@/components/composer/FormatBar';
 import { LengthCounter } from '@/components/composer/LengthCounter';
 import { SendButton } from '@/components/composer/SendButton';
 import { EmojiPicker } from '@/components/emoji/EmojiPicker';
+import { useTray } from '@/hooks/attaching/useTray';
 import { editorKeys } from '@/hooks/composer/editorKeys';
 import { useCommands } from '@/hooks/composer/useCommands';
 import { isSendable, useComposer } from '@/hooks/composer/useComposer';
@@ -20,7 +24,7 @@ import { useEditor } from '@/hooks/composer/useEditor';
 import { useMessageEdit } from '@/hooks/composer/useMessageEdit';
 import { usePicker } from '@/hooks/composer/usePicker';
 import { useOffline } from '@/hooks/session/useOffline';
-import { useMyId } from '@/hooks/session/useWorkspace';
+import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { changeMode } from '@/stores/composerStore';
 import { type Place, placeKey } from '@/sync/drafts';
@@ -31,6 +35,8 @@ import { QuoteBanner } from './QuoteBanner';
 import { ScheduledLine } from './ScheduledLine';
 
 const quiet = { size: 'md', tone: 'secondary' } as const;
+/** What fits beside all of the buttons in a narrow pill. */
+const shortText = 12;
 
 interface ComposerProps {
   conversation: Conversation;
@@ -40,15 +46,17 @@ interface ComposerProps {
 
 /** Where messages to a conversation or a thread are written, reworded and scheduled. */
 export function Composer({ conversation, place, onSent }: ComposerProps): ReactElement {
-  const { t } = useTranslation('composer');
+  const { t } = useTranslation(['composer', 'attaching']);
   const { wide } = useLayout();
   const offline = useOffline();
   const myId = useMyId();
+  const { uploads } = useEngine();
+  const files = useTray(place);
   const input = useRef<TextInput>(null);
   const [toolsOpen, setToolsOpen] = useState(false);
   const [sheet, setSheet] = useState<'emoji' | 'later'>();
   const [mentionedIds, setMentionedIds] = useState<string[]>([]);
-  const { edit, quote, alsoToRoom = false } = useComposerMode(place);
+  const { edit, quote, refusedFiles, alsoToRoom = false } = useComposerMode(place);
   const key = placeKey(place);
 
   const noteMentions = (body: string): void => setMentionedIds(findMentions(body).userIds);
@@ -63,9 +71,10 @@ export function Composer({ conversation, place, onSent }: ComposerProps): ReactE
 
   function sendLater(): void {
     const body = draft.read().trim();
-    if (isBlank(body)) notify(t('later.needsText'));
+    if (isBlank(body) && files.length === 0) notify(t('later.needsText'));
     else if (offline) notify(t('later.offline'), 'error');
-    else if (isSendable(body)) setSheet('later');
+    else if (files.some(({ id }) => !uploads.finished.get(id))) notify(t('attaching:laterNeedsUploads'));
+    else if (isSendable(body, files.length)) setSheet('later');
   }
 
   const commands = useCommands({
@@ -79,7 +88,7 @@ export function Composer({ conversation, place, onSent }: ComposerProps): ReactE
   const dropQuote = (): void => changeMode(key, { quote: undefined });
   const onKeys = editorKeys(editor, submit, {
     Escape: edit ? editing.cancel : quote && dropQuote,
-    ArrowUp: edit || draft.body ? undefined : editing.editLast,
+    ArrowUp: edit || draft.body || files.length > 0 ? undefined : editing.editLast,
     ...picker?.keys,
   });
   const thenFocus = (action: () => void): void => {
@@ -107,6 +116,10 @@ export function Composer({ conversation, place, onSent }: ComposerProps): ReactE
           onChange={(checked) => changeMode(key, { alsoToRoom: checked })}
         />
       ) : null}
+      {refusedFiles && (
+        <RefusedFiles files={refusedFiles} onClose={() => changeMode(key, { refusedFiles: undefined })} />
+      )}
+      {!edit && files.length > 0 && <FileTray files={files} />}
       {toolsOpen && (
         <FormatBar onFormat={(format) => thenFocus(() => editor.format(format))}>
           {!emojiInPill && emojiButton}
@@ -120,6 +133,7 @@ export function Composer({ conversation, place, onSent }: ComposerProps): ReactE
         {...{ editor, picker, onKeys }}
         inputRef={input}
       >
+        {!edit && <AttachButtons place={place} folded={!emojiInPill && editor.text.length > shortText} />}
         {emojiInPill && emojiButton}
         <IconButton
           {...quiet}
@@ -128,7 +142,7 @@ export function Composer({ conversation, place, onSent }: ComposerProps): ReactE
           onPress={() => setToolsOpen(!toolsOpen)}
         />
         <SendButton
-          enabled={isSendable(body) || (!!edit && isBlank(body))}
+          enabled={isSendable(body, files.length) || (!!edit && isBlank(body))}
           saves={!!edit}
           onPress={() => thenFocus(submit)}
           onLongPress={edit ? undefined : sendLater}

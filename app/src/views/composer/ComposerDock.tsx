@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DropTarget } from '@/components/attaching/DropTarget';
 import { Column } from '@/components/chat/Column';
 import { Notice } from '@/components/common/Notice';
+import { useComposerMode } from '@/hooks/composer/useComposerMode';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { type Place, placeKey } from '@/sync/drafts';
@@ -24,21 +26,25 @@ export function ComposerDock({ place, onSent }: ComposerDockProps): ReactElement
   const { bottom } = useSafeAreaInsets();
   const conversation = useConversation(place.conversationId);
   const myId = useMyId();
+  const { edit } = useComposerMode(place);
   if (!conversation) return null;
   const open = !conversation.archived && (Boolean(place.threadId) || mayPostInRoom(conversation, myId));
   return (
-    <View style={{ paddingBottom: bottom }}>
-      <Column style={styles.dock}>
-        {open ? (
-          <Composer key={placeKey(place)} conversation={conversation} place={place} onSent={onSent} />
-        ) : (
-          <>
-            <KeptDraft place={place} />
-            <Notice message={t(conversation.archived ? 'archived' : 'announcement')} />
-          </>
-        )}
-      </Column>
-    </View>
+    <>
+      <View style={{ paddingBottom: bottom }}>
+        <Column style={styles.dock}>
+          {open ? (
+            <Composer key={placeKey(place)} conversation={conversation} place={place} onSent={onSent} />
+          ) : (
+            <>
+              <KeptDraft place={place} />
+              <Notice message={t(conversation.archived ? 'archived' : 'announcement')} />
+            </>
+          )}
+        </Column>
+      </View>
+      {open && !edit && <DropTarget place={place} />}
+    </>
   );
 }
 

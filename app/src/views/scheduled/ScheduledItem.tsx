@@ -23,7 +23,7 @@ interface ScheduledItemProps {
 
 /** One scheduled message: where and when it goes, and what can be done about it. */
 export function ScheduledItem({ item }: ScheduledItemProps): ReactElement {
-  const { t } = useTranslation('composer');
+  const { t } = useTranslation(['composer', 'attaching']);
   const styles = useStyles();
   const today = useToday();
   const conversation = useConversation(item.conversationId);
@@ -58,6 +58,11 @@ export function ScheduledItem({ item }: ScheduledItemProps): ReactElement {
         ) : (
           <>
             <MarkupText body={item.body} inverse={false} />
+            {item.attachmentIds.length > 0 && (
+              <Text variant="small" tone="secondary">
+                {t('attaching:files', { count: item.attachmentIds.length })}
+              </Text>
+            )}
             <View style={styles.actions}>
               <Button {...small} label={t('scheduled.edit')} onPress={() => setChanging('text')} />
               <Button {...small} label={t('scheduled.time')} onPress={() => setChanging('time')} />

@@ -1,0 +1,6 @@
+import { blobShelf } from '@/utils/blobShelf';
+import type { FileShelf } from '@/utils/fileShelf';
+import { scoped } from '@/utils/keyValueStore';
+import { storage } from './storage';
+
+export const openShelf = (owner: string): FileShelf => blobShelf(scoped(storage, `shelf/${owner}`));
