@@ -108,3 +108,19 @@ test('a start with no server shows the cached list under the Offline bar', async
   await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
   await expect(listRow(page, 'Dispatch')).toHaveAccessibleName(/1 unread, Ben: Van 2 is back/);
 });
+
+test('a long list is where I left it when I come back', { tag: '@phone' }, async ({ person }) => {
+  const ana = await person('Ana Silva');
+  const { page } = ana;
+  for (let number = 0; number < 50; number++) await createRoom(ana, `Job ${number}`);
+  const oldest = listRow(page, 'Job 0');
+  await expect(listRow(page, 'Job 49')).toBeVisible();
+  await expect(async () => {
+    await listRow(page, 'Job \\d+').last().scrollIntoViewIfNeeded();
+    await expect(oldest).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await oldest.click();
+  await expect(page.getByText('This is the start of Job 0.')).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(oldest).toBeInViewport();
+});

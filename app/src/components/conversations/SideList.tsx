@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
+import { sideListProps } from '@/device/sideList';
 import { makeStyles } from '@/theme';
 
 type SideListProps<Item> = FlatListProps<Item> & { ref?: Ref<FlatList<Item>> };
@@ -12,6 +13,7 @@ export function SideList<Item>(props: SideListProps<Item>): ReactElement {
       initialNumToRender={16}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useStyles().rows}
+      {...sideListProps}
       {...props}
     />
   );

@@ -11,7 +11,6 @@ import { ListRow } from '@/components/conversations/ListRow';
 import { SideList } from '@/components/conversations/SideList';
 import { MessageResult } from '@/components/search/MessageResult';
 import { NameResult } from '@/components/search/NameResult';
-import { resultListProps } from '@/device/resultList';
 import { useOpenMessage } from '@/hooks/chat/useOpenMessage';
 import { useChatWith } from '@/hooks/conversations/useChatWith';
 import { elementIdOf, type ResultRow, resultRows } from '@/hooks/search/resultRows';
@@ -92,7 +91,6 @@ export function SearchResults({ field }: SearchResultsProps): ReactElement {
         ref={list}
         data={rows}
         renderItem={renderItem}
-        {...resultListProps}
         onEndReached={found.loadMore}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })

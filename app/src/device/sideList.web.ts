@@ -1,2 +1,2 @@
 /** A covered screen has no layout, so a list that dropped its distant rows would come back blank. */
-export const resultListProps: object = { disableVirtualization: true };
+export const sideListProps: object = { disableVirtualization: true };
