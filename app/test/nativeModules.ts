@@ -44,3 +44,6 @@ jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
 }));
+// Their native classes are extended as they load.
+jest.mock('expo-image', () => ({ Image: jest.requireActual('react-native').View }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

@@ -10,6 +10,7 @@ export type MessagesParams = {
   Scheduled: undefined;
   Conversation: { conversationId: string; thread?: string; message?: string };
   RoomSettings: { conversationId: string };
+  Files: { conversationId: string };
 };
 
 export type AccountParams = {
@@ -49,6 +50,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Scheduled: 'Messages',
   Conversation: 'Messages',
   RoomSettings: 'Messages',
+  Files: 'Messages',
   Calls: 'Calls',
   Meetings: 'Meetings',
   Texts: 'Texts',

@@ -7,6 +7,7 @@ import { chat } from './en/chat';
 import { common } from './en/common';
 import { composer } from './en/composer';
 import { conversations } from './en/conversations';
+import { files } from './en/files';
 import { inbox } from './en/inbox';
 import { people } from './en/people';
 import { rooms } from './en/rooms';
@@ -24,6 +25,7 @@ const en = {
   shell,
   conversations,
   chat,
+  files,
   people,
   rooms,
   search,

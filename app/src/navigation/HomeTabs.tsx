@@ -5,6 +5,7 @@ import { useThemeSync } from '@/hooks/settings/useThemeSync';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { EmptyTabScreen } from '@/screens/shell/EmptyTabScreen';
 import { MessageDialogHost } from '@/views/actions/MessageDialogHost';
+import { ViewerHost } from '@/views/files/ViewerHost';
 import { ProfileHost } from '@/views/people/ProfileHost';
 import { ShortcutHost } from '@/views/shortcuts/ShortcutHost';
 import { AccountStack } from './AccountStack';
@@ -37,6 +38,7 @@ export function HomeTabs(): ReactElement {
       </Tabs.Navigator>
       <MessageDialogHost />
       <ProfileHost />
+      <ViewerHost />
       <ShortcutHost />
     </>
   );

@@ -8,6 +8,7 @@ import { DirectoryScreen } from '@/screens/conversations/DirectoryScreen';
 import { NewConversationScreen } from '@/screens/conversations/NewConversationScreen';
 import { NewRoomScreen } from '@/screens/conversations/NewRoomScreen';
 import { RoomSettingsScreen } from '@/screens/conversations/RoomSettingsScreen';
+import { FilesScreen } from '@/screens/files/FilesScreen';
 import { ScheduledScreen } from '@/screens/scheduled/ScheduledScreen';
 import { MessagesNavigator } from './MessagesNavigator';
 import { useStackOptions } from './useStackOptions';
@@ -25,6 +26,7 @@ export function MessagesStack(): ReactElement {
       <Stack.Screen name="Scheduled" component={ScheduledScreen} />
       <Stack.Screen name="Conversation" component={ConversationScreen} />
       <Stack.Screen name="RoomSettings" component={RoomSettingsScreen} />
+      <Stack.Screen name="Files" component={FilesScreen} />
     </Stack.Navigator>
   );
 }

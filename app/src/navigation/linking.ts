@@ -25,6 +25,7 @@ const config: LinkingOptions<RootParams>['config'] = {
             Scheduled: 'messages/scheduled',
             Conversation: 'messages/:conversationId',
             RoomSettings: 'messages/:conversationId/settings',
+            Files: 'messages/:conversationId/files',
           },
         },
         Calls: 'calls',

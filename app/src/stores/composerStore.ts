@@ -6,7 +6,7 @@ import { useSession } from './sessionStore';
 /** What a composer is doing besides holding its draft. */
 export interface ComposerMode {
   /** A sent message that is being reworded. The draft waits underneath. */
-  edit?: { messageId: string; original: string; body: string };
+  edit?: { messageId: string; original: string; body: string; hasFiles?: boolean };
   quote?: Quote;
   alsoToRoom?: boolean;
   refusedFiles?: RefusedFile[];

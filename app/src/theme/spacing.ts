@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 /** An 8-px grid, with half and quarter steps for the inside of small parts. */
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
 
@@ -21,6 +23,9 @@ export const size = {
   menu: 256,
   qrCode: 192,
   fileCard: 304,
+  thumbnail: { small: 96, large: 144 },
+  /** A phone's own controls need more height than a browser's. */
+  player: { video: 170, sound: Platform.OS === 'web' ? 54 : 144 },
   composerInput: 168,
   collapsedMessage: 288,
   usualMessage: 64,

@@ -4,7 +4,7 @@ import { onHold } from '@/device/longPress';
 import { useRowInput, useSpokenActions } from '@/device/messageRows';
 import { byTouch } from '@/device/pointer';
 import { openMessageDialog, refreshMessageDialog, type Subject, useMessageDialog } from '@/hooks/actions/messageDialog';
-import { RowFocusContext } from '@/hooks/actions/rowFocus';
+import { RowFocusContext, RowMenuContext } from '@/hooks/actions/rowFocus';
 import { actionForKey, type MessageAction } from '@/hooks/actions/useMessageActions';
 import { makeStyles } from '@/theme';
 import type { Anchor } from '@/utils/rowInput';
@@ -54,7 +54,9 @@ export function ActionableRow({ subject, mine, headed, tint, children }: Actiona
       {...input}
       style={[styles.row, mine && styles.mine, (hovered || inDialog) && styles.active, tint && styles[tint]]}
     >
-      <RowFocusContext value={focused}>{children}</RowFocusContext>
+      <RowFocusContext value={focused}>
+        <RowMenuContext value={openMenu}>{children}</RowMenuContext>
+      </RowFocusContext>
       {(hovered || focused) && (
         <HoverBar subject={subject} actionsRef={actions} style={headed ? styles.barInside : styles.barAbove} />
       )}

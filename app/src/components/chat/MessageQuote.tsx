@@ -1,4 +1,4 @@
-import type { Quote } from '@bpc/protocol';
+import { isBlank, type Quote } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,16 +10,19 @@ import { makeStyles } from '@/theme';
 import { RowButton } from '../actions/RowButton';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { MessageFiles } from '../files/MessageFiles';
 import { MessageBody } from './MessageBody';
 import { QuoteBlock } from './QuoteBlock';
 
 interface MessageQuoteProps {
+  /** The message that holds the quote. */
+  messageId: string;
   quote: Quote;
   forwarded: boolean;
 }
 
 /** A quote, which leads to its original, or a forward in full, which names its source only to those who are in it. */
-export function MessageQuote({ quote, forwarded }: MessageQuoteProps): ReactElement {
+export function MessageQuote({ messageId, quote, forwarded }: MessageQuoteProps): ReactElement {
   const { t } = useTranslation('actions');
   const styles = useStyles();
   const openMessage = useOpenMessage();
@@ -48,7 +51,10 @@ export function MessageQuote({ quote, forwarded }: MessageQuoteProps): ReactElem
         <View style={styles.heading}>{heading}</View>
       )}
       <Text variant="label">{author}</Text>
-      <MessageBody body={quote.body} deleted={quote.deleted} inBubble={false} />
+      {(quote.deleted || !isBlank(quote.body)) && (
+        <MessageBody body={quote.body} deleted={quote.deleted} inBubble={false} />
+      )}
+      {quote.attachments && !quote.deleted && <MessageFiles messageId={messageId} files={quote.attachments} />}
     </View>
   );
 }

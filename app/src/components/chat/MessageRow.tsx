@@ -8,6 +8,7 @@ import { useMyId } from '@/hooks/session/useWorkspace';
 import { makeStyles } from '@/theme';
 import { ActionableRow } from '../actions/ActionableRow';
 import { UnsentFiles } from '../attaching/UnsentFiles';
+import { MessageFiles } from '../files/MessageFiles';
 import { SeenBy } from '../presence/SeenBy';
 import { Column } from './Column';
 import { DayDivider } from './DayDivider';
@@ -55,10 +56,13 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           >
             {headed && <SenderLine senderId={senderId} at={createdAt} />}
             {threadId && !scope.place.threadId && <ThreadOrigin rootId={threadId} />}
-            {quote && !forwarded && <MessageQuote quote={quote} forwarded={false} />}
+            {quote && !forwarded && <MessageQuote messageId={id} quote={quote} forwarded={false} />}
             {(deleted || !isBlank(body)) && <MessageBody body={body} deleted={deleted} inBubble={mine} />}
             {message.unsent && <UnsentFiles entry={message.unsent} />}
-            {forwarded && <MessageQuote quote={quote} forwarded />}
+            {message.attachments && !message.deletedAt && (
+              <MessageFiles messageId={id} files={message.attachments} mine={mine} />
+            )}
+            {forwarded && <MessageQuote messageId={id} quote={quote} forwarded />}
             {reactions?.length || replies?.count ? <MessageResponses subject={subject} mine={mine} /> : null}
             <MessageFooter message={message} showTime={mine && closesGroup} />
             {scope.lastOwnId === id && <SeenBy message={message} />}

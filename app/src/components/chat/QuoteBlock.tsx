@@ -5,27 +5,33 @@ import { View } from 'react-native';
 import { usePersonName } from '@/hooks/chat/usePersonName';
 import { useReferenceLabel } from '@/hooks/messaging/useReferenceLabel';
 import { makeStyles } from '@/theme';
+import { describeFiles } from '@/utils/fileKinds';
 import { Text } from '../common/Text';
+import { FileBadge } from '../files/FileBadge';
 
 interface QuoteBlockProps {
-  quote: Pick<Quote, 'senderId' | 'body'> & { deleted?: boolean };
+  quote: Pick<Quote, 'senderId' | 'body' | 'attachments'> & { deleted?: boolean };
   lines?: number;
 }
 
 /** Who wrote a message and how it begins, beside a rule. */
-export function QuoteBlock({ quote: { senderId, body, deleted }, lines = 2 }: QuoteBlockProps): ReactElement {
+export function QuoteBlock({ quote, lines = 2 }: QuoteBlockProps): ReactElement {
+  const { senderId, body, deleted, attachments } = quote;
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const label = useReferenceLabel();
   const name = usePersonName()(senderId);
   return (
     <View style={styles.quote}>
-      <Text variant="caption" weight="medium" numberOfLines={1}>
-        {name}
-      </Text>
-      <Text variant="small" tone="secondary" numberOfLines={lines} style={deleted && styles.deleted}>
-        {deleted ? t('message.deleted') : plainText(body, label)}
-      </Text>
+      {!deleted && attachments?.[0] && <FileBadge file={attachments[0]} />}
+      <View style={styles.words}>
+        <Text variant="caption" weight="medium" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="small" tone="secondary" numberOfLines={lines} style={deleted && styles.deleted}>
+          {deleted ? t('message.deleted') : plainText(body, label).trim() || describeFiles(attachments)}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -33,10 +39,13 @@ export function QuoteBlock({ quote: { senderId, body, deleted }, lines = 2 }: Qu
 const useStyles = makeStyles(({ colors, space, line }) => ({
   quote: {
     flexShrink: 1,
-    gap: space.xxs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     paddingLeft: space.md,
     borderLeftWidth: line.thick,
     borderColor: colors.accent,
   },
+  words: { flexShrink: 1, gap: space.xxs },
   deleted: { fontStyle: 'italic' },
 }));

@@ -75,6 +75,6 @@ export type ActionDefinition = (typeof messageActions)[number];
 export type ActionName = ActionDefinition['name'];
 
 /** A bare forward says nothing itself, so its text is what it holds. */
-export function textOf({ body, quote }: Subject['message']): string {
-  return isBlank(body) ? (quote?.body ?? '') : body;
+export function textOf({ body, quote, attachments }: Subject['message']): string {
+  return isBlank(body) && !attachments ? (quote?.body ?? '') : body;
 }

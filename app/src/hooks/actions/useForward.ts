@@ -57,10 +57,11 @@ export function forwardedPart({
   createdAt,
   deletedAt,
   quote,
+  attachments,
 }: ShownMessage): Quote {
-  return quote && isBlank(body)
+  return quote && isBlank(body) && !attachments
     ? quote
-    : { id, conversationId, senderId, body, createdAt, deleted: deletedAt !== null };
+    : { id, conversationId, senderId, body, attachments, createdAt, deleted: deletedAt !== null };
 }
 
 export function useForward(message: ShownMessage): (target: ForwardTarget, note: string) => Promise<void> {

@@ -1,4 +1,4 @@
-import { replaceReferences, routes } from '@bpc/protocol';
+import { isBlank, replaceReferences, routes } from '@bpc/protocol';
 import { useTranslation } from 'react-i18next';
 import { notifyFailure } from '@/api/describeFailure';
 import { copyText } from '@/device/clipboard';
@@ -26,7 +26,7 @@ export interface MessageAction {
 export function useMessageActions(subject: Subject): MessageAction[] {
   const { message, scope } = subject;
   const { id, conversationId } = message;
-  const { t } = useTranslation('actions');
+  const { t } = useTranslation(['actions', 'files']);
   const api = useApi();
   const { outbox } = useEngine();
   const myId = useMyId();
@@ -63,11 +63,12 @@ export function useMessageActions(subject: Subject): MessageAction[] {
     copyLink: () => copyText(writeMessageLink(serverUrl, message)),
     delete: remove,
   };
+  const onlyFiles = message.attachments !== undefined && isBlank(message.body);
   const circumstances = { message, scope, conversation, myId, saved };
   return messageActions
     .filter(({ applies }) => applies(circumstances))
     .map(({ name, icon, keys }) => ({
-      ...{ name, icon, keys, label: t(`do.${name}`) },
+      ...{ name, icon, keys, label: name === 'edit' && onlyFiles ? t('files:addText') : t(`do.${name}`) },
       run: (anchor) => void Promise.resolve(effects[name](anchor)).catch(notifyFailure),
     }));
 }

@@ -38,9 +38,10 @@ export function useMessageEdit(place: Place, onSaved: (body: string) => void): M
     const { messageId, original } = current;
     const body = settledBody(current.body, label);
     if (body === original) return cancel();
-    const emptied = isBlank(body);
+    // Files stand without their text.
+    const emptied = isBlank(body) && !current.hasFiles;
     const question = { title: t('edit.deleteTitle'), message: t('edit.deleteMessage'), confirmLabel: t('edit.delete') };
-    if (!(emptied ? await confirm({ ...question, destructive: true }) : isSendable(body))) return;
+    if (!(emptied ? await confirm({ ...question, destructive: true }) : isBlank(body) || isSendable(body))) return;
     const action: Action = emptied ? { type: 'delete', messageId } : { type: 'edit', messageId, body };
     cancel();
     try {

@@ -1,11 +1,17 @@
-import { type Message, plainText } from '@bpc/protocol';
+import { isBlank, type Message, plainText, type Quote } from '@bpc/protocol';
 import { useTranslation } from 'react-i18next';
+import { describeFiles } from '@/utils/fileKinds';
 import { useReferenceLabel } from './useReferenceLabel';
 
-/** Puts a message in plain words. One that only forwards another reads as that one. */
+/** Puts a message in plain words. One with no text reads as its files, and a bare forward as what it forwards. */
 export function useMessageGist(): (message: Message) => string {
   const { t } = useTranslation('conversations');
   const label = useReferenceLabel();
-  return ({ body, quote, deletedAt }) =>
-    deletedAt || (!body && quote?.deleted) ? t('preview.deleted') : plainText(body || (quote?.body ?? ''), label);
+  const wordsOf = ({ body, attachments }: Message | Quote): string =>
+    isBlank(body) ? describeFiles(attachments) : plainText(body, label);
+  return (message) => {
+    const { quote, deletedAt } = message;
+    if (deletedAt) return t('preview.deleted');
+    return wordsOf(message) || (quote?.deleted ? t('preview.deleted') : quote ? wordsOf(quote) : '');
+  };
 }

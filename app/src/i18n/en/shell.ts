@@ -11,6 +11,7 @@ export const shell = {
     Scheduled: 'Scheduled',
     Conversation: 'Messages',
     RoomSettings: 'Room settings',
+    Files: 'Files',
     Calls: 'Calls',
     Meetings: 'Meetings',
     Texts: 'Texts/Fax',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FormScroll } from '@/components/common/FormScroll';
@@ -8,6 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { FilesLink } from '../files/FilesLink';
 import { DetailsSection } from './DetailsSection';
 import { ExitSection } from './ExitSection';
 import { FavouriteRow } from './FavouriteRow';
@@ -37,7 +39,10 @@ export function RoomSettingsView({ conversationId }: RoomSettingsViewProps): Rea
     <FormScroll width="column">
       <DetailsSection conversation={conversation} editable={editable} />
       <Notice message={archived ? t('archived') : undefined} />
-      <FavouriteRow conversation={conversation} />
+      <View>
+        <FilesLink conversationId={conversationId} />
+        <FavouriteRow conversation={conversation} />
+      </View>
       <NotifySection conversation={conversation} />
       <MembersSection conversation={conversation} editable={editable} />
       {editable && <KindSection room={conversation} />}

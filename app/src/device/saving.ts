@@ -1,0 +1,30 @@
+import type { SharedFile } from '@bpc/protocol';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
+
+/** Fetches a file into the app's own cache, and offers it in the share sheet, which can save or open it. */
+export async function saveFile(url: string, file: SharedFile, onProgress: (part: number) => void): Promise<void> {
+  // A folder each, so that a file keeps its name beside another of the same name.
+  const folder = new Directory(downloads(), file.id);
+  folder.create({ intermediates: true, idempotent: true });
+  const target = new File(folder, file.fileName.replace(/[/\\]|^\.+$/g, '_'));
+  if (!target.exists || target.size !== file.sizeBytes) {
+    try {
+      await File.downloadFileAsync(url, target, {
+        idempotent: true,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten / Math.max(file.sizeBytes, 1)),
+      });
+    } catch (error) {
+      folder.delete();
+      throw error;
+    }
+  }
+  await shareAsync(target.uri, { mimeType: file.mime, dialogTitle: file.fileName });
+}
+
+export function forgetSavedFiles(): void {
+  const folder = downloads();
+  if (folder.exists) folder.delete();
+}
