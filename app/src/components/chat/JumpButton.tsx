@@ -30,7 +30,8 @@ export function JumpButton({ unreadCount, onPress }: JumpButtonProps): ReactElem
 }
 
 const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
-  layer: { position: 'absolute', left: 0, right: 0, bottom: space.md, pointerEvents: 'box-none' },
+  // Above a hovered row, which is lifted over its neighbours.
+  layer: { zIndex: 2, position: 'absolute', left: 0, right: 0, bottom: space.md, pointerEvents: 'box-none' },
   column: { alignItems: 'flex-end', pointerEvents: 'box-none' },
   button: {
     height: size.touch,
