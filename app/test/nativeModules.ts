@@ -47,3 +47,8 @@ jest.mock('expo-image-picker', () => ({
 // Their native classes are extended as they load.
 jest.mock('expo-image', () => ({ Image: jest.requireActual('react-native').View }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.requireActual('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
