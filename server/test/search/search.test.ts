@@ -123,3 +123,28 @@ test('the index answers as a plain reading of every message does', async () => {
     expect(await find(ana, q, { limit: 200 }), q).toEqual(expected);
   }
 });
+
+test('someone in many rooms finds their own matches under thousands that they may not read', async () => {
+  const { server, ana, ben, cleo, room } = await openOffice();
+  for (let n = 0; n < 10; n++) await createRoom(ben, []);
+  const conversationId = await createRoom(cleo, []);
+  const { posting } = server.running.features.messaging;
+  for (const [body, buriedUnder] of [
+    ['van 1', 2200],
+    ['van 2', 150],
+    ['van 3', 0],
+  ] as const) {
+    await post(ana, room, body);
+    const others = Array.from({ length: buriedUnder }, (_, n) => ({
+      conversationId,
+      senderId: cleo.id,
+      clientId: body + n,
+    }));
+    await Promise.all(others.map((other) => posting.post({ ...other, body: 'van', attachmentIds: [] })));
+  }
+  expect(await find(ben, 'van')).toEqual(['van 3', 'van 2', 'van 1']);
+  expect(await ben.call(routes.search, { query: { q: 'van', limit: 2 } })).toMatchObject({
+    items: { length: 2 },
+    more: true,
+  });
+});

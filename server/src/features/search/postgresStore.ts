@@ -28,16 +28,15 @@ export const postgresIndex: SearchIndex = {
       .execute();
   },
 
-  async find({ sql }, wanted, { fromN, toN, limit }) {
-    const rows = await sql
+  find({ sql }, wanted, { fromN, toN, limit }) {
+    return sql
       .selectFrom('searchEntries')
-      .select('messageId')
+      .select(['n', 'messageId', 'conversationId'])
       .where(fragment<boolean>`terms @@ ${toQuery(wanted)}::tsquery`)
       .where('n', '>=', fromN)
       .where('n', '<=', toN)
       .orderBy('n', 'desc')
       .limit(limit)
       .execute();
-    return rows.map(({ messageId }) => messageId);
   },
 };

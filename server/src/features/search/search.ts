@@ -15,12 +15,12 @@ import {
   type TypedQuery,
 } from '@bpc/protocol';
 import type { Caller } from '../../platform/caller';
-import type { Transaction } from '../../platform/database/database';
+import type { Handle, Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
 import { type Messaging, readableAmong, type Revision } from '../messaging';
 import { postgresIndex } from './postgresStore';
-import type { Entry, SearchIndex, Wanted } from './searchIndex';
+import type { Entry, SearchIndex, Wanted, Window } from './searchIndex';
 import { sqliteIndex } from './sqliteStore';
 import { findPlace, findPlaceBefore } from './store';
 
@@ -34,24 +34,25 @@ const fact = (kind: 'in' | 'from' | 'has', value: string): string => `§${kind}$
 const anyOf = (kind: 'in' | 'from' | 'has', values: string[]): Wanted[number] =>
   values.map((value) => ({ terms: [fact(kind, value)], prefix: false }));
 
+const fewConversations = 8;
+
 function toEntry(message: Message): Entry {
   const { id: messageId, createdAt, conversationId, senderId } = message;
-  if (!isSearchable(message)) return { messageId, createdAt, terms: [] };
+  if (!isSearchable(message)) return { messageId, conversationId, createdAt, terms: [] };
   const terms = tokenise(searchableText(message)).map(({ term }) => term);
   terms.push(
     fact('in', conversationId),
     fact('from', senderId),
     ...traitsOf(message).map((trait) => fact('has', trait)),
   );
-  return { messageId, createdAt, terms };
+  return { messageId, conversationId, createdAt, terms };
 }
 
-function toWanted({ phrases, conversationIds, senderIds, has }: SearchQuery): Wanted {
+function toWanted({ phrases, senderIds, has }: SearchQuery): Wanted {
   return [
     ...phrases.map((phrase) => [phrase]),
     ...has.map((trait) => anyOf('has', [trait])),
     ...(senderIds ? [anyOf('from', senderIds)] : []),
-    anyOf('in', conversationIds),
   ];
 }
 
@@ -73,8 +74,7 @@ export class Search {
     const typed = parseQuery(q);
     if (isEmptyQuery(typed)) return nothing;
     const query = await this.resolve(caller, typed, timeZone);
-    const wanted = toWanted(query);
-    if (wanted.some((group) => group.length === 0)) return nothing;
+    if (query.conversationIds.length === 0 || query.senderIds?.length === 0) return nothing;
 
     return this.platform.database.snapshot(async (db) => {
       const fromN = query.since ? (await findPlaceBefore(db, query.since)) + 1 : 0;
@@ -82,21 +82,47 @@ export class Search {
         query.until ? await findPlaceBefore(db, query.until) : Number.MAX_SAFE_INTEGER,
         before ? ((await findPlace(db, before)) ?? 0) - 1 : Infinity,
       );
-      const ids = await this.index.find(db, wanted, { fromN, toN, limit: limit + 1 });
+      const ids = await this.findIds(db, query, { fromN, toN, limit: limit + 1 });
       const messages = await readableAmong(db, ids.slice(0, limit), caller.userId);
       return { items: ids.flatMap((id) => messages.get(id) ?? []), more: ids.length > limit };
     });
   }
 
+  /**
+   * Naming hundreds of conversations makes every step through the index slow. So it first looks through the newest
+   * matches of all, which mostly fills the page, and names the conversations only for what is then left.
+   */
+  private async findIds(db: Handle, query: SearchQuery, { fromN, toN, limit }: Window): Promise<string[]> {
+    const wanted = toWanted(query);
+    const readable = new Set(query.conversationIds);
+    const ids: string[] = [];
+    let rest = { fromN, toN };
+    for (const size of readable.size > fewConversations && wanted.length > 0 ? [2 * limit, 2000] : []) {
+      const hits = await this.index.find(db, wanted, { ...rest, limit: size });
+      ids.push(...hits.filter(({ conversationId }) => readable.has(conversationId)).map(({ messageId }) => messageId));
+      if (ids.length >= limit || hits.length < size) return ids.slice(0, limit);
+      rest = { fromN, toN: (hits.at(-1)?.n ?? 0) - 1 };
+    }
+    const hits = await this.index.find(db, [...wanted, anyOf('in', [...readable])], {
+      ...rest,
+      limit: limit - ids.length,
+    });
+    return [...ids, ...hits.map(({ messageId }) => messageId)];
+  }
+
   private async resolve({ userId, orgId }: Caller, typed: TypedQuery, timeZone?: string): Promise<SearchQuery> {
     const { people } = this.accounts;
+    const { listing } = this.messaging;
     const namesAnyone = typed.from.length + typed.in.length > 0;
     return resolveQuery(typed, {
       myId: userId,
       now: this.platform.clock.now(),
       timeZone: timeZone ?? (await people.me(userId)).user.timeZone ?? 'UTC',
       people: namesAnyone ? await people.list(orgId) : [],
-      conversations: await this.messaging.listing.infos(userId),
+      conversations:
+        typed.in.length > 0
+          ? await listing.infos(userId)
+          : (await listing.ids(userId)).map((id) => ({ id, name: null, memberIds: [] })),
     });
   }
 

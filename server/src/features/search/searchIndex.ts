@@ -3,9 +3,12 @@ import type { Handle, Transaction } from '../../platform/database/database';
 
 export interface Entry {
   messageId: string;
+  conversationId: string;
   createdAt: string;
   terms: string[];
 }
+
+export type Hit = Pick<Entry, 'messageId' | 'conversationId'> & { n: number };
 
 /** Entries that hold one phrase of each group. */
 export type Wanted = Pick<Phrase, 'terms' | 'prefix'>[][];
@@ -22,6 +25,6 @@ export interface SearchIndex {
   add(tx: Transaction, entries: Entry[]): Promise<void>;
   /** With no terms, the entry keeps its place, so that a page can still start from a message that was deleted. */
   replace(tx: Transaction, entry: Entry): Promise<void>;
-  /** Message ids, newest first. */
-  find(db: Handle, wanted: Wanted, window: Window): Promise<string[]>;
+  /** Newest first. */
+  find(db: Handle, wanted: Wanted, window: Window): Promise<Hit[]>;
 }

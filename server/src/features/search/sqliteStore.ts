@@ -1,6 +1,6 @@
 import { sql as fragment } from 'kysely';
 import { insertRows } from '../../platform/database/bulk';
-import type { SearchIndex, Wanted } from './searchIndex';
+import type { Hit, SearchIndex, Wanted } from './searchIndex';
 import { findLastPlace, findPlace } from './store';
 
 function toMatch(wanted: Wanted): string {
@@ -14,7 +14,12 @@ export const sqliteIndex: SearchIndex = {
     await insertRows(
       tx,
       'searchEntries',
-      entries.map(({ messageId, createdAt }, index) => ({ n: first + index, messageId, createdAt })),
+      entries.map(({ messageId, conversationId, createdAt }, index) => ({
+        n: first + index,
+        messageId,
+        conversationId,
+        createdAt,
+      })),
     );
     await insertRows(
       tx,
@@ -35,12 +40,12 @@ export const sqliteIndex: SearchIndex = {
 
   // Ordering by FTS5's own rowid lets it stop at a full page. It takes bounds only as integers, which JavaScript lacks.
   async find({ sql }, wanted, { fromN, toN, limit }) {
-    const { rows } = await fragment<{ messageId: string }>`
-      select "messageId" from (
+    const { rows } = await fragment<Hit>`
+      select n, "messageId", "conversationId" from (
         select rowid as hit from "searchTerms" where "searchTerms" match ${toMatch(wanted)}
           and rowid between cast(${fromN} as integer) and cast(${toN} as integer)
         order by rowid desc limit ${limit}
       ) cross join "searchEntries" where n = hit order by n desc`.execute(sql);
-    return rows.map(({ messageId }) => messageId);
+    return rows;
   },
 };
