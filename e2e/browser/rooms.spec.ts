@@ -151,13 +151,13 @@ test('an edit outlasts a failed save, a change from elsewhere and a stray tap', 
 test('the picker draws few of 10,000 people, and finds any of them @wide', async ({ person }) => {
   const ana = await person('Ana Silva');
   const { page } = ana;
-  const [me] = (await ana.api(routes.listPeople)).items;
+  const [me] = (await ana.api(routes.listPeople, { query: {} })).items;
   const crowd = Array.from({ length: 10_000 }, (_, number) => ({
     ...me,
     id: randomUUID(),
     displayName: `Driver ${number}`,
   }));
-  await page.route(`**${routes.listPeople.path}`, (route) =>
+  await page.route(`**${routes.listPeople.path}*`, (route) =>
     route.fulfill({ json: { items: [me, ...crowd], more: false } }),
   );
   await page.goto('/app/messages/new');

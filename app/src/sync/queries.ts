@@ -1,8 +1,9 @@
-import { type List, type Me, type Person, type PersonalList, type Route, routes } from '@bpc/protocol';
+import { type Me, type PersonalList, type Route, routes } from '@bpc/protocol';
 import { dehydrate, type DehydratedState, hydrate, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { keyOf } from '@/api/queryKeys';
 import type { SyncEngine } from './engine';
 import { followHeldMessages } from './heldMessages';
+import { applyPerson } from './people';
 
 const cacheKey = 'queries';
 const personalLists: Record<PersonalList, Route> = {
@@ -44,15 +45,7 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   const refetch = (queryKey?: QueryKey): void => void client.invalidateQueries({ queryKey });
   link.on('ready', () => refetch());
   link.on('me:updated', (me) => client.setQueryData<Me>(keyOf(routes.getMe), me));
-  link.on('user:updated', (person) => {
-    const queryKey = keyOf(routes.listPeople);
-    client.setQueryData<List<Person>>(
-      queryKey,
-      (people) => people && { ...people, items: [...people.items.filter(({ id }) => id !== person.id), person] },
-    );
-    // An answer that is on its way may be older than the event.
-    if (client.isFetching({ queryKey })) refetch(queryKey);
-  });
+  link.on('user:updated', (person) => applyPerson(client, person));
   link.on('conversation:updated', ({ id }) => refetch(keyOf(routes.listMembers, { params: { id } })));
   link.on('personal:changed', ({ list }) => {
     const queryKey = keyOf(personalLists[list]);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, timestampField } from '../fields';
+import { idField, listOf, timestampField } from '../fields';
 import { featureSchema, planSchema } from './plans';
 
 export const subscriptionStatusSchema = z.enum(
@@ -39,6 +39,9 @@ export const personSchema = z.object({
   account: z.enum(['invited', 'active']),
 });
 export type Person = z.infer<typeof personSchema>;
+
+export const peopleListSchema = listOf(personSchema).extend({ rev: z.int() });
+export type PeopleList = z.infer<typeof peopleListSchema>;
 
 export const preferencesSchema = z.object({
   /** Off, nobody sees what I have read, and I do not see who has read mine. */

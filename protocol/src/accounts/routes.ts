@@ -1,12 +1,12 @@
 import * as z from 'zod';
-import { emailField, idParams, lineField, listOf, nameField, textField, timeZoneField } from '../fields';
+import { emailField, idParams, lineField, listOf, nameField, positionParam, textField, timeZoneField } from '../fields';
 import { limits } from '../limits';
 import type { Route } from '../route';
 import {
   deviceSchema,
   invitationSchema,
   meSchema,
-  personSchema,
+  peopleListSchema,
   platformSchema,
   preferencesSchema,
   roleSchema,
@@ -148,7 +148,13 @@ export const accountRoutes = {
       .partial(),
     response: meSchema,
   },
-  listPeople: { method: 'GET', path: '/users', summary: 'Everyone in my organisation', response: listOf(personSchema) },
+  listPeople: {
+    method: 'GET',
+    path: '/users',
+    summary: 'Everyone in my organisation, or those changed since the rev of an earlier answer',
+    query: z.object({ after: positionParam.optional() }),
+    response: peopleListSchema,
+  },
   invitePerson: {
     method: 'POST',
     path: '/users',

@@ -61,5 +61,18 @@ test('a person is not added when a listener fails', async () => {
   const { org, people } = await team();
   people.added.listen(() => Promise.reject(new Error('No room')));
   await expect(people.invite(org.id, zoe)).rejects.toThrow('No room');
-  expect(await people.list(org.id)).toHaveLength(2);
+  expect((await people.list(org.id)).items).toHaveLength(2);
+});
+
+test('the list of people can be fetched as its changes', async () => {
+  const server = await startTestServer();
+  const org = await server.createOrg();
+  const [ana, ben] = [await server.addPerson(org, 'Ana'), await server.addPerson(org, 'Ben')];
+  const since = (after?: number) => ana.call(routes.listPeople, { query: { after } });
+  const { items, rev } = await since();
+  expect(items).toHaveLength(2);
+  await ben.call(routes.updateMe, { body: { theme: 'dark' } });
+  expect(await since(rev)).toEqual({ items: [], more: false, rev });
+  await ben.call(routes.updateMe, { body: { displayName: 'Benedict' } });
+  expect(await since(rev)).toMatchObject({ items: [{ displayName: 'Benedict' }], rev: rev + 1 });
 });

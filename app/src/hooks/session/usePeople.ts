@@ -1,14 +1,15 @@
-import { type List, type Person, routes } from '@bpc/protocol';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useRequest } from './useRequest';
+import type { PeopleList, Person } from '@bpc/protocol';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { peopleQuery } from '@/sync/people';
+import { useApi } from './useWorkspace';
 
 export type People = ReadonlyMap<string, Person>;
 
 const nobody: People = new Map();
 // One index for each answer, however many rows ask for it.
-const indexes = new WeakMap<List<Person>, People>();
+const indexes = new WeakMap<PeopleList, People>();
 
-function indexOf(list: List<Person>): People {
+function indexOf(list: PeopleList): People {
   const known = indexes.get(list);
   if (known) return known;
   const byName = [...list.items].sort((a, b) => a.displayName.localeCompare(b.displayName));
@@ -18,8 +19,8 @@ function indexOf(list: List<Person>): People {
 }
 
 /** The request behind `usePeople`, for a screen that has to show its failure. */
-export function usePeopleRequest(): UseQueryResult<List<Person>> {
-  return useRequest(routes.listPeople, undefined, { keep: true, staleTime: Infinity });
+export function usePeopleRequest(): UseQueryResult<PeopleList> {
+  return useQuery(peopleQuery(useApi()));
 }
 
 /** Everyone in the organisation by id, in name order. */

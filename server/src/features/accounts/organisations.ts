@@ -30,6 +30,7 @@ export class Organisations {
       timeZone,
       subscriptionStatus: 'active',
       pastDueSince: null,
+      peopleRev: 0,
       createdAt: timestamp(clock),
     };
     // Set-up links are for a server with no organisation.

@@ -2,7 +2,7 @@ import {
   type Invitation,
   type Me,
   type NewPerson,
-  type Person,
+  type PeopleList,
   type Preferences,
   Refusal,
   type User,
@@ -23,6 +23,7 @@ import {
   countUsersAmong,
   insertUser,
   requireUser,
+  stampUsers,
   updateUser,
   usersAmong,
   usersByEmail,
@@ -52,8 +53,10 @@ export class People {
     });
   }
 
-  async list(orgId: string): Promise<Person[]> {
-    return (await usersOf(this.platform.database, orgId)).map(toPerson);
+  /** Everyone, or those who have changed since a `rev`. */
+  async list(orgId: string, afterRev = 0): Promise<PeopleList> {
+    const users = await usersOf(this.platform.database, orgId, afterRev);
+    return { items: users.map(toPerson), more: false, rev: users.at(-1)?.rev ?? afterRev };
   }
 
   /** Refuses unless all of them are in the organisation. Those who are only invited count. */
@@ -111,6 +114,7 @@ export class People {
       timeZone: null,
       theme: 'system',
       preferences: '{}',
+      rev: 0,
       passwordHash: null,
       createdAt: timestamp(this.platform.clock),
     };
@@ -122,7 +126,7 @@ export class People {
       );
     }
     // First, so that apps know the person before they hear of anything that the listeners do.
-    this.announce(tx, user);
+    await this.announce(tx, [user]);
     await this.added.emit(tx, { userId: user.id, orgId });
     return user;
   }
@@ -135,27 +139,35 @@ export class People {
       const user = await updateUser(tx, userId, { ...changes, preferences });
       const me = toMe(user, await requireOrganisation(tx, user.orgId));
       tx.afterCommit(() => realtime.emit(channels.user(userId), 'me:updated', me));
-      if (changes.displayName || changes.timeZone) this.announce(tx, user);
+      if (changes.displayName || changes.timeZone) await this.announce(tx, [user]);
       return me;
     });
   }
 
   async change(tx: Transaction, userId: string, changes: Partial<UserRow>): Promise<UserRow> {
     const user = await updateUser(tx, userId, changes);
-    this.announce(tx, user);
+    await this.announce(tx, [user]);
     return user;
   }
 
   /** A first sign-in makes an account active and gives it a time zone. Later ones change nothing. */
   async activate(tx: Transaction, userIds: string[], timeZone: string | undefined): Promise<void> {
-    const users = await activateUsers(tx, userIds, timeZone);
-    if (users.length <= maxAnnouncements) for (const user of users) this.announce(tx, user);
+    await this.announce(tx, await activateUsers(tx, userIds, timeZone));
   }
 
-  private announce(tx: Transaction, user: UserRow): void {
-    tx.afterCommit(() =>
-      this.platform.realtime.emit(channels.organisation(user.orgId), 'user:updated', toPerson(user)),
-    );
+  private async announce(tx: Transaction, users: UserRow[]): Promise<void> {
+    for (const orgId of new Set(users.map((user) => user.orgId))) {
+      await stampUsers(
+        tx,
+        orgId,
+        users.filter((user) => user.orgId === orgId).map(({ id }) => id),
+      );
+    }
+    for (const user of users.length <= maxAnnouncements ? users : []) {
+      tx.afterCommit(() =>
+        this.platform.realtime.emit(channels.organisation(user.orgId), 'user:updated', toPerson(user)),
+      );
+    }
   }
 
   private async inviteIn(tx: Transaction, user: UserRow, actorId: string | null, origin: string): Promise<Invitation> {

@@ -8,6 +8,8 @@ export interface OrganisationRow {
   timeZone: string;
   subscriptionStatus: SubscriptionStatus;
   pastDueSince: string | null;
+  /** Rises with each change to what colleagues see of each other. */
+  peopleRev: number;
   createdAt: string;
 }
 
@@ -24,6 +26,8 @@ export interface UserRow {
   theme: ThemeChoice;
   /** JSON of the preferences that the person has set. */
   preferences: string;
+  /** The organisation's `peopleRev` at this person's last such change. */
+  rev: number;
   passwordHash: string | null;
   createdAt: string;
 }

@@ -118,7 +118,7 @@ export class Search {
       myId: userId,
       now: this.platform.clock.now(),
       timeZone: timeZone ?? (await people.me(userId)).user.timeZone ?? 'UTC',
-      people: namesAnyone ? await people.list(orgId) : [],
+      people: namesAnyone ? (await people.list(orgId)).items : [],
       conversations:
         typed.in.length > 0
           ? await listing.infos(userId)

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { isStorageFault } from './faults';
 
 interface Waiter<Item, Outcome> {
@@ -9,6 +10,7 @@ interface Waiter<Item, Outcome> {
 /** Gathers the items that arrive while one commit is under way into the next, so that they share a disk flush. */
 export class GroupCommit<Item, Outcome> {
   private readonly waiting: Waiter<Item, Outcome>[] = [];
+  private lastSize = 0;
   private draining?: Promise<void>;
 
   /** `commit` returns an outcome for each item, in order. */
@@ -31,8 +33,12 @@ export class GroupCommit<Item, Outcome> {
   private async drain(): Promise<void> {
     do {
       // One turn of the event loop reads every socket that has data, which fills the batch.
-      await new Promise(setImmediate);
-      await this.settle(this.waiting.splice(0, this.maxBatch));
+      await nextTurn();
+      // Those whom the last batch answered are often about to send again, and a flush costs more than this wait.
+      if (this.waiting.length < this.lastSize) await sleep(1);
+      const batch = this.waiting.splice(0, this.maxBatch);
+      this.lastSize = batch.length;
+      await this.settle(batch);
     } while (this.waiting.length > 0);
     this.draining = undefined;
   }

@@ -43,7 +43,7 @@ export async function serveAccounts(accounts: Accounts, platform: Platform, api:
 
   api.on(routes.getMe, ({ caller }) => people.me(caller.userId));
   api.on(routes.updateMe, ({ caller, body }) => people.updateProfile(caller.userId, body));
-  api.on(routes.listPeople, async ({ caller }) => ({ items: await people.list(caller.orgId), more: false }));
+  api.on(routes.listPeople, ({ caller, query }) => people.list(caller.orgId, query.after));
   api.on(routes.invitePerson, ({ caller, body, request }) =>
     people.inviteOrRenew(caller, body, linkOriginFor(request, config)),
   );

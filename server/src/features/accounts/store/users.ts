@@ -30,8 +30,29 @@ export function usersByEmail(db: Handle, emails: string[]): Promise<UserRow[]> {
     .execute();
 }
 
-export function usersOf({ sql }: Handle, orgId: string): Promise<UserRow[]> {
-  return sql.selectFrom('users').selectAll().where('orgId', '=', orgId).orderBy('id').execute();
+export function usersOf({ sql }: Handle, orgId: string, afterRev = 0): Promise<UserRow[]> {
+  return sql
+    .selectFrom('users')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('rev', '>', afterRev)
+    .orderBy('rev')
+    .execute();
+}
+
+/** The organisation's row stays locked, so the numbers commit in order. */
+export async function stampUsers(tx: Transaction, orgId: string, ids: string[]): Promise<void> {
+  const { peopleRev } = await tx.sql
+    .updateTable('organisations')
+    .set((row) => ({ peopleRev: row('peopleRev', '+', 1) }))
+    .where('id', '=', orgId)
+    .returning('peopleRev')
+    .executeTakeFirstOrThrow();
+  await tx.sql
+    .updateTable('users')
+    .set({ rev: peopleRev })
+    .where(among(tx, 'id', ids))
+    .execute();
 }
 
 export function usersAmong(db: Handle, ids: string[]): Promise<Pick<UserRow, 'id' | 'displayName' | 'preferences'>[]> {

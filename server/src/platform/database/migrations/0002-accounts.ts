@@ -13,6 +13,7 @@ export const createAccountTables = (sql: Sql): Promise<void> =>
       "timeZone" text not null,
       "subscriptionStatus" text not null,
       "pastDueSince" text,
+      "peopleRev" integer not null,
       "createdAt" text not null
     );
 
@@ -27,10 +28,11 @@ export const createAccountTables = (sql: Sql): Promise<void> =>
       "timeZone" text,
       theme text not null,
       preferences text not null,
+      rev integer not null,
       "passwordHash" text,
       "createdAt" text not null
     );
-    create index users_of_organisation on users ("orgId");
+    create index users_of_organisation on users ("orgId", rev);
 
     create table devices (
       id text primary key,
