@@ -5,6 +5,7 @@ import { routes } from '@bpc/protocol';
 import { configure, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Transport } from '@/api/transport';
+import { useSpokenActions } from '@/device/messageRows';
 import { session } from '@/sync/session';
 import { ServerProcess } from '../scripts/serverProcess';
 import { App } from './App';
@@ -81,7 +82,13 @@ test('sign in, create a room, talk, and send what was written offline', async ()
   };
   await waitFor(async () => expect(await bensView()).toEqual(['Where is van 2?']));
   await transport.send(routes.postMessage, { params, body: { body: 'Back at noon' } }, bensToken);
-  await screen.findByText('Back at noon');
+  await user.longPress(await screen.findByText('Back at noon'));
+  await press('React with 👍');
+  await screen.findByLabelText('👍 1: You');
+  useSpokenActions.setState(true);
+  const spoken = (await screen.findAllByLabelText('Message actions')).at(-1)!;
+  fireEvent(spoken, 'accessibilityAction', { nativeEvent: { actionName: 'pin' } });
+  await screen.findByText('Pinned by you');
 
   await server.stop();
   await screen.findByText('Offline');
