@@ -42,6 +42,9 @@ async function submitPasswordPage(address: string) {
   return { type: 'success', url: answer.resume().headers.location! } as const;
 }
 
+const isTouchable = (part: typeof screen.root | null): boolean =>
+  !part || (part.props.pointerEvents !== 'none' && isTouchable(part.parent));
+
 test('sign in, create a room, talk, and send what was written offline', async () => {
   const org = await server.cli('org', 'create', '--name', 'Northgate Joinery', '--plan', 'premium', '--country', 'US');
   await join(org.id!, 'Ana Silva', 'ana@example.com');
@@ -82,7 +85,14 @@ test('sign in, create a room, talk, and send what was written offline', async ()
   };
   await waitFor(async () => expect(await bensView()).toEqual(['Where is van 2?']));
   await transport.send(routes.postMessage, { params, body: { body: 'Back at noon' } }, bensToken);
-  await user.longPress(await screen.findByText('Back at noon'));
+  await screen.findByText('Back at noon');
+  // Nor does it take touches until its rows have been measured.
+  const history = screen.getByLabelText('Message history');
+  for (const part of history.findAll(({ type, props }) => typeof type === 'string' && props.onLayout)) {
+    if (part !== history) fireEvent(part, 'layout', { nativeEvent: { layout: { ...layout, height: 60 } } });
+  }
+  await waitFor(() => expect(isTouchable(screen.getByText('Back at noon'))).toBe(true));
+  await user.longPress(screen.getByText('Back at noon'));
   await press('React with 👍');
   await screen.findByLabelText('👍 1: You');
   useSpokenActions.setState(true);
