@@ -33,7 +33,7 @@ export class ServerProcess {
     /** The address for requests from Node, which cannot resolve the browser's `.test` names. */
     readonly loopbackUrl: string,
     private readonly folder: string,
-    private readonly settings: Record<string, string | undefined>,
+    readonly settings: Record<string, string | undefined>,
   ) {}
 
   static async launch({ httpsHost, settings }: ServerOptions = {}): Promise<ServerProcess> {

@@ -75,7 +75,7 @@ test('first run over HTTPS: set up, invite a colleague, sign out and in', async 
   await expect(heading(page, 'Messages')).toBeVisible();
 });
 
-test('a link survives sign-in, on a plain-HTTP address too', async ({ page, server, colleague }) => {
+test('a link survives sign-in, on a plain-HTTP address too @wide', async ({ page, server, colleague }) => {
   const ana = await colleague('Ana Silva');
   const office = server.url.replace('localhost', 'office.test');
   await page.goto(`${office}/app/tasks`);
@@ -85,14 +85,14 @@ test('a link survives sign-in, on a plain-HTTP address too', async ({ page, serv
   await expect(page).toHaveURL(`${office}/app/tasks`);
 });
 
-test('a sign-in code that this tab did not ask for is not used', { tag: '@wide' }, async ({ page }) => {
+test('a sign-in code that this tab did not ask for is not used @wide', async ({ page }) => {
   await page.goto('/app/signed-in?code=abc&state=def');
   await expect(heading(page, 'Sign-in did not finish')).toBeVisible();
   await button(page, 'Go to sign-in').click();
   await expect(page.getByLabel('Work email')).toBeVisible();
 });
 
-test('a link on localhost says so, and opening it while signed in asks first', async ({ person }) => {
+test('a link on localhost says so, and opening it while signed in asks first @phone', async ({ person }) => {
   const { page, email } = await person('Ana Silva');
   const link = await invite(page, 'Ben Reyes', email.replace('ana.silva', 'ben'));
   await expect(page.getByText(/works only on/)).toBeVisible();
@@ -106,7 +106,7 @@ test('a link on localhost says so, and opening it while signed in asks first', a
   await expect(button(page, 'Invite people')).toBeHidden();
 });
 
-test('a name that could not be saved stays in its form', { tag: '@phone' }, async ({ person }) => {
+test('a name that could not be saved stays in its form @phone', async ({ person }) => {
   const ana = await person('Ana Silva');
   const { page } = ana;
   await button(page, 'Settings').click();
@@ -121,10 +121,11 @@ test('a name that could not be saved stays in its form', { tag: '@phone' }, asyn
   expect((await ana.api(routes.getMe)).user.displayName).toBe('Ana Costa');
 });
 
-test('a reset link sets a new password, also while signed in', { tag: '@wide' }, async ({ person, server }) => {
+test('a reset link sets a new password, also while signed in @wide', async ({ person, server }) => {
   const { page, email } = await person('Ana Silva');
   const { resetUrl } = await server.cli<{ resetUrl: string }>('user', 'reset', email);
   await page.goto(resetUrl);
+  await expect(page.locator('form:has([type=password]) [autocomplete=username]')).toHaveValue(email);
   await page.getByLabel('Choose a password').fill(ada.password);
   await button(page, 'Save and sign in').click();
   await expect(page).toHaveURL('/app/messages');

@@ -44,7 +44,7 @@ test('messages arrive live, and queued ones go out in order, also after a reload
   expect(await room.bodies()).toEqual(['Hello', 'Hello, Ana', 'Meanwhile', 'First', 'Second']);
 });
 
-test('refused text can be retried, edited or copied, and is never lost', async ({ person, colleague }) => {
+test('refused text can be retried, edited or copied, and is never lost @phone', async ({ person, colleague }) => {
   const ben = await colleague('Ben Okafor');
   const ana = await person('Ana Silva', { browser: { permissions: ['clipboard-read', 'clipboard-write'] } });
   const { page } = ana;

@@ -50,7 +50,7 @@ test('older history loads without a jump, and news does not pull me from it', as
   await expect.poll(() => room.unreadOf(ana)).toBe(0);
 });
 
-test('a room opens at its first unread message, and only what I see is read', async ({ team, colleague }) => {
+test('a room opens at its first unread message, and only what I see is read @phone', async ({ team, colleague }) => {
   const account = await colleague('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(account, ben);
@@ -86,7 +86,10 @@ test('a room opens at its first unread message, and only what I see is read', as
   await expect(chat.line('While you were away')).toBeInViewport();
 });
 
-test('a hidden tab reads nothing, and reading clears the badge on my other device', async ({ team, colleague }) => {
+test('a hidden tab reads nothing, and reading clears the badge on my other device @wide', async ({
+  team,
+  colleague,
+}) => {
   const ana = await team.person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);

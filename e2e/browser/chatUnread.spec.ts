@@ -4,7 +4,7 @@ import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
 import { actionsOn } from '../support/messageActions';
 
-test('what I read on another device is not new after a cold start', { tag: '@wide' }, async ({ person, colleague }) => {
+test('what I read on another device is not new after a cold start @wide', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);

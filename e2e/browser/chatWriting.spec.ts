@@ -4,7 +4,7 @@ import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
 
-test('Enter sends, Shift+Enter breaks the line, and an IME keeps its Enter', { tag: '@wide' }, async ({ person }) => {
+test('Enter sends, Shift+Enter breaks the line, and an IME keeps its Enter @wide', async ({ person }) => {
   const ana = await person('Ana Silva');
   const room = await roomOf(ana);
   const { input, sendButton } = chatOn(ana.page);
@@ -30,7 +30,7 @@ test('Enter sends, Shift+Enter breaks the line, and an IME keeps its Enter', { t
   expect(await height()).toBe(oneLine);
 });
 
-test('a touch screen breaks lines with Enter, and too much text is kept', { tag: '@phone' }, async ({ person }) => {
+test('a touch screen breaks lines with Enter, and too much text is kept @phone', async ({ person }) => {
   const ana = await person('Ana Silva');
   const room = await roomOf(ana);
   const { input, sendButton } = chatOn(ana.page);
@@ -48,7 +48,7 @@ test('a touch screen breaks lines with Enter, and too much text is kept', { tag:
   await expect(input).toBeFocused();
 });
 
-test('formatting shows, and hostile text stays text', async ({ person, colleague }) => {
+test('formatting shows, and hostile text stays text @wide', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);

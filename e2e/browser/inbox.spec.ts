@@ -28,7 +28,7 @@ async function openMenu(page: Page, title: string) {
   await expect(menu).toBeVisible();
 }
 
-test('after threads, edits, removal and archiving, the badge is the sum of its rows and clears offline', async ({
+test('after threads, edits, removal and archiving, the badge is the sum of its rows and clears offline @wide', async ({
   person,
   colleague,
 }) => {
@@ -118,7 +118,10 @@ test('rows have a menu, favourites stay on top, and drafts and scheduled message
   await expect(page.getByText('Lock up')).toBeVisible();
 });
 
-test('Activity gathers what concerns me, page by page, and opens it in context', async ({ person, colleague }) => {
+test('Activity gathers what concerns me, page by page, and opens it in context @phone', async ({
+  person,
+  colleague,
+}) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const { page } = ana;
@@ -157,7 +160,7 @@ test('Activity gathers what concerns me, page by page, and opens it in context',
   await expect(page.getByRole('article').getByText('It is in van 2')).toBeVisible();
 });
 
-test('a reminder is announced, snoozed and done', async ({ person, colleague }) => {
+test('a reminder is announced, snoozed and done @phone', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const { page } = ana;
@@ -191,7 +194,7 @@ test('a reminder is announced, snoozed and done', async ({ person, colleague }) 
   await expect(page.getByText('Nothing saved yet.')).toBeVisible();
 });
 
-test('Saved and Activity follow edits, keep no deleted text, and open offline', async ({ person, colleague }) => {
+test('Saved and Activity follow edits, keep no deleted text, and open offline @wide', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const { page, context } = ana;

@@ -4,7 +4,7 @@ import { chatOn } from '../support/chat';
 import { test } from '../support/fixtures';
 import { button, createRoom, listRow, post } from '../support/rooms';
 
-test('I get around without a mouse', { tag: '@wide' }, async ({ person, colleague }) => {
+test('I get around without a mouse @wide', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   await colleague('Zoë Müller');

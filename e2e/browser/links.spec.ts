@@ -5,7 +5,7 @@ import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf, threadOn } from '../support/chat';
 import { test } from '../support/fixtures';
 
-test('links and pins open old messages among their neighbours', async ({ team, colleague }) => {
+test('links and pins open old messages among their neighbours @wide', async ({ team, colleague }) => {
   const account = await colleague('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(account, ben);
@@ -40,7 +40,10 @@ test('links and pins open old messages among their neighbours', async ({ team, c
   await expect(pins.getByText('Nothing is pinned here.')).toBeVisible();
 });
 
-test('a link to a reply in an open room offers to join, then opens the thread there', async ({ person, colleague }) => {
+test('a link to a reply in an open room offers to join, then opens the thread there @phone', async ({
+  person,
+  colleague,
+}) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ben);
@@ -60,7 +63,7 @@ test('a link to a reply in an open room offers to join, then opens the thread th
   await expect(ana.page).toHaveURL(room.path);
 });
 
-test('a link to what is missing, private or elsewhere says so', { tag: '@wide' }, async ({ person, colleague }) => {
+test('a link to what is missing, private or elsewhere says so @wide', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const [room, other, closed] = [await roomOf(ana, ben), await roomOf(ana, ben), await roomOf(ben)];

@@ -3,9 +3,9 @@ import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
-import { button } from '../support/rooms';
+import { button, listRow } from '../support/rooms';
 
-test('a profile card follows presence across two devices, and leads to a chat', async ({ person, team }) => {
+test('a profile card follows presence across two devices, and leads to a chat @wide', async ({ person, team }) => {
   const ana = await person('Ana Silva');
   const ben = await person('Ben Okafor');
   await ben.api(routes.updateMe, { body: { timeZone: 'Asia/Kolkata' } });
@@ -45,11 +45,16 @@ test('a profile card follows presence across two devices, and leads to a chat', 
   await card.getByRole('button', { name: 'Message', exact: true }).click();
   await expect(card).toBeHidden();
   await chatOn(ana.page).send('Call me');
+  await expect(listRow(ana.page, 'Ben Okafor')).toHaveAccessibleName(/, Offline$/);
+  const header = ana.page.getByRole('button', { name: 'View the profile of Ben Okafor' });
+  await expect(header.locator('..')).toContainText('Offline');
+  await header.click();
+  await expect(card).toBeVisible();
   const { items } = await ben.api(routes.listConversations);
   expect(items).toContainEqual(expect.objectContaining({ kind: 'direct', memberCount: 2 }));
 });
 
-test('typing shows to the others until the message comes, or the typing stops', async ({ person }) => {
+test('typing shows to the others until the message comes, or the typing stops @wide', async ({ person }) => {
   const ana = await person('Ana Silva');
   const ben = await person('Ben Okafor');
   const room = await roomOf(ana, ben);
@@ -78,7 +83,7 @@ test('typing shows to the others until the message comes, or the typing stops', 
   await expect(typing).toBeHidden();
 });
 
-test('"Seen by" names the readers, and switches off both ways', async ({ person, colleague }) => {
+test('"Seen by" names the readers, and switches off both ways @phone', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await person('Ben Okafor');
   const others = [await colleague('Mei Lin'), await colleague('Sam Reyes')];

@@ -7,7 +7,10 @@ import { button, createRoom, listRow } from '../support/rooms';
 
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name });
 
-test('a room that is opened can be found and joined, and any member adds people', async ({ person, colleague }) => {
+test('a room that is opened can be found and joined, and any member adds people @phone', async ({
+  person,
+  colleague,
+}) => {
   const ana = await person('Ana Silva');
   const ben = await person('Ben Okafor');
   const mei = await colleague('Mei Lin');
@@ -47,7 +50,7 @@ test('a room that is opened can be found and joined, and any member adds people'
   expect(await ben.api(routes.getConversation, { params: room.params })).toMatchObject({ favourite: true });
 });
 
-test('new people land in an announcement room, whose voice passes with its ownership', async ({ person }) => {
+test('new people land in an announcement room, whose voice passes with its ownership @wide', async ({ person }) => {
   const ana = await person('Ana Silva');
   const { page } = ana;
   await page.goto('/app/messages/new-room');

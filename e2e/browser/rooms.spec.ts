@@ -10,7 +10,7 @@ const answer = (page: Page, verb: string) =>
   page.getByRole('dialog').getByRole('button', { name: verb, exact: true }).click();
 const unreachable = /The server could not be reached/;
 
-test('a room is created from New, and a failure loses nothing', async ({ person }) => {
+test('a room is created from New, and a failure loses nothing @phone', async ({ person }) => {
   const ana = await person('Ana Silva');
   const { page } = ana;
   await button(page, 'New').click();
@@ -43,7 +43,7 @@ test('a room is created from New, and a failure loses nothing', async ({ person 
   await expect(page).toHaveURL(/\/messages$/);
 });
 
-test('a direct chat takes people up to the limit, or only me', async ({ person }) => {
+test('a direct chat takes people up to the limit, or only me @phone', async ({ person }) => {
   const ana = await person('Ana Silva');
   for (let number = 1; number <= limits.directMembers; number++) {
     const body = { email: `${number}.${ana.email}`, displayName: `Driver ${number}`, role: 'member' } as const;
@@ -69,7 +69,7 @@ test('a direct chat takes people up to the limit, or only me', async ({ person }
   await expect(button(page, 'Leave room')).toBeHidden();
 });
 
-test('the owner manages a room, and a member sees each change at once', async ({ person, colleague }) => {
+test('the owner manages a room, and a member sees each change at once @wide', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await person('Ben Okafor');
   await colleague('Mei Lin');

@@ -49,7 +49,7 @@ test('rows follow activity, and the badge is the sum of their counts', async ({ 
   await expect(tab).toHaveAccessibleName('Messages');
 });
 
-test('search finds rooms, and people that I have no chat with', async ({ person, colleague }) => {
+test('search finds rooms, and people that I have no chat with @phone', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   await colleague('Zoë Müller');
   await createRoom(ana, 'Job 2041');
@@ -90,7 +90,7 @@ test('the list keeps my unsent text when its room goes', async ({ person, collea
   await expect(page.getByText('On my way', { exact: true })).toBeVisible();
 });
 
-test('a start with no server shows the cached list under the Offline bar', async ({ person, colleague }) => {
+test('a start with no server shows the cached list under the Offline bar @wide', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   await post(ben, await createRoom(ben, 'Dispatch', ana), 'Van 2 is back');

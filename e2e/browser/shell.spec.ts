@@ -91,7 +91,7 @@ test('Back retraces conversations, of which only one is mounted', async ({ perso
   await expect(heading(page, isMobile ? 'Messages' : 'Dispatch')).toBeVisible();
 });
 
-test('signing out with an unsent message asks first', { tag: '@wide' }, async ({ person }) => {
+test('signing out with an unsent message asks first @wide', async ({ person }) => {
   const ana = await person('Ana Silva');
   const { page } = ana;
   const room = await ana.api(routes.createConversation, { body: { kind: 'room', name: 'Dispatch', memberIds: [] } });

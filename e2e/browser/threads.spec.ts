@@ -4,7 +4,7 @@ import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf, threadOn } from '../support/chat';
 import { test } from '../support/fixtures';
 
-test('two people talk in a thread, and follow or unfollow it', async ({ person }) => {
+test('two people talk in a thread, and follow or unfollow it @phone', async ({ person }) => {
   const ana = await person('Ana Silva');
   const ben = await person('Ben Okafor');
   const room = await roomOf(ana, ben);
@@ -77,7 +77,7 @@ test('Back and Esc close a thread, and the room keeps its place', async ({ team,
   if (!isMobile) await expect(chat.input).toBeFocused();
 });
 
-test('a room under a thread is not being read', { tag: '@phone' }, async ({ person, colleague }) => {
+test('a room under a thread is not being read @phone', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
@@ -94,7 +94,7 @@ test('a room under a thread is not being read', { tag: '@phone' }, async ({ pers
   await expect.poll(() => room.unreadOf(ana)).toBe(0);
 });
 
-test('unread replies to old messages can be found and cleared', async ({ team, colleague }) => {
+test('unread replies to old messages can be found and cleared @phone', async ({ team, colleague }) => {
   const account = await colleague('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(account, ben);

@@ -53,7 +53,7 @@ test('messages are scheduled, changed, sent early and deleted', async ({ person,
   expect(await room.bodies()).toEqual([`Morning <@${ben.id}>, call me`]);
 });
 
-test('a message that could not go out says why, live', { tag: '@phone' }, async ({ person, colleague }) => {
+test('a message that could not go out says why, live @phone', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ben, ana);

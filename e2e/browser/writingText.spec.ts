@@ -48,7 +48,7 @@ test('a picked name mentions that person alone, also after a rename', async ({ p
   await expect.poll(latest).toMatchObject({ mentionsRoom: true, body: expect.stringContaining(`<#${room.id}>`) });
 });
 
-test('keys format, undo brings a mention back, and code mentions nobody', { tag: '@wide' }, async ({ person }) => {
+test('keys format, undo brings a mention back, and code mentions nobody @wide', async ({ person }) => {
   const ana = await person('Ana Silva');
   const ben = await person('Ben Okafor');
   const room = await roomOf(ana, ben);
@@ -77,7 +77,7 @@ test('keys format, undo brings a mention back, and code mentions nobody', { tag:
   await expect.poll(async () => (await room.bodies()).slice(2)).toEqual(['```\n@ben\n```', '- **a**\n- b']);
 });
 
-test('the toolbar formats, and the draft follows me with its mention', async ({ person, colleague, team }) => {
+test('the toolbar formats, and the draft follows me with its mention @phone', async ({ person, colleague, team }) => {
   const ana = await person('Ana Silva');
   const mei = await colleague('Mei Lin');
   const room = await roomOf(ana);
@@ -117,7 +117,7 @@ test('the toolbar formats, and the draft follows me with its mention', async ({ 
   expect((await mei.api(routes.getConversation, { params: room.params })).memberCount).toBe(2);
 });
 
-test('editing keeps the draft, waits offline, and deletes when emptied', async ({ person }) => {
+test('editing keeps the draft, waits offline, and deletes when emptied @wide', async ({ person }) => {
   const ana = await person('Ana Silva');
   const ben = await person('Ben Okafor');
   const room = await roomOf(ana, ben);
@@ -135,8 +135,16 @@ test('editing keeps the draft, waits offline, and deletes when emptied', async (
   await input.press('Escape');
   await input.pressSequentially('A draft /edit');
   await page.getByRole('option').click();
+  await page.keyboard.type(' ag');
+  await expect(input).toHaveValue('Van 2 is late ag');
+  const emojiFetched = page.waitForEvent('requestfinished', (request) => request.url().includes('emojiData'));
+  await page.reload();
+  await expect(input).toHaveValue('Van 2 is late ag');
+  await emojiFetched;
   await ana.goOffline();
-  await page.keyboard.type(' again');
+  await input.press('End');
+  await page.keyboard.type('ain :tad');
+  await page.getByRole('option', { name: /tada/ }).click();
   await save.click();
   await expect(input).toHaveValue('A draft ');
   await ana.goOnline();
@@ -150,7 +158,7 @@ test('editing keeps the draft, waits offline, and deletes when emptied', async (
   await expect(chatOn(ben.page).line('Message deleted')).toBeVisible();
 });
 
-test('a quote waits while I am elsewhere, and a reply can go to the room too', async ({ person, hasTouch }) => {
+test('a quote waits while I am elsewhere, and a reply can go to the room too @phone', async ({ person, hasTouch }) => {
   const ana = await person('Ana Silva');
   const ben = await person('Ben Okafor');
   const room = await roomOf(ana, ben);
@@ -167,6 +175,9 @@ test('a quote waits while I am elsewhere, and a reply can go to the room too', a
   await thread.input.press('ControlOrMeta+Enter');
   await expect(his.line('I do')).toBeVisible();
   await expect(also).not.toBeChecked();
+  await ben.page.getByRole('button', { name: 'Replied in a thread' }).click();
+  await expect(threadOn(ben.page).line('Who has the keys?')).toBeVisible();
+  await threadOn(ben.page).close.click();
   await thread.close.click();
 
   await hers.act('Wrong room', 'Quote');

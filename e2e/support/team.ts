@@ -9,6 +9,7 @@ import {
 } from '@playwright/test';
 import { type ApiCaller, apiCaller } from './api';
 import type { Browsers } from './browsers';
+import { inviteFounder } from './founders';
 import type { ServerProcess } from '../../scripts/serverProcess';
 
 const password = 'a long enough passphrase';
@@ -86,7 +87,7 @@ export class Team {
       ? this.founder.then(({ api }) =>
           api(routes.invitePerson, { body: { email, displayName: name, role: admin ? 'admin' : 'member' } }),
         )
-      : this.createOrganisation(name, email);
+      : inviteFounder(this.server, name, email);
     const joined = invitation.then(async ({ id, inviteUrl }) => ({
       id,
       name,
@@ -100,13 +101,6 @@ export class Team {
 
   async dispose() {
     await Promise.all(this.clients.map((client) => client.dispose()));
-  }
-
-  private async createOrganisation(name: string, email: string) {
-    const details = ['--name', 'Northgate Joinery', '--plan', 'premium', '--country', 'US'];
-    const { id } = await this.server.cli<{ id: string }>('org', 'create', ...details);
-    const founder = ['--org', id, '--email', email, '--name', name, '--admin'];
-    return this.server.cli<{ id: string; inviteUrl: string }>('user', 'add', ...founder);
   }
 
   private accept(inviteUrl: string) {

@@ -30,9 +30,11 @@ export const postgres: Program = {
 
 export const chromium: Program = {
   title: 'Chromium',
-  debianPackages: ['chromium', 'fonts-noto-color-emoji'],
+  debianPackages: ['chromium-headless-shell', 'fonts-noto-color-emoji'],
   find: () =>
     process.env.CHROMIUM_PATH ??
+    // With no windows to draw, this build needs far less of the processor.
+    findExecutable(['chromium-headless-shell']) ??
     findExecutable(
       ['chromium', 'chromium-browser', 'google-chrome', 'Google Chrome'],
       ['/Applications/Google Chrome.app/Contents/MacOS'],
