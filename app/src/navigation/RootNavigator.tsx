@@ -29,8 +29,9 @@ export function RootNavigator(): ReactElement {
   const stackOptions = useStackOptions();
   const signedIn = useSession((session) => session.phase === 'signedIn');
   // The address that launched the app counts only the first time.
-  const [launchedSignedIn, setLaunchedSignedIn] = useState<boolean>();
-  const restarting = launchedSignedIn === !signedIn;
+  const [launchedSignedIn] = useState(signedIn);
+  const [restarting, setRestarting] = useState(false);
+  if (!restarting && signedIn !== launchedSignedIn) setRestarting(true);
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: colors.page } }),
     [scheme, colors],
@@ -43,7 +44,6 @@ export function RootNavigator(): ReactElement {
         linking={linking}
         initialState={restarting ? stateForPath(useDestination.getState().path) : undefined}
         onReady={() => {
-          setLaunchedSignedIn(signedIn);
           // Whoever signs in next must not land where the last person left off.
           if (signedIn || restarting) useDestination.setState({ path: undefined });
         }}
