@@ -1,8 +1,10 @@
 import { addUser, createOrganisation } from '../../server/src/cli/accountCommands';
 
-process.on('message', async (founder: { name: string; email: string }) => {
+async function invite(founder: object) {
   const [organisation] = await createOrganisation({ name: 'Northgate Joinery', plan: 'premium', country: 'US' });
   const { id } = organisation!.data as { id: string };
   const [invitation] = await addUser({ ...founder, org: id, admin: true });
   process.send!(invitation!.data);
-});
+}
+
+process.on('message', (founder: object) => void invite(founder));

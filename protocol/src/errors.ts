@@ -55,3 +55,8 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   const field = issue?.path.join('.');
   throw new Refusal('invalid', `${field ? `${field}: ` : ''}${issue?.message}`);
 }
+
+/** A problem's sentence without the field's name that `parseInput` puts first, which only programmers know. */
+export function plainReason({ code, message }: Problem): string {
+  return code === 'invalid' ? message.replace(/^[\w.]+: /, '') : message;
+}

@@ -1,11 +1,11 @@
-import { Refusal } from '@bpc/protocol';
+import { plainReason, Refusal } from '@bpc/protocol';
 import { t } from 'i18next';
 import { notify } from '@/utils/notify';
 import { Unreachable } from './failure';
 
 /** A sentence for the person whose request failed. */
 export function describeFailure(error: unknown): string {
-  if (error instanceof Refusal) return error.message;
+  if (error instanceof Refusal) return plainReason(error);
   return t(error instanceof Unreachable ? 'unreachable' : 'unexpected');
 }
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useReminderNotices } from '@/hooks/activity/useReminderNotices';
+import { useEmojiPreload } from '@/hooks/session/useEmojiPreload';
 import { useThemeSync } from '@/hooks/settings/useThemeSync';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { EmptyTabScreen } from '@/screens/shell/EmptyTabScreen';
@@ -20,6 +21,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function HomeTabs(): ReactElement {
   const { wide } = useLayout();
   useThemeSync();
+  useEmojiPreload();
   useReminderNotices();
   return (
     <>

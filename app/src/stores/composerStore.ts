@@ -3,10 +3,17 @@ import { create } from 'zustand';
 import type { RefusedFile } from '@/utils/fileShelf';
 import { useSession } from './sessionStore';
 
+export interface MessageEditing {
+  messageId: string;
+  original: string;
+  body: string;
+  hasFiles?: boolean;
+}
+
 /** What a composer is doing besides holding its draft. */
 export interface ComposerMode {
   /** A sent message that is being reworded. The draft waits underneath. */
-  edit?: { messageId: string; original: string; body: string; hasFiles?: boolean };
+  edit?: MessageEditing;
   quote?: Quote;
   alsoToRoom?: boolean;
   refusedFiles?: RefusedFile[];

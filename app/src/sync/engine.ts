@@ -2,6 +2,7 @@ import type { Message } from '@bpc/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/client';
 import type { FileShelf } from '@/utils/fileShelf';
+import type { MessageEditing } from '@/stores/composerStore';
 import { type KeyValueStore, scoped } from '@/utils/keyValueStore';
 import type { Tabs } from '@/utils/tabs';
 import { Cache } from './cache';
@@ -43,6 +44,8 @@ export class SyncEngine {
   readonly drafts: Drafts;
   readonly uploads: Uploads;
   readonly trays: Trays;
+  /** Rewordings that are being typed, by the key of their place. They stay on this device. */
+  readonly edits: SharedRecords<MessageEditing>;
   /** True from connecting until what was missed meanwhile is in. */
   readonly catchingUp = createStore<boolean>(() => false);
   private epoch?: string;
@@ -64,6 +67,7 @@ export class SyncEngine {
     this.outbox = new Outbox(unsentWork('outbox'), this.link, tabs, deliver);
     this.trays = new Trays(unsentWork('trays'), this.outbox.records, this.uploads);
     this.drafts = new Drafts(unsentWork('drafts'), api);
+    this.edits = unsentWork('edits');
     this.listen();
   }
 
@@ -77,6 +81,7 @@ export class SyncEngine {
       this.drafts.records.open(),
       this.trays.records.open(),
       this.uploads.open(),
+      this.edits.open(),
     ]);
     this.trays.start();
     this.link.start();
@@ -91,6 +96,7 @@ export class SyncEngine {
     this.drafts.close();
     this.trays.records.close();
     this.uploads.close();
+    this.edits.close();
     await this.cache.close();
   }
 

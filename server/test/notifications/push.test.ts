@@ -79,7 +79,7 @@ describe.for([
     const { ana, room, pass, gateway, phone } = await openWith(start);
     gateway.faults.push(...passing);
     await post(ana, room, 'one');
-    for (const _ of passing) expect(await pass(5 * minute)).toEqual([]);
+    for (let tries = 0; tries < passing.length; tries++) expect(await pass(5 * minute)).toEqual([]);
     expect(await pass(5 * minute)).toHaveLength(1);
 
     gateway.faults.push(final);

@@ -2,16 +2,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { FormScroll } from '@/components/common/FormScroll';
 import { Text } from '@/components/common/Text';
+import { CredentialsForm } from '@/device/CredentialsForm';
 import { makeStyles } from '@/theme';
 
 interface EntryFormProps {
   title: string;
   intro: string;
+  /** Whose password is chosen here, where no field says so. */
+  email?: string;
   children: ReactNode;
 }
 
 /** The frame of a screen that a link opens: a title, one sentence, and a form. */
-export function EntryForm({ title, intro, children }: EntryFormProps): ReactElement {
+export function EntryForm({ title, intro, email, children }: EntryFormProps): ReactElement {
   const styles = useStyles();
   return (
     <FormScroll standalone>
@@ -21,7 +24,7 @@ export function EntryForm({ title, intro, children }: EntryFormProps): ReactElem
         </Text>
         <Text tone="secondary">{intro}</Text>
       </View>
-      {children}
+      <CredentialsForm email={email}>{children}</CredentialsForm>
     </FormScroll>
   );
 }

@@ -26,7 +26,10 @@ export function SenderLine({ senderId, at }: SenderLineProps): ReactElement {
           {name}
         </Text>
       </RowButton>
-      <SentTime at={at} />
+      {/* A view does not shrink, so a long name gives way and the time stays on one line. */}
+      <View>
+        <SentTime at={at} />
+      </View>
     </View>
   );
 }

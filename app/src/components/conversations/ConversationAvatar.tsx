@@ -1,6 +1,6 @@
 import type { ConversationInfo } from '@bpc/protocol';
 import type { ReactElement } from 'react';
-import { useMyId } from '@/hooks/session/useWorkspace';
+import { useChatPartner } from '@/hooks/messaging/useChatPartner';
 import { Avatar } from '../common/Avatar';
 import type { IconName } from '../common/Icon';
 import { PersonAvatar } from '../people/PersonAvatar';
@@ -20,11 +20,10 @@ function roomIcon({ archived, announcement, open }: ConversationInfo): IconName 
 
 /** Initials and presence for a chat with one person, and an icon for a group or for each kind of room. */
 export function ConversationAvatar({ conversation, title, size }: ConversationAvatarProps): ReactElement {
-  const myId = useMyId();
+  const partnerId = useChatPartner(conversation);
   const shared = { name: title, size };
   if (!conversation) return <Avatar {...shared} kind="room" icon="lock-closed-outline" />;
-  const { kind, memberCount, memberIds } = conversation;
-  if (kind === 'room') return <Avatar {...shared} kind="room" icon={roomIcon(conversation)} />;
-  if (memberCount > 2) return <Avatar {...shared} icon="chatbubbles-outline" />;
-  return <PersonAvatar {...shared} userId={memberIds.find((id) => id !== myId) ?? myId} />;
+  if (conversation.kind === 'room') return <Avatar {...shared} kind="room" icon={roomIcon(conversation)} />;
+  if (!partnerId) return <Avatar {...shared} icon="chatbubbles-outline" />;
+  return <PersonAvatar {...shared} userId={partnerId} />;
 }

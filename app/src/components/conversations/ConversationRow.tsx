@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Preview } from '@/hooks/conversations/usePreview';
+import { useChatPartner } from '@/hooks/messaging/useChatPartner';
+import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
 import { makeStyles } from '@/theme';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
@@ -28,6 +30,7 @@ export function ConversationRow({ conversation, title, time, preview, ...row }: 
   const { unreadCount = 0, mentionCount = 0, notify, favourite } = conversation ?? {};
   const alerting = conversation ? badgeCount(conversation) : 0;
   const state = preview.state && t(preview.threadId ? 'preview.threadDraft' : `preview.${preview.state}`);
+  const presence = usePresenceLine(useChatPartner(conversation));
   const spoken = [
     title,
     unreadCount > 0 && t('list.unread', { count: unreadCount }),
@@ -38,6 +41,7 @@ export function ConversationRow({ conversation, title, time, preview, ...row }: 
     state,
     preview.text,
     time,
+    presence,
   ];
   return (
     <ListRow

@@ -13,6 +13,7 @@ import { isSendable } from './useComposer';
 import { useComposerIntent } from './useComposerIntent';
 import { useComposerMode } from './useComposerMode';
 import type { BodySource } from './useEditor';
+import { useKeptEdit } from './useKeptEdit';
 
 interface MessageEdit {
   /** The text being reworded. Undefined while no message is being edited. */
@@ -30,6 +31,7 @@ export function useMessageEdit(place: Place, onSaved: (body: string) => void): M
   const intent = useComposerIntent();
   const { edit } = useComposerMode(place);
   const key = placeKey(place);
+  useKeptEdit(key);
   const cancel = (): void => changeMode(key, { edit: undefined });
 
   async function save(): Promise<void> {

@@ -1,4 +1,4 @@
-import { type Problem, Refusal } from '@bpc/protocol';
+import { plainReason, type Problem, Refusal } from '@bpc/protocol';
 import { nanoid } from 'nanoid/non-secure';
 import { createStore } from 'zustand/vanilla';
 import { isPassing } from '@/api/failure';
@@ -116,7 +116,8 @@ export class Outbox {
   /** The problem that ends an entry's tries, if this one does. */
   private judge(error: unknown, lane: Lane): Problem | undefined {
     if (isPassing(error)) return undefined;
-    if (error instanceof Refusal && error.code !== 'internal') return error.toProblem();
+    if (error instanceof Refusal && error.code !== 'internal')
+      return { ...error.toProblem(), message: plainReason(error) };
     return ++lane.attempts < maxAttempts ? undefined : { code: 'internal', message: (error as Error).message };
   }
 

@@ -34,6 +34,7 @@ export function AcceptLinkForm({ serverUrl, token, link }: AcceptLinkFormProps):
   const field = { control: form.control, onSubmitEditing: submit };
   return (
     <EntryForm
+      email={email}
       title={t(`link.${purpose}Title`, { organisationName })}
       intro={t(`link.${purpose}Intro`, { email, organisationName })}
     >

@@ -5,6 +5,7 @@ import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { useChatPartner } from '@/hooks/messaging/useChatPartner';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
 import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
 import { useStartSearch } from '@/hooks/search/useStartSearch';
@@ -28,9 +29,8 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
   const title = useConversationTitle()(conversation);
   usePageTitle(title);
   const [pinsOpen, setPinsOpen] = useState(false);
-  const { id, kind, memberCount, memberIds, archived, pinnedCount } = conversation;
-  const onePerson = kind === 'direct' && memberCount <= 2;
-  const personId = onePerson ? (memberIds.find((memberId) => memberId !== myId) ?? myId) : undefined;
+  const { id, kind, memberCount, archived, pinnedCount } = conversation;
+  const personId = useChatPartner(conversation);
   const presence = usePresenceLine(personId);
   const pins =
     pinnedCount > 0 ? { label: t('pins.open', { count: pinnedCount }), onPress: () => setPinsOpen(true) } : undefined;
@@ -54,7 +54,7 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
         {...about}
         actions={
           <>
-            {onePerson && pins && <IconButton icon="pin-outline" {...pins} />}
+            {personId && pins ? <IconButton icon="pin-outline" {...pins} /> : null}
             <IconButton icon="search-outline" label={t('search:inConversation')} onPress={() => startSearch(id)} />
             <IconButton
               icon="information-circle-outline"

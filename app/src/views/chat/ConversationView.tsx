@@ -35,7 +35,7 @@ export function ConversationView(props: ConversationViewProps): ReactElement {
   return (
     <AboveKeyboard style={styles.pane}>
       <ConversationHeader conversation={conversation} onBack={onBack} />
-      {!covered && <OfflineBar />}
+      {!covered && <OfflineBar besideList />}
       <UnreadReplies conversation={conversation} openThreadId={openThreadId} />
       {waiting ? (
         <LoadingState />

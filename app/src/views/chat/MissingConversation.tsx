@@ -48,7 +48,7 @@ export function MissingConversation({ conversationId, onBack }: MissingConversat
   return (
     <>
       <Header title={t('title')} onBack={onBack} />
-      <OfflineBar />
+      <OfflineBar besideList />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom }]}>
         {pending && <LoadingState />}
         {check.isError && <ErrorState message={describeFailure(check.error)} onRetry={() => void check.refetch()} />}

@@ -60,7 +60,7 @@ export function ThreadView({ conversation, threadId, target }: ThreadViewProps):
           </>
         }
       />
-      {!roomy && <OfflineBar />}
+      <OfflineBar besideList />
       {missing ? (
         <EmptyState icon="chatbubbles-outline" message={t('missing')} action={{ label: t('toRoom'), onPress: close }} />
       ) : (
