@@ -54,6 +54,7 @@ test('files are chosen, dropped and pasted, and go out under their own names', a
   await bring(chat.history, 'drop', 'Tour.mov', limits.fileBytes + 1);
   await expect(page.getByText('Tour.mov: a file can be at most 100 MB.')).toBeVisible();
   await expect(tray.getByRole('button')).toHaveCount(5);
+  await expect(button(page, 'Remove Site.png')).toBeInViewport();
   await expectAccessible(page);
 
   await chat.sendButton.click();
