@@ -39,6 +39,7 @@ export default defineConfig(
   },
   typedBy(['**/*.{ts,tsx}'], 'tsconfig.lint.json'),
   typedBy(['app/**/*.{ts,tsx}'], 'app/tsconfig.lint.json'),
+  typedBy(['app/worker/**/*.ts'], 'app/worker/tsconfig.json'),
   typedBy(['e2e/**/*.ts'], 'e2e/tsconfig.json'),
   { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {

@@ -7,6 +7,7 @@ const eslintCache = process.env.CI ? [] : ['--cache'];
 const checks: Record<string, [string, ...string[]]> = {
   'server types': ['tsc', '--project', '.'],
   'app types': ['tsc', '--project', 'app'],
+  'service worker types': ['tsc', '--project', 'app/worker'],
   lint: ['eslint', '--max-warnings=0', ...eslintCache],
   formatting: ['prettier', '--check', '--cache', '--log-level=warn', '.'],
   'import rules': [

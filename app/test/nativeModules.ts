@@ -52,3 +52,30 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.requireActual('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+// A notification tray that replaces by identifier, as both systems do.
+jest.mock('expo-notifications', () => {
+  const tray = new Map<string, object>();
+  const subscribe = () => jest.fn(() => ({ remove: () => {} }));
+  const resolving = (value?: unknown) => jest.fn(async () => value);
+  return {
+    AndroidImportance: { HIGH: 6 },
+    scheduleNotificationAsync: async (request: { identifier: string }) => tray.set(request.identifier, { request }),
+    getPresentedNotificationsAsync: async () => [...tray.values()],
+    dismissNotificationAsync: async (identifier: string) => tray.delete(identifier),
+    getPermissionsAsync: resolving({ granted: false, canAskAgain: true }),
+    requestPermissionsAsync: resolving(),
+    getDevicePushTokenAsync: resolving({ data: 'a1'.repeat(32) }),
+    unregisterForNotificationsAsync: resolving(),
+    setNotificationChannelAsync: resolving(),
+    setBadgeCountAsync: resolving(true),
+    registerTaskAsync: resolving(),
+    setNotificationHandler: jest.fn(),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationResponseReceivedListener: subscribe(),
+    addPushTokenListener: subscribe(),
+  };
+});

@@ -46,6 +46,8 @@ async function storeSession(context: BrowserContext, session: { serverUrl: strin
 interface PersonOptions {
   /** The first person of a team is always an administrator. */
   admin?: boolean;
+  /** Without this the person has alerts off, so that no toast lies over what a test looks for. */
+  alerts?: boolean;
   browser?: BrowserContextOptions;
 }
 
@@ -62,7 +64,9 @@ export class Team {
 
   /** Someone who has joined, with the app open and signed in, in a browser of their own. */
   async person(name: string, options: PersonOptions = {}) {
-    return this.openApp(await this.colleague(name, options), options.browser);
+    const member = await this.colleague(name, options);
+    if (!options.alerts) await member.api(routes.updateMe, { body: { preferences: { alertFor: 'nothing' } } });
+    return this.openApp(member, options.browser);
   }
 
   /** The same person, signed in a second time in another browser. */

@@ -29,6 +29,12 @@ export interface MessageAck {
   seq: number;
 }
 
+/** An edit that mentions someone new, with whom the message mentioned before. */
+export interface MentionEdit {
+  message: NewMessage;
+  before: Pick<Message, 'mentionIds' | 'mentionsRoom'>;
+}
+
 /** What the server sends, by event name. */
 export interface ServerEvents {
   /** The socket is subscribed to everything. A new epoch means that the data was restored from a backup. */
@@ -44,6 +50,7 @@ export interface ServerEvents {
   'message:refused': { clientId: string | null; error: Problem };
   'message:new': NewMessage[];
   'message:updated': Message[];
+  'message:mentioned': MentionEdit;
   'unread:count': Standing;
   'draft:updated': SyncedDraft;
   /** One of my lists is worth fetching again. */
@@ -52,6 +59,8 @@ export interface ServerEvents {
   'push:changed': PushServices;
   typing: { conversationId: string; threadId: string | null; userId: string };
   presence: Presence[];
+  /** Whether I am using another device, and not this one. It starts false on each connection. */
+  'presence:elsewhere': { active: boolean };
   /** Someone has read a message of mine in this conversation. */
   'seen:changed': { conversationId: string };
 }

@@ -19,6 +19,24 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
+/** One plain script, at an address that never changes. */
+async function buildServiceWorker(outDir: string): Promise<void> {
+  const { build } = await import('tsdown');
+  await build({
+    config: false,
+    cwd: appDir,
+    entry: 'worker/main.ts',
+    tsconfig: 'worker/tsconfig.json',
+    platform: 'browser',
+    format: 'iife',
+    outDir,
+    outputOptions: { entryFileNames: 'worker.js' },
+    clean: false,
+    dts: false,
+    logLevel: 'warn',
+  });
+}
+
 /** Each is built into the folder of its name in `dist`. */
 export const targets: Record<string, Target> = {
   server: {
@@ -33,7 +51,7 @@ export const targets: Record<string, Target> = {
     title: 'the web app',
     sources: [
       ...sharedSources,
-      ...['src', 'assets', 'public', 'bundling', 'App.tsx', 'index.ts'].map((name) => `app/${name}`),
+      ...['src', 'assets', 'public', 'bundling', 'worker', 'App.tsx', 'index.ts'].map((name) => `app/${name}`),
       ...['app.json', 'tsconfig.json', 'babel.config.js', 'metro.config.js'].map((name) => `app/${name}`),
     ],
     async build(outDir) {
@@ -41,6 +59,7 @@ export const targets: Record<string, Target> = {
         cwd: appDir,
         env: expoEnvironment,
       });
+      await buildServiceWorker(outDir);
       const compressible = filesAt(outDir).filter((file) => /\.(html|js|css|json|svg|ttf|ico)$/.test(file));
       await Promise.all(compressible.map(precompress));
     },

@@ -15,6 +15,7 @@ export type MessagesParams = {
 
 export type AccountParams = {
   Settings: undefined;
+  Notifications: undefined;
   InvitePeople: undefined;
 };
 
@@ -56,6 +57,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Texts: 'Texts',
   Tasks: 'Tasks',
   Settings: 'Account',
+  Notifications: 'Account',
   InvitePeople: 'Account',
 };
 

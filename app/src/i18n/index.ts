@@ -9,6 +9,7 @@ import { composer } from './en/composer';
 import { conversations } from './en/conversations';
 import { files } from './en/files';
 import { inbox } from './en/inbox';
+import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { rooms } from './en/rooms';
 import { search } from './en/search';
@@ -26,6 +27,7 @@ const en = {
   conversations,
   chat,
   files,
+  notifications,
   people,
   rooms,
   search,

@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import type { AccountParams } from '@/config/screens';
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { InvitePeopleScreen } from '@/screens/settings/InvitePeopleScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { useStackOptions } from './useStackOptions';
@@ -12,6 +13,7 @@ export function AccountStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
     </Stack.Navigator>
   );

@@ -1,12 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useReminderNotices } from '@/hooks/activity/useReminderNotices';
 import { useEmojiPreload } from '@/hooks/session/useEmojiPreload';
+import { useKeptLists } from '@/hooks/activity/useKeptLists';
 import { useThemeSync } from '@/hooks/settings/useThemeSync';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { EmptyTabScreen } from '@/screens/shell/EmptyTabScreen';
 import { MessageDialogHost } from '@/views/actions/MessageDialogHost';
 import { ViewerHost } from '@/views/files/ViewerHost';
+import { AlertHost } from '@/views/notifications/AlertHost';
 import { ProfileHost } from '@/views/people/ProfileHost';
 import { ShortcutHost } from '@/views/shortcuts/ShortcutHost';
 import { AccountStack } from './AccountStack';
@@ -22,9 +23,9 @@ export function HomeTabs(): ReactElement {
   const { wide } = useLayout();
   useThemeSync();
   useEmojiPreload();
-  useReminderNotices();
+  useKeptLists();
   return (
-    <>
+    <AlertHost>
       <Tabs.Navigator
         backBehavior="fullHistory"
         tabBar={(props) => <TabBar {...props} />}
@@ -42,6 +43,6 @@ export function HomeTabs(): ReactElement {
       <ProfileHost />
       <ViewerHost />
       <ShortcutHost />
-    </>
+    </AlertHost>
   );
 }

@@ -9,6 +9,7 @@ import { SetUpScreen } from '@/screens/account/SetUpScreen';
 import { SignedInScreen } from '@/screens/account/SignedInScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { NotFoundScreen } from '@/screens/shell/NotFoundScreen';
+import { useAlertState } from '@/stores/alertStore';
 import { useDestination } from '@/stores/destinationStore';
 import { useSession } from '@/stores/sessionStore';
 import { useTheme } from '@/theme';
@@ -24,10 +25,11 @@ const Stack = createStackNavigator<RootParams>();
 
 /** All screens. It starts afresh on signing in or out, so nothing of one person's stays mounted for the next. */
 export function RootNavigator(): ReactElement {
-  const { t } = useTranslation(['shell', 'common']);
+  const { t } = useTranslation(['shell', 'common', 'notifications']);
   const { scheme, colors } = useTheme();
   const stackOptions = useStackOptions();
   const signedIn = useSession((session) => session.phase === 'signedIn');
+  const badge = useAlertState((state) => state.badge);
   // The address that launched the app counts only the first time.
   const [launchedSignedIn] = useState(signedIn);
   const [restarting, setRestarting] = useState(false);
@@ -48,8 +50,10 @@ export function RootNavigator(): ReactElement {
           if (signedIn || restarting) useDestination.setState({ path: undefined });
         }}
         documentTitle={{
-          formatter: (options, route) =>
-            t('pageTitle', { title: options?.title ?? t(`titles.${route?.name}`, t('titles.Messages')) }),
+          formatter(options, route) {
+            const title = t('pageTitle', { title: options?.title ?? t(`titles.${route?.name}`, t('titles.Messages')) });
+            return badge > 0 ? t('notifications:countedTitle', { badge, title }) : title;
+          },
         }}
       >
         <Stack.Navigator screenOptions={stackOptions}>

@@ -32,7 +32,10 @@ const config: LinkingOptions<RootParams>['config'] = {
         Meetings: 'meetings',
         Texts: 'texts',
         Tasks: 'tasks',
-        Account: { initialRouteName: 'Settings', screens: { Settings: 'settings', InvitePeople: 'settings/invite' } },
+        Account: {
+          initialRouteName: 'Settings',
+          screens: { Settings: 'settings', Notifications: 'settings/notifications', InvitePeople: 'settings/invite' },
+        },
       },
     },
     SignIn: 'sign-in',

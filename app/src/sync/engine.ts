@@ -5,6 +5,7 @@ import type { FileShelf } from '@/utils/fileShelf';
 import type { MessageEditing } from '@/stores/composerStore';
 import { type KeyValueStore, scoped } from '@/utils/keyValueStore';
 import type { Tabs } from '@/utils/tabs';
+import { Alerts } from './alerts/alerts';
 import { Cache } from './cache';
 import { ConversationBook } from './conversations/conversationBook';
 import { ReadMarks } from './conversations/readMarks';
@@ -46,6 +47,7 @@ export class SyncEngine {
   readonly trays: Trays;
   /** Rewordings that are being typed, by the key of their place. They stay on this device. */
   readonly edits: SharedRecords<MessageEditing>;
+  readonly alerts: Alerts;
   /** True from connecting until what was missed meanwhile is in. */
   readonly catchingUp = createStore<boolean>(() => false);
   private epoch?: string;
@@ -68,6 +70,7 @@ export class SyncEngine {
     this.trays = new Trays(unsentWork('trays'), this.outbox.records, this.uploads);
     this.drafts = new Drafts(unsentWork('drafts'), api);
     this.edits = unsentWork('edits');
+    this.alerts = new Alerts(this, tabs);
     this.listen();
   }
 

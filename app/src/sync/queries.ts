@@ -45,6 +45,7 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   const refetch = (queryKey?: QueryKey): void => void client.invalidateQueries({ queryKey });
   link.on('ready', () => refetch());
   link.on('me:updated', (me) => client.setQueryData<Me>(keyOf(routes.getMe), me));
+  link.on('push:changed', (services) => client.setQueryData(keyOf(routes.getPushServices), services));
   link.on('user:updated', (person) => applyPerson(client, person));
   link.on('conversation:updated', ({ id }) => refetch(keyOf(routes.listMembers, { params: { id } })));
   link.on('personal:changed', ({ list }) => {

@@ -1,10 +1,13 @@
 import type { Tokens } from '@bpc/protocol';
 import { isInFront, onFrontChange, onNetworkChange } from '@/device/activity';
 import { openShelf } from '@/device/fileShelf';
+import { notifier } from '@/device/notifications/notifier';
+import { pushAddress } from '@/device/notifications/pushAddress';
 import { servingOrigin } from '@/device/servingOrigin';
 import { storage } from '@/device/storage';
 import { tabs } from '@/device/tabs';
 import { tokenVault } from '@/device/tokenVault';
+import { useAlertState } from '@/stores/alertStore';
 import { useSession } from '@/stores/sessionStore';
 import { SessionKeeper } from './sessionKeeper';
 
@@ -14,6 +17,14 @@ export const session = new SessionKeeper({ storage, openShelf, tabs, vault: toke
 session.store.subscribe(({ workspace, serverUrl, endedBecause }) => {
   const phase = workspace ? 'signedIn' : workspace === null ? 'signedOut' : 'starting';
   useSession.setState({ phase, serverUrl: servingOrigin ?? serverUrl ?? '', endedBecause });
+});
+
+// However a session ends, its alerts go with it.
+session.store.subscribe(({ workspace }, before) => {
+  if (workspace || !before.workspace) return;
+  useAlertState.setState({ push: 'off', conversing: false, badge: 0 });
+  notifier.setBadge(0);
+  void Promise.allSettled([notifier.dismiss(() => true), pushAddress.release()]);
 });
 
 onNetworkChange(() => session.store.getState().workspace?.engine.link.reconnect());

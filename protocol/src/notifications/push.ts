@@ -18,6 +18,8 @@ export type PushNote =
   /** The alert's messages have been read elsewhere. Browsers allow no silent push, so only phones get this. */
   | { type: 'clear'; tag: string; badge: number };
 
+export type AlertNote = Extract<PushNote, { type: 'alert' }>;
+
 /** One alert stands for a conversation's timeline, or for a thread. */
 export const alertTag = (message: Pick<Message, 'conversationId' | 'threadId' | 'alsoToRoom'>): string =>
   message.alsoToRoom ? message.conversationId : (message.threadId ?? message.conversationId);

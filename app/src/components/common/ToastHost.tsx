@@ -5,8 +5,9 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { makeStyles, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-/** Draws what `notify()` says. Mounted once, at the root. */
+/** Draws notices and alerts. Mounted once, at the root. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { size, space, motion } = useTheme();
@@ -20,10 +21,27 @@ export function ToastHost(): ReactElement {
         </Text>
       </View>
     ) : null;
+  const drawAlert = ({ text1, text2, isVisible, onPress }: ToastConfigParams<unknown>): ReactElement | null =>
+    isVisible ? (
+      <View role="alert" style={styles.alert}>
+        <Touchable feedback="fade" style={styles.toast} onPress={onPress}>
+          <View style={styles.words}>
+            <Text variant="label" tone="onInverse" numberOfLines={text2 ? 1 : 2}>
+              {text1}
+            </Text>
+            {text2 ? (
+              <Text variant="small" tone="onInverse" numberOfLines={2}>
+                {text2}
+              </Text>
+            ) : null}
+          </View>
+        </Touchable>
+      </View>
+    ) : null;
   return (
     <Toast
       type="info"
-      config={{ info: draw, error: draw }}
+      config={{ info: draw, error: draw, alert: drawAlert }}
       topOffset={top + size.header + space.sm}
       visibilityTime={motion.notice}
     />
@@ -43,4 +61,6 @@ const useStyles = makeStyles(({ colors, size, space, radius }) => ({
     backgroundColor: colors.inverse,
   },
   text: { flexShrink: 1 },
+  alert: { width: '100%', maxWidth: size.dialog },
+  words: { flex: 1, gap: space.xxs },
 }));

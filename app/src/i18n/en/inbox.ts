@@ -46,7 +46,6 @@ export const inbox = {
     reactions_one: 'Reacted {{emoji}} with {{count}} other in {{place}}',
     reactions_other: 'Reacted {{emoji}} with {{count}} others in {{place}}',
     reminder: 'Reminder from {{place}}',
-    due: 'Reminder: {{text}}',
     done: 'Done',
     snooze: 'Snooze',
     snoozeTitle: 'Remind me again',

@@ -17,6 +17,7 @@ export const shell = {
     Texts: 'Texts/Fax',
     Tasks: 'Tasks',
     Settings: 'Settings',
+    Notifications: 'Notifications',
     InvitePeople: 'Invite people',
     SignIn: 'Sign in',
     SignedIn: 'Signing in',

@@ -26,7 +26,7 @@ const themeIcons = { system: 'contrast-outline', light: 'sunny-outline', dark: '
 
 /** My name and availability, privacy, the theme, my organisation, and signing out. */
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'shell', 'inbox']);
+  const { t } = useTranslation(['account', 'shell', 'inbox', 'notifications']);
   const { wide } = useLayout();
   const goTo = useGoTo();
   const goBack = useGoBack();
@@ -46,6 +46,15 @@ export function SettingsScreen(): ReactElement {
       <FormScroll>
         {me && <ProfileRow user={me.user} />}
         <AvailabilitySection />
+        <Section title={t('notifications:title')}>
+          <SettingRow
+            chevron
+            icon="notifications-outline"
+            label={t('notifications:title')}
+            detail={t('notifications:summary')}
+            onPress={() => goTo('Notifications')}
+          />
+        </Section>
         {me && <PrivacySection preferences={me.user.preferences} />}
         <Section title={t('settings.theme')}>
           <RadioChoices

@@ -19,6 +19,7 @@ import { useScopeValue } from '@/hooks/chat/useScopeValue';
 import { useTimeline } from '@/hooks/chat/useTimeline';
 import { TimelineScopeContext } from '@/hooks/chat/useTimelineScope';
 import { useUnread } from '@/hooks/chat/useUnread';
+import { useOnScreen } from '@/hooks/notifications/useOnScreen';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import type { Place } from '@/sync/drafts';
 import { makeStyles } from '@/theme';
@@ -44,6 +45,7 @@ export function TimelineView({ place, start, target, covered, ref }: TimelineVie
   const catchingUp = useStore(useEngine().catchingUp);
   const myId = useMyId();
   const looking = useLooking() && !covered;
+  useOnScreen(place, looking);
   const away = !looking || catchingUp;
   const list = useRef<LegendListRef>(null);
   const [atEnd, setAtEnd] = useState(true);

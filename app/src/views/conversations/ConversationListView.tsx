@@ -12,6 +12,7 @@ import { useListKeys } from '@/hooks/shortcuts/useListKeys';
 import { useListTab } from '@/stores/listTabStore';
 import { makeStyles } from '@/theme';
 import { ActivityView } from '@/views/activity/ActivityView';
+import { PermissionBanner } from '@/views/notifications/PermissionBanner';
 import { SavedView } from '@/views/saved/SavedView';
 import { ListSearch } from '@/views/search/ListSearch';
 import { OfflineBar } from '@/views/shell/OfflineBar';
@@ -96,6 +97,7 @@ export function ConversationListView({ selectedId }: ConversationListViewProps):
           />
         )}
       </ListSearch>
+      <PermissionBanner />
       {inMenu && <RowMenu conversation={inMenu} onClose={() => setMenuId('')} />}
     </View>
   );

@@ -8,6 +8,7 @@ import type { Personal } from '../personal';
 import type { PresenceFeature } from '../presence';
 import { Audience } from './audience';
 import { Clearing } from './clearing';
+import { announceMentionEdits } from './mentionEdits';
 import { Pusher } from './pusher';
 import { Targets } from './targets';
 
@@ -24,6 +25,7 @@ export function createNotifications(
   const { accounts, messaging, presence } = features;
   const targets = new Targets(platform, new PushGateways(platform.config, platform.identity, platform.clock), accounts);
   const audience = new Audience(accounts, messaging, (userIds) => presence.board.activeDevices(userIds));
+  announceMentionEdits(platform, messaging);
   return {
     targets,
     pusher: new Pusher(platform, features, audience, targets),

@@ -1,12 +1,13 @@
-import type { Message, PushNote } from '@bpc/protocol';
+import type { PushNote } from '@bpc/protocol';
 import { minute, second, timestamp } from '../../platform/clock';
 import type { Handle, Transaction } from '../../platform/database/database';
 import type { JobKind } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
-import type { Messaging, Revision } from '../messaging';
+import type { Messaging } from '../messaging';
 import type { Personal } from '../personal';
 import type { Alert, Audience, Cause } from './audience';
+import { gainsMention, mentionsOf } from './mentionEdits';
 import { anyTargets, putShownAlerts } from './store';
 import type { Targets } from './targets';
 import { wordAlert } from './wording';
@@ -22,11 +23,6 @@ interface PushJob {
 const graceMs = 2 * second;
 const devicesPerJob = 100;
 const maxAttempts = 6;
-
-const mentionsOf = ({ mentionIds, mentionsRoom }: Message): Cause['before'] => ({ mentionIds, mentionsRoom });
-const gainsMention = ({ before, after }: Revision): boolean =>
-  (after.mentionsRoom && !before.mentionsRoom) ||
-  (after.mentionIds ?? []).some((id) => !before.mentionIds?.includes(id));
 
 /** Push, as durable jobs: one for a whole commit batch, and then one for each retry. */
 export class Pusher {

@@ -5,6 +5,7 @@ import type { JobKind } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import type { Connection } from '../../platform/realtime/connection';
 import type { Accounts } from '../accounts';
+import { DeviceUse } from './deviceUse';
 import { findStatuses, putStatus } from './store';
 
 /** The sockets that are showing a person. Telling everyone of every change would not scale. */
@@ -13,7 +14,7 @@ const watchersOf = (userId: string): string => `p:${userId}`;
 /** Who is around, combined across their devices. Changes go out once a second, which also hides a brief drop. */
 export class PresenceBoard {
   private readonly socketCounts = new Map<string, number>();
-  private readonly inUse = new Map<string, Set<Connection>>();
+  private readonly use = new DeviceUse();
   private readonly watched = new WeakMap<Connection, Set<string>>();
   private readonly changed = new Set<string>();
   private readonly expiry: JobKind<string>;
@@ -30,26 +31,17 @@ export class PresenceBoard {
   track(connection: Connection): void {
     const { userId } = connection.caller;
     this.count(userId, 1);
-    connection.onClose(() => {
-      this.setActive(connection, false);
-      this.count(userId, -1);
-    });
+    this.use.track(connection);
+    connection.onClose(() => this.count(userId, -1));
   }
 
   setActive(connection: Connection, active: boolean): void {
-    const { userId } = connection.caller;
-    const connections = this.inUse.get(userId) ?? new Set();
-    if (active && connection.isOpen) connections.add(connection);
-    else connections.delete(connection);
-    if (connections.size > 0) this.inUse.set(userId, connections);
-    else this.inUse.delete(userId);
+    this.use.set(connection, active);
   }
 
   /** The devices that each of these people is using now. */
   activeDevices(userIds: string[]): Promise<Map<string, string[]>> {
-    const devicesOf = (userId: string): string[] =>
-      [...(this.inUse.get(userId) ?? [])].map(({ caller }) => caller.deviceId);
-    return Promise.resolve(new Map(userIds.map((userId) => [userId, devicesOf(userId)])));
+    return Promise.resolve(new Map(userIds.map((userId) => [userId, this.use.devicesOf(userId)])));
   }
 
   async watch(connection: Connection, userIds: string[]): Promise<void> {

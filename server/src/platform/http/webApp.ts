@@ -9,6 +9,8 @@ export async function serveWebApp(fastify: FastifyInstance, root: string): Promi
     const path = request.params['*'];
     // These have a hash of their content in their names.
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { immutable: true, maxAge: '1y' });
+    // Its scope takes in `/app` itself, which is above its own folder.
+    if (path === 'worker.js') reply.header('service-worker-allowed', '/app');
     return reply.sendFile(/^[\w-]+\.\w+$/.test(path) ? path : 'index.html', { maxAge: 0 });
   });
 }

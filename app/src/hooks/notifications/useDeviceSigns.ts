@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { notifier } from '@/device/notifications/notifier';
+import { useAlertState } from '@/stores/alertStore';
+import { useInFront } from '../session/useInFront';
+import { useMessagesBadge } from '../session/useMessagesBadge';
+import { useEngine } from '../session/useWorkspace';
+import { readPermission } from './permission';
+
+/** Keeps what alerts depend on current: whether the app is in front, the permission, and the unread count. */
+export function useDeviceSigns(): void {
+  const { alerts, link } = useEngine();
+  const inFront = useInFront();
+  const badge = useMessagesBadge();
+  useEffect(() => {
+    alerts.attendance.setInFront(inFront);
+    // It may have been changed in the system's settings meanwhile.
+    void readPermission();
+    return () => alerts.attendance.setInFront(false);
+  }, [alerts, inFront]);
+  useEffect(() => {
+    useAlertState.setState({ badge });
+    notifier.setBadge(badge);
+  }, [badge]);
+  useEffect(
+    () =>
+      link.on('message:new', (messages) => {
+        if (messages.some(({ kind }) => kind !== 'system')) useAlertState.setState({ conversing: true });
+      }),
+    [link],
+  );
+}

@@ -1,0 +1,13 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Cache } from '../cache';
+import type { ConversationBook } from '../conversations/conversationBook';
+import type { Link } from '../link';
+
+/** The parts of the sync engine that alerts follow. */
+export interface AlertSources {
+  userId: string;
+  cache: Cache;
+  link: Link;
+  conversations: ConversationBook;
+  catchingUp: StoreApi<boolean>;
+}

@@ -1,0 +1,131 @@
+import { routes } from '@bpc/protocol';
+import { expect, type Page } from '@playwright/test';
+import { expectAccessible } from '../support/accessibility';
+import { chatOn, roomOf } from '../support/chat';
+import { test } from '../support/fixtures';
+
+const notificationsOn = (page: Page) =>
+  page.evaluate(() =>
+    navigator.locks.request('notifications', async () => {
+      const shown = await (await navigator.serviceWorker.ready).getNotifications();
+      return shown.map(({ title, body }) => `${title}: ${body}`);
+    }),
+  );
+
+/** A browser under test always thinks that it is in front. */
+const setHidden = (page: Page, hidden: boolean) =>
+  page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      window.dispatchEvent(new Event('visibilitychange'));
+    },
+    hidden ? 'hidden' : 'visible',
+  );
+
+test('a toast opens its message, and notifications are offered only once they make sense', async ({
+  person,
+  colleague,
+}) => {
+  const ana = await person('Ana Silva', { alerts: true });
+  const ben = await colleague('Ben Okafor');
+  const room = await roomOf(ana, ben);
+  const { page } = ana;
+  await page.addInitScript(() => {
+    Object.defineProperty(Notification, 'permission', { get: () => sessionStorage.getItem('answer') ?? 'default' });
+    Notification.requestPermission = async () => (sessionStorage.setItem('answer', 'denied'), 'denied');
+  });
+  await page.reload();
+  const banner = page.getByRole('region', { name: 'Notifications' });
+  await expect(page.getByText('Dispatch')).toBeVisible();
+  await expect.poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).scope)).toMatch(/\/app$/);
+  await expect(banner).toBeHidden();
+
+  await room.post(ben, 'The van is at the gate');
+  const toast = page.getByRole('alert').getByRole('button');
+  await expect(toast).toHaveText(/Ben Okafor in Dispatch.*The van is at the gate/);
+  await expect(page).toHaveTitle(/^\(1\) Messages/);
+  await toast.click();
+  await expect(chatOn(page).line('The van is at the gate')).toBeVisible();
+  await expect(page).toHaveTitle(/^Dispatch/);
+
+  await page.goBack();
+  await banner.getByRole('button', { name: 'Turn on' }).click();
+  await expect(banner).toContainText('Notifications are blocked');
+  await expectAccessible(page);
+  await banner.getByRole('button', { name: 'Dismiss' }).click();
+  await expect(banner).toBeHidden();
+
+  await page.goto('/app/settings');
+  await page.getByRole('button', { name: /^Notifications/ }).click();
+  await page.getByRole('radio', { name: /^Direct messages and mentions/ }).click();
+  await page.getByRole('switch', { name: /^Play a sound/ }).click();
+  await expect
+    .poll(async () => (await ana.api(routes.getMe)).user.preferences)
+    .toMatchObject({ alertFor: 'direct', sound: false });
+  // Notifications are blocked here, so this browser subscribes to nothing.
+  await page.getByRole('switch', { name: /^Web Push/ }).click();
+  await expect.poll(async () => (await ana.api(routes.getPushServices)).webPushKey).not.toBeNull();
+  await expectAccessible(page);
+});
+
+test(
+  'a hidden tab and a push share one notification, which goes when it is read',
+  { tag: '@wide' },
+  async ({ person, colleague, team }) => {
+    const ana = await person('Ana Silva', { alerts: true, browser: { permissions: ['notifications'] } });
+    const ben = await colleague('Ben Okafor');
+    const room = await roomOf(ana, ben);
+    const { page, context } = ana;
+    const shown = () => notificationsOn(page);
+    await page.goto(room.path);
+    await room.post(ben, 'Morning');
+    await expect.poll(() => room.unreadOf(ana)).toBe(0);
+    await setHidden(page, true);
+    const { id, conversationId, threadId, seq } = await room.post(ben, 'The gate code is 4711');
+    await expect.poll(shown).toEqual(['Ben Okafor in Dispatch: New message']);
+
+    const devTools = await context.newCDPSession(page);
+    const registered = new Promise<string>((resolve) =>
+      devTools.on(
+        'ServiceWorker.workerRegistrationUpdated',
+        ({ registrations: [first] }) => first && resolve(first.registrationId),
+      ),
+    );
+    await devTools.send('ServiceWorker.enable');
+    const message = { id, conversationId, threadId, seq };
+    await devTools.send('ServiceWorker.deliverPushMessage', {
+      origin: new URL(page.url()).origin,
+      registrationId: await registered,
+      data: JSON.stringify({
+        type: 'alert',
+        tag: room.id,
+        title: 'Ben',
+        body: 'Pushed',
+        sound: true,
+        badge: 1,
+        message,
+      }),
+    });
+    await expect.poll(shown).toEqual(['Ben: Pushed']);
+    const phone = await team.anotherDevice(ana);
+    await phone.page.goto(room.path);
+    await expect.poll(shown).toEqual([]);
+
+    await page.goto('/app/settings/notifications');
+    await page.getByRole('button', { name: 'Send a test notification' }).click();
+    await expect(page.getByRole('alert')).toContainText('Test sent');
+    await expect.poll(shown).toEqual(['Business Phone Chat: Notifications work on this device.']);
+
+    // Nothing can click the system's tray, so the worker gets the event that a click would give it.
+    await context.serviceWorkers()[0]!.evaluate(`(async () => {
+    await registration.showNotification('Ben', { tag: 'tapped', data: ${JSON.stringify({ message })} });
+    const [notification] = await registration.getNotifications({ tag: 'tapped' });
+    dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil: (work) => work.catch(() => {}) }));
+  })()`);
+    await expect(chatOn(page).line('The gate code is 4711')).toBeVisible();
+
+    await page.goto('/app/settings');
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await expect.poll(shown).toEqual([]);
+  },
+);
