@@ -27,7 +27,7 @@ export function thumbnailBox(picture: Box, longest: number, shortest: number): B
 }
 
 /** Every picture enlarges four times, and a large one until its pixels show double. */
-export const largestScale = (picture: Box, stage: Box): number =>
+const largestScale = (picture: Box, stage: Box): number =>
   Math.max(4, (2 * picture.width) / fitInside(picture, stage).width);
 
 /** Enlarges about the stage's centre and then moves, keeping the picture's edges from coming away from the stage's. */
