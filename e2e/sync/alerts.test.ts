@@ -75,6 +75,8 @@ test('a catch-up alerts once a conversation, and reading elsewhere clears it', a
   await expect.poll(() => seen.bodies).toEqual(['Three']);
   await (await appOf(server, ana)).engine.link.ask('read', { conversationId: room });
   await expect.poll(() => seen.onShow).toEqual([]);
+  await post(ben, room, 'Four');
+  await expect.poll(() => seen.bodies).toEqual(['Three', 'Four']);
 });
 
 test('a device stays quiet while I use another, across reconnections of either', async () => {

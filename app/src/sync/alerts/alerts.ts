@@ -154,9 +154,9 @@ export class Alerts {
   }
 
   private takeTurn(alert: Alert, at: number | undefined): Promise<boolean> {
-    const { message, before, reminder, mention } = alert;
+    const { message, before, reminder, mention, conversation } = alert;
     // A snoozed reminder falls due again with the same message.
     const key = `${message.id}/${reminder ? alert.at : before ? message.editedAt : ''}`;
-    return this.turns.take({ group: groupOf(alert), key, at, mention });
+    return this.turns.take({ group: groupOf(alert), key, at, mention, seq: message.seq }, conversation.readSeq);
   }
 }

@@ -9,6 +9,7 @@ export interface Turn {
   /** When the cause arrived. One that the person saw for themselves has no time, and starts no burst. */
   at?: number;
   mention: boolean;
+  seq: number;
 }
 
 /** Messages closer together than this are one burst. */
@@ -23,12 +24,14 @@ export class Turns {
     private readonly tabs: Tabs,
   ) {}
 
-  take(turn: Turn): Promise<boolean> {
+  /** A burst ends where the person has read up to. */
+  take(turn: Turn, readSeq: number): Promise<boolean> {
     return this.tabs.exclusively(storeKey, async () => {
       const taken = (await this.store.get<Turn[]>(storeKey)) ?? [];
       if (taken.some(({ key }) => key === turn.key)) return false;
       const burst = taken.filter(
-        ({ group, at = 0 }) => group === turn.group && Math.abs((turn.at ?? Infinity) - at) < burstGapMs,
+        ({ group, seq, at = 0 }) =>
+          group === turn.group && seq > readSeq && Math.abs((turn.at ?? Infinity) - at) < burstGapMs,
       );
       const mentioned = burst.some(({ mention }) => mention);
       const next = [...taken, { ...turn, mention: turn.mention || mentioned }].slice(-maxRemembered);
