@@ -1,8 +1,13 @@
 import { routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
+import { fullChromium, pathOf } from '../../scripts/testing/programs';
 import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
+
+test.use({
+  launchOptions: ({ launchOptions }, provide) => provide({ ...launchOptions, executablePath: pathOf(fullChromium) }),
+});
 
 const notificationsOn = (page: Page) =>
   page.evaluate(() =>

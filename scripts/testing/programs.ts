@@ -28,17 +28,26 @@ export const postgres: Program = {
   find: () => findExecutable(['postgres'], debianPostgresFolders()),
 };
 
-export const chromium: Program = {
-  title: 'Chromium',
-  debianPackages: ['chromium-headless-shell', 'fonts-noto-color-emoji'],
+/** The headless shell denies every page notifications, so their tests need the whole browser. */
+export const fullChromium: Program = {
+  title: 'The full Chromium browser',
+  debianPackages: ['chromium'],
   find: () =>
     process.env.CHROMIUM_PATH ??
-    // With no windows to draw, this build needs far less of the processor.
-    findExecutable(['chromium-headless-shell']) ??
     findExecutable(
       ['chromium', 'chromium-browser', 'google-chrome', 'Google Chrome'],
       ['/Applications/Google Chrome.app/Contents/MacOS'],
     ),
+};
+
+export const chromium: Program = {
+  title: 'Chromium',
+  debianPackages: ['chromium', 'chromium-headless-shell', 'fonts-noto-color-emoji'],
+  find: () =>
+    process.env.CHROMIUM_PATH ??
+    // With no windows to draw, this build needs far less of the processor.
+    findExecutable(['chromium-headless-shell']) ??
+    fullChromium.find(),
 };
 
 export function pathOf(program: Program): string {
