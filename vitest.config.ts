@@ -22,6 +22,11 @@ export default defineConfig({
         globalSetup: 'scripts/testing/postgres.ts',
         setupFiles: 'scripts/testing/usePostgres.ts',
       }),
+      project('faults', 'e2e/faults/**/*.test.ts'),
+      project('cluster', 'e2e/cluster/**/*.test.ts', {
+        globalSetup: 'scripts/testing/postgres.ts',
+        setupFiles: 'scripts/testing/usePostgres.ts',
+      }),
       project('app', 'app/src/**/*.test.ts'),
       project('sync', 'e2e/sync/**/*.test.ts'),
     ],

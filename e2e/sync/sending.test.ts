@@ -161,3 +161,24 @@ test('a full device gives up its cache, never its outbox', async () => {
   await expect(app.send(room, 'cannot fit')).rejects.toThrow('full');
   expect(app.engine.outbox.entries()).toMatchObject([{ action: { content: { body: 'fits now' } } }]);
 });
+
+test('a queue longer than the rate limit waits its turn and drains in order', async () => {
+  const { server, ana, ben, room } = await openOffice({ settings: { RATE_LIMITS: 'on' } });
+  const app = await appOf(server, ana);
+  await app.goOffline();
+  const texts = Array.from({ length: 320 }, (_, n) => String(n));
+  for (const text of texts) await app.send(room, text);
+  onTestFinished(() => void vi.useRealTimers());
+  vi.useFakeTimers({ toFake: ['Date'] });
+  const refused = new Promise((resolve) => app.engine.link.on('message:refused', resolve));
+  await app.goOnline();
+  expect(await refused).toMatchObject({ clientId: app.engine.outbox.entries()[0].id, error: { code: 'rate_limited' } });
+
+  vi.setSystemTime(Date.now() + 11_000);
+  await app.goOnline();
+  await app.drained();
+  expect([
+    ...(await bodies(ben, room, { before: 201, limit: 200 })),
+    ...(await bodies(ben, room, { beyond: 200, limit: 200 })),
+  ]).toEqual(texts);
+});

@@ -30,10 +30,12 @@ const total: Counts = { passed: 0, failed: 0 };
 const summary: string[] = [];
 for (const [name, suite] of chosen) {
   console.log(`\n── ${name} ──`);
-  if (suite.needs && !(await provide(suite.needs))) {
+  const missing: string[] = [];
+  for (const program of suite.needs ?? []) if (!(await provide(program))) missing.push(program.title);
+  if (missing.length > 0) {
     const required = !!process.env.CI || !!only;
     if (required) total.failed += 1;
-    summary.push(`${name.padEnd(10)}${required ? 'FAILED' : 'SKIPPED'}: install ${suite.needs.title} to run it`);
+    summary.push(`${name.padEnd(10)}${required ? 'FAILED' : 'SKIPPED'}: install ${missing.join(' and ')} to run it`);
     continue;
   }
   const startedAt = Date.now();

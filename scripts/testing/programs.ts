@@ -1,11 +1,13 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { run, succeeds } from '../commands';
+import { root, run, succeeds } from '../commands';
 
 /** A program that the tests need and npm cannot supply. */
 export interface Program {
   title: string;
-  debianPackages: string[];
+  debianPackages?: string[];
+  /** For what Debian lacks. It is installed with micromamba, inside node_modules. */
+  condaPackage?: string;
   /** Its executable, when it is installed. */
   find(): string | undefined;
 }
@@ -26,6 +28,20 @@ export const postgres: Program = {
   title: 'PostgreSQL',
   debianPackages: ['postgresql'],
   find: () => findExecutable(['postgres'], debianPostgresFolders()),
+};
+
+export const redis: Program = {
+  title: 'Redis',
+  debianPackages: ['redis-server'],
+  find: () => findExecutable(['redis-server']),
+};
+
+const condaFolder = (name: string): string => join(root, 'node_modules/.cache/conda', name);
+
+export const seaweedFs: Program = {
+  title: 'SeaweedFS',
+  condaPackage: 'seaweedfs=4.18',
+  find: () => findExecutable(['weed'], [join(condaFolder('SeaweedFS'), 'bin')]),
 };
 
 /** The headless shell denies every page notifications, so their tests need the whole browser. */
@@ -68,10 +84,24 @@ function aptGet(...args: string[]): Promise<void> {
 
 /** Installs a missing program where that needs no password, and says whether the program is there now. */
 export async function provide(program: Program): Promise<boolean> {
-  if (!program.find() && (await mayInstall())) {
-    console.error(`Installing ${program.title}…`);
+  const { title, debianPackages, condaPackage } = program;
+  if (program.find()) return true;
+  if (condaPackage && findExecutable(['micromamba'])) {
+    console.error(`Installing ${title}…`);
+    await run('micromamba', [
+      'create',
+      '--quiet',
+      '--yes',
+      '--prefix',
+      condaFolder(title),
+      '--channel',
+      'conda-forge',
+      condaPackage,
+    ]);
+  } else if (debianPackages && (await mayInstall())) {
+    console.error(`Installing ${title}…`);
     await aptGet('update');
-    await aptGet('install', '-y', '--no-install-recommends', ...program.debianPackages);
+    await aptGet('install', '-y', '--no-install-recommends', ...debianPackages);
   }
   return !!program.find();
 }

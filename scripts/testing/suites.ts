@@ -1,5 +1,5 @@
 import { appDir, root, tool } from '../commands';
-import { chromium, postgres, type Program } from './programs';
+import { chromium, postgres, type Program, redis, seaweedFs } from './programs';
 
 export interface Counts {
   passed: number;
@@ -7,7 +7,7 @@ export interface Counts {
 }
 
 export interface Suite {
-  needs?: Program;
+  needs?: Program[];
   /** True when it runs what is in `dist`. */
   usesBuild?: boolean;
   /** How to run it so that it also leaves a JSON report in the given file. */
@@ -37,15 +37,17 @@ export const suites: Record<string, Suite> = {
   protocol: vitestProject('protocol'),
   app: vitestProject('app'),
   sqlite: vitestProject('sqlite'),
-  postgres: { ...vitestProject('postgres'), needs: postgres },
+  postgres: { ...vitestProject('postgres'), needs: [postgres] },
   sync: vitestProject('sync'),
+  faults: { ...vitestProject('faults'), usesBuild: true },
+  cluster: { ...vitestProject('cluster'), usesBuild: true, needs: [postgres, redis, seaweedFs] },
   native: {
     usesBuild: true,
     command: (reportFile) => ({ path: tool('jest'), args: ['--json', `--outputFile=${reportFile}`], cwd: appDir }),
     count: countJestReport,
   },
   browser: {
-    needs: chromium,
+    needs: [chromium],
     usesBuild: true,
     command: (reportFile) => ({
       path: tool('playwright'),

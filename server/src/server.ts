@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import type { Server } from 'socket.io';
 import { createFeatures, type Features, serveFeatures } from './features';
 import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
@@ -10,7 +11,7 @@ import { serveWebApp } from './platform/http/webApp';
 import { openPlatform, type Platform } from './platform/platform';
 import { defineRelay } from './platform/realtime/relay';
 import { Sockets } from './platform/realtime/sockets';
-import { createSocketServer, deliverThrough } from './platform/realtime/transport';
+import { askToReconnect, createSocketServer, deliverThrough, dropStalledClients } from './platform/realtime/transport';
 
 export interface RunningServer {
   platform: Platform;
@@ -20,42 +21,54 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+async function addMetrics({ fastify, platform, features }: Omit<RunningServer, 'stop'>, io: Server): Promise<void> {
+  const { metricsToken } = platform.config;
+  if (!metricsToken) return;
+  const { serveMetrics } = await import('./platform/http/metrics');
+  serveMetrics(fastify, metricsToken, {
+    sockets: () => io.sockets.sockets.size,
+    overdueJobs: () => platform.jobs.countOverdue(),
+    onStored: (count) =>
+      features.messaging.signals.written.listen((tx, { added }) => tx.afterCommit(() => count(added.length))),
+  });
+}
+
 export async function startServer(config: Config, clock: Clock, webAppDir: string): Promise<RunningServer> {
   const io = createSocketServer();
-  const deliver = deliverThrough(io);
-  const platform = await openPlatform(config, clock, deliver);
+  const platform = await openPlatform(config, clock, deliverThrough(io));
   try {
     await sweepScratch(config.dataDir);
-    defineRelay(platform.jobs, deliver);
+    defineRelay(platform.jobs, (dispatch) => platform.realtime.send(dispatch));
+    platform.bus.onDoubt(() => askToReconnect(io));
     const features = createFeatures(platform);
     const { authenticate } = features.accounts;
     const fastify = await createHttpServer(platform);
-    const api = new Api(fastify, platform, authenticate);
-    await serveFeatures(features, platform, api, new Sockets(io, platform, authenticate));
+    await addMetrics({ fastify, platform, features }, io);
+    const sockets = new Sockets(io, platform, authenticate);
+    await serveFeatures(features, platform, new Api(fastify, platform, authenticate), sockets);
     await serveWebApp(fastify, webAppDir);
     io.attach(fastify.server);
-    // Closing the transport, not the Socket.IO session, is what makes stock clients reconnect unasked.
-    fastify.addHook('preClose', async () => {
-      await features.messaging.posting.idle();
-      io.engine.close();
-    });
     // After a restart every client comes back at once.
     await fastify.listen({ port: config.port, host: config.host, backlog: 4096 });
     // With PORT=0 the system picks the port, which is known only now.
     config.port = (fastify.server.address() as AddressInfo).port;
     config.publicUrl = config.publicUrl.replace(/:0$/, `:${config.port}`);
     platform.jobs.start();
+    const stopWatching = dropStalledClients(io, clock);
 
     const stop = async (): Promise<void> => {
+      stopWatching();
+      await sockets.drain();
+      askToReconnect(io);
       await fastify.close();
+      io.engine.close();
       await platform.jobs.stop();
       features.notifications.targets.gateways.close();
-      await features.messaging.posting.idle();
-      await platform.database.close();
+      await platform.close();
     };
     return { platform, features, fastify, stop };
   } catch (error) {
-    await platform.database.close();
+    await platform.close();
     throw error;
   }
 }

@@ -16,7 +16,8 @@ export class Network {
   private readonly connections = new Set<Socket>();
   private readonly server = createServer();
 
-  constructor(private readonly serverPort: number) {}
+  /** Changing the port sends new connections to another server, as a load balancer would. */
+  constructor(public serverPort: number) {}
 
   async open() {
     this.server.on('connection', (socket) => {

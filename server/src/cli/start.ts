@@ -38,6 +38,8 @@ export async function start(builtWebAppDir: string): Promise<Result[]> {
   });
   const { publicUrl: url, dataDir } = config;
   const lines = [`Business Phone Chat is running at ${url}`, `Data folder: ${dataDir}`];
+  if (config.redisUrl && !config.s3)
+    lines.push('Files are kept there, so every server must share that folder. Or set S3_BUCKET.');
   if (setupUrl) lines.push('', 'Open this link to create your organisation. It works once.', setupUrl, '');
   return [{ data: { url, dataDir, setupUrl }, text: lines.join('\n') }];
 }

@@ -9,7 +9,8 @@ import { defineRelay } from '../platform/realtime/relay';
 export async function withFeatures<Outcome>(work: (features: Features) => Promise<Outcome>): Promise<Outcome> {
   const dispatches: Dispatch[] = [];
   const collect = (dispatch: Dispatch): void => void dispatches.push(dispatch);
-  const platform = await openPlatform(readConfig(process.env), systemClock, collect);
+  // The server that takes the job tells the others, so a command needs no Redis.
+  const platform = await openPlatform({ ...readConfig(process.env), redisUrl: undefined }, systemClock, collect);
   try {
     const outcome = await work(createFeatures(platform));
     if (dispatches.length > 0) {
@@ -20,6 +21,6 @@ export async function withFeatures<Outcome>(work: (features: Features) => Promis
     }
     return outcome;
   } finally {
-    await platform.database.close();
+    await platform.close();
   }
 }

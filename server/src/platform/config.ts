@@ -33,6 +33,13 @@ const settingsSchema = z
     WEB_APP_DIR: z.string().optional(),
     SECRET_KEY: z.string().min(32, 'Use at least 32 characters.').optional(),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Use a postgres:// address.' }).optional(),
+    REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'Use a redis:// address.' }).optional(),
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'Use an address such as https://s3.example.com.' }).optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().default(''),
+    S3_SECRET_ACCESS_KEY: z.string().default(''),
+    METRICS_TOKEN: z.string().min(16, 'Use at least 16 characters.').optional(),
     OUTBOUND_ALLOW: z.string().default(''),
     APNS_KEY_FILE: z.string().optional(),
     APNS_KEY_ID: z.string().default(''),
@@ -45,12 +52,20 @@ const settingsSchema = z
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   })
   .refine((settings) => !settings.TLS_CERT === !settings.TLS_KEY, 'Set both TLS_CERT and TLS_KEY, or neither.')
+  .refine((settings) => !settings.REDIS_URL || settings.DATABASE_URL, 'With REDIS_URL, set DATABASE_URL too.')
+  .refine(
+    (settings) => !settings.S3_BUCKET || (settings.S3_ACCESS_KEY_ID && settings.S3_SECRET_ACCESS_KEY),
+    'With S3_BUCKET, set S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY too.',
+  )
   .refine(
     (settings) => !settings.APNS_KEY_FILE || (settings.APNS_KEY_ID && settings.APNS_TEAM_ID && settings.APNS_TOPIC),
     'With APNS_KEY_FILE, set APNS_KEY_ID, APNS_TEAM_ID and APNS_TOPIC too.',
   );
 
 export type ApnsSettings = Record<'keyFile' | 'keyId' | 'teamId' | 'topic' | 'url', string>;
+export type S3Settings = Record<'bucket' | 'region' | 'accessKeyId' | 'secretAccessKey', string> & {
+  endpoint?: string;
+};
 export type FcmSettings = Record<'keyFile' | 'url', string>;
 
 export interface Config {
@@ -64,6 +79,9 @@ export interface Config {
   webAppDir?: string;
   secretKey?: string;
   databaseUrl?: string;
+  redisUrl?: string;
+  s3?: S3Settings;
+  metricsToken?: string;
   /** Private hosts that addresses from users may lead to. */
   outboundAllow: string[];
   apns?: ApnsSettings;
@@ -87,6 +105,17 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     webAppDir: settings.WEB_APP_DIR && resolve(settings.WEB_APP_DIR),
     secretKey: settings.SECRET_KEY,
     databaseUrl: settings.DATABASE_URL,
+    redisUrl: settings.REDIS_URL,
+    s3: settings.S3_BUCKET
+      ? {
+          bucket: settings.S3_BUCKET,
+          endpoint: settings.S3_ENDPOINT,
+          region: settings.S3_REGION,
+          accessKeyId: settings.S3_ACCESS_KEY_ID,
+          secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+        }
+      : undefined,
+    metricsToken: settings.METRICS_TOKEN,
     outboundAllow: settings.OUTBOUND_ALLOW.toLowerCase()
       .split(/[\s,]+/)
       .filter(Boolean),

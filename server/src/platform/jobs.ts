@@ -79,6 +79,14 @@ export class Jobs {
     while ((await this.claimNext()) > 0 || this.running.size > 0) await Promise.all(this.running);
   }
 
+  async countOverdue(): Promise<number> {
+    const due = this.database.sql
+      .selectFrom('jobs')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where('runAt', '<=', timestamp(this.clock));
+    return (await due.executeTakeFirstOrThrow()).count;
+  }
+
   private wake(): void {
     if (this.cancelPoll) void this.claimNext();
   }

@@ -1,5 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import type { Clock } from './clock';
+import { type Bus, onlyServer } from './cluster/bus';
+import type { RedisBus } from './cluster/redisBus';
 import type { Config } from './config';
 import { type Database, openDatabase } from './database/database';
 import { diskStore } from './files/diskStore';
@@ -7,7 +9,7 @@ import type { FileStore } from './files/fileStore';
 import { type Identity, loadIdentity } from './identity';
 import { Jobs } from './jobs';
 import { createLog, type Log } from './log';
-import { type CreateRateLimit, memoryRateLimit, noRateLimit } from './rateLimits';
+import { type CreateRateLimit, noRateLimit, rateLimitIn } from './rateLimits';
 import { type Deliver, Realtime } from './realtime/realtime';
 
 /** The parts that every feature is handed. */
@@ -19,8 +21,26 @@ export interface Platform {
   files: FileStore;
   identity: Identity;
   jobs: Jobs;
+  bus: Bus;
   realtime: Realtime;
   rateLimit: CreateRateLimit;
+  close(): Promise<void>;
+}
+
+// The clients for Redis and S3 load only where they are used, which keeps a single server small and quick to start.
+async function joinRedis(
+  { redisUrl }: Config,
+  { keyFor }: Identity,
+  clock: Clock,
+  log: Log,
+): Promise<RedisBus | undefined> {
+  if (!redisUrl) return undefined;
+  const { RedisBus } = await import('./cluster/redisBus');
+  return RedisBus.connect(redisUrl, `chat:${Buffer.from(keyFor('channel name')).toString('hex', 0, 8)}`, clock, log);
+}
+
+async function openFiles({ s3, dataDir }: Config): Promise<FileStore> {
+  return s3 ? (await import('./files/s3Store')).s3Store(s3) : diskStore(dataDir);
 }
 
 export async function openPlatform(config: Config, clock: Clock, deliver: Deliver): Promise<Platform> {
@@ -28,16 +48,25 @@ export async function openPlatform(config: Config, clock: Clock, deliver: Delive
   const log = createLog(config.logLevel);
   const database = await openDatabase(config, log);
   try {
+    const identity = await loadIdentity(config, database);
+    const files = await openFiles(config);
+    const redis = await joinRedis(config, identity, clock, log);
+    const bus = redis ?? onlyServer;
     return {
       config,
       clock,
       log,
       database,
-      files: diskStore(config.dataDir),
-      identity: await loadIdentity(config, database),
+      files,
+      identity,
+      bus,
       jobs: new Jobs(database, clock, log),
-      realtime: new Realtime(deliver),
-      rateLimit: config.rateLimits ? memoryRateLimit : noRateLimit,
+      realtime: new Realtime(deliver, bus),
+      rateLimit: config.rateLimits ? rateLimitIn(redis?.commands) : noRateLimit,
+      async close() {
+        redis?.close();
+        await database.close();
+      },
     };
   } catch (error) {
     await database.close();

@@ -1,5 +1,6 @@
 import { Refusal } from '@bpc/protocol';
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Redis } from 'ioredis';
+import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 
 export interface RateLimit {
   /** Counts one use by `key`, or throws a refusal that says when to come back. */
@@ -23,22 +24,29 @@ export const noRateLimit: CreateRateLimit = () => ({
   forget: async () => {},
 });
 
-export const memoryRateLimit: CreateRateLimit = ({ name, uses, seconds }) => {
-  const limiter = new RateLimiterMemory({ keyPrefix: name, points: uses, duration: seconds });
-  return {
-    async use(key) {
-      try {
-        await limiter.consume(key);
-      } catch (outcome) {
-        if (!(outcome instanceof RateLimiterRes)) throw outcome;
-        throw new Refusal('rate_limited', 'Too many attempts. Wait a little and try again.', outcome.msBeforeNext);
-      }
-    },
-    async refund(key) {
-      await limiter.reward(key);
-    },
-    async forget(key) {
-      await limiter.delete(key);
-    },
+/** Counts in Redis if there is one, and in this process if there is none or while it is away. */
+export const rateLimitIn =
+  (redis: Redis | undefined): CreateRateLimit =>
+  ({ name, uses, seconds }) => {
+    const rule = { keyPrefix: `chat:${name}`, points: uses, duration: seconds };
+    const local = new RateLimiterMemory(rule);
+    const limiter = redis
+      ? new RateLimiterRedis({ ...rule, storeClient: redis, insuranceLimiter: local, rejectIfRedisNotReady: true })
+      : local;
+    return {
+      async use(key) {
+        try {
+          await limiter.consume(key);
+        } catch (outcome) {
+          if (!(outcome instanceof RateLimiterRes)) throw outcome;
+          throw new Refusal('rate_limited', 'Too many attempts. Wait a little and try again.', outcome.msBeforeNext);
+        }
+      },
+      async refund(key) {
+        await limiter.reward(key);
+      },
+      async forget(key) {
+        await limiter.delete(key);
+      },
+    };
   };
-};

@@ -24,7 +24,7 @@ test('whatever the timing, good items commit once and in order, and a bad one fa
       outcomes.push(group.add(item).catch(() => 'failed'));
       if (pauses) await new Promise(setImmediate);
     }
-    await group.idle();
+    await Promise.all(outcomes);
     const expected = plan.map(({ isBad }, item) => (isBad ? 'failed' : item));
     expect(stored).toEqual(expected.filter((outcome) => outcome !== 'failed'));
     expect(await Promise.all(outcomes)).toEqual(expected);

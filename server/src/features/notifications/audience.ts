@@ -2,6 +2,7 @@ import { alertTag, attention, type AttentionEvent, type Message, type Preference
 import type { Handle } from '../../platform/database/database';
 import type { Accounts } from '../accounts';
 import type { Messaging } from '../messaging';
+import type { PresenceFeature } from '../presence';
 import { findTargets } from './store';
 import type { TargetRow } from './tables';
 
@@ -22,15 +23,12 @@ export interface Alert {
   preferences: Preferences;
 }
 
-/** Each person's devices that are in use now. */
-export type ActiveDevices = (userIds: string[]) => Promise<Map<string, string[]>>;
-
 /** Works out who gets a push, from how things stand now: membership, settings and read marks. */
 export class Audience {
   constructor(
     private readonly accounts: Accounts,
     private readonly messaging: Messaging,
-    private readonly activeDevices: ActiveDevices,
+    private readonly presence: PresenceFeature,
   ) {}
 
   /** At most one alert for each device and tag: the newest. */
@@ -73,11 +71,10 @@ export class Audience {
       follows.filter((row) => row.following).map((row) => [row.threadId + row.userId, row.readSeq]),
     );
     const preferencesOf = await this.accounts.people.preferences(db, userIds);
-    const active = await this.activeDevices(userIds);
 
     return targets.flatMap((target) => {
       const { userId: id, deviceId } = target;
-      const [seat, preferences, inUse = []] = [seats.get(id), preferencesOf.get(id), active.get(id)];
+      const [seat, preferences, inUse] = [seats.get(id), preferencesOf.get(id), this.presence.board.activeDevices(id)];
       // An app that is in use shows its own alerts.
       if (!seat || !preferences || inUse.includes(deviceId)) return [];
       const moment = { looking: false, activeElsewhere: inUse.length > 0 };

@@ -24,7 +24,7 @@ export function createNotifications(
 ): Notifications {
   const { accounts, messaging, presence } = features;
   const targets = new Targets(platform, new PushGateways(platform.config, platform.identity, platform.clock), accounts);
-  const audience = new Audience(accounts, messaging, (userIds) => presence.board.activeDevices(userIds));
+  const audience = new Audience(accounts, messaging, presence);
   announceMentionEdits(platform, messaging);
   return {
     targets,

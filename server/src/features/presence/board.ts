@@ -13,8 +13,7 @@ const watchersOf = (userId: string): string => `p:${userId}`;
 
 /** Who is around, combined across their devices. Changes go out once a second, which also hides a brief drop. */
 export class PresenceBoard {
-  private readonly socketCounts = new Map<string, number>();
-  private readonly use = new DeviceUse();
+  private readonly use: DeviceUse;
   private readonly watched = new WeakMap<Connection, Set<string>>();
   private readonly changed = new Set<string>();
   private readonly expiry: JobKind<string>;
@@ -25,23 +24,21 @@ export class PresenceBoard {
     private readonly platform: Platform,
     private readonly accounts: Accounts,
   ) {
+    this.use = new DeviceUse(platform, (userId) => this.publishSoon(userId));
     this.expiry = platform.jobs.define('status-expiry', (userId: string) => this.publish([userId]));
   }
 
   track(connection: Connection): void {
-    const { userId } = connection.caller;
-    this.count(userId, 1);
     this.use.track(connection);
-    connection.onClose(() => this.count(userId, -1));
   }
 
   setActive(connection: Connection, active: boolean): void {
     this.use.set(connection, active);
   }
 
-  /** The devices that each of these people is using now. */
-  activeDevices(userIds: string[]): Promise<Map<string, string[]>> {
-    return Promise.resolve(new Map(userIds.map((userId) => [userId, this.use.devicesOf(userId)])));
+  /** The devices that a person is using now. */
+  activeDevices(userId: string): string[] {
+    return this.use.roster.activeDevices(userId);
   }
 
   async watch(connection: Connection, userIds: string[]): Promise<void> {
@@ -74,16 +71,18 @@ export class PresenceBoard {
     });
   }
 
+  start(): void {
+    this.use.roster.start();
+  }
+
   stop(): void {
     this.stopped = true;
+    this.use.roster.stop();
     this.cancelFlush?.();
   }
 
-  private count(userId: string, step: 1 | -1): void {
-    const before = this.socketCounts.get(userId) ?? 0;
-    if (before + step > 0) this.socketCounts.set(userId, before + step);
-    else this.socketCounts.delete(userId);
-    if (this.stopped || before > 0 === before + step > 0) return;
+  private publishSoon(userId: string): void {
+    if (this.stopped) return;
     this.changed.add(userId);
     this.cancelFlush ??= this.platform.clock.after(second, () => this.flush());
   }
@@ -109,7 +108,7 @@ export class PresenceBoard {
       const whenConnected = busy ? 'busy' : 'available';
       return {
         userId,
-        presence: this.socketCounts.has(userId) ? whenConnected : 'offline',
+        presence: this.use.roster.isConnected(userId) ? whenConnected : 'offline',
         status: text && !(expiresAt && expiresAt <= now) ? { text, expiresAt } : null,
       };
     });

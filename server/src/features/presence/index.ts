@@ -23,6 +23,7 @@ export function createPresence(platform: Platform, accounts: Accounts, messaging
 
 export function servePresence({ board, seen, realtime }: PresenceFeature, api: Api, sockets: Sockets): void {
   sockets.onConnection((connection) => board.track(connection));
+  api.fastify.addHook('onListen', () => board.start());
   api.fastify.addHook('onClose', () => board.stop());
   sockets.on('presence:watch', ({ userIds }, connection) => board.watch(connection, userIds));
   sockets.on('presence:set', ({ presence }, { caller }) => board.setBusy(caller.userId, presence === 'busy'));

@@ -1,6 +1,6 @@
 const sqliteFault = /^SQLITE_(FULL|BUSY|LOCKED|IOERR|CANTOPEN|READONLY|NOMEM)/;
-/** Connection, read-only, deadlock, resource, shutdown and I/O classes. */
-const postgresFault = /^(08...|25006|40...|53...|57...|58...)$/;
+/** Connection, read-only, deadlock, resource, closed-database, shutdown and I/O classes. */
+const postgresFault = /^(08...|25006|40...|53...|55000|57...|58...)$/;
 const systemFault = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOSPC|EDQUOT|EIO)$/;
 /** The PostgreSQL driver gives these no code. */
 const lostConnection = /Connection terminated|timeout exceeded when trying to connect|not queryable/;

@@ -26,10 +26,6 @@ export class GroupCommit<Item, Outcome> {
     });
   }
 
-  async idle(): Promise<void> {
-    await this.draining;
-  }
-
   private async drain(): Promise<void> {
     do {
       // One turn of the event loop reads every socket that has data, which fills the batch.

@@ -32,6 +32,10 @@ export class Connection {
     for (const channel of channels) void this.socket.leave(channel);
   }
 
+  channels(): string[] {
+    return [...this.socket.rooms];
+  }
+
   isIn(channel: string): boolean {
     return this.socket.rooms.has(channel);
   }

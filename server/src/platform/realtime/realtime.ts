@@ -1,4 +1,5 @@
 import type { ServerEvent, ServerEvents } from '@bpc/protocol';
+import type { Bus } from '../cluster/bus';
 
 /** The Socket.IO rooms that every socket is in. Features add their own. */
 export const channels = {
@@ -7,7 +8,7 @@ export const channels = {
   device: (id: string): string => `d:${id}`,
 };
 
-/** An order to the sockets in some channels. It is plain data, so a command can pass it to a running server. */
+/** An order to the sockets in some channels. It is plain data, so a command can pass it to a running server, and that to the others. */
 export type Dispatch = { to: string[] } & (
   | { type: 'emit'; event: ServerEvent; payload: unknown }
   | { type: 'join' | 'leave'; channel: string }
@@ -18,7 +19,12 @@ export type Deliver = (dispatch: Dispatch) => void;
 
 /** How features reach connected apps. Call it after the commit. */
 export class Realtime {
-  constructor(private readonly deliver: Deliver) {}
+  constructor(
+    private readonly deliver: Deliver,
+    private readonly bus: Bus,
+  ) {
+    bus.subscribe('dispatch', deliver);
+  }
 
   emit<Event extends ServerEvent>(to: string | string[], event: Event, payload: ServerEvents[Event]): void {
     this.send({ type: 'emit', to: [to].flat(), event, payload });
@@ -36,8 +42,10 @@ export class Realtime {
     this.send({ type: 'disconnect', to: [to].flat() });
   }
 
-  private send(dispatch: Dispatch): void {
+  send(dispatch: Dispatch): void {
     // To Socket.IO, an empty list of rooms means everyone.
-    if (dispatch.to.length > 0) this.deliver(dispatch);
+    if (dispatch.to.length === 0) return;
+    this.bus.publish('dispatch', dispatch);
+    this.deliver(dispatch);
   }
 }

@@ -21,12 +21,17 @@ interface Admission {
   subscriptions: string[];
 }
 
+const stopping = (): Refusal => new Refusal('unavailable', 'The server is restarting.', 1000);
+
 /** Signs sockets in, subscribes them, and validates and routes their events. */
 export class Sockets {
   private readonly handlers = new Map<string, EventHandler>();
   private readonly subscribers: ((caller: Caller) => Promise<string[]>)[] = [];
+  private readonly prefixes: string[] = [];
   private readonly greeters: ((connection: Connection) => void)[] = [];
   private readonly eventLimit: RateLimit;
+  private readonly underWay = new Set<Promise<void>>();
+  private draining = false;
 
   constructor(
     io: Server,
@@ -47,7 +52,11 @@ export class Sockets {
       );
     });
     io.on('connection', (socket) => this.welcome(socket));
-    this.on('auth:renew', async ({ token }, connection) => connection.renew(await authenticate(token)));
+    this.on('auth:renew', async ({ token }, connection) => {
+      connection.renew(await authenticate(token));
+      // If word of a removal was lost between servers, the socket hears no more after this.
+      await this.resubscribe(connection);
+    });
   }
 
   on<Event extends ClientEvent>(
@@ -58,8 +67,9 @@ export class Sockets {
     this.handlers.set(event, { handle, refused });
   }
 
-  /** Names the channels that a caller's socket joins on connecting. */
-  subscribeTo(list: (caller: Caller) => Promise<string[]>): void {
+  /** Names the channels that a caller's socket joins on connecting. They all start with `prefix`. */
+  subscribeTo(prefix: string, list: (caller: Caller) => Promise<string[]>): void {
+    this.prefixes.push(prefix);
     this.subscribers.push(list);
   }
 
@@ -67,11 +77,29 @@ export class Sockets {
     this.greeters.push(greet);
   }
 
+  /** Turns new events away as a passing fault, and resolves once those already taken are answered. */
+  async drain(): Promise<void> {
+    this.draining = true;
+    await Promise.all(this.underWay);
+  }
+
+  private async subscriptionsOf(caller: Caller): Promise<string[]> {
+    return (await Promise.all(this.subscribers.map((list) => list(caller)))).flat();
+  }
+
+  private async resubscribe(connection: Connection): Promise<void> {
+    const before = connection
+      .channels()
+      .filter((channel) => this.prefixes.some((prefix) => channel.startsWith(prefix)));
+    const current = new Set(await this.subscriptionsOf(connection.caller));
+    connection.leave(before.filter((channel) => !current.has(channel)));
+  }
+
   private async admit(socket: Socket): Promise<Admission> {
+    if (this.draining) throw stopping();
     const { token } = socket.handshake.auth as { token?: unknown };
     const caller = await this.authenticate(typeof token === 'string' ? token : undefined);
-    const subscriptions = await Promise.all(this.subscribers.map((list) => list(caller)));
-    return { caller, subscriptions: subscriptions.flat() };
+    return { caller, subscriptions: await this.subscriptionsOf(caller) };
   }
 
   private welcome(socket: Socket): void {
@@ -80,7 +108,10 @@ export class Sockets {
     const connection = new Connection(socket, caller, this.platform.clock);
     const own = [channels.organisation(caller.orgId), channels.user(caller.userId), channels.device(caller.deviceId)];
     connection.join([...own, ...subscriptions]);
-    socket.onAny((event: string, ...args: unknown[]) => void this.receive(connection, event, args));
+    socket.onAny((event: string, ...args: unknown[]) => {
+      const work: Promise<void> = this.receive(connection, event, args).then(() => void this.underWay.delete(work));
+      this.underWay.add(work);
+    });
     for (const greet of this.greeters) greet(connection);
     // Until this moment the socket could not hear of a removal or a sign-out, so look once more.
     this.admit(socket).then(
@@ -90,7 +121,8 @@ export class Sockets {
         connection.join(current.subscriptions);
         connection.emit('ready', { epoch: this.platform.identity.epoch });
       },
-      () => socket.disconnect(true),
+      // It comes back, and hears the reason then.
+      () => socket.conn.close(),
     );
   }
 
@@ -98,6 +130,7 @@ export class Sockets {
     const answer = typeof args.at(-1) === 'function' ? (args.pop() as (answer: EventAnswer) => void) : undefined;
     const handler = this.handlers.get(event);
     try {
+      if (this.draining) throw stopping();
       await this.eventLimit.use(connection.caller.userId);
       if (!handler) throw new Refusal('invalid', 'There is no such event.');
       await handler.handle(parseInput(clientEvents[event as ClientEvent], args[0]) as never, connection);

@@ -5,7 +5,9 @@ import { conversationChannel } from '../access';
 import type { Messaging } from '../messaging';
 
 export function serveConversations({ listing, rooms, members }: Messaging, api: Api, sockets: Sockets): void {
-  sockets.subscribeTo(async ({ userId }) => (await listing.ids(userId)).map(conversationChannel));
+  sockets.subscribeTo(conversationChannel(''), async ({ userId }) =>
+    (await listing.ids(userId)).map(conversationChannel),
+  );
 
   api.on(routes.listConversations, async ({ caller }) => ({ items: await listing.list(caller.userId), more: false }));
   api.on(routes.listHeads, async ({ caller }) => ({ items: await listing.heads(caller.userId), more: false }));

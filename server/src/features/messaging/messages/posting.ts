@@ -40,8 +40,4 @@ export class Posting {
     const [outcome] = (await judgeBatch(new Ledger(tx, ''), [post])).outcomes;
     if (outcome instanceof Refusal) throw outcome;
   }
-
-  idle(): Promise<void> {
-    return this.commits.idle();
-  }
 }

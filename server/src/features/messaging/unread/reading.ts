@@ -100,10 +100,6 @@ export class Reading {
     tx.afterCommit(() => this.announce(() => [{ conversationId, userIds: [userId] }]));
   }
 
-  idle(): Promise<void> {
-    return this.commits.idle();
-  }
-
   private async standing(userId: string, conversationId: string): Promise<Standing> {
     const [own] = await this.platform.database.snapshot((db) =>
       findStandings(db, { userIds: [userId], conversationId }),
