@@ -82,7 +82,7 @@ export function hasLink(body: string): boolean {
 
 /** Most messages have none of these, and parsing them would cost more than storing them. */
 const mayHoldMarkup = /[*_~`<[\\\n]|:\/\/|^\s*([->+]|\d+[.)])/;
-const onOneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
+const onOneLine = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 
 /** The body on one line without its markup, for previews and notifications. */
 export function plainText(body: string, label: (reference: Reference) => string): string {

@@ -1,3 +1,4 @@
+import { nanoid } from 'nanoid/non-secure';
 import * as z from 'zod';
 import { idField, positionField, textField, timestampField } from '../fields';
 import { limits } from '../limits';
@@ -73,6 +74,11 @@ export function showsInRoom(message: Pick<Message, 'threadId' | 'alsoToRoom'>): 
   return !message.threadId || message.alsoToRoom === true;
 }
 
+/** The id of the conversation or thread in which a message counts as unread, and whose alert stands for it. */
+export function countsIn(message: Pick<Message, 'conversationId' | 'threadId' | 'alsoToRoom'>): string {
+  return (!message.alsoToRoom && message.threadId) || message.conversationId;
+}
+
 export function mentionsPerson(message: MessageExtras, userId: string): boolean {
   return message.mentionsRoom === true || (message.mentionIds?.includes(userId) ?? false);
 }
@@ -87,6 +93,9 @@ export function isBlank(body: string): boolean {
 }
 
 export const clientIdField = textField.min(1).max(100);
+
+/** Any text will do. One that starts with the time is stored next to other recent ones, which is quicker. */
+export const newClientId = (): string => Date.now().toString(36) + nanoid(16);
 
 export const messageContentSchema = z.object({
   body: bodyField.default(''),

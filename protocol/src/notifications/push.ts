@@ -20,10 +20,6 @@ export type PushNote =
 
 export type AlertNote = Extract<PushNote, { type: 'alert' }>;
 
-/** One alert stands for a conversation's timeline, or for a thread. */
-export const alertTag = (message: Pick<Message, 'conversationId' | 'threadId' | 'alsoToRoom'>): string =>
-  message.alsoToRoom ? message.conversationId : (message.threadId ?? message.conversationId);
-
 /** The Android channel that alerts for messages use. */
 export const messageChannel = 'messages';
 

@@ -35,15 +35,16 @@ const respelled: Record<string, string> = {
 const respellable = new RegExp(`[${Object.keys(respelled).join('')}]`, 'g');
 const maxTermLength = 64;
 
+/** ASCII punctuation moves out of ASCII, where no database reads it as syntax or as a separator. */
+const widen = (symbol: string): string => String.fromCharCode(symbol.charCodeAt(0) + 0xfee0);
+
 function fold(piece: string): string {
+  if (/^[!-/:-@]$/.test(piece)) return widen(piece);
   const plain = piece.normalize('NFKD').toLowerCase().replace(ignorable, '').normalize('NFC');
-  return (
-    [...plain.replace(respellable, (letter) => respelled[letter] ?? letter)]
-      .slice(0, maxTermLength)
-      .join('')
-      // ASCII punctuation moves out of ASCII, where no database reads it as syntax or as a separator.
-      .replace(/[^a-z0-9\u0080-\uFFFF]/g, (symbol) => String.fromCharCode(symbol.charCodeAt(0) + 0xfee0))
-  );
+  return [...plain.replace(respellable, (letter) => respelled[letter] ?? letter)]
+    .slice(0, maxTermLength)
+    .join('')
+    .replace(/[^a-z0-9\u0080-\uFFFF]/g, widen);
 }
 
 /** The one tokeniser, for both databases' indexes, for queries, for highlights and for searching offline. */

@@ -1,5 +1,5 @@
 import {
-  alertTag,
+  countsIn,
   attention,
   type AttentionEvent,
   type Conversation,
@@ -137,7 +137,7 @@ export class Alerts {
   private toAlert(cause: Cause): Alert | undefined {
     const { message, before, reminder } = cause;
     const conversation = this.engine.conversations.get(message.conversationId);
-    const tag = reminder ? message.id : alertTag(message);
+    const tag = reminder ? message.id : countsIn(message);
     if (!conversation || (!before && hasBeenRead({ tag, message }, conversation))) return undefined;
     return { ...cause, tag, conversation, mention: mentionsPerson(message, this.engine.userId) };
   }

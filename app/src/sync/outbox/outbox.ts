@@ -1,5 +1,4 @@
-import { plainReason, type Problem, Refusal } from '@bpc/protocol';
-import { nanoid } from 'nanoid/non-secure';
+import { newClientId, plainReason, type Problem, Refusal } from '@bpc/protocol';
 import { createStore } from 'zustand/vanilla';
 import { isPassing } from '@/api/failure';
 import { backoffMs } from '@/utils/backoff';
@@ -43,7 +42,13 @@ export class Outbox {
   /** Resolves once the action is stored on the device, and rejects if it could not be. */
   async add(conversationId: string, action: Action): Promise<void> {
     this.lastOrder = Math.max(Date.now(), this.lastOrder + 1, (this.entries().at(-1)?.order ?? 0) + 1);
-    const entry = { id: nanoid(), conversationId, order: this.lastOrder, createdAt: new Date().toISOString(), action };
+    const entry = {
+      id: newClientId(),
+      conversationId,
+      order: this.lastOrder,
+      createdAt: new Date().toISOString(),
+      action,
+    };
     await this.records.write(entry.id, entry);
     if (action.type === 'edit' || action.type === 'delete') await this.dropFailedEdits(action.messageId);
     this.wake(conversationId);

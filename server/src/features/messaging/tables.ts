@@ -61,10 +61,12 @@ export interface MessageRow {
 }
 
 export interface MentionRow {
-  conversationId: string;
+  /** Where it counts: the conversation's id, or a thread's. */
+  place: string;
   /** A user's id, or `room`. */
   target: string;
   seq: number;
+  senderId: string;
   messageId: string;
 }
 

@@ -1,4 +1,4 @@
-import { alertTag, attention, type AttentionEvent, type Message, type Preferences, showsInRoom } from '@bpc/protocol';
+import { countsIn, attention, type AttentionEvent, type Message, type Preferences, showsInRoom } from '@bpc/protocol';
 import type { Handle } from '../../platform/database/database';
 import type { Accounts } from '../accounts';
 import type { Messaging } from '../messaging';
@@ -94,7 +94,7 @@ export class Audience {
               direct: conversation?.kind === 'direct',
               following: threadMark !== undefined,
             };
-        const tag = reminderOf ? message.id : alertTag(message);
+        const tag = reminderOf ? message.id : countsIn(message);
         if (attention({ id, preferences }, moment, event) === 'alert')
           newest.set(tag, { cause, message, tag, target, preferences });
       }

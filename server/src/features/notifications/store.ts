@@ -14,8 +14,15 @@ export async function setWebPush(tx: Transaction, orgId: string, on: boolean): P
   await tx.sql.deleteFrom('pushTargets').where('orgId', '=', orgId).where('service', '=', 'web').execute();
 }
 
+/** Every commit asks this. The limit is a literal, since SQLite plans a statement anew for each bound one. */
 export async function anyTargets({ sql }: Handle): Promise<boolean> {
-  return Boolean(await sql.selectFrom('pushTargets').select('deviceId').limit(1).executeTakeFirst());
+  return Boolean(
+    await sql
+      .selectFrom('pushTargets')
+      .select('deviceId')
+      .limit(({ lit }) => lit(1))
+      .executeTakeFirst(),
+  );
 }
 
 export function findTargets(db: Handle, by: 'userId' | 'deviceId', ids: string[]): Promise<TargetRow[]> {

@@ -16,5 +16,12 @@ export async function findPlaceBefore({ sql }: Handle, moment: string): Promise<
 }
 
 export async function findLastPlace({ sql }: Handle): Promise<number> {
-  return (await sql.selectFrom('searchEntries').select('n').orderBy('n', 'desc').limit(1).executeTakeFirst())?.n ?? 0;
+  return (
+    (
+      await sql
+        .selectFrom('searchEntries')
+        .select(({ fn }) => fn.max('n').as('n'))
+        .executeTakeFirst()
+    )?.n ?? 0
+  );
 }

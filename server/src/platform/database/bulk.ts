@@ -12,6 +12,17 @@ import type { Tables } from './schema';
 /** Well under both databases' limits on parameters, for any of our tables. */
 const rowsPerStatement = 500;
 
+const plainTuples = (count: number, width: number): string => `,(${'?,'.repeat(width - 1)}?)`.repeat(count).slice(1);
+
+/** PostgreSQL numbers its parameters, and would take a number in a list of values for text. */
+function typedTuples(parameters: unknown[], width: number): string {
+  const marks = parameters.map((value, index) => {
+    const before = index === 0 ? '' : index % width === 0 ? '),(' : ',';
+    return `${before}$${index + 1}${typeof value === 'number' ? '::integer' : ''}`;
+  });
+  return `(${marks.join('')})`;
+}
+
 /** Writes the SQL for many rows of one shape itself, since building it value by value costs a third of a send. */
 async function runWithRows(
   { sql, engine }: Transaction,
@@ -21,16 +32,12 @@ async function runWithRows(
   const columns = Object.keys(rows[0] ?? {});
   const quoted = columns.map((column) => `"${column}"`);
   for (let start = 0; start < rows.length; start += rowsPerStatement) {
+    const chunk = rows.slice(start, start + rowsPerStatement) as Record<string, unknown>[];
     const parameters: unknown[] = [];
-    const tuples = rows.slice(start, start + rowsPerStatement).map((row) => {
-      const marks = columns.map((column) => {
-        const value = (row as Record<string, unknown>)[column];
-        const position = parameters.push(value);
-        return engine === 'sqlite' ? '?' : `$${position}${typeof value === 'number' ? '::integer' : ''}`;
-      });
-      return `(${marks.join()})`;
-    });
-    await sql.executeQuery(CompiledQuery.raw(statement(quoted, `values ${tuples.join()}`), parameters));
+    for (const row of chunk) for (const column of columns) parameters.push(row[column]);
+    const tuples =
+      engine === 'sqlite' ? plainTuples(chunk.length, columns.length) : typedTuples(parameters, columns.length);
+    await sql.executeQuery(CompiledQuery.raw(statement(quoted, `values ${tuples}`), parameters));
   }
 }
 

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isStorageFault } from './faults';
 
 interface Waiter<Item, Outcome> {
@@ -11,6 +11,7 @@ interface Waiter<Item, Outcome> {
 export class GroupCommit<Item, Outcome> {
   private readonly waiting: Waiter<Item, Outcome>[] = [];
   private lastSize = 0;
+  private endWait?: () => void;
   private draining?: Promise<void>;
 
   /** `commit` returns an outcome for each item, in order. */
@@ -22,6 +23,7 @@ export class GroupCommit<Item, Outcome> {
   add(item: Item): Promise<Outcome> {
     return new Promise((resolve, reject) => {
       this.waiting.push({ item, resolve, reject });
+      if (this.waiting.length >= this.lastSize) this.endWait?.();
       this.draining ??= this.drain();
     });
   }
@@ -30,13 +32,22 @@ export class GroupCommit<Item, Outcome> {
     do {
       // One turn of the event loop reads every socket that has data, which fills the batch.
       await nextTurn();
-      // Those whom the last batch answered are often about to send again, and a flush costs more than this wait.
-      if (this.waiting.length < this.lastSize) await sleep(1);
+      if (this.waiting.length < this.lastSize) await this.waitForRegulars();
       const batch = this.waiting.splice(0, this.maxBatch);
       this.lastSize = batch.length;
       await this.settle(batch);
     } while (this.waiting.length > 0);
     this.draining = undefined;
+  }
+
+  /** Those whom the last batch answered are often about to send again, and a flush costs more than this wait. */
+  private async waitForRegulars(): Promise<void> {
+    let timer: NodeJS.Timeout | undefined;
+    await new Promise<void>((resolve) => {
+      this.endWait = resolve;
+      timer = setTimeout(resolve, 1);
+    });
+    clearTimeout(timer);
   }
 
   private async settle(batch: Waiter<Item, Outcome>[]): Promise<void> {

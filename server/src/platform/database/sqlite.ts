@@ -8,6 +8,7 @@ import {
   SqliteDialect,
   type SqliteDialectConfig,
   SqliteDriver,
+  type SqliteStatement,
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -39,6 +40,31 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+/** Rows come as arrays and are named here, which is about twice as quick as the driver's own objects. */
+function prepare(file: BetterSqlite.Database, text: string): SqliteStatement {
+  const statement = file.prepare<unknown[], unknown[]>(text);
+  const { reader } = statement;
+  const names = reader
+    ? statement
+        .raw()
+        .columns()
+        .map(({ name }) => name)
+    : [];
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  const toRow = (values: unknown[]): object => {
+    const row: Record<string, unknown> = { ...blank };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+  const all = (parameters: readonly unknown[]): object[] => statement.all(parameters).map(toRow);
+  return {
+    reader,
+    all,
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => all(parameters).values(),
+  };
+}
+
 export function sqliteDialect(path: string): Dialect {
   const file = new BetterSqlite(path, { timeout: 10_000 });
   file.pragma('journal_mode = WAL');
@@ -49,9 +75,9 @@ export function sqliteDialect(path: string): Dialect {
   file.pragma('temp_store = MEMORY');
   file.pragma('foreign_keys = ON');
   file.pragma('secure_delete = FAST');
-  const statements = new LRUCache<string, BetterSqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => file.prepare(text),
+    memoMethod: (text) => prepare(file, text),
   });
   const config: SqliteDialectConfig = {
     database: { prepare: (text) => statements.memo(text), close: () => file.close() },

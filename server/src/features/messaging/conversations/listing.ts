@@ -22,9 +22,14 @@ export class Listing {
           const row = rows.get(standing.conversationId);
           if (!row) return [];
           const { lastSeq, lastActivityAt } = row;
-          return { ...toInfo(row), ...standing, lastSeq, lastActivityAt, lastMessage: previews.get(row.id) ?? null };
+          // Spreading this many fields into a new object is several times slower.
+          return Object.assign(toInfo(row), standing, {
+            lastSeq,
+            lastActivityAt,
+            lastMessage: previews.get(row.id) ?? null,
+          });
         })
-        .sort((a, b) => Date.parse(b.lastActivityAt) - Date.parse(a.lastActivityAt));
+        .sort((a, b) => (a.lastActivityAt < b.lastActivityAt ? 1 : -1));
     });
   }
 

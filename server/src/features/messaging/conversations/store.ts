@@ -6,7 +6,15 @@ import type { ConversationRow, MembershipRow } from '../tables';
 export function toInfo(row: ConversationRow): ConversationInfo {
   const { id, orgId, kind, name, description, ownerId, memberCount, pinnedCount, version } = row;
   return {
-    ...{ id, orgId, kind, name, description, ownerId, memberCount, pinnedCount, version },
+    id,
+    orgId,
+    kind,
+    name,
+    description,
+    ownerId,
+    memberCount,
+    pinnedCount,
+    version,
     archived: row.archived === 1,
     open: row.open === 1,
     autoJoin: row.autoJoin === 1,

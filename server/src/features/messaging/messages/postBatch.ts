@@ -63,7 +63,7 @@ async function gatherFacts(ledger: Ledger, posts: Post[], mentions: Mentions[]):
   const isMember = await checkMembers(tx, pairs);
   const earlier = await findByClientIds(
     tx,
-    posts.map(({ senderId, clientId }) => [senderId, clientId]),
+    posts.map(({ senderId, clientId }) => [clientId, senderId]),
   );
   const posted = new Map(earlier.map((message) => [repeatKey(message), message]));
   const attached = await lockAttachments(

@@ -1,4 +1,4 @@
-import { type Message, type MessageExtras, messageExtrasSchema, showsInRoom } from '@bpc/protocol';
+import { countsIn, type Message, type MessageExtras, messageExtrasSchema, showsInRoom } from '@bpc/protocol';
 import { flag } from '../../../platform/database/schema';
 import type { MentionRow, MessageRow } from '../tables';
 
@@ -52,6 +52,13 @@ export function toRow(message: Message): MessageRow {
 }
 
 /** A mention of the room stands for everyone, so each message counts once for each person. */
-export function toMentionRows({ id, conversationId, seq, mentionIds = [], mentionsRoom }: Message): MentionRow[] {
-  return (mentionsRoom ? [wholeRoom] : mentionIds).map((target) => ({ conversationId, target, seq, messageId: id }));
+export function toMentionRows(message: Message): MentionRow[] {
+  const { id: messageId, seq, senderId, mentionIds = [], mentionsRoom } = message;
+  return (mentionsRoom ? [wholeRoom] : mentionIds).map((target) => ({
+    place: countsIn(message),
+    target,
+    seq,
+    senderId,
+    messageId,
+  }));
 }

@@ -16,8 +16,8 @@ export async function findMessages(db: Handle, ids: string[]): Promise<Message[]
   return ids.length > 0 ? select(db, (query) => query.where(among(db, 'id', ids))) : [];
 }
 
-export function findByClientIds(db: Handle, senderAndClientIds: Pair[]): Promise<Message[]> {
-  return select(db, (query) => query.where(amongPairs(db, ['senderId', 'clientId'], senderAndClientIds)));
+export function findByClientIds(db: Handle, clientAndSenderIds: Pair[]): Promise<Message[]> {
+  return select(db, (query) => query.where(amongPairs(db, ['clientId', 'senderId'], clientAndSenderIds)));
 }
 
 export function findQuoting(db: Handle, messageId: string): Promise<Message[]> {

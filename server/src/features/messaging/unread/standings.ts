@@ -23,10 +23,13 @@ const unreadIn = (timeline: RawBuilder<unknown>): RawBuilder<number> =>
   capped(fragment`from messages m
     where ${timeline} and m.seq > mine."readSeq" and m.countable = 1 and m."senderId" <> mine."userId"`);
 
-const mentionsIn = (timeline: RawBuilder<unknown>): RawBuilder<number> =>
-  capped(fragment`from mentions n cross join messages m
-    where n."conversationId" = mine."conversationId" and n.target in (mine."userId", ${fragment.lit(wholeRoom)})
-      and n.seq > mine."readSeq" and m.id = n."messageId" and ${timeline} and m."senderId" <> mine."userId"`);
+function mentionsIn(place: 'conversationId' | 'threadId'): RawBuilder<number> {
+  const of = (target: RawBuilder<unknown>): RawBuilder<unknown> => fragment`from mentions n
+    where n.place = ${fragment.ref(`mine.${place}`)} and n.target = ${target}
+      and n.seq > mine."readSeq" and n."senderId" <> mine."userId"`;
+  // For `in`, SQLite would build a temporary table for each conversation.
+  return capped(fragment`${of(fragment`mine."userId"`)} union all select 1 ${of(fragment.lit(wholeRoom))}`);
+}
 
 const inRoom = fragment`m."conversationId" = mine."conversationId" and m."inRoom" = 1`;
 const inThread = fragment`m."threadId" = mine."threadId" and m."inRoom" = 0`;
@@ -42,7 +45,7 @@ async function findUnreadThreads(db: Handle, whose: Whose): Promise<Map<string, 
   const rows = await db.sql
     .selectFrom('follows as mine')
     .select(['conversationId', 'userId', 'threadId', 'readSeq'])
-    .select([unreadIn(inThread).as('unreadCount'), mentionsIn(inThread).as('mentionCount')])
+    .select([unreadIn(inThread).as('unreadCount'), mentionsIn('threadId').as('mentionCount')])
     .where(belongsTo(db, whose))
     .where('following', '=', 1)
     .where(unreadIn(inThread), '>', 0)
@@ -63,15 +66,32 @@ export async function findStandings(db: Handle, whose: Whose): Promise<MemberSta
     .crossJoin('conversations')
     .select(['conversationId', 'userId', 'rev', 'stamp', 'notify', 'favourite', 'readSeq', 'lastReadAt'])
     .select(unlessCaughtUp(unreadIn(inRoom)).as('unreadCount'))
-    .select(unlessCaughtUp(mentionsIn(inRoom)).as('mentionCount'))
+    .select(unlessCaughtUp(mentionsIn('conversationId')).as('mentionCount'))
     .whereRef('conversations.id', '=', 'mine.conversationId')
     .where(belongsTo(db, whose))
     .execute();
   const threads = await findUnreadThreads(db, whose);
-  return rows.map(({ userId, unreadCount, mentionCount, favourite, ...own }) => {
-    const timeline: Counts = { unreadCount, mentionCount };
-    const unreadThreads = threads.get(own.conversationId + userId) ?? [];
-    const counts = totalCounts([timeline, ...unreadThreads]);
-    return { userId, standing: { ...own, ...counts, favourite: favourite === 1, timeline, unreadThreads } };
+  return rows.map((row) => {
+    const { conversationId, userId, rev, stamp, notify, readSeq, lastReadAt } = row;
+    const timeline: Counts = { unreadCount: row.unreadCount, mentionCount: row.mentionCount };
+    const unreadThreads = threads.get(conversationId + userId) ?? [];
+    const { unreadCount, mentionCount } = totalCounts([timeline, ...unreadThreads]);
+    const favourite = row.favourite === 1;
+    return {
+      userId,
+      standing: {
+        conversationId,
+        rev,
+        stamp,
+        notify,
+        favourite,
+        readSeq,
+        lastReadAt,
+        unreadCount,
+        mentionCount,
+        timeline,
+        unreadThreads,
+      },
+    };
   });
 }

@@ -60,7 +60,7 @@ export const createMessagingTables = (sql: Sql): Promise<void> =>
       "editedAt" text,
       "deletedAt" text
     );
-    create unique index messages_once on messages ("senderId", "clientId");
+    create unique index messages_once on messages ("clientId", "senderId");
     create index messages_by_rev on messages ("conversationId", rev);
     create index messages_in_room on messages ("conversationId", seq, countable, "senderId") where "inRoom" = 1;
     create index messages_in_thread on messages ("threadId", seq) where "threadId" is not null;
@@ -68,11 +68,12 @@ export const createMessagingTables = (sql: Sql): Promise<void> =>
     create index messages_pinned on messages ("conversationId", "pinnedAt") where "pinnedAt" is not null;
 
     create table mentions (
-      "conversationId" text not null,
+      place text not null,
       target text not null,
       seq integer not null,
+      "senderId" text not null,
       "messageId" text not null,
-      primary key ("conversationId", target, seq)
+      primary key (place, target, seq, "senderId")
     );
     create index mentions_of_message on mentions ("messageId");
 

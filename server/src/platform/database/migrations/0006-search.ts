@@ -6,6 +6,7 @@ const tables: Record<Engine, string> = {
   sqlite: `
     create table "searchEntries" (n integer primary key, "messageId" text not null unique, "conversationId" text not null, "createdAt" text not null);
     create virtual table "searchTerms" using fts5 (terms, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '3');
+    insert into "searchTerms" ("searchTerms", rank) values ('automerge', 8);
   `,
   postgres: `
     create table "searchEntries" (
