@@ -27,6 +27,8 @@ export default defineConfig({
   use: {
     launchOptions: { executablePath: pathOf(chromium), args: chromiumFlags },
     actionTimeout: 15_000,
+    // The service worker would copy the whole app into every browser, and hide requests from `page.route`.
+    serviceWorkers: 'block',
     locale: 'en-US',
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',

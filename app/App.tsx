@@ -7,6 +7,7 @@ import { ThemeRoot } from '@/components/shell/ThemeRoot';
 import { GestureRoot } from '@/device/gestures';
 import { KeyboardRoot } from '@/device/keyboard';
 import { useStartUp } from '@/hooks/shell/useStartUp';
+import { useUpdateOffer } from '@/hooks/shell/useUpdateOffer';
 import { startTranslations } from '@/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
@@ -15,6 +16,7 @@ startTranslations();
 /** The root: what every screen relies on, around the navigator. */
 export function App(): ReactElement {
   const ready = useStartUp();
+  useUpdateOffer();
   return (
     <GestureRoot>
       <SafeAreaProvider>

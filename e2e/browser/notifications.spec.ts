@@ -6,6 +6,7 @@ import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
 
 test.use({
+  serviceWorkers: 'allow',
   launchOptions: ({ launchOptions }, provide) => provide({ ...launchOptions, executablePath: pathOf(fullChromium) }),
 });
 

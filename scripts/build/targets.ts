@@ -1,4 +1,6 @@
+import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
+import { relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { appDir, expoEnvironment, root, run, tool } from '../commands';
@@ -19,6 +21,15 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
+/** The files that the service worker keeps, and a version that changes with any of them. */
+async function describeBuild(outDir: string): Promise<{ version: string; paths: string[] }> {
+  const files = filesAt(outDir).filter((file) => !file.endsWith('metadata.json'));
+  const paths = files.map((file) => `/app/${relative(outDir, file).replaceAll(sep, '/')}`);
+  const hash = createHash('sha256').update(paths.join());
+  for (const file of files) hash.update(await readFile(file));
+  return { version: `app-${hash.digest('hex').slice(0, 16)}`, paths };
+}
+
 /** One plain script, at an address that never changes. */
 async function buildServiceWorker(outDir: string): Promise<void> {
   const { build } = await import('tsdown');
@@ -29,6 +40,7 @@ async function buildServiceWorker(outDir: string): Promise<void> {
     tsconfig: 'worker/tsconfig.json',
     platform: 'browser',
     format: 'iife',
+    define: { APP_BUILD: JSON.stringify(await describeBuild(outDir)) },
     outDir,
     outputOptions: { entryFileNames: 'worker.js' },
     clean: false,
@@ -51,7 +63,7 @@ export const targets: Record<string, Target> = {
     title: 'the web app',
     sources: [
       ...sharedSources,
-      ...['src', 'assets', 'public', 'bundling', 'worker', 'App.tsx', 'index.ts'].map((name) => `app/${name}`),
+      ...['src', 'assets', 'public', 'worker', 'App.tsx', 'index.ts'].map((name) => `app/${name}`),
       ...['app.json', 'tsconfig.json', 'babel.config.js', 'metro.config.js'].map((name) => `app/${name}`),
     ],
     async build(outDir) {

@@ -9,13 +9,24 @@ export function notify(text: string, type: 'info' | 'error' = 'info'): void {
   Toast.show({ type, text1: text });
 }
 
-/** Shows an alert as a notice that opens its message when tapped. */
-export function offerToOpen(note: AlertNote, words: { title: string; detail?: string }, open: () => void): void {
+interface Words {
+  title: string;
+  detail?: string;
+}
+
+/** Shows a notice that does something when tapped. */
+export function offer(words: Words, accept: () => void): void {
   const onPress = (): void => {
     Toast.hide();
-    open();
+    accept();
   };
   Toast.show({ type: 'alert', text1: words.title, text2: words.detail, onPress });
+  offered = undefined;
+}
+
+/** Shows an alert as a notice that opens its message when tapped. */
+export function offerToOpen(note: AlertNote, words: Words, open: () => void): void {
+  offer(words, open);
   offered = note;
 }
 

@@ -1,7 +1,7 @@
 import type { Notifier, TappedMessage } from '@/utils/alertDevice';
 import { playChime } from './browserChime';
 import { dismissInBrowser, setBrowserBadge, showInBrowser } from './browserNotes';
-import { workerRegistration } from './serviceWorker';
+import { workerRegistration } from '../serviceWorker';
 
 export const notifier: Notifier = {
   graceMs: 1000,

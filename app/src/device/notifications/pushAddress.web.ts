@@ -2,7 +2,7 @@ import { pushTargetSchema } from '@bpc/protocol';
 import type { PushAddress } from '@/utils/alertDevice';
 import { storage } from '../storage';
 import { tabs } from '../tabs';
-import { workerRegistration } from './serviceWorker';
+import { workerRegistration } from '../serviceWorker';
 
 const lock = 'push-subscription';
 /** Holds the server key of the subscription, which a browser will not swap for another. */

@@ -36,5 +36,6 @@ export const shell = {
   notFound: 'There is nothing at this address.',
   goToMessages: 'Go to Messages',
   goToSignIn: 'Go to sign-in',
+  update: { title: 'A new version is ready', detail: 'Reload now' },
   crashed: 'The app ran into a problem. Messages that you sent are safe.',
 } as const;
