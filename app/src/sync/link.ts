@@ -12,6 +12,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/client';
 import { Unreachable } from '@/api/failure';
 import { backoffMs } from '@/utils/backoff';
+import { Bursts } from './bursts';
 
 /** `connecting` is the first try, or the first after a drop, which is too soon to say "Offline". */
 export type LinkStatus = 'connecting' | 'online' | 'offline';
@@ -23,6 +24,7 @@ const answerTimeoutMs = 10_000;
 export class Link {
   readonly store = createStore<{ status: LinkStatus }>(() => ({ status: 'connecting' }));
   private readonly listeners = new Map<string, Set<(payload: never) => void>>();
+  private readonly bursts = new Bursts((messages) => this.announce('message:new', messages));
   private socket?: Socket;
   private token?: string;
   private timer?: ReturnType<typeof setTimeout>;
@@ -94,6 +96,7 @@ export class Link {
         if (socket === this.socket) this.drop();
         throw new Unreachable(cause);
       })) as EventAnswer;
+    this.bursts.flush();
     if (error) throw new Refusal(error.code, error.message, error.retryAfterMs);
   }
 
@@ -120,11 +123,13 @@ export class Link {
     });
     this.socket = socket;
     socket.onAny((event: string, payload: unknown) => {
+      if (event === 'message:new') return this.bursts.add(payload as ServerEvents['message:new']);
+      this.bursts.flush();
       if (event === 'ready') {
         clearTimeout(this.timer);
         this.store.setState({ status: 'online' });
       }
-      for (const listener of this.listeners.get(event) ?? []) listener(payload as never);
+      this.announce(event, payload);
     });
     socket.on('connect_error', ({ data }: Error & { data?: Problem }) => {
       if (data?.code === 'unauthenticated' || data?.code === 'revoked') this.api.discard(token);
@@ -138,7 +143,12 @@ export class Link {
     });
   }
 
+  private announce(event: string, payload: unknown): void {
+    for (const listener of this.listeners.get(event) ?? []) listener(payload as never);
+  }
+
   private hangUp(): void {
+    this.bursts.flush();
     this.attempt += 1;
     clearTimeout(this.timer);
     this.socket?.offAny().off().disconnect();

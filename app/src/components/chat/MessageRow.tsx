@@ -25,7 +25,7 @@ type MessageRowProps = Omit<TimelineRow, 'key'>;
 
 /** One message with the dividers above it: mine in a bubble on the right, other people's under their name. */
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
-  const { message, opensDay, opensUnread, opensGroup, closesGroup } = props;
+  const { message, opensDay, opensUnread, opensGroup, closesGroup, isLastOwn } = props;
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const scope = useTimelineScope();
@@ -65,7 +65,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             {forwarded && <MessageQuote messageId={id} quote={quote} forwarded />}
             {reactions?.length || replies?.count ? <MessageResponses subject={subject} mine={mine} /> : null}
             <MessageFooter message={message} showTime={mine && closesGroup} />
-            {scope.lastOwnId === id && <SeenBy message={message} />}
+            {isLastOwn && <SeenBy message={message} />}
           </ActionableRow>
         </View>
       )}

@@ -9,6 +9,8 @@ export interface TimelineRow {
   opensUnread: boolean;
   opensGroup: boolean;
   closesGroup: boolean;
+  /** My newest message, while it is near the end. */
+  isLastOwn?: boolean;
 }
 
 interface RowOptions {
@@ -23,6 +25,7 @@ interface RowOptions {
 }
 
 const groupGapMs = 5 * 60_000;
+const rowsNearEnd = 10;
 
 function continues(previous: ShownMessage, message: ShownMessage): boolean {
   return (
@@ -40,6 +43,7 @@ export function buildRows(
   const firstUnread = messages.find(
     ({ seq, senderId, kind, deletedAt }) => seq > newAfter && senderId !== myId && kind !== 'system' && !deletedAt,
   );
+  const lastOwn = messages.slice(-rowsNearEnd).findLast(({ senderId, kind }) => senderId === myId && kind !== 'system');
   const rows = messages.map((message, index) => {
     const previous = messages[index - 1];
     const previousAt = previous?.createdAt ?? rootAt;
@@ -49,6 +53,7 @@ export function buildRows(
       message,
       opensDay,
       opensUnread,
+      isLastOwn: message === lastOwn,
       opensGroup: !previous || opensDay || opensUnread || !continues(previous, message),
     };
   });

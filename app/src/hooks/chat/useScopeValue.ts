@@ -3,30 +3,22 @@ import { useMemo } from 'react';
 import { notifyFailure } from '@/api/describeFailure';
 import { setUnreadHold } from '@/stores/unreadHoldStore';
 import { type Place, placeKey } from '@/sync/drafts';
-import type { ShownMessage } from '@/sync/outbox/entry';
-import { useEngine, useMyId } from '../session/useWorkspace';
+import { useEngine } from '../session/useWorkspace';
 import { useGoTo } from '../shell/useGoTo';
 import { useLayout } from '../shell/useLayout';
 import { useOpenThread } from '../threads/useOpenThread';
 import type { TimelineScope } from './useTimelineScope';
 
-const rowsNearEnd = 10;
-
 /** What a timeline hands to its rows. */
-export function useScopeValue(place: Place, messages: ShownMessage[], highlightedId?: string): TimelineScope {
+export function useScopeValue(place: Place, highlightedId?: string): TimelineScope {
   const { readMarks } = useEngine();
-  const myId = useMyId();
   const goTo = useGoTo();
   const { wide } = useLayout();
   const openThread = useOpenThread(place.conversationId);
-  const lastOwnId = messages
-    .slice(-rowsNearEnd)
-    .findLast(({ senderId, kind }) => senderId === myId && kind !== 'system')?.id;
   return useMemo(
     () => ({
       place,
       highlightedId,
-      lastOwnId,
       openThread,
       markUnread(message) {
         // A root, or a reply that also went to the room, is unread in the room even when marked in its thread.
@@ -41,6 +33,6 @@ export function useScopeValue(place: Place, messages: ShownMessage[], highlighte
         );
       },
     }),
-    [place, highlightedId, lastOwnId, openThread, readMarks, wide, goTo],
+    [place, highlightedId, openThread, readMarks, wide, goTo],
   );
 }

@@ -6,15 +6,13 @@ export interface TimelineScope {
   place: Place;
   /** The message that a link has just led to. */
   highlightedId?: string;
-  /** My newest message, while it is near the end. */
-  lastOwnId?: string;
   openThread: (rootId: string) => void;
   markUnread: (message: Pick<Message, 'id' | 'seq' | 'threadId' | 'alsoToRoom'>) => void;
 }
 
 export const TimelineScopeContext = createContext<TimelineScope | undefined>(undefined);
 
-/** The timeline that a row stands in. It changes only with the highlight or my newest message. */
+/** The timeline that a row stands in. It changes only with the highlight. */
 export function useTimelineScope(): TimelineScope {
   const scope = use(TimelineScopeContext);
   if (!scope) throw new Error('A message row must be inside a timeline.');

@@ -1,7 +1,9 @@
 import type { Conversation } from '@bpc/protocol';
 
 export function byActivity(a: Conversation, b: Conversation): number {
-  return Date.parse(b.lastActivityAt) - Date.parse(a.lastActivityAt) || (a.id < b.id ? -1 : 1);
+  // Timestamps have one form, in UTC, so they sort as text.
+  if (a.lastActivityAt !== b.lastActivityAt) return a.lastActivityAt > b.lastActivityAt ? -1 : 1;
+  return a.id < b.id ? -1 : 1;
 }
 
 /** The person of a one-to-one chat, or myself for the chat that holds only me. */

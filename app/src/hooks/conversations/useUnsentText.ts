@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
+import type { SyncEngine } from '@/sync/engine';
 import type { KeptFile } from '@/sync/files/keptFile';
 import { filesOfEntry, type OutboxEntry } from '@/sync/outbox/entry';
 import { useTray } from '../attaching/useTray';
@@ -38,17 +38,7 @@ export function useUnsentText(conversationId: string): UnsentText | undefined {
 }
 
 /** The conversations that hold such text, whether or not I am still in them. */
-export function useIdsWithUnsentText(): [queued: string[], drafted: string[]] {
-  const { outbox, drafts } = useEngine();
-  const queued = useStore(
-    outbox.records.store,
-    useShallow(() => outbox.entries().flatMap((entry) => (textOf(entry) ? entry.conversationId : []))),
-  );
-  const drafted = useStore(
-    drafts.records.store,
-    useShallow(() =>
-      drafts.records.values().flatMap(({ body, conversationId }) => (body.trim() ? conversationId : [])),
-    ),
-  );
-  return [queued, drafted];
+export function idsWithUnsentText({ outbox, drafts }: SyncEngine): Set<string> {
+  const unsent = [...outbox.entries().filter(textOf), ...drafts.records.values().filter(({ body }) => body.trim())];
+  return new Set(unsent.map(({ conversationId }) => conversationId));
 }

@@ -2,20 +2,22 @@ import type { Reference } from '@bpc/protocol';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
-import type { BookState } from '@/sync/conversations/conversationBook';
+import { shallow } from 'zustand/shallow';
+import type { BookState, ConversationBook } from '@/sync/conversations/conversationBook';
 import { usePeople } from '../session/usePeople';
 import { useEngine } from '../session/useWorkspace';
 
 type RoomNames = ReadonlyMap<string, string>;
 
-// One index for each state of the list, however many rows ask for it.
-const indexes = new WeakMap<BookState, RoomNames>();
+// One index, however many rows ask for it, and the same one for as long as the names stay the same.
+const indexes = new WeakMap<ConversationBook, { state: BookState; names: RoomNames }>();
 
-function roomNamesOf(state: BookState): RoomNames {
-  const names =
-    indexes.get(state) ?? new Map([...state.byId.values()].flatMap(({ id, name }) => (name ? [[id, name]] : [])));
-  indexes.set(state, names);
+function roomNamesOf(book: ConversationBook, state: BookState): RoomNames {
+  const known = indexes.get(book);
+  if (known?.state === state) return known.names;
+  const fresh = new Map([...state.byId.values()].flatMap(({ id, name }) => (name ? [[id, name]] : [])));
+  const names = known && shallow(known.names, fresh) ? known.names : fresh;
+  indexes.set(book, { state, names });
   return names;
 }
 
@@ -23,7 +25,8 @@ function roomNamesOf(state: BookState): RoomNames {
 export function useReferenceLabel(): (reference: Reference) => string {
   const { t } = useTranslation('conversations');
   const people = usePeople();
-  const roomNames = useStore(useEngine().conversations.store, useShallow(roomNamesOf));
+  const { conversations } = useEngine();
+  const roomNames = useStore(conversations.store, (state) => roomNamesOf(conversations, state));
   return useCallback(
     ({ kind, id }) => {
       if (kind === 'room_mention') return `@${t('reference.everyone')}`;

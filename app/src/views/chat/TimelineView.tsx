@@ -64,7 +64,7 @@ export function TimelineView({ place, start, target, covered, ref }: TimelineVie
   const reading = looking && unread.mayRead && !leaping;
   useRowsInView(timeline, place, { rows, shownKeys, atEnd, reading, failed });
   const { follow, release } = useFollowing(list, { rows, anyUnread: count > 0, hasNewer, atEnd, away });
-  const scope = useScopeValue(place, messages, highlightedId);
+  const scope = useScopeValue(place, highlightedId);
   // A list can open within reach of its end, and still hide the last of the unread.
   const [sawEnd, setSawEnd] = useState(false);
   if (!sawEnd && shownKeys.length > 0 && shownKeys.at(-1) === rows.at(-1)?.key) setSawEnd(true);
