@@ -41,6 +41,7 @@ export default defineConfig(
   typedBy(['app/**/*.{ts,tsx}'], 'app/tsconfig.lint.json'),
   typedBy(['app/worker/**/*.ts'], 'app/worker/tsconfig.json'),
   typedBy(['e2e/**/*.ts'], 'e2e/tsconfig.json'),
+  typedBy(['bench/app/page/*.ts'], 'bench/app/page/tsconfig.json'),
   { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     // Metro bundles all that an index exports, used or not.

@@ -8,6 +8,7 @@ const checks: Record<string, [string, ...string[]]> = {
   'server types': ['tsc', '--project', '.'],
   'app types': ['tsc', '--project', 'app'],
   'service worker types': ['tsc', '--project', 'app/worker'],
+  'benchmark probe types': ['tsc', '--project', 'bench/app/page'],
   lint: ['eslint', '--max-warnings=0', ...eslintCache],
   formatting: ['prettier', '--check', '--cache', '--log-level=warn', '.'],
   'import rules': [
