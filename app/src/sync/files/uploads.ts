@@ -125,7 +125,8 @@ export class Uploads {
         if (!passing && !(isRefusedAs(error, 'unavailable', 'internal') && ++attempts < maxAttempts)) {
           const reason = (error as Error).message;
           this.show(id, { state: 'failed', reason });
-          throw new Refusal('invalid', `${name}: ${reason}`);
+          // Not `invalid`, whose first word is taken for a field's name and left out.
+          throw new Refusal('conflict', `${name}: ${reason}`);
         }
         this.show(id, { state: 'paused' });
         await this.nextChance((error instanceof Refusal && error.retryAfterMs) || backoffMs(pauses));
