@@ -23,13 +23,10 @@ const unreadIn = (timeline: RawBuilder<unknown>): RawBuilder<number> =>
   capped(fragment`from messages m
     where ${timeline} and m.seq > mine."readSeq" and m.countable = 1 and m."senderId" <> mine."userId"`);
 
-function mentionsIn(place: 'conversationId' | 'threadId'): RawBuilder<number> {
-  const of = (target: RawBuilder<unknown>): RawBuilder<unknown> => fragment`from mentions n
-    where n.place = ${fragment.ref(`mine.${place}`)} and n.target = ${target}
-      and n.seq > mine."readSeq" and n."senderId" <> mine."userId"`;
-  // For `in`, SQLite would build a temporary table for each conversation.
-  return capped(fragment`${of(fragment`mine."userId"`)} union all select 1 ${of(fragment.lit(wholeRoom))}`);
-}
+const mentionsIn = (place: 'conversationId' | 'threadId'): RawBuilder<number> =>
+  capped(fragment`from mentions n
+    where n.place = ${fragment.ref(`mine.${place}`)} and n.target in (mine."userId", ${fragment.lit(wholeRoom)})
+      and n.seq > mine."readSeq" and n."senderId" <> mine."userId"`);
 
 const inRoom = fragment`m."conversationId" = mine."conversationId" and m."inRoom" = 1`;
 const inThread = fragment`m."threadId" = mine."threadId" and m."inRoom" = 0`;
