@@ -42,7 +42,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
     platform.bus.onDoubt(() => askToReconnect(io));
     const features = createFeatures(platform);
     const { authenticate } = features.accounts;
-    const fastify = await createHttpServer(platform);
+    const fastify = createHttpServer(platform);
     await addMetrics({ fastify, platform, features }, io);
     const sockets = new Sockets(io, platform, authenticate);
     await serveFeatures(features, platform, new Api(fastify, platform, authenticate), sockets);

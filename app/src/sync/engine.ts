@@ -108,7 +108,7 @@ export class SyncEngine {
     if (!this.link.online) return;
     const checking = this.catchUp(async () => {
       await this.link.renewToken();
-      await this.conversations.compareHeads();
+      await this.conversations.refresh();
     });
     this.inBackground(checking);
     await checking.catch(() => {});
@@ -127,7 +127,7 @@ export class SyncEngine {
     link.on('draft:updated', (draft) => this.inBackground(this.drafts.applyRemote(draft)));
     link.on('unread:count', (standing) => conversations.applyStanding(standing));
     link.on('conversation:updated', (info) => conversations.applyInfo(info));
-    link.on('conversation:added', ({ conversationId }) => this.inBackground(conversations.refresh(conversationId)));
+    link.on('conversation:added', () => this.inBackground(conversations.refresh()));
     link.on('conversation:removed', ({ conversationId }) => conversations.applyRemoval(conversationId));
     link.on('ready', ({ epoch }) => {
       this.enterEpoch(epoch);

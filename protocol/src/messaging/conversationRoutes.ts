@@ -45,6 +45,10 @@ export const readMarkSchema = z.object({
 });
 export type ReadMark = z.infer<typeof readMarkSchema>;
 
+/** The `rev`, `version` and `stamp` that a client holds, by conversation id. */
+const knownHeadsSchema = z.record(z.string(), z.tuple([z.number(), z.number(), z.number()]));
+export type KnownHeads = z.infer<typeof knownHeadsSchema>;
+
 export const conversationRoutes = {
   listConversations: {
     method: 'GET',
@@ -52,11 +56,12 @@ export const conversationRoutes = {
     summary: 'My conversations, most recently active first',
     response: listOf(conversationSchema),
   },
-  listHeads: {
-    method: 'GET',
-    path: '/heads',
-    summary: 'The change numbers of my conversations, to check that nothing was missed',
-    response: listOf(z.object({ id: idField, rev: positionField, version: z.int(), stamp: z.int() })),
+  compareConversations: {
+    method: 'POST',
+    path: '/conversations/changes',
+    summary: 'Those of my conversations that are new or have changed, and the ids of those that are gone',
+    body: z.object({ known: knownHeadsSchema }),
+    response: listOf(conversationSchema).extend({ goneIds: z.array(z.string()) }),
   },
   getConversation: {
     method: 'GET',

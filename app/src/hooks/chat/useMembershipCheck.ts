@@ -6,7 +6,7 @@ export function useMembershipCheck(conversationId: string): UseQueryResult<null>
   const { conversations } = useEngine();
   return useQuery({
     queryKey: ['membership check', conversationId],
-    queryFn: () => conversations.refresh(conversationId).then(() => null),
+    queryFn: () => conversations.refresh().then(() => null),
     networkMode: 'always',
     retry: false,
     gcTime: 0,

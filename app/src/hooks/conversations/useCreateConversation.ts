@@ -12,7 +12,7 @@ export function useCreateConversation(): UseMutationResult<string, Error, NewCon
     async mutationFn(body) {
       const { id } = await api.call(routes.createConversation, { body });
       // It exists now. Reporting a failed fetch would invite a second room, and reconnecting brings it anyway.
-      await conversations.refresh(id).catch(() => {});
+      await conversations.refresh().catch(() => {});
       return id;
     },
   });

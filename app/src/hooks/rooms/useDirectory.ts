@@ -30,7 +30,7 @@ export function useJoinRoom(): UseMutationResult<string, Error, string> {
   return useMutation({
     async mutationFn(id) {
       await api.call(routes.joinRoom, { params: { id } });
-      await conversations.refresh(id);
+      await conversations.refresh();
       return id;
     },
     onError: (error: Error) => notifyFailure(error),

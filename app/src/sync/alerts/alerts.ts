@@ -118,7 +118,7 @@ export class Alerts {
     const unknownIds = new Set(
       causes.map(({ message }) => message.conversationId).filter((id) => !conversations.get(id)),
     );
-    await Promise.allSettled([...unknownIds].map((id) => conversations.refresh(id)));
+    if (unknownIds.size > 0) await conversations.refresh().catch(() => {});
 
     const chosen = new Map<string, Alert>();
     for (const alert of causes.flatMap((cause) => this.toAlert(cause) ?? [])) {

@@ -1,6 +1,7 @@
 import {
   type Conversation,
   type ConversationInfo,
+  type KnownHeads,
   limits,
   type NewMessage,
   routes,
@@ -8,7 +9,6 @@ import {
 } from '@bpc/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/client';
-import { isRefusedAs } from '@/api/failure';
 import { Chore } from '@/utils/chore';
 import type { Cache } from '../cache';
 import { Sequencer } from '../sequencer';
@@ -21,8 +21,6 @@ export interface BookState {
 }
 
 const cacheKey = 'conversations';
-/** Past this many stale conversations, one request for the whole list is cheaper. */
-const maxSingleFetches = 5;
 const maxArrivals = 4 * limits.unreadCount;
 
 /** My conversations with their previews and counts, kept true by live events and by fetching after a gap. */
@@ -30,10 +28,8 @@ export class ConversationBook {
   readonly store = createStore<BookState>(() => ({ byId: new Map(), loaded: false }));
   private readonly entries = new Map<string, Entry>();
   private readonly sequencers = new Map<string, Sequencer<NewMessage>>();
-  private readonly stale = new Set<string>();
-  private allStale = false;
   // One fetch at a time, so that the last answer about who is a member is also the newest.
-  private readonly fetching = new Chore(() => this.fetchStale());
+  private readonly fetching = new Chore(() => this.fetchChanges());
 
   constructor(
     private readonly api: ApiClient,
@@ -57,26 +53,9 @@ export class ConversationBook {
     return this.store.getState().byId.get(id);
   }
 
-  /** Fetches one conversation again, or all of them. */
-  refresh(id?: string): Promise<void> {
-    if (id) this.stale.add(id);
-    else this.allStale = true;
+  /** Fetches whatever differs from the server's list. */
+  refresh(): Promise<void> {
     return this.fetching.run();
-  }
-
-  /** A lost last broadcast leaves no gap to notice, so this asks where each conversation stands. */
-  async compareHeads(): Promise<void> {
-    const { items } = await this.api.call(routes.listHeads);
-    const unlisted = new Set(this.entries.keys());
-    for (const { id, rev, version, stamp } of items) {
-      const entry = this.entries.get(id);
-      unlisted.delete(id);
-      if (!entry || rev > entry.head.rev || version > entry.info.version || stamp > entry.standing.stamp) {
-        this.stale.add(id);
-      }
-    }
-    for (const id of unlisted) this.stale.add(id);
-    await this.fetching.run();
   }
 
   applyChanges(id: string, messages: NewMessage[]): void {
@@ -84,7 +63,7 @@ export class ConversationBook {
     const ready = sequencer.offer(messages);
     this.update(id, (entry) => this.withChanges(entry, ready));
     const crowded = (this.entries.get(id)?.arrivals.length ?? 0) > maxArrivals;
-    if (sequencer.hasGap || crowded) this.inBackground(this.refresh(id));
+    if (sequencer.hasGap || crowded) this.inBackground(this.refresh());
   }
 
   applyInfo(info: ConversationInfo): void {
@@ -104,7 +83,7 @@ export class ConversationBook {
   applyRemoval(id: string): void {
     this.forget(id);
     this.publish([id]);
-    this.inBackground(this.refresh(id));
+    this.inBackground(this.refresh());
   }
 
   /** Notes a read mark that the server has yet to confirm, or forgets it. */
@@ -128,38 +107,23 @@ export class ConversationBook {
     this.publish(ids, false);
   }
 
-  private async fetchStale(): Promise<void> {
-    const ids = [...this.stale];
-    const all = this.allStale || ids.length > maxSingleFetches;
-    this.stale.clear();
-    this.allStale = false;
-    if (all) {
-      const { items } = await this.api.call(routes.listConversations);
-      return this.adopt([...this.entries.keys()], items, true);
-    }
-    const answers = await Promise.all(ids.map((id) => this.fetchOne(id)));
-    if (ids.length > 0) this.adopt(ids, answers.flat());
+  private async fetchChanges(): Promise<void> {
+    const known: KnownHeads = {};
+    // The counts can be older than the head, and an event that would have corrected them can have been lost.
+    for (const [id, { head, info, standing }] of this.entries)
+      known[id] = [Math.min(head.rev, standing.rev), info.version, standing.stamp];
+    const { items, goneIds } = await this.api.call(routes.compareConversations, { body: { known } });
+    this.adopt(goneIds, items, true);
   }
 
-  private async fetchOne(id: string): Promise<Conversation[]> {
-    try {
-      return [await this.api.call(routes.getConversation, { params: { id } })];
-    } catch (error) {
-      if (isRefusedAs(error, 'not_found', 'invalid')) return [];
-      throw error;
-    }
-  }
-
-  /** Takes the server's answer about some conversations: those of `askedIds` that it leaves out are gone. */
-  private adopt(askedIds: string[], conversations: Conversation[], loaded?: boolean): void {
-    const found = new Set(conversations.map(({ id }) => id));
-    for (const id of askedIds) if (!found.has(id)) this.forget(id);
+  private adopt(goneIds: string[], conversations: Conversation[], loaded?: boolean): void {
+    for (const id of goneIds) this.forget(id);
     for (const conversation of conversations) {
       const { id, rev } = conversation;
       const entry = withSnapshot(this.entries.get(id), conversation);
       this.entries.set(id, this.withChanges(entry, this.sequencerOf(id).advanceTo(rev)));
     }
-    this.publish([...new Set([...askedIds, ...found])], loaded);
+    this.publish([...goneIds, ...conversations.map(({ id }) => id)], loaded);
   }
 
   private withChanges(entry: Entry, messages: NewMessage[]): Entry {
@@ -179,7 +143,7 @@ export class ConversationBook {
 
   private updateOrFetch(id: string, change: (entry: Entry) => Entry): void {
     if (this.entries.has(id)) this.update(id, change);
-    else this.inBackground(this.refresh(id));
+    else this.inBackground(this.refresh());
   }
 
   private update(id: string, change: (entry: Entry) => Entry): void {

@@ -71,7 +71,7 @@ export function sqliteDialect(path: string): Dialect {
   file.pragma('synchronous = FULL');
   // A batch that touches many conversations would fill the default log, and copy it back, on every commit.
   file.pragma('wal_autocheckpoint = 4000');
-  file.pragma('cache_size = -65536');
+  file.pragma('cache_size = -32768');
   file.pragma('temp_store = MEMORY');
   file.pragma('foreign_keys = ON');
   file.pragma('secure_delete = FAST');

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import type { Socket } from 'node:net';
 import { createSecureContext } from 'node:tls';
 import { errorStatus, Refusal } from '@bpc/protocol';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Config } from '../config';
+import helmet from 'helmet';
 import type { Platform } from '../platform';
 import { asRefusal } from '../refusals';
 
@@ -42,7 +42,7 @@ function dropLingerersOnClose(fastify: FastifyInstance, graceMs = 3000): void {
   });
 }
 
-export async function createHttpServer({ config, log, database }: Platform): Promise<FastifyInstance> {
+export function createHttpServer({ config, log, database }: Platform): FastifyInstance {
   const secure = config.publicUrl.startsWith('https:');
   const handleError = (error: FastifyError, _: unknown, reply: FastifyReply): void =>
     void refuse(reply, fromFastify(error) ?? asRefusal(error, log));
@@ -62,7 +62,8 @@ export async function createHttpServer({ config, log, database }: Platform): Pro
   fastify.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
     body ? void parseJson(request, body, done) : done(null, undefined),
   );
-  await fastify.register(helmet, {
+  // Built once: Fastify's own plugin for this parses the policy again for each request.
+  const addHeaders = helmet({
     hsts: secure && { includeSubDomains: false },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -79,6 +80,7 @@ export async function createHttpServer({ config, log, database }: Platform): Pro
       },
     },
   });
+  fastify.addHook('onRequest', (request, reply, done) => addHeaders(request.raw, reply.raw, () => done()));
   // The route's pattern, never its address, which can hold a link's secret or a search.
   fastify.addHook('onResponse', async (request, reply) => {
     const route = `${request.method} ${request.routeOptions.url}`;

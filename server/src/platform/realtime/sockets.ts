@@ -118,7 +118,7 @@ export class Sockets {
       (current) => {
         const kept = new Set(current.subscriptions);
         connection.leave(subscriptions.filter((channel) => !kept.has(channel)));
-        connection.join(current.subscriptions);
+        connection.join(current.subscriptions.filter((channel) => !connection.isIn(channel)));
         connection.emit('ready', { epoch: this.platform.identity.epoch });
       },
       // It comes back, and hears the reason then.

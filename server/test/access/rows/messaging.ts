@@ -15,7 +15,8 @@ const onMessage = (route: Route, body?: object): Row => ({
 });
 
 export const rows: Row[] = [
-  ...[routes.listConversations, routes.listHeads, routes.listOpenRooms, routes.markAllRead].map((route) => ({
+  { route: routes.compareConversations, input: () => ({ body: { known: {} } }), verdicts: ownDataOnly },
+  ...[routes.listConversations, routes.listOpenRooms, routes.markAllRead].map((route) => ({
     route,
     verdicts: ownDataOnly,
   })),

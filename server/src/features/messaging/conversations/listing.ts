@@ -1,4 +1,4 @@
-import { badgeCount, type Conversation, type ConversationInfo } from '@bpc/protocol';
+import { badgeCount, type Conversation, type ConversationInfo, type KnownHeads, type List } from '@bpc/protocol';
 import type { Database } from '../../../platform/database/database';
 import { notFound } from '../../../platform/refusals';
 import { requireMember } from '../access';
@@ -10,10 +10,10 @@ import { conversationIdsOf, findConversations, findHeads, findMembers, findRooms
 export class Listing {
   constructor(private readonly database: Database) {}
 
-  /** All of a person's conversations, or one of them. Counts and heads come from the same moment. */
-  list(userId: string, conversationId?: string): Promise<Conversation[]> {
+  /** All of a person's conversations, or some of them. Counts and heads come from the same moment. */
+  list(userId: string, conversationIds?: string[]): Promise<Conversation[]> {
     return this.database.snapshot(async (db) => {
-      const standings = await findStandings(db, { userIds: [userId], conversationId });
+      const standings = await findStandings(db, { userIds: [userId], conversationIds });
       const ids = standings.map(({ standing }) => standing.conversationId);
       const rows = new Map((await findConversations(db, ids)).map((row) => [row.id, row]));
       const previews = new Map((await findPreviews(db, ids)).map((message) => [message.conversationId, message]));
@@ -34,7 +34,7 @@ export class Listing {
   }
 
   async get(userId: string, conversationId: string): Promise<Conversation> {
-    const [conversation] = await this.list(userId, conversationId);
+    const [conversation] = await this.list(userId, [conversationId]);
     if (!conversation) throw notFound('conversation');
     return conversation;
   }
@@ -57,8 +57,18 @@ export class Listing {
     return badges;
   }
 
-  heads(userId: string): ReturnType<typeof findHeads> {
-    return findHeads(this.database, userId);
+  /** Only what differs from a client's copy, so that thousands can reconnect at once. */
+  async changes(userId: string, known: KnownHeads): Promise<List<Conversation> & { goneIds: string[] }> {
+    const heads = await findHeads(this.database, userId);
+    const changedIds = heads
+      .filter(({ id, rev, version, stamp }) => known[id]?.join() !== [rev, version, stamp].join())
+      .map(({ id }) => id);
+    const mine = new Set(heads.map(({ id }) => id));
+    return {
+      items: changedIds.length > 0 ? await this.list(userId, changedIds) : [],
+      more: false,
+      goneIds: Object.keys(known).filter((id) => !mine.has(id)),
+    };
   }
 
   async members(userId: string, conversationId: string): Promise<Member[]> {

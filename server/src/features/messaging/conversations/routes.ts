@@ -10,7 +10,7 @@ export function serveConversations({ listing, rooms, members }: Messaging, api: 
   );
 
   api.on(routes.listConversations, async ({ caller }) => ({ items: await listing.list(caller.userId), more: false }));
-  api.on(routes.listHeads, async ({ caller }) => ({ items: await listing.heads(caller.userId), more: false }));
+  api.on(routes.compareConversations, ({ caller, body }) => listing.changes(caller.userId, body.known));
   api.on(routes.listOpenRooms, async ({ caller }) => ({ items: await listing.openRooms(caller.orgId), more: false }));
   api.on(routes.getConversation, ({ caller, params }) => listing.get(caller.userId, params.id));
   api.on(routes.createConversation, async ({ caller, body }) => {

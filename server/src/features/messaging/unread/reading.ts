@@ -37,7 +37,9 @@ export class Reading {
         const thread = message.threadId ? [{ ...message, alsoToRoom: undefined }] : [];
         const affected = async (db: Handle): Promise<string[]> =>
           (await Promise.all([message, ...thread].map((each) => findYetToRead(db, each)))).flat();
-        tx.afterCommit(() => this.announce(async (db) => [{ conversationId, userIds: await affected(db) }]));
+        tx.afterCommit(() =>
+          this.announce(async (db) => [{ conversationIds: [conversationId], userIds: await affected(db) }]),
+        );
       }
     });
   }
@@ -97,12 +99,12 @@ export class Reading {
     changes: Parameters<typeof updateMembership>[2] = {},
   ): Promise<void> {
     await updateMembership(tx, { conversationId, userId }, changes);
-    tx.afterCommit(() => this.announce(() => [{ conversationId, userIds: [userId] }]));
+    tx.afterCommit(() => this.announce(() => [{ conversationIds: [conversationId], userIds: [userId] }]));
   }
 
   private async standing(userId: string, conversationId: string): Promise<Standing> {
     const [own] = await this.platform.database.snapshot((db) =>
-      findStandings(db, { userIds: [userId], conversationId }),
+      findStandings(db, { userIds: [userId], conversationIds: [conversationId] }),
     );
     if (!own) throw notFound('conversation');
     return own.standing;
@@ -123,7 +125,9 @@ export class Reading {
         readers.set(conversationId, [...(readers.get(conversationId) ?? []), userId]);
       if (steps.length === 0) return refusals;
       tx.afterCommit(() =>
-        this.announce(() => [...readers].map(([conversationId, userIds]) => ({ conversationId, userIds }))),
+        this.announce(() =>
+          [...readers].map(([conversationId, userIds]) => ({ conversationIds: [conversationId], userIds })),
+        ),
       );
       await this.signals.read.emit(tx, steps);
       return refusals;

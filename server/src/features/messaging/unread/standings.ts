@@ -4,10 +4,10 @@ import { among } from '../../../platform/database/bulk';
 import type { Handle } from '../../../platform/database/database';
 import { wholeRoom } from '../messages/rows';
 
-/** Some people's memberships, in one conversation or in all of theirs. */
+/** Some people's memberships, in some conversations or in all of theirs. */
 export interface Whose {
   userIds: string[];
-  conversationId?: string;
+  conversationIds?: string[];
 }
 
 export interface MemberStanding {
@@ -33,9 +33,11 @@ const inThread = fragment`m."threadId" = mine."threadId" and m."inRoom" = 0`;
 const unlessCaughtUp = (count: RawBuilder<number>): RawBuilder<number> =>
   fragment`case when mine."readSeq" >= conversations."previewSeq" then 0 else ${count} end`;
 
-function belongsTo(db: Handle, { userIds, conversationId }: Whose): Expression<SqlBool> {
+function belongsTo(db: Handle, { userIds, conversationIds }: Whose): Expression<SqlBool> {
   const people = among(db, 'mine.userId', userIds);
-  return conversationId ? fragment<SqlBool>`${people} and mine."conversationId" = ${conversationId}` : people;
+  return conversationIds
+    ? fragment<SqlBool>`${people} and ${among(db, 'mine.conversationId', conversationIds)}`
+    : people;
 }
 
 async function findUnreadThreads(db: Handle, whose: Whose): Promise<Map<string, UnreadThread[]>> {
