@@ -1,6 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
-import { join } from 'node:path';
 import { limits, routes } from '@bpc/protocol';
 import readExif from 'exif-reader';
 import sharp from 'sharp';
@@ -8,12 +7,7 @@ import { expect, test, vi } from 'vitest';
 import { day, minute, timestamp } from '../../src/platform/clock';
 import { createRoom, openOffice, post } from '../messaging/office';
 import { TestClock, type TestPerson, type TestServer } from '../support';
-import { fileForm, upload } from './upload';
-
-const onDisk = (server: TestServer) =>
-  readdirSync(server.settings.DATA_DIR, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile() && /files|incoming/.test(entry.parentPath))
-    .map((entry) => join(entry.parentPath, entry.name));
+import { fileForm, onDisk, upload } from './upload';
 
 const download = (who: TestPerson, { id }: { id: string }, headers = {}) =>
   who.request('GET', `/attachments/${id}`, undefined, headers);

@@ -1,5 +1,7 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Attachment } from '@bpc/protocol';
-import type { TestClient } from '../support';
+import type { TestClient, TestServer } from '../support';
 
 export function fileForm(name: string, bytes: string | Uint8Array) {
   const form = new FormData();
@@ -12,3 +14,8 @@ export async function upload(owner: TestClient, name: string, bytes: string | Ui
   if (status !== 200) throw new Error(body.error.message);
   return body;
 }
+
+export const onDisk = (server: TestServer) =>
+  readdirSync(server.settings.DATA_DIR, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile() && /files|incoming/.test(entry.parentPath))
+    .map((entry) => join(entry.parentPath, entry.name));

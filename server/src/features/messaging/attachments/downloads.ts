@@ -10,7 +10,7 @@ import { checkMembers, requireMember } from '../access';
 import { findMessages } from '../messages/store';
 import type { AttachmentRow } from '../tables';
 import { thumbnailKey } from './holds';
-import { findAttachment, findHolders, findHoldingMessages } from './store';
+import { findAttachment, findHolders, findHoldingMessages, nowhere } from './store';
 
 const linkLifeMs = 15 * minute;
 
@@ -67,7 +67,7 @@ export class Downloads {
   private requireReadable(userId: string, id: string): Promise<AttachmentRow> {
     return this.platform.database.snapshot(async (db) => {
       const attachment = await findAttachment(db, id);
-      const holders = await findHolders(db, id);
+      const holders = (await findHolders(db, id)).filter((holder) => holder !== nowhere);
       const isMember = await checkMembers(
         db,
         holders.map((conversationId) => [conversationId, userId]),

@@ -5,7 +5,7 @@ import type { Transaction } from '../../../platform/database/database';
 import type { JobKind } from '../../../platform/jobs';
 import type { Platform } from '../../../platform/platform';
 import type { MessagingSignals, Revision } from '../signals';
-import { deleteAttachment, deleteHolds, endFirstKeep, extendKeep, findHolders, lockAttachments } from './store';
+import { deleteAttachment, deleteHolds, findHolders, lockAttachments, nowhere, setKeep } from './store';
 
 /** How long a file waits for its message. */
 const graceMs = day;
@@ -30,12 +30,24 @@ export class Holds {
     signals.written.listen((tx, { added, revised }) => this.follow(tx, added, revised));
   }
 
-  /** Keeps files for a message that is to be sent at some moment. */
-  async keepFor(tx: Transaction, ids: string[], moment: string): Promise<void> {
+  /** Gives a new file time to be sent. */
+  async keepNew(tx: Transaction, id: string): Promise<void> {
+    const at = timestamp(this.platform.clock, graceMs);
+    await setKeep(tx, [id], at);
+    await this.sweep.schedule(tx, id, { at, key: id });
+  }
+
+  /** Holds files for a message that is not sent yet, however long that takes. They stay their owner's alone. */
+  async reserve(tx: Transaction, unsentId: string, ids: string[]): Promise<void> {
+    const holds = ids.map((attachmentId) => ({ attachmentId, messageId: unsentId, conversationId: nowhere, seq: 0 }));
+    await insertRows(tx, 'holds', holds, 'on conflict do nothing');
+  }
+
+  /** Ends a message's hold on some files, whether it was sent or not. */
+  async letGo(tx: Transaction, messageId: string, ids: string[]): Promise<void> {
     if (ids.length === 0) return;
-    const at = new Date(Date.parse(moment) + graceMs).toISOString();
-    await extendKeep(tx, ids, at);
-    for (const id of ids) await this.sweep.schedule(tx, id, { at, key: `${id} ${at}` });
+    await deleteHolds(tx, messageId, ids);
+    await this.release(tx, ids);
   }
 
   private async follow(tx: Transaction, added: Message[], revised: Revision[]): Promise<void> {
@@ -49,17 +61,16 @@ export class Holds {
       );
     if (holds.length > 0) {
       await insertRows(tx, 'holds', holds);
-      await endFirstKeep(
+      // A file that a message has held needs no more time to be sent.
+      await setKeep(
         tx,
         holds.map(({ attachmentId }) => attachmentId),
-        timestamp(this.platform.clock, graceMs),
+        '',
       );
     }
     for (const { before, after } of revised) {
       const dropped = idsIn(before).filter((id) => !idsIn(after).includes(id));
-      if (dropped.length === 0) continue;
-      await deleteHolds(tx, after.id, dropped);
-      await this.release(tx, dropped);
+      await this.letGo(tx, after.id, dropped);
     }
   }
 

@@ -3,6 +3,9 @@ import { among } from '../../../platform/database/bulk';
 import type { Handle, Transaction } from '../../../platform/database/database';
 import type { AttachmentRow } from '../tables';
 
+/** The conversation of a hold whose message is not sent yet. */
+export const nowhere = '';
+
 export function toSharedFile({ id, fileName, mime, sizeBytes, width, height }: AttachmentRow): SharedFile {
   return { id, fileName, mime, sizeBytes, ...(width && height ? { picture: { width, height } } : undefined) };
 }
@@ -30,22 +33,11 @@ export async function lockAttachments(tx: Transaction, ids: string[]): Promise<A
   return (tx.engine === 'postgres' ? rows.forUpdate() : rows).execute();
 }
 
-export async function extendKeep(tx: Transaction, ids: string[], keepUntil: string): Promise<void> {
+export async function setKeep(tx: Transaction, ids: string[], keepUntil: string): Promise<void> {
   await tx.sql
     .updateTable('attachments')
     .set({ keepUntil })
     .where(among(tx, 'id', ids))
-    .where('keepUntil', '<', keepUntil)
-    .execute();
-}
-
-/** A file that a message has held needs no more time to be sent. */
-export async function endFirstKeep(tx: Transaction, ids: string[], ifBefore: string): Promise<void> {
-  await tx.sql
-    .updateTable('attachments')
-    .set({ keepUntil: '' })
-    .where(among(tx, 'id', ids))
-    .where('keepUntil', '<=', ifBefore)
     .execute();
 }
 

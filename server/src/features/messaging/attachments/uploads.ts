@@ -74,7 +74,7 @@ export class Uploads {
       // The record and its sweep come first, so that no crash can leave bytes that nothing knows of.
       await database.write(async (tx) => {
         await insertAttachment(tx, row);
-        await this.holds.keepFor(tx, [row.id], row.createdAt);
+        await this.holds.keepNew(tx, row.id);
       });
       await files.put(row.id, path);
       if (picture) await files.put(thumbnailKey(row.id), picture.thumbnailPath);

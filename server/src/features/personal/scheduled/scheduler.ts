@@ -63,14 +63,14 @@ export class Scheduler {
 
   sendNow(userId: string, id: string): Promise<Message> {
     return this.take(userId, id, async (tx, row) => {
-      const outcome = await this.messaging.posting.postWithin(tx, toPost(row));
+      const outcome = await this.send(tx, row);
       if (outcome instanceof Refusal) throw outcome;
       return outcome;
     });
   }
 
   cancel(userId: string, id: string): Promise<void> {
-    return this.take(userId, id, () => Promise.resolve());
+    return this.take(userId, id, (tx, row) => this.letFilesGo(tx, row));
   }
 
   private take<Result>(
@@ -92,11 +92,21 @@ export class Scheduler {
     await this.messaging.posting.check(tx, toPost(row));
     requireFuture(this.platform.clock, sendAt);
     await insertScheduled(tx, row);
-    await this.messaging.holds.keepFor(tx, contentOf(row).attachmentIds, sendAt);
+    await this.messaging.holds.reserve(tx, id, contentOf(row).attachmentIds);
     await requireWithin(tx, 'scheduled', userId, limits.scheduledMessages, 'scheduled messages');
     await this.job.schedule(tx, { userId }, { at: sendAt, key: id });
     announceChange(tx, this.platform.realtime, 'scheduled', [row]);
     return toScheduled(row);
+  }
+
+  private async send(tx: Transaction, row: ScheduledRow): Promise<Message | Refusal> {
+    const outcome = await this.messaging.posting.postWithin(tx, toPost(row));
+    if (!(outcome instanceof Refusal)) await this.letFilesGo(tx, row);
+    return outcome;
+  }
+
+  private letFilesGo(tx: Transaction, row: ScheduledRow): Promise<void> {
+    return this.messaging.holds.letGo(tx, row.id, contentOf(row).attachmentIds);
   }
 
   /** Whichever job runs first sends all that is due, so that messages for the same minute keep their order. */
@@ -105,7 +115,7 @@ export class Scheduler {
     return database.write(async (tx) => {
       const due = await takeDue(tx, userId, timestamp(clock));
       for (const row of due) {
-        const outcome = await this.messaging.posting.postWithin(tx, toPost(row));
+        const outcome = await this.send(tx, row);
         if (outcome instanceof Refusal) await insertScheduled(tx, { ...row, failure: outcome.message });
       }
       announceChange(tx, realtime, 'scheduled', due);
