@@ -193,3 +193,16 @@ test('a dropped connection, a broken form or a full disk leaves nothing behind',
   await expect(upload(ana, 'a.txt', 'text')).rejects.toThrow('storage');
   expect(onDisk(server)).toEqual([]);
 });
+
+test('a file that comes with no name is given one', async () => {
+  const { server, ana } = await openOffice();
+  const answer = await fetch(`${server.url}/attachments`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${ana.tokens.accessToken}`,
+      'content-type': 'multipart/form-data; boundary=edge',
+    },
+    body: '--edge\r\nContent-Disposition: form-data; name="file"\r\nContent-Type: application/octet-stream\r\n\r\nabc\r\n--edge--\r\n',
+  });
+  expect(await answer.json()).toMatchObject({ fileName: 'file', sizeBytes: 3 });
+});

@@ -21,7 +21,7 @@ async function readFilePart(request: FastifyRequest): Promise<{ name: string; by
   if (!part) throw broken();
   // The parser would otherwise end the stream quietly, as if the shortened file were whole.
   part.file.once('limit', () => part.file.destroy(tooLarge()));
-  return { name: part.filename, bytes: part.file };
+  return { name: part.filename ?? '', bytes: part.file };
 }
 
 export function serveAttachments({ uploads, downloads }: Messaging, api: Api): void {
