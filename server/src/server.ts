@@ -5,6 +5,7 @@ import { createFeatures, type Features, serveFeatures } from './features';
 import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import { sweepScratch } from './platform/files/scratch';
+import { keepHouse } from './platform/housekeeping';
 import { Api } from './platform/http/api';
 import { createHttpServer } from './platform/http/httpServer';
 import { serveWebApp } from './platform/http/webApp';
@@ -37,7 +38,6 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
   const io = createSocketServer();
   const platform = await openPlatform(config, clock, deliverThrough(io));
   try {
-    await sweepScratch(config.dataDir);
     defineRelay(platform.jobs, (dispatch) => platform.realtime.send(dispatch));
     platform.bus.onDoubt(() => askToReconnect(io));
     const features = createFeatures(platform);
@@ -55,6 +55,11 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
     config.publicUrl = config.publicUrl.replace(/:0$/, `:${config.port}`);
     platform.jobs.start();
     const stopWatching = dropStalledClients(io, clock);
+    const stopHousekeeping = keepHouse(clock, platform.log, [
+      () => sweepScratch(config.dataDir),
+      () => features.accounts.sessions.sweep(),
+      () => features.accounts.onboarding.sweep(),
+    ]);
 
     const stop = async (): Promise<void> => {
       stopWatching();
@@ -62,7 +67,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
       askToReconnect(io);
       await fastify.close();
       io.engine.close();
-      await platform.jobs.stop();
+      await Promise.all([platform.jobs.stop(), stopHousekeeping()]);
       features.notifications.targets.gateways.close();
       await platform.close();
     };

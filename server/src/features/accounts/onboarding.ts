@@ -8,7 +8,7 @@ import { hashPassword } from './passwords';
 import type { People } from './people';
 import { hashSecret } from '../../platform/secrets';
 import type { Session, Sessions } from './sessions';
-import { liveLink } from './store/links';
+import { deleteExpiredLinks, liveLink } from './store/links';
 import { anyOrganisationExists } from './store/organisations';
 import { deleteCodesOf } from './store/signInCodes';
 import { updateUser } from './store/users';
@@ -77,6 +77,10 @@ export class Onboarding {
       }
       return this.sessions.openIn(tx, await this.people.change(tx, userId, { passwordHash, displayName }), device);
     });
+  }
+
+  sweep(): Promise<void> {
+    return deleteExpiredLinks(this.platform.database, timestamp(this.platform.clock));
   }
 
   private async requireLink(token: string): Promise<LinkRow> {

@@ -13,8 +13,10 @@ import type { People } from './people';
 import { hashSecret, newSecret } from '../../platform/secrets';
 import {
   advanceGeneration,
+  deleteExpiredDevices,
   deviceByRefreshHash,
   endDevices,
+  idleDeviceIds,
   liveDevicesOf,
   markSeen,
   sessionStateReader,
@@ -140,6 +142,15 @@ export class Sessions {
   async expireAll(tx: Transaction, userId: string): Promise<void> {
     const deviceIds = (await liveDevicesOf(tx, userId)).map(({ id }) => id);
     await this.end(tx, deviceIds, 'expired');
+  }
+
+  /** A device that is never seen again cannot end its own session, and would get push for ever. */
+  sweep(): Promise<void> {
+    const { database, clock } = this.platform;
+    return database.write(async (tx) => {
+      await this.end(tx, await idleDeviceIds(tx, timestamp(clock, -sessionIdleMs)), 'expired');
+      await deleteExpiredDevices(tx);
+    });
   }
 
   private async openMany(

@@ -1,6 +1,6 @@
 import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { hour } from '../clock';
+import { day } from '../clock';
 
 const rootIn = (dataDir: string): string => join(dataDir, 'incoming');
 
@@ -11,12 +11,12 @@ export async function withScratch<Result>(dataDir: string, work: (folder: string
   return work(folder).finally(() => rm(folder, { recursive: true, force: true }));
 }
 
-/** Removes what a killed server left behind. A recent folder may be another process's. */
+/** Removes what a killed server left behind. A recent folder may hold an upload that is still arriving. */
 export async function sweepScratch(dataDir: string): Promise<void> {
   const root = rootIn(dataDir);
   await mkdir(root, { recursive: true, mode: 0o700 });
   for (const name of await readdir(root)) {
     const { mtimeMs } = await stat(join(root, name));
-    if (mtimeMs < Date.now() - hour) await rm(join(root, name), { recursive: true, force: true });
+    if (mtimeMs < Date.now() - day) await rm(join(root, name), { recursive: true, force: true });
   }
 }

@@ -69,3 +69,19 @@ export async function endDevices(tx: Transaction, ids: string[], endedAs: Sessio
     .where('endedAs', 'is distinct from', 'revoked')
     .execute();
 }
+
+/** The devices that count as signed in, but have not been seen since a moment. */
+export async function idleDeviceIds({ sql }: Handle, since: string): Promise<string[]> {
+  const rows = await sql
+    .selectFrom('devices')
+    .select('id')
+    .where('endedAs', 'is', null)
+    .where('lastSeenAt', '<=', since)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** An unknown device gets the same answer as an expired one. A revoked one stays, to be told to wipe whenever it is back. */
+export async function deleteExpiredDevices({ sql }: Transaction): Promise<void> {
+  await sql.deleteFrom('devices').where('endedAs', '=', 'expired').execute();
+}

@@ -21,3 +21,7 @@ export async function takeLinks({ sql }: Transaction, userId: string | null): Pr
     .execute();
   return rows.map(({ hash }) => hash);
 }
+
+export async function deleteExpiredLinks({ sql }: Handle, now: string): Promise<void> {
+  await sql.deleteFrom('links').where('expiresAt', '<=', now).execute();
+}
