@@ -76,3 +76,15 @@ test('the list of people can be fetched as its changes', async () => {
   await ben.call(routes.updateMe, { body: { displayName: 'Benedict' } });
   expect(await since(rev)).toMatchObject({ items: [{ displayName: 'Benedict' }], rev: rev + 1 });
 });
+
+test('preferences that are changed at the same moment all stand', async () => {
+  const server = await startTestServer();
+  const ana = await server.addPerson(await server.createOrg(), 'Ana');
+  for (const on of [false, true, false]) {
+    const wanted = { shareSeen: on, sound: on, alertThreads: on, quietElsewhere: on, showPreviews: on };
+    await Promise.all(
+      Object.keys(wanted).map((key) => ana.call(routes.updateMe, { body: { preferences: { [key]: on } } })),
+    );
+    expect((await ana.call(routes.getMe)).user.preferences).toMatchObject(wanted);
+  }
+});

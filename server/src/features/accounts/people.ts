@@ -22,6 +22,7 @@ import {
   activateUsers,
   countUsersAmong,
   insertUser,
+  lockUser,
   requireUser,
   stampUsers,
   updateUser,
@@ -134,7 +135,7 @@ export class People {
   updateProfile(userId: string, changes: ProfileChanges): Promise<Me> {
     const { database, realtime } = this.platform;
     return database.write(async (tx) => {
-      const stored = JSON.parse((await requireUser(tx, userId)).preferences) as Partial<Preferences>;
+      const stored = JSON.parse((await lockUser(tx, userId)).preferences) as Partial<Preferences>;
       const preferences = JSON.stringify({ ...stored, ...changes.preferences });
       const user = await updateUser(tx, userId, { ...changes, preferences });
       const me = toMe(user, await requireOrganisation(tx, user.orgId));

@@ -64,3 +64,8 @@ export async function openDatabase({ databaseUrl, dataDir }: Config, log: Log): 
   }
   return new Database(sql, engine, log);
 }
+
+/** Locks the rows that a query reads, until the commit. On SQLite, the transaction already holds the only write lock. */
+export function locking<Query extends { forNoKeyUpdate(): Query }>({ engine }: Transaction, query: Query): Query {
+  return engine === 'postgres' ? query.forNoKeyUpdate() : query;
+}

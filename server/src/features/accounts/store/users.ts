@@ -1,5 +1,5 @@
 import { among } from '../../../platform/database/bulk';
-import type { Handle, Transaction } from '../../../platform/database/database';
+import { type Handle, locking, type Transaction } from '../../../platform/database/database';
 import { notFound } from '../../../platform/refusals';
 import type { UserRow } from '../tables';
 
@@ -20,6 +20,10 @@ export function requireUser({ sql }: Handle, id: string): Promise<UserRow> {
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('person'));
+}
+
+export function lockUser(tx: Transaction, id: string): Promise<UserRow> {
+  return locking(tx, tx.sql.selectFrom('users').selectAll().where('id', '=', id)).executeTakeFirstOrThrow();
 }
 
 export function usersByEmail(db: Handle, emails: string[]): Promise<UserRow[]> {

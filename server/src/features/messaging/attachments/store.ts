@@ -1,6 +1,6 @@
 import type { Attachment, SharedFile } from '@bpc/protocol';
 import { among } from '../../../platform/database/bulk';
-import type { Handle, Transaction } from '../../../platform/database/database';
+import { type Handle, locking, type Transaction } from '../../../platform/database/database';
 import type { AttachmentRow } from '../tables';
 
 /** The conversation of a hold whose message is not sent yet. */
@@ -30,7 +30,7 @@ export async function lockAttachments(tx: Transaction, ids: string[]): Promise<A
     .selectAll()
     .where(among(tx, 'id', ids))
     .orderBy('id');
-  return (tx.engine === 'postgres' ? rows.forUpdate() : rows).execute();
+  return locking(tx, rows).execute();
 }
 
 export async function setKeep(tx: Transaction, ids: string[], keepUntil: string): Promise<void> {
