@@ -69,3 +69,25 @@ test('"Seen by" lists readers, and switches off both ways', async () => {
   expect([await seenBy(first), await seenBy(second)]).toEqual([[], []]);
   expect(anas.received('seen:changed')).toEqual([{ conversationId: room }]);
 });
+
+test('a refused watch changes nothing', async () => {
+  const { ana, ben, room } = await openOffice();
+  const watcher = await ana.connect();
+  await watcher.send('presence:watch', { userIds: [ben.id] });
+  expect((await watcher.send('presence:watch', { userIds: [room] })).error?.code).toBe('not_found');
+  await ben.call(routes.setStatus, { body: { text: 'At lunch' } });
+  await watcher.flush();
+  expect(watcher.received('presence').at(-1)).toMatchObject([{ status: { text: 'At lunch' } }]);
+});
+
+test('of quick changes to presence, the last one stands', async () => {
+  const { ana, ben } = await openOffice();
+  const [watcher, bens] = [await ana.connect(), await ben.connect()];
+  await watcher.send('presence:watch', { userIds: [ben.id] });
+  for (let round = 0; round < 10; round++) {
+    const choices = ['available', 'available', 'available', 'available', 'busy'];
+    await Promise.all(choices.map((presence) => bens.send('presence:set', { presence })));
+    await watcher.flush();
+    expect(watcher.received('presence').at(-1)).toMatchObject([{ presence: 'busy' }]);
+  }
+});

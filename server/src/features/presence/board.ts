@@ -1,9 +1,11 @@
 import type { Presence } from '@bpc/protocol';
 import { requireFuture, second, timestamp } from '../../platform/clock';
+import type { Transaction } from '../../platform/database/database';
 import { flag } from '../../platform/database/schema';
 import type { JobKind } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import type { Connection } from '../../platform/realtime/connection';
+import { Turns } from '../../platform/turns';
 import type { Accounts } from '../accounts';
 import { DeviceUse } from './deviceUse';
 import { findStatuses, putStatus } from './store';
@@ -15,6 +17,7 @@ const watchersOf = (userId: string): string => `p:${userId}`;
 export class PresenceBoard {
   private readonly use: DeviceUse;
   private readonly watched = new WeakMap<Connection, Set<string>>();
+  private readonly turns = new Turns();
   private readonly changed = new Set<string>();
   private readonly expiry: JobKind<string>;
   private cancelFlush?: () => void;
@@ -41,33 +44,31 @@ export class PresenceBoard {
     return this.use.roster.activeDevices(userId);
   }
 
-  async watch(connection: Connection, userIds: string[]): Promise<void> {
-    const wanted = new Set(userIds);
-    const before = this.watched.get(connection) ?? new Set();
-    this.watched.set(connection, wanted);
-    connection.leave([...before].filter((id) => !wanted.has(id)).map(watchersOf));
-    const added = [...wanted].filter((id) => !connection.isIn(watchersOf(id)));
-    await this.accounts.people.requireColleagues(this.platform.database, connection.caller.orgId, added);
-    // A later request may have overtaken this one.
-    connection.join(added.filter((id) => this.watched.get(connection)?.has(id)).map(watchersOf));
-    if (added.length > 0) connection.emit('presence', await this.read(added));
-  }
-
-  setBusy(userId: string, busy: boolean): Promise<void> {
-    return this.platform.database.write(async (tx) => {
-      await putStatus(tx, userId, { busy: flag(busy) });
-      tx.afterCommit(() => this.publish([userId]));
+  watch(connection: Connection, userIds: string[]): Promise<void> {
+    const { userId, orgId } = connection.caller;
+    return this.turns.take(userId, async () => {
+      const wanted = new Set(userIds);
+      const before = this.watched.get(connection) ?? new Set();
+      const added = [...wanted].filter((id) => !before.has(id));
+      await this.accounts.people.requireColleagues(this.platform.database, orgId, added);
+      this.watched.set(connection, wanted);
+      connection.leave([...before].filter((id) => !wanted.has(id)).map(watchersOf));
+      connection.join(added.map(watchersOf));
+      if (added.length > 0) connection.emit('presence', await this.read(added));
     });
   }
 
+  setBusy(userId: string, busy: boolean): Promise<void> {
+    return this.change(userId, (tx) => putStatus(tx, userId, { busy: flag(busy) }));
+  }
+
   setStatus(userId: string, text: string, expiresAt: string | null): Promise<void> {
-    return this.platform.database.write(async (tx) => {
+    return this.change(userId, async (tx) => {
       if (expiresAt) {
         requireFuture(this.platform.clock, expiresAt);
         await this.expiry.schedule(tx, userId, { at: expiresAt, key: userId });
       }
       await putStatus(tx, userId, { text, expiresAt });
-      tx.afterCommit(() => this.publish([userId]));
     });
   }
 
@@ -79,6 +80,15 @@ export class PresenceBoard {
     this.stopped = true;
     this.use.roster.stop();
     this.cancelFlush?.();
+  }
+
+  private change(userId: string, store: (tx: Transaction) => Promise<void>): Promise<void> {
+    return this.turns.take(userId, () =>
+      this.platform.database.write(async (tx) => {
+        await store(tx);
+        tx.afterCommit(() => this.publish([userId]));
+      }),
+    );
   }
 
   private publishSoon(userId: string): void {
