@@ -1,7 +1,7 @@
 import { limits, routes } from '@bpc/protocol';
 import { expect, test } from 'vitest';
 import { hour, timestamp } from '../../src/platform/clock';
-import { bodies, openOffice, post } from '../messaging/office';
+import { bodies, createRoom, openOffice, post } from '../messaging/office';
 import { TestClock, type TestPerson } from '../support';
 
 async function openWithClock() {
@@ -107,4 +107,16 @@ test('activity pages through items of the same moment without loss', async () =>
   const second = await ben.call(routes.listActivity, { query: { before: `${at} ${id}` } });
   expect([first.more, second.more]).toEqual([true, false]);
   expect(new Set([...first.items, ...second.items].map((item) => item.id)).size).toBe(limits.pageSize + 5);
+});
+
+test('deleting the latest reply leaves its thread in activity, by the reply before', async () => {
+  const { ana, ben, room } = await openOffice();
+  const { id: threadId } = await post(ana, room, 'plan');
+  const one = await post(ben, room, 'one', { threadId });
+  await post(ana, room, 'mine', { threadId });
+  const two = await post(ben, room, 'two', { threadId });
+  await ben.call(routes.deleteMessage, { params: two });
+  expect(await activityOf(ana)).toEqual(['reply: one']);
+  await ben.call(routes.deleteMessage, { params: one });
+  expect(await activityOf(ana)).toEqual([]);
 });

@@ -1,4 +1,12 @@
-import { type ActivityItem, limits, type List, type Message, type NewMessage, showsInRoom } from '@bpc/protocol';
+import {
+  type ActivityItem,
+  limits,
+  type List,
+  mentionsPerson,
+  type Message,
+  type NewMessage,
+  showsInRoom,
+} from '@bpc/protocol';
 import { timestamp } from '../../../platform/clock';
 import type { Transaction } from '../../../platform/database/database';
 import type { Platform } from '../../../platform/platform';
@@ -7,7 +15,7 @@ import { announceChange } from '../lists';
 import type { Saved } from '../saved/saved';
 import { deleteOfMember, deleteOfMessages } from '../store';
 import type { ActivityRow } from '../tables';
-import { deleteActivity, findActivity, putActivity } from './store';
+import { deleteActivity, findActivity, findShowingReply, putActivity } from './store';
 
 type Kind = ActivityItem['kind'];
 
@@ -74,8 +82,9 @@ export class Activity {
   /** Removes what a change has undone, and returns what it adds. */
   private async followRevision(tx: Transaction, { before, after }: Revision): Promise<ActivityRow[]> {
     if (after.deletedAt) {
+      const readers = after.threadId ? await findShowingReply(tx, after.id) : [];
       this.announce(tx, await deleteOfMessages(tx, 'activity', [after.id]));
-      return [];
+      return readers.length > 0 ? this.rowsForReplyBefore(tx, after, readers) : [];
     }
     if (before.body !== after.body) {
       const [was, is] = [await this.mentionedBy(tx, before), await this.mentionedBy(tx, after)];
@@ -85,6 +94,17 @@ export class Activity {
     const [had, has] = [reactionsByOthers(before), reactionsByOthers(after)];
     if (had > 0 && has === 0) this.announce(tx, await deleteActivity(tx, idOf('reaction', after), [after.senderId]));
     return has > had ? this.rows('reaction', after, [after.senderId]) : [];
+  }
+
+  /** A thread is listed by its latest reply, so the one before takes a deleted reply's place. */
+  private async rowsForReplyBefore(tx: Transaction, deleted: Message, userIds: string[]): Promise<ActivityRow[]> {
+    const earlier = await this.messaging.lookups.findBeside(tx, deleted, '<', deleted.seq, limits.maxPageSize);
+    return userIds.flatMap((userId) => {
+      const reply = earlier.find(
+        (each) => !each.deletedAt && each.senderId !== userId && !mentionsPerson(each, userId),
+      );
+      return reply ? this.rows('reply', reply, [userId], reply.createdAt) : [];
+    });
   }
 
   /** In a reply that stays in its thread, a mention of the room reaches the followers. */
@@ -101,9 +121,8 @@ export class Activity {
     );
   }
 
-  private rows(kind: Kind, message: Message, userIds: string[]): ActivityRow[] {
+  private rows(kind: Kind, message: Message, userIds: string[], at = timestamp(this.platform.clock)): ActivityRow[] {
     const { id: messageId, conversationId } = message;
-    const at = timestamp(this.platform.clock);
     return userIds.map((userId) => ({ userId, id: idOf(kind, message), kind, conversationId, messageId, at }));
   }
 

@@ -40,3 +40,14 @@ export async function deleteActivity(tx: Transaction, id: string, userIds: strin
     .returning('userId')
     .execute();
 }
+
+/** The people whose activity shows a thread by this reply. */
+export async function findShowingReply({ sql }: Handle, messageId: string): Promise<string[]> {
+  const rows = await sql
+    .selectFrom('activity')
+    .select('userId')
+    .where('messageId', '=', messageId)
+    .where('kind', '=', 'reply')
+    .execute();
+  return rows.map(({ userId }) => userId);
+}
