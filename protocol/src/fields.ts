@@ -6,7 +6,9 @@ export const timestampField = z.iso.datetime();
 /** A moment with any offset, as UTC. The server checks that it is ahead of its own clock. */
 export const futureField = z.iso
   .datetime({ offset: true, error: 'Give a time such as 2027-03-10T09:00:00Z.' })
-  .transform((time) => new Date(time).toISOString());
+  .transform((time) => new Date(time).toISOString())
+  // Times are compared as text, in which a year of five digits would come first.
+  .refine((time) => /^\d/.test(time), 'This time is too far away.');
 /** A `seq` or `rev`. The bound is the databases' integer. */
 export const positionField = z
   .int()

@@ -98,7 +98,7 @@ function startOfDay(value: string, { now, timeZone }: SearchContext, daysLater: 
   const daysAgo = ['today', 'yesterday'].indexOf(value.toLowerCase());
   const [year = NaN, month = NaN, day = NaN] =
     daysAgo < 0
-      ? (/^([1-9]\d{3})[-/.](\d\d?)[-/.](\d\d?)$/.exec(value)?.slice(1).map(Number) ?? [])
+      ? (/^([12]\d{3})[-/.](\d\d?)[-/.](\d\d?)$/.exec(value)?.slice(1).map(Number) ?? [])
       : [today.getFullYear(), today.getMonth() + 1, today.getDate()];
   if (new Date(Date.UTC(year, month - 1, day)).getUTCMonth() !== month - 1) {
     throw new Refusal('invalid', `"${value}" is not a day. Write the year first, as in 2027-03-10.`);

@@ -120,3 +120,10 @@ test('deleting the latest reply leaves its thread in activity, by the reply befo
   await ben.call(routes.deleteMessage, { params: one });
   expect(await activityOf(ana)).toEqual([]);
 });
+
+test('a time past the year 9999 is refused, not taken for the past', async () => {
+  const { ana, room } = await openOffice();
+  const body = { body: 'later', sendAt: '9999-12-31T23:00:00-10:00' };
+  await expect(ana.call(routes.scheduleMessage, { params: { id: room }, body })).rejects.toThrow('too far');
+  await expect(ana.call(routes.search, { query: { q: 'after:9999-12-31' } })).rejects.toThrow('not a day');
+});
