@@ -127,3 +127,14 @@ test('a time past the year 9999 is refused, not taken for the past', async () =>
   await expect(ana.call(routes.scheduleMessage, { params: { id: room }, body })).rejects.toThrow('too far');
   await expect(ana.call(routes.search, { query: { q: 'after:9999-12-31' } })).rejects.toThrow('not a day');
 });
+
+test("a draft for a thread that is not in its conversation is refused, and replaces no other's", async () => {
+  const { ana, ben, room } = await openOffice();
+  const other = await createRoom(ana, [ben]);
+  await ana.call(routes.saveDraft, { params: { id: other }, body: { body: 'keep me' } });
+  for (const threadId of [other, (await post(ana, other, 'elsewhere')).id]) {
+    const saving = ana.call(routes.saveDraft, { params: { id: room }, body: { threadId, body: 'stray' } });
+    await expect(saving).rejects.toMatchObject({ code: 'not_found' });
+  }
+  expect((await ana.call(routes.listDrafts)).items).toMatchObject([{ conversationId: other, body: 'keep me' }]);
+});

@@ -1,7 +1,8 @@
 import { limits, type SyncedDraft } from '@bpc/protocol';
 import type { Platform } from '../../../platform/platform';
 import { channels } from '../../../platform/realtime/realtime';
-import { requireMember } from '../../messaging';
+import { notFound } from '../../../platform/refusals';
+import { requireMember, requireReadable } from '../../messaging';
 import { requireWithin } from '../lists';
 import { deleteDraft, findDrafts, putDraft } from './store';
 
@@ -24,6 +25,8 @@ export class Drafts {
     return this.platform.database.write(async (tx) => {
       if (body) {
         await requireMember(tx, conversationId, userId);
+        if (threadId && (await requireReadable(tx, threadId, userId)).conversationId !== conversationId)
+          throw notFound('thread');
         await putDraft(tx, row);
         await requireWithin(tx, 'drafts', userId, limits.drafts, 'drafts');
       } else await deleteDraft(tx, row);
