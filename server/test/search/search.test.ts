@@ -148,3 +148,14 @@ test('someone in many rooms finds their own matches under thousands that they ma
     more: true,
   });
 });
+
+test('days are exact even when the clock has stepped back over midnight', async () => {
+  const clock = new TestClock('2027-01-05T00:05:00.000Z');
+  const { ana, room } = await openOffice({ clock });
+  for (const body of ['note 5th', 'note 4th', 'note 5th again', 'note 4th again']) {
+    await post(ana, room, body);
+    clock.advance(body.includes('5th') ? -hour : hour);
+  }
+  expect(await find(ana, 'note after:2027-01-04')).toEqual(['note 5th again', 'note 5th']);
+  expect(await find(ana, 'note before:2027-01-05')).toEqual(['note 4th again', 'note 4th']);
+});

@@ -28,13 +28,15 @@ export const postgresIndex: SearchIndex = {
       .execute();
   },
 
-  find({ sql }, wanted, { fromN, toN, limit }) {
+  find({ sql }, wanted, { fromN, toN, since, until, limit }) {
     return sql
       .selectFrom('searchEntries')
       .select(['n', 'messageId', 'conversationId'])
       .where(fragment<boolean>`terms @@ ${toQuery(wanted)}::tsquery`)
       .where('n', '>=', fromN)
       .where('n', '<=', toN)
+      .$if(Boolean(since), (query) => query.where('createdAt', '>=', since ?? ''))
+      .$if(Boolean(until), (query) => query.where('createdAt', '<', until ?? ''))
       .orderBy('n', 'desc')
       .limit(limit)
       .execute();

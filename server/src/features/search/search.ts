@@ -22,7 +22,7 @@ import { type Messaging, readableAmong, type Revision } from '../messaging';
 import { postgresIndex } from './postgresStore';
 import type { Entry, SearchIndex, Wanted, Window } from './searchIndex';
 import { sqliteIndex } from './sqliteStore';
-import { findPlace, findPlaceBefore } from './store';
+import { findFirstPlaceSince, findLastPlaceUntil, findPlace } from './store';
 
 type Request = RouteRequest<typeof routes.search>['query'];
 
@@ -77,12 +77,13 @@ export class Search {
     if (query.conversationIds.length === 0 || query.senderIds?.length === 0) return nothing;
 
     return this.platform.database.snapshot(async (db) => {
-      const fromN = query.since ? (await findPlaceBefore(db, query.since)) + 1 : 0;
+      const fromN = query.since ? await findFirstPlaceSince(db, query.since) : 0;
       const toN = Math.min(
-        query.until ? await findPlaceBefore(db, query.until) : Number.MAX_SAFE_INTEGER,
+        query.until ? await findLastPlaceUntil(db, query.until) : Number.MAX_SAFE_INTEGER,
         before ? ((await findPlace(db, before)) ?? 0) - 1 : Infinity,
       );
-      const ids = await this.findIds(db, query, { fromN, toN, limit: limit + 1 });
+      const { since, until } = query;
+      const ids = await this.findIds(db, query, { fromN, toN, since, until, limit: limit + 1 });
       const messages = await readableAmong(db, ids.slice(0, limit), caller.userId);
       return { items: ids.flatMap((id) => messages.get(id) ?? []), more: ids.length > limit };
     });
@@ -92,16 +93,16 @@ export class Search {
    * Naming hundreds of conversations makes every step through the index slow. So it first looks through the newest
    * matches of all, which mostly fills the page, and names the conversations only for what is then left.
    */
-  private async findIds(db: Handle, query: SearchQuery, { fromN, toN, limit }: Window): Promise<string[]> {
+  private async findIds(db: Handle, query: SearchQuery, { limit, ...bounds }: Window): Promise<string[]> {
     const wanted = toWanted(query);
     const readable = new Set(query.conversationIds);
     const ids: string[] = [];
-    let rest = { fromN, toN };
+    let rest = bounds;
     for (const size of readable.size > fewConversations && wanted.length > 0 ? [2 * limit, 2000] : []) {
       const hits = await this.index.find(db, wanted, { ...rest, limit: size });
       ids.push(...hits.filter(({ conversationId }) => readable.has(conversationId)).map(({ messageId }) => messageId));
       if (ids.length >= limit || hits.length < size) return ids.slice(0, limit);
-      rest = { fromN, toN: (hits.at(-1)?.n ?? 0) - 1 };
+      rest = { ...bounds, toN: (hits.at(-1)?.n ?? 0) - 1 };
     }
     const hits = await this.index.find(db, [...wanted, anyOf('in', [...readable])], {
       ...rest,

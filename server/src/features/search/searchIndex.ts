@@ -17,6 +17,9 @@ export interface Window {
   /** Bounds on an entry's `n`, both included. */
   fromN: number;
   toN: number;
+  /** Exact bounds on its time, of which `until` is not included. */
+  since?: string;
+  until?: string;
   limit: number;
 }
 

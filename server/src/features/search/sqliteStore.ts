@@ -3,6 +3,8 @@ import { insertRows } from '../../platform/database/bulk';
 import type { Hit, SearchIndex, Wanted } from './searchIndex';
 import { findLastPlace, findPlace } from './store';
 
+const endOfTime = '9999';
+
 function toMatch(wanted: Wanted): string {
   const groups = wanted.map((group) => group.map(({ terms, prefix }) => `"${terms.join(' ')}"${prefix ? '*' : ''}`));
   return groups.map((group) => `(${group.join(' OR ')})`).join(' AND ');
@@ -39,13 +41,13 @@ export const sqliteIndex: SearchIndex = {
   },
 
   // Ordering by FTS5's own rowid lets it stop at a full page. It takes bounds only as integers, which JavaScript lacks.
-  async find({ sql }, wanted, { fromN, toN, limit }) {
+  async find({ sql }, wanted, { fromN, toN, since = '', until = endOfTime, limit }) {
     const { rows } = await fragment<Hit>`
-      select n, "messageId", "conversationId" from (
-        select rowid as hit from "searchTerms" where "searchTerms" match ${toMatch(wanted)}
-          and rowid between cast(${fromN} as integer) and cast(${toN} as integer)
-        order by rowid desc limit ${limit}
-      ) cross join "searchEntries" where n = hit order by n desc`.execute(sql);
+      select n, "messageId", "conversationId" from "searchTerms" cross join "searchEntries"
+      where "searchTerms" match ${toMatch(wanted)} and n = "searchTerms".rowid
+        and "searchTerms".rowid between cast(${fromN} as integer) and cast(${toN} as integer)
+        and "createdAt" >= ${since} and "createdAt" < ${until}
+      order by "searchTerms".rowid desc limit ${limit}`.execute(sql);
     return rows;
   },
 };

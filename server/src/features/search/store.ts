@@ -1,3 +1,5 @@
+import { sql as fragment } from 'kysely';
+import { day } from '../../platform/clock';
 import type { Handle } from '../../platform/database/database';
 
 export async function findPlace({ sql }: Handle, messageId: string): Promise<number | undefined> {
@@ -5,7 +7,7 @@ export async function findPlace({ sql }: Handle, messageId: string): Promise<num
 }
 
 /** The place of the last entry from before a moment, or 0. */
-export async function findPlaceBefore({ sql }: Handle, moment: string): Promise<number> {
+async function findPlaceBefore({ sql }: Handle, moment: string): Promise<number> {
   const last = sql
     .selectFrom('searchEntries')
     .select('n')
@@ -15,13 +17,35 @@ export async function findPlaceBefore({ sql }: Handle, moment: string): Promise<
   return (await last.limit(1).executeTakeFirst())?.n ?? 0;
 }
 
+/** The first and last places of the entries from the day after a moment, or from the day before it. */
+async function findPlacesBeside(
+  { sql }: Handle,
+  moment: string,
+  side: 1 | -1,
+): Promise<Record<'first' | 'last', number | null>> {
+  const [from = '', to = ''] = [moment, new Date(Date.parse(moment) + side * day).toISOString()].sort();
+  // With a bare `n`, the databases would walk the whole table in that order.
+  return sql
+    .selectFrom('searchEntries')
+    .select([fragment<number | null>`min(n + 0)`.as('first'), fragment<number | null>`max(n + 0)`.as('last')])
+    .where('createdAt', '>=', from)
+    .where('createdAt', '<', to)
+    .executeTakeFirstOrThrow();
+}
+
+// Places follow time only roughly: servers' clocks differ, and a clock can step back. These allow for a day of that.
+
+/** A place at or before every entry from a moment on. */
+export async function findFirstPlaceSince(db: Handle, moment: string): Promise<number> {
+  return (await findPlacesBeside(db, moment, 1)).first ?? (await findPlaceBefore(db, moment)) + 1;
+}
+
+/** A place at or after every entry from before a moment. */
+export async function findLastPlaceUntil(db: Handle, moment: string): Promise<number> {
+  return (await findPlacesBeside(db, moment, -1)).last ?? findPlaceBefore(db, moment);
+}
+
 export async function findLastPlace({ sql }: Handle): Promise<number> {
-  return (
-    (
-      await sql
-        .selectFrom('searchEntries')
-        .select(({ fn }) => fn.max('n').as('n'))
-        .executeTakeFirst()
-    )?.n ?? 0
-  );
+  const last = sql.selectFrom('searchEntries').select(({ fn }) => fn.max('n').as('n'));
+  return (await last.executeTakeFirst())?.n ?? 0;
 }
