@@ -26,4 +26,6 @@ export const limits = {
   watchedPeople: 200,
   searchLength: 500,
   searchTerms: 64,
+  /** `from:` and `in:` together. Each is compared with every name. */
+  searchNames: 10,
 } as const;

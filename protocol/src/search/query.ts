@@ -54,6 +54,9 @@ export function parseQuery(text: string): TypedQuery {
   if (query.phrases.flatMap(({ terms }) => terms).length > limits.searchTerms) {
     throw new Refusal('invalid', `Search for at most ${limits.searchTerms} words at a time.`);
   }
+  if (query.from.length + query.in.length > limits.searchNames) {
+    throw new Refusal('invalid', `Use at most ${limits.searchNames} from: and in: filters at a time.`);
+  }
   return query;
 }
 

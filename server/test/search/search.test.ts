@@ -159,3 +159,8 @@ test('days are exact even when the clock has stepped back over midnight', async 
   expect(await find(ana, 'note after:2027-01-04')).toEqual(['note 5th again', 'note 5th']);
   expect(await find(ana, 'note before:2027-01-05')).toEqual(['note 4th again', 'note 4th']);
 });
+
+test('a search with a flood of filters is refused before any name is looked up', async () => {
+  const { ana } = await openOffice();
+  await expect(find(ana, 'in:a '.repeat(90))).rejects.toThrow('filters');
+});
