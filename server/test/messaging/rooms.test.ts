@@ -144,3 +144,12 @@ test('in an announcement room, others react and reply in threads only', async ()
   const reacted = await ben.call(routes.addReaction, { params: { id: news.id, emoji: '🎉' } });
   expect(reacted).toMatchObject({ replies: { count: 1 }, reactions: [{ emoji: '🎉', userIds: [ben.id] }] });
 });
+
+test('archiving again is no way to change an archived room', async () => {
+  const { ana, room } = await openOffice();
+  const change = (body: object) => ana.call(routes.updateRoom, { params: { id: room }, body });
+  await change({ archived: true });
+  await change({ archived: true });
+  await expect(change({ archived: true, name: 'Other' })).rejects.toMatchObject({ code: 'archived' });
+  expect(await change({ archived: false, name: 'Other' })).toMatchObject({ archived: false, name: 'Other' });
+});

@@ -76,7 +76,8 @@ export class Rooms {
       const room = await ledger.lockAsMember(id, userId);
       requireOwner(room, userId);
       requireAdminForAutoJoin(caller, changes, room.autoJoin);
-      if (archived === undefined) requireUnarchived(room);
+      const onlyArchives = archived && Object.keys(changes).length === 1;
+      if (archived !== false && !onlyArchives) requireUnarchived(room);
       if (ownerId && (await membersAmong(ledger.tx, id, [ownerId])).length === 0) {
         throw new Refusal('invalid', 'The new owner must be a member of the room.');
       }
