@@ -69,3 +69,11 @@ test('any mix of markup parses to safe links, and counts no more than its length
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('text is never lost, however deep its lists and quotes are nested', () => {
+  for (const mark of ['>', '- ', '1. ', '> - ']) {
+    for (let depth = 1; depth < 40; depth++) {
+      expect(plainText(`${mark.repeat(depth)}inside\n\nafter`, () => '')).toMatch(/inside after$/);
+    }
+  }
+});

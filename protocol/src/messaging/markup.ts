@@ -1,4 +1,5 @@
 import MarkdownIt from 'markdown-it';
+import type { RuleBlock } from 'markdown-it/lib/parser_block.mjs';
 import type StateInline from 'markdown-it/lib/rules_inline/state_inline.mjs';
 import type Token from 'markdown-it/lib/token.mjs';
 
@@ -54,6 +55,9 @@ export const markup: MarkdownIt = new MarkdownIt('zero', { linkify: true, breaks
   'strikethrough',
 ]);
 markup.inline.ruler.before('autolink', 'reference', readReference);
+const paragraph = markup.block.ruler.getRules('').at(-1) as RuleBlock;
+// The parser drops whatever is nested 20 levels deep, a list counting as two, so well before that it stays as typed.
+markup.block.ruler.before('blockquote', 'too_deep', (state, ...rest) => state.level >= 16 && paragraph(state, ...rest));
 markup.validateLink = (url: string): boolean => /^(https?:\/\/|mailto:|tel:)/i.test(url);
 // Without a scheme, file names such as `setup.py` and `notes.md` would read as hosts.
 markup.linkify.set({ fuzzyLink: false });
