@@ -7,6 +7,8 @@ import type { S3Settings } from '../config';
 import type { FileStore } from './fileStore';
 
 export function s3Store({ bucket: Bucket, endpoint, region, accessKeyId, secretAccessKey }: S3Settings): FileStore {
+  // The SDK warns of what its future releases will need, which is no concern of an operator's while ours is pinned.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED ??= 'true';
   const client = new S3Client({
     region,
     endpoint,
