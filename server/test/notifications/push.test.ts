@@ -66,7 +66,12 @@ describe.for([
     await server.restart();
     expect(await pass()).toEqual([
       {
-        ...{ type: 'alert', tag: room, title: 'Ana in Dispatch', body: 'New message', badge: 1, sound: true },
+        type: 'alert',
+        tag: room,
+        title: 'Ana in Dispatch',
+        body: 'New message',
+        badge: 1,
+        sound: true,
         message: { id, conversationId: room, threadId: null, seq: 1 },
       },
     ]);

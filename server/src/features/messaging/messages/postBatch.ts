@@ -100,7 +100,11 @@ function accept(
   if (quoteId && !(source && isMember(source.conversationId, senderId))) throw notFound('quoted message');
 
   const draft = {
-    ...{ senderId, clientId, kind: 'text' as const, body, threadId },
+    senderId,
+    clientId,
+    kind: 'text' as const,
+    body,
+    threadId,
     ...mentionExtras(mentions, (userId) => isMember(conversationId, userId)),
     alsoToRoom: (root && post.alsoToRoom) || undefined,
     attachments: attachments.length > 0 ? attachments : undefined,
