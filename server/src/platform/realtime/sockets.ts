@@ -118,7 +118,9 @@ export class Sockets {
       (current) => {
         const kept = new Set(current.subscriptions);
         connection.leave(subscriptions.filter((channel) => !kept.has(channel)));
-        connection.join(current.subscriptions.filter((channel) => !connection.isIn(channel)));
+        // Only what is new: joining the rest again would undo a removal that came during this look.
+        const joined = new Set(subscriptions);
+        connection.join(current.subscriptions.filter((channel) => !joined.has(channel)));
         connection.emit('ready', { epoch: this.platform.identity.epoch });
       },
       // It comes back, and hears the reason then.
