@@ -13,7 +13,13 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+/** Copying the log back in small steps keeps each pause short. A flood of large commits meets the size limit first. */
+const commitsPerCheckpoint = 64;
+
 class LockingDriver extends SqliteDriver {
+  private writing = false;
+  private commits = 0;
+
   constructor(
     config: SqliteDialectConfig,
     private readonly file: BetterSqlite.Database,
@@ -23,9 +29,21 @@ class LockingDriver extends SqliteDriver {
 
   // A write takes its lock at the start, where it can wait for a command that is writing to the same file.
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
-    await connection.executeQuery(
-      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
-    );
+    this.writing = settings?.accessMode !== 'read only';
+    await connection.executeQuery(CompiledQuery.raw(this.writing ? 'begin immediate' : 'begin'));
+  }
+
+  override async commitTransaction(connection: DatabaseConnection): Promise<void> {
+    await super.commitTransaction(connection);
+    if (this.writing && ++this.commits % commitsPerCheckpoint === 0) setImmediate(() => this.checkpoint());
+  }
+
+  private checkpoint(): void {
+    try {
+      this.file.pragma('wal_checkpoint(PASSIVE)');
+    } catch {
+      // Busy, closed or out of room. The log keeps everything until a later try.
+    }
   }
 
   // On a full disk SQLite has already rolled back, and a second rollback's error would hide the cause.
@@ -71,7 +89,7 @@ export function sqliteDialect(path: string): Dialect {
   file.pragma('synchronous = FULL');
   // A batch that touches many conversations would fill the default log, and copy it back, on every commit.
   file.pragma('wal_autocheckpoint = 4000');
-  file.pragma('cache_size = -32768');
+  file.pragma('cache_size = -131072');
   file.pragma('temp_store = MEMORY');
   file.pragma('foreign_keys = ON');
   file.pragma('secure_delete = FAST');
