@@ -14,6 +14,7 @@ import type { RateLimit } from '../../../platform/rateLimits';
 import { type Holds, thumbnailKey } from './holds';
 import { preparePicture } from './pictures';
 import { insertAttachment, toAttachment } from './store';
+import { removeVideoPosition } from './videos';
 
 const maxNameLength = 200;
 
@@ -59,6 +60,7 @@ export class Uploads {
       await pipeline(bytes, createWriteStream(path, { mode: 0o600 }));
       const fileName = cleanName(givenName);
       const mime = await detectMime(path, fileName);
+      await removeVideoPosition(path, mime);
       const picture = await preparePicture(path, mime);
       const row = {
         id: randomUUID(),
