@@ -28,4 +28,6 @@ export const limits = {
   searchTerms: 64,
   /** `from:` and `in:` together. Each is compared with every name. */
   searchNames: 10,
+  /** The people whom the `from:` filters may fit. */
+  searchSenders: 1000,
 } as const;

@@ -86,6 +86,13 @@ function peopleNamed(value: string, { myId, people }: SearchContext): string[] {
   return named(value, people, ({ displayName, email }) => [displayName, email]).map(({ id }) => id);
 }
 
+function sendersNamed(values: string[], context: SearchContext): string[] {
+  const ids = new Set(values.flatMap((value) => peopleNamed(value, context)));
+  if (ids.size > limits.searchSenders)
+    throw new Refusal('invalid', 'This fits too many people. Type more of the name.');
+  return [...ids];
+}
+
 /** Rooms by name or, if there is none, the direct chats with a person. */
 function conversationsNamed(value: string, context: SearchContext): string[] {
   const rooms = /^<?@/.test(value) ? [] : named(value, context.conversations, ({ name }) => [name ?? '']);
@@ -116,7 +123,7 @@ export function resolveQuery(typed: TypedQuery, context: SearchContext): SearchQ
   return {
     phrases,
     has,
-    senderIds: from.length > 0 ? from.flatMap((value) => peopleNamed(value, context)) : undefined,
+    senderIds: from.length > 0 ? sendersNamed(from, context) : undefined,
     conversationIds:
       typed.in.length > 0
         ? typed.in.flatMap((value) => conversationsNamed(value, context))
