@@ -30,13 +30,18 @@ export interface Platform {
 // The clients for Redis and S3 load only where they are used, which keeps a single server small and quick to start.
 async function joinRedis(
   { redisUrl }: Config,
-  { keyFor }: Identity,
+  identity: Identity,
   clock: Clock,
   log: Log,
 ): Promise<RedisBus | undefined> {
   if (!redisUrl) return undefined;
   const { RedisBus } = await import('./cluster/redisBus');
-  return RedisBus.connect(redisUrl, `chat:${Buffer.from(keyFor('channel name')).toString('hex', 0, 8)}`, clock, log);
+  return RedisBus.connect(
+    redisUrl,
+    `chat:${Buffer.from(identity.keyFor('channel name')).toString('hex', 0, 8)}`,
+    clock,
+    log,
+  );
 }
 
 async function openFiles({ s3, dataDir }: Config): Promise<FileStore> {

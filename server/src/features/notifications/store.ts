@@ -20,7 +20,7 @@ export async function anyTargets({ sql }: Handle): Promise<boolean> {
     await sql
       .selectFrom('pushTargets')
       .select('deviceId')
-      .limit(({ lit }) => lit(1))
+      .limit((row) => row.lit(1))
       .executeTakeFirst(),
   );
 }
