@@ -1,6 +1,7 @@
 import { sql as fragment } from 'kysely';
 import { day } from '../../platform/clock';
 import type { Handle } from '../../platform/database/database';
+import type {} from './tables';
 
 export async function findPlace({ sql }: Handle, messageId: string): Promise<number | undefined> {
   return (await sql.selectFrom('searchEntries').select('n').where('messageId', '=', messageId).executeTakeFirst())?.n;
