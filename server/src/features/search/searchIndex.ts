@@ -1,5 +1,7 @@
 import type { Phrase } from '@bpc/protocol';
+import type { Selectable } from 'kysely';
 import type { Handle, Transaction } from '../../platform/database/database';
+import type { EntryTable } from './tables';
 
 export interface Entry {
   messageId: string;
@@ -8,7 +10,7 @@ export interface Entry {
   terms: string[];
 }
 
-export type Hit = Pick<Entry, 'messageId' | 'conversationId'> & { n: number };
+export type Hit = Pick<Selectable<EntryTable>, 'n' | 'messageId' | 'conversationId'>;
 
 /** Entries that hold one phrase of each group. */
 export type Wanted = Pick<Phrase, 'terms' | 'prefix'>[][];
