@@ -11,8 +11,12 @@ import { openShelf } from './fileShelf';
 
 const api = { serverUrl: 'https://chat.test', withToken: (request) => request('token') } as ApiClient;
 const stored = {
-  ...{ id: crypto.randomUUID(), ownerId: crypto.randomUUID(), createdAt: '2027-03-10T09:00:00.000Z' },
-  ...{ fileName: '50% off.pdf', mime: 'application/pdf', sizeBytes: 5 },
+  id: crypto.randomUUID(),
+  ownerId: crypto.randomUUID(),
+  createdAt: '2027-03-10T09:00:00.000Z',
+  fileName: '50% off.pdf',
+  mime: 'application/pdf',
+  sizeBytes: 5,
 };
 
 function inCache(name: string) {

@@ -2,7 +2,7 @@ import { routes, type SyncedDraft } from '@bpc/protocol';
 import type { ApiClient } from '@/api/client';
 import { isPassing } from '@/api/failure';
 import { Chore } from '@/utils/chore';
-import type { SharedRecords } from './sharedRecords';
+import type { UnsentRecords } from './unsentRecords';
 
 /** Where something is typed: a conversation's own timeline, or one of its threads. */
 export interface Place {
@@ -33,7 +33,7 @@ export class Drafts {
   private reconciled = false;
 
   constructor(
-    readonly records: SharedRecords<Draft>,
+    readonly records: UnsentRecords<Draft>,
     private readonly api: ApiClient,
   ) {}
 

@@ -18,7 +18,7 @@ import { createDelivery } from './outbox/delivery';
 import { Outbox } from './outbox/outbox';
 import { PresenceWatch } from './presence/presenceWatch';
 import { Typists } from './presence/typists';
-import { SharedRecords } from './sharedRecords';
+import { UnsentRecords } from './unsentRecords';
 
 export interface EngineParts {
   api: ApiClient;
@@ -46,7 +46,7 @@ export class SyncEngine {
   readonly uploads: Uploads;
   readonly trays: Trays;
   /** Rewordings that are being typed, by the key of their place. They stay on this device. */
-  readonly edits: SharedRecords<MessageEditing>;
+  readonly edits: UnsentRecords<MessageEditing>;
   readonly alerts: Alerts;
   /** True from connecting until what was missed meanwhile is in. */
   readonly catchingUp = createStore<boolean>(() => false);
@@ -54,8 +54,8 @@ export class SyncEngine {
   private checkTimer?: ReturnType<typeof setInterval>;
 
   constructor({ api, userId, storage, shelf, tabs }: EngineParts) {
-    const unsentWork = <Value>(name: string): SharedRecords<Value> =>
-      new SharedRecords(this.cache.givingWayTo(scoped(storage, name)), tabs, `${userId}/${name}`);
+    const unsentWork = <Value>(name: string): UnsentRecords<Value> =>
+      new UnsentRecords(this.cache.givingWayTo(scoped(storage, name)), tabs, `${userId}/${name}`);
     this.userId = userId;
     this.cache = new Cache(scoped(storage, 'cache'));
     this.link = new Link(api);

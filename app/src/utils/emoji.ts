@@ -23,7 +23,10 @@ async function readCatalogue(): Promise<Emoji[]> {
     .filter(({ group, version }) => group !== undefined && group !== componentGroup && version <= newestVersion)
     .sort((a, b) => (a.order ?? 0) - (b.order ?? 0))
     .map(({ emoji, hexcode, label, tags = [], group = 0, skins = [] }) => ({
-      ...{ emoji, label, tags, group },
+      emoji,
+      label,
+      tags,
+      group,
       shortcodes: [shortcodes[hexcode] ?? label.toLowerCase().replace(/\W+/g, '_')].flat(),
       tones: skins.filter(({ tone }) => typeof tone === 'number').map((skin) => skin.emoji),
     }));

@@ -1,6 +1,6 @@
 import type { Tokens } from '@bpc/protocol';
 import type { Place } from '@/sync/drafts';
-import type { MessageContent } from '@/sync/outbox/entry';
+import type { OutgoingContent } from '@/sync/outbox/entry';
 import { SessionKeeper } from '@/sync/sessionKeeper';
 import { Timeline } from '@/sync/timeline';
 import { blobShelf } from '@/utils/blobShelf';
@@ -152,7 +152,7 @@ export class App {
     return timeline;
   }
 
-  send(conversationId: string, body: string, more: Partial<MessageContent> = {}) {
+  send(conversationId: string, body: string, more: Partial<OutgoingContent> = {}) {
     return this.engine.outbox.add(conversationId, { type: 'send', content: { body, attachmentIds: [], ...more } });
   }
 

@@ -68,7 +68,10 @@ export function useMessageActions(subject: Subject): MessageAction[] {
   return messageActions
     .filter(({ applies }) => applies(circumstances))
     .map(({ name, icon, keys }) => ({
-      ...{ name, icon, keys, label: name === 'edit' && onlyFiles ? t('files:addText') : t(`do.${name}`) },
+      name,
+      icon,
+      keys,
+      label: name === 'edit' && onlyFiles ? t('files:addText') : t(`do.${name}`),
       run: (anchor) => void Promise.resolve(effects[name](anchor)).catch(notifyFailure),
     }));
 }

@@ -6,7 +6,7 @@ import { Unreachable } from '@/api/failure';
 import { changeMode, modeOf } from '@/stores/composerStore';
 import { type Place, placeKey } from '@/sync/drafts';
 import type { KeptFile } from '@/sync/files/keptFile';
-import type { MessageContent } from '@/sync/outbox/entry';
+import type { OutgoingContent } from '@/sync/outbox/entry';
 import { notify } from '@/utils/notify';
 import { momentName } from '@/utils/timeChoices';
 import { useReferenceLabel } from '../messaging/useReferenceLabel';
@@ -51,7 +51,7 @@ export function useComposer(place: Place, onSent: (body: string) => void): Compo
   }
 
   async function handOver(
-    take: (content: MessageContent, files: KeptFile[]) => Promise<unknown>,
+    take: (content: OutgoingContent, files: KeptFile[]) => Promise<unknown>,
   ): Promise<string | undefined> {
     const part = leaving.current.reduce(without, read());
     const body = settledBody(part, label);

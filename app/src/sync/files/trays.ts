@@ -3,7 +3,7 @@ import { nanoid } from 'nanoid/non-secure';
 import type { PickedFile, RefusedFile } from '@/utils/fileShelf';
 import { type Place, placeKey } from '../drafts';
 import { filesOfEntry, type OutboxEntry } from '../outbox/entry';
-import type { SharedRecords } from '../sharedRecords';
+import type { UnsentRecords } from '../unsentRecords';
 import type { KeptFile } from './keptFile';
 import type { Uploads } from './uploads';
 
@@ -15,8 +15,8 @@ interface TrayFile extends KeptFile {
 /** The files that are attached in each place and not yet sent. Bytes stay while a tray or the outbox holds them. */
 export class Trays {
   constructor(
-    readonly records: SharedRecords<TrayFile>,
-    private readonly queue: SharedRecords<OutboxEntry>,
+    readonly records: UnsentRecords<TrayFile>,
+    private readonly queue: UnsentRecords<OutboxEntry>,
     private readonly uploads: Uploads,
   ) {}
 

@@ -7,7 +7,7 @@ import { backoffMs } from '@/utils/backoff';
 import type { FileShelf, PickedFile, Preview } from '@/utils/fileShelf';
 import type { Tabs } from '@/utils/tabs';
 import type { Link } from '../link';
-import type { SharedRecords } from '../sharedRecords';
+import type { UnsentRecords } from '../unsentRecords';
 import type { KeptFile, UploadStatus } from './keptFile';
 
 /** Browsers open six connections to a server, and the rest of the app needs some. */
@@ -31,7 +31,7 @@ export class Uploads {
 
   constructor(
     /** The server's id for each file that it has. */
-    readonly finished: SharedRecords<string>,
+    readonly finished: UnsentRecords<string>,
     private readonly shelf: FileShelf,
     private readonly api: ApiClient,
     private readonly link: Link,

@@ -1,11 +1,11 @@
 import { type Message, type Problem, type Quote, type SendMessage, withReaction } from '@bpc/protocol';
 import type { KeptFile } from '../files/keptFile';
 
-export type MessageContent = Omit<SendMessage, 'conversationId' | 'clientId'>;
+export type OutgoingContent = Omit<SendMessage, 'conversationId' | 'clientId'>;
 
 export type Action =
   /** `quote` is how the quoted message looks until the server has its own copy. */
-  | { type: 'send'; content: MessageContent; quote?: Quote; files?: KeptFile[] }
+  | { type: 'send'; content: OutgoingContent; quote?: Quote; files?: KeptFile[] }
   | { type: 'edit'; messageId: string; body: string }
   | { type: 'delete'; messageId: string }
   | { type: 'react'; messageId: string; emoji: string; on: boolean };
@@ -41,7 +41,14 @@ export function showUnsent(entry: OutboxEntry, userId: string): ShownMessage | u
   if (action.type !== 'send') return undefined;
   const { body, attachmentIds, threadId = null, alsoToRoom } = action.content;
   return {
-    ...{ id, conversationId, senderId: userId, clientId: id, seq: 0, rev: 0, kind: 'text', state: stateOf(entry) },
+    id,
+    conversationId,
+    senderId: userId,
+    clientId: id,
+    seq: 0,
+    rev: 0,
+    kind: 'text',
+    state: stateOf(entry),
     ...{
       body,
       attachmentIds,

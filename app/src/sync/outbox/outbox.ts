@@ -5,7 +5,7 @@ import { backoffMs } from '@/utils/backoff';
 import { Chore } from '@/utils/chore';
 import type { Tabs } from '@/utils/tabs';
 import type { Link } from '../link';
-import type { SharedRecords } from '../sharedRecords';
+import type { UnsentRecords } from '../unsentRecords';
 import type { Action, OutboxEntry } from './entry';
 
 /** Tries for an error that is neither passing nor a clear refusal. Time offline uses none. */
@@ -26,7 +26,7 @@ export class Outbox {
   private lastOrder = 0;
 
   constructor(
-    readonly records: SharedRecords<OutboxEntry>,
+    readonly records: UnsentRecords<OutboxEntry>,
     private readonly link: Link,
     private readonly tabs: Tabs,
     private readonly deliver: (entry: OutboxEntry) => Promise<void>,

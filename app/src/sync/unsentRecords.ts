@@ -3,7 +3,7 @@ import type { KeyValueStore } from '@/utils/keyValueStore';
 import type { Tabs } from '@/utils/tabs';
 
 /** Unsent work: records that are stored each under its own key, and kept alike in every tab. */
-export class SharedRecords<Value> {
+export class UnsentRecords<Value> {
   readonly store = createStore<ReadonlyMap<string, Value>>(() => new Map());
   private stopListening?: () => void;
 
