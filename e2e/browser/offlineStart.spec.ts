@@ -70,6 +70,30 @@ test('the app is installable, and starts at any address while the server is down
   await expect.poll(() => room.bodies()).toEqual(['Before the outage', 'During the outage']);
 });
 
+test.describe('before the service worker is ready', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('messages work without the code that loads later, and other screens offer another try', async ({ team }) => {
+    const ana = await team.person('Ana Silva');
+    const { page } = ana;
+    const room = await roomOf(ana);
+    await page.route('**/onDemandParts-*', (route) => route.abort());
+    await page.goto(room.path);
+    await chatOn(page).send('Still here');
+    await expect.poll(() => room.bodies()).toEqual(['Still here']);
+
+    await page.goto('/app/messages');
+    await button(page, 'Settings').click();
+    await expect(page.getByText('has not been downloaded yet')).toBeVisible();
+    await button(page, 'Back').click();
+    await button(page, 'Settings').click();
+    await expect(button(page, 'Try again')).toBeVisible();
+    await page.unroute('**/onDemandParts-*');
+    await button(page, 'Try again').click();
+    await expect(button(page, 'Sign out')).toBeVisible();
+  });
+});
+
 /** Turns a copy of the built app into a later version, which has none of the earlier one's scripts. */
 function release(folder: string) {
   for (const file of filesAt(folder)) if (/\.(br|gz)$/.test(file)) rmSync(file);

@@ -1,5 +1,5 @@
+export * from './accounts/countries';
 export * from './accounts/models';
-export * from './accounts/numbers';
 export * from './accounts/plans';
 export * from './accounts/routes';
 export * from './errors';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
-import { relative, sep } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { appDir, expoEnvironment, root, run, tool } from '../commands';
@@ -21,10 +21,21 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
+const addressOf = (outDir: string, file: string): string => `/app/${relative(outDir, file).replaceAll(sep, '/')}`;
+
+/** The first screen waits for the fonts, so they load beside the script and not after it. */
+async function preloadFonts(outDir: string): Promise<void> {
+  const page = join(outDir, 'index.html');
+  const links = filesAt(outDir)
+    .filter((file) => file.endsWith('.ttf'))
+    .map((file) => `<link rel="preload" as="font" href="${addressOf(outDir, file)}" crossorigin />`);
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</body>', `${links.join('\n')}\n</body>`));
+}
+
 /** The files that the service worker keeps, and a version that changes with any of them. */
 async function describeBuild(outDir: string): Promise<{ version: string; paths: string[] }> {
   const files = filesAt(outDir).filter((file) => !file.endsWith('metadata.json'));
-  const paths = files.map((file) => `/app/${relative(outDir, file).replaceAll(sep, '/')}`);
+  const paths = files.map((file) => addressOf(outDir, file));
   const hash = createHash('sha256').update(paths.join());
   for (const file of files) hash.update(await readFile(file));
   return { version: `app-${hash.digest('hex').slice(0, 16)}`, paths };
@@ -71,6 +82,7 @@ export const targets: Record<string, Target> = {
         cwd: appDir,
         env: expoEnvironment,
       });
+      await preloadFonts(outDir);
       await buildServiceWorker(outDir);
       const compressible = filesAt(outDir).filter((file) => /\.(html|js|css|json|svg|ttf|ico)$/.test(file));
       await Promise.all(compressible.map(precompress));

@@ -1,12 +1,14 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import type { AccountParams } from '@/config/screens';
-import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
-import { InvitePeopleScreen } from '@/screens/settings/InvitePeopleScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { onDemand } from './onDemand';
 import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<AccountParams>();
+
+const NotificationsScreen = onDemand('NotificationsScreen');
+const InvitePeopleScreen = onDemand('InvitePeopleScreen');
+const SettingsScreen = onDemand('SettingsScreen');
 
 /** Settings and the screens under it. */
 export function AccountStack(): ReactElement {

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useEmojiPreload } from '@/hooks/session/useEmojiPreload';
 import { useKeptLists } from '@/hooks/activity/useKeptLists';
 import { useThemeSync } from '@/hooks/settings/useThemeSync';
@@ -14,9 +14,14 @@ import { AccountStack } from './AccountStack';
 import type { TabParams } from './linking';
 import { mainRegion } from './mainRegion';
 import { MessagesStack } from './MessagesStack';
+import { onDemand } from './onDemand';
+import { fetchParts } from './partsStore';
 import { TabBar } from './TabBar';
+import { WaitingForward } from './WaitingForward';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+const ForwardSheet = onDemand('ForwardSheet', WaitingForward);
 
 /** The five tabs, and Settings as a sixth that my avatar opens. */
 export function HomeTabs(): ReactElement {
@@ -24,6 +29,8 @@ export function HomeTabs(): ReactElement {
   useThemeSync();
   useEmojiPreload();
   useKeptLists();
+  // Ahead of need, since the connection may go before the service worker is ready.
+  useEffect(() => fetchParts(), []);
   return (
     <AlertHost>
       <Tabs.Navigator
@@ -39,7 +46,7 @@ export function HomeTabs(): ReactElement {
         <Tabs.Screen name="Tasks" component={EmptyTabScreen} />
         <Tabs.Screen name="Account" component={AccountStack} options={{ popToTopOnBlur: true }} />
       </Tabs.Navigator>
-      <MessageDialogHost />
+      <MessageDialogHost Forward={ForwardSheet} />
       <ProfileHost />
       <ViewerHost />
       <ShortcutHost />

@@ -4,16 +4,18 @@ import type { ReactElement } from 'react';
 import type { MessagesParams } from '@/config/screens';
 import { ConversationScreen } from '@/screens/chat/ConversationScreen';
 import { ConversationListScreen } from '@/screens/conversations/ConversationListScreen';
-import { DirectoryScreen } from '@/screens/conversations/DirectoryScreen';
-import { NewConversationScreen } from '@/screens/conversations/NewConversationScreen';
-import { NewRoomScreen } from '@/screens/conversations/NewRoomScreen';
-import { RoomSettingsScreen } from '@/screens/conversations/RoomSettingsScreen';
-import { FilesScreen } from '@/screens/files/FilesScreen';
-import { ScheduledScreen } from '@/screens/scheduled/ScheduledScreen';
 import { MessagesNavigator } from './MessagesNavigator';
+import { onDemand } from './onDemand';
 import { useStackOptions } from './useStackOptions';
 
 const Stack = createNavigatorFactory(MessagesNavigator)() as ReturnType<typeof createStackNavigator<MessagesParams>>;
+
+const DirectoryScreen = onDemand('DirectoryScreen');
+const NewConversationScreen = onDemand('NewConversationScreen');
+const NewRoomScreen = onDemand('NewRoomScreen');
+const RoomSettingsScreen = onDemand('RoomSettingsScreen');
+const FilesScreen = onDemand('FilesScreen');
+const ScheduledScreen = onDemand('ScheduledScreen');
 
 /** The screens of the Messages tab. */
 export function MessagesStack(): ReactElement {

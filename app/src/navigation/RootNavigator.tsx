@@ -4,10 +4,6 @@ import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { enableScreens } from 'react-native-screens';
 import { WorkspaceProvider } from '@/hooks/session/WorkspaceProvider';
-import { InvitationScreen } from '@/screens/account/InvitationScreen';
-import { SetUpScreen } from '@/screens/account/SetUpScreen';
-import { SignedInScreen } from '@/screens/account/SignedInScreen';
-import { SignInScreen } from '@/screens/account/SignInScreen';
 import { NotFoundScreen } from '@/screens/shell/NotFoundScreen';
 import { useAlertState } from '@/stores/alertStore';
 import { useDestination } from '@/stores/destinationStore';
@@ -16,12 +12,18 @@ import { useTheme } from '@/theme';
 import { HomeTabs } from './HomeTabs';
 import { linking, stateForPath, type RootParams } from './linking';
 import { mainRegion } from './mainRegion';
+import { onDemand } from './onDemand';
 import { useStackOptions } from './useStackOptions';
 
 // In browsers too, so that screens out of sight are also out of the keyboard's reach.
 enableScreens();
 
 const Stack = createStackNavigator<RootParams>();
+
+const InvitationScreen = onDemand('InvitationScreen');
+const SetUpScreen = onDemand('SetUpScreen');
+const SignedInScreen = onDemand('SignedInScreen');
+const SignInScreen = onDemand('SignInScreen');
 
 /** All screens. It starts afresh on signing in or out, so nothing of one person's stays mounted for the next. */
 export function RootNavigator(): ReactElement {

@@ -14,7 +14,7 @@ export const likelyCountry = (): string =>
 
 export function countryChoices(language: string): Place[] {
   const names = new Intl.DisplayNames(language, { type: 'region' });
-  return countryCodes()
+  return countryCodes
     .map((value) => ({ value, label: names.of(value) ?? value }))
     .sort((a, b) => a.label.localeCompare(b.label, language));
 }

@@ -1,13 +1,6 @@
-import { getCountries, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+// Imported as `@bpc/protocol/numbers`, which keeps libphonenumber out of the app's first load.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import * as z from 'zod';
-
-export const countryCodes = (): string[] => getCountries();
-
-export const countryField = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .refine((code): boolean => isSupportedCountry(code), 'Choose a country by its two-letter code, such as GB.');
 
 /** A full number with its country code, normalised to E.164. */
 export const businessNumberField = z.string().transform((text, context) => {

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { emailField, idParams, lineField, listOf, nameField, positionParam, textField, timeZoneField } from '../fields';
 import { limits } from '../limits';
 import type { Route } from '../route';
+import { countryField } from './countries';
 import {
   deviceSchema,
   invitationSchema,
@@ -13,7 +14,6 @@ import {
   themeChoiceSchema,
   tokensSchema,
 } from './models';
-import { countryField } from './numbers';
 import { planSchema } from './plans';
 
 /** The only addresses that a sign-in code is sent to: the phone app's, and this path on the server. */

@@ -1,5 +1,4 @@
 import {
-  businessNumberField,
   countryField,
   emailField,
   idField,
@@ -10,6 +9,7 @@ import {
   Refusal,
   subscriptionStatusSchema,
 } from '@bpc/protocol';
+import { businessNumberField } from '@bpc/protocol/numbers';
 import * as z from 'zod';
 import type { Result } from './output';
 import { withFeatures } from './withFeatures';

@@ -10,7 +10,7 @@ export function SideList<Item>(props: SideListProps<Item>): ReactElement {
   return (
     <FlatList
       windowSize={7}
-      initialNumToRender={16}
+      initialNumToRender={12}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useStyles().rows}
       {...sideListProps}

@@ -37,5 +37,6 @@ export const shell = {
   goToMessages: 'Go to Messages',
   goToSignIn: 'Go to sign-in',
   update: { title: 'A new version is ready', detail: 'Reload now' },
+  notFetched: 'This part of the app has not been downloaded yet. Check your connection and try again.',
   crashed: 'The app ran into a problem. Messages that you sent are safe.',
 } as const;

@@ -3,13 +3,18 @@ import { watchRowInput } from '@/device/messageRows';
 import { closeMessageDialog, useMessageDialog } from '@/hooks/actions/messageDialog';
 import { useRefusalNotices } from '@/hooks/actions/useRefusalNotices';
 import { restoreEmojiChoices } from '@/stores/emojiStore';
-import { ForwardSheet } from './ForwardSheet';
+import type { ForwardSheet } from './ForwardSheet';
 import { MessageMenu } from './MessageMenu';
 import { ReactorsSheet } from './ReactorsSheet';
 import { RemindSheet } from './RemindSheet';
 
+interface MessageDialogHostProps {
+  /** Handed in, because its code loads on demand. */
+  Forward: typeof ForwardSheet;
+}
+
 /** Draws whichever dialog a message has opened. Mounted once for a signed-in person. */
-export function MessageDialogHost(): ReactElement | null {
+export function MessageDialogHost({ Forward }: MessageDialogHostProps): ReactElement | null {
   const { open } = useMessageDialog();
   useRefusalNotices();
   useEffect(() => watchRowInput(), []);
@@ -18,7 +23,7 @@ export function MessageDialogHost(): ReactElement | null {
     return closeMessageDialog;
   }, []);
   if (!open) return null;
-  if (open.kind === 'forward') return <ForwardSheet message={open.message} />;
+  if (open.kind === 'forward') return <Forward message={open.message} />;
   if (open.kind === 'remind') return <RemindSheet messageId={open.message.id} />;
   if (open.kind === 'reactors') return <ReactorsSheet reactions={open.message.reactions ?? []} />;
   return <MessageMenu dialog={open} />;

@@ -1,0 +1,16 @@
+// What neither the Messages list nor a conversation needs. In a browser, these are one script that comes later.
+// One, because Metro moves whatever two such scripts share back into the first load.
+export { InvitationScreen } from '@/screens/account/InvitationScreen';
+export { SetUpScreen } from '@/screens/account/SetUpScreen';
+export { SignedInScreen } from '@/screens/account/SignedInScreen';
+export { SignInScreen } from '@/screens/account/SignInScreen';
+export { DirectoryScreen } from '@/screens/conversations/DirectoryScreen';
+export { NewConversationScreen } from '@/screens/conversations/NewConversationScreen';
+export { NewRoomScreen } from '@/screens/conversations/NewRoomScreen';
+export { RoomSettingsScreen } from '@/screens/conversations/RoomSettingsScreen';
+export { FilesScreen } from '@/screens/files/FilesScreen';
+export { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+export { ScheduledScreen } from '@/screens/scheduled/ScheduledScreen';
+export { InvitePeopleScreen } from '@/screens/settings/InvitePeopleScreen';
+export { SettingsScreen } from '@/screens/settings/SettingsScreen';
+export { ForwardSheet } from '@/views/actions/ForwardSheet';
