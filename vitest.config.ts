@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
@@ -12,6 +13,8 @@ function project(
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
   test: {
+    // Left alone, a machine with two cores would use one.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000, interval: 20 } },
