@@ -1,4 +1,4 @@
-// `npm test` runs every part. `npm test -- PART ARGS…` runs one, and hands ARGS to its test runner.
+// `npm test` runs every part but the drills. `npm test -- PART ARGS…` runs one, and hands ARGS to its test runner.
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { root, run, succeeds } from '../commands';
@@ -19,7 +19,7 @@ async function runSuite(name: string, suite: Suite, extraArgs: string[]): Promis
 }
 
 const [only, ...extraArgs] = process.argv.slice(2);
-const chosen = Object.entries(suites).filter(([name]) => !only || name === only);
+const chosen = Object.entries(suites).filter(([name, { drill }]) => (only ? name === only : !drill || process.env.CI));
 if (chosen.length === 0) {
   console.error(`There is no part called "${only}". Choose from: ${Object.keys(suites).join(', ')}.`);
   process.exit(2);

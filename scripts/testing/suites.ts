@@ -8,6 +8,8 @@ export interface Counts {
 
 export interface Suite {
   needs?: Program[];
+  /** A drill runs in CI, or when it is named. */
+  drill?: boolean;
   /** True when it runs what is in `dist`. */
   usesBuild?: boolean;
   /** How to run it so that it also leaves a JSON report in the given file. */
@@ -39,8 +41,8 @@ export const suites: Record<string, Suite> = {
   sqlite: vitestProject('sqlite'),
   postgres: { ...vitestProject('postgres'), needs: [postgres] },
   sync: vitestProject('sync'),
-  faults: { ...vitestProject('faults'), usesBuild: true },
-  cluster: { ...vitestProject('cluster'), usesBuild: true, needs: [postgres, redis, seaweedFs] },
+  faults: { ...vitestProject('faults'), drill: true, usesBuild: true },
+  cluster: { ...vitestProject('cluster'), drill: true, usesBuild: true, needs: [postgres, redis, seaweedFs] },
   native: {
     usesBuild: true,
     command: (reportFile) => ({ path: tool('jest'), args: ['--json', `--outputFile=${reportFile}`], cwd: appDir }),
