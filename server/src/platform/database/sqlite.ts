@@ -13,13 +13,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-/** Copying the log back in small steps keeps each pause short. A flood of large commits meets the size limit first. */
-const commitsPerCheckpoint = 64;
-
 class LockingDriver extends SqliteDriver {
-  private writing = false;
-  private commits = 0;
-
   constructor(
     config: SqliteDialectConfig,
     private readonly file: BetterSqlite.Database,
@@ -29,21 +23,9 @@ class LockingDriver extends SqliteDriver {
 
   // A write takes its lock at the start, where it can wait for a command that is writing to the same file.
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
-    this.writing = settings?.accessMode !== 'read only';
-    await connection.executeQuery(CompiledQuery.raw(this.writing ? 'begin immediate' : 'begin'));
-  }
-
-  override async commitTransaction(connection: DatabaseConnection): Promise<void> {
-    await super.commitTransaction(connection);
-    if (this.writing && ++this.commits % commitsPerCheckpoint === 0) setImmediate(() => this.checkpoint());
-  }
-
-  private checkpoint(): void {
-    try {
-      this.file.pragma('wal_checkpoint(PASSIVE)');
-    } catch {
-      // Busy, closed or out of room. The log keeps everything until a later try.
-    }
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
   }
 
   // On a full disk SQLite has already rolled back, and a second rollback's error would hide the cause.
