@@ -16,6 +16,9 @@ export const organisationSchema = z.object({
   timeZone: z.string(),
   subscriptionStatus: subscriptionStatusSchema,
   features: z.array(featureSchema),
+  mainNumber: z.string().nullable(),
+  /** Who answers the main number. */
+  mainNumberUserId: idField.nullable(),
 });
 export type Organisation = z.infer<typeof organisationSchema>;
 
@@ -30,15 +33,23 @@ export const personSchema = z.object({
   id: idField,
   orgId: idField,
   displayName: z.string(),
+  title: z.string().nullable(),
+  photoId: idField.nullable(),
+  /** Empty once the person is deleted. */
   email: z.string(),
   role: roleSchema,
   businessNumber: z.string().nullable(),
   /** Null until the first sign-in. */
   timeZone: z.string().nullable(),
   /** `invited` until the first sign-in. */
-  account: z.enum(['invited', 'active']),
+  account: z.enum(['invited', 'active', 'deactivated', 'deleted']),
 });
 export type Person = z.infer<typeof personSchema>;
+
+/** Someone who is gone still has a name on old messages, but cannot sign in, be reached or be picked. */
+export function isGone({ account }: Pick<Person, 'account'>): boolean {
+  return account === 'deactivated' || account === 'deleted';
+}
 
 export const peopleListSchema = listOf(personSchema).extend({ rev: z.int() });
 export type PeopleList = z.infer<typeof peopleListSchema>;
@@ -68,9 +79,23 @@ export const defaultPreferences: Preferences = {
   showPreviews: false,
 };
 
+export const callerNumberSchema = z.enum(['own', 'main']);
+
 /** The signed-in person, with the settings that only they see. */
-export const userSchema = personSchema.extend({ theme: themeChoiceSchema, preferences: preferencesSchema });
+export const userSchema = personSchema.extend({
+  theme: themeChoiceSchema,
+  preferences: preferencesSchema,
+  callerNumber: callerNumberSchema,
+});
 export type User = z.infer<typeof userSchema>;
+
+/** The number that a person has chosen to call from, or the other one when that does not exist. */
+export function callerNumberOf(
+  { callerNumber, businessNumber }: Pick<User, 'callerNumber' | 'businessNumber'>,
+  { mainNumber }: Pick<Organisation, 'mainNumber'>,
+): string | null {
+  return callerNumber === 'main' ? (mainNumber ?? businessNumber) : (businessNumber ?? mainNumber);
+}
 
 export const meSchema = z.object({
   user: userSchema,

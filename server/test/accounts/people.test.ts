@@ -23,7 +23,10 @@ test('my devices hear of all my settings, and colleagues only of my profile', as
   await Promise.all([mine.flush(), theirs.flush()]);
   expect(mine.received('me:updated').at(-1)).toEqual(me);
   expect(theirs.events.slice(1)).toEqual([
-    { event: 'user:updated', payload: { ...me.user, theme: undefined, preferences: undefined } },
+    {
+      event: 'user:updated',
+      payload: { ...me.user, theme: undefined, callerNumber: undefined, preferences: undefined },
+    },
   ]);
 });
 

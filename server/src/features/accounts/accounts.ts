@@ -1,5 +1,6 @@
 import type { Authenticate } from '../../platform/caller';
 import type { Platform } from '../../platform/platform';
+import * as lines from './lines';
 import { Onboarding } from './onboarding';
 import { Organisations } from './organisations';
 import { People } from './people';
@@ -10,6 +11,7 @@ export interface Accounts {
   authenticate: Authenticate;
   organisations: Organisations;
   people: People;
+  lines: typeof lines;
   sessions: Sessions;
   signIn: SignIn;
   onboarding: Onboarding;
@@ -23,6 +25,7 @@ export function createAccounts(platform: Platform): Accounts {
     authenticate: (accessToken) => sessions.authenticate(accessToken),
     organisations,
     people,
+    lines,
     sessions,
     signIn: new SignIn(platform, sessions),
     onboarding: new Onboarding(platform, organisations, people, sessions),

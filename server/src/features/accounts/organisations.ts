@@ -30,6 +30,8 @@ export class Organisations {
       timeZone,
       subscriptionStatus: 'active',
       pastDueSince: null,
+      mainNumber: null,
+      mainNumberUserId: null,
       peopleRev: 0,
       createdAt: timestamp(clock),
     };

@@ -17,6 +17,7 @@ import { notFound } from '../../platform/refusals';
 import { Signal } from '../../platform/signal';
 import { audit } from './audit';
 import { isLocalOnly, issueLink } from './links';
+import { claimNumber } from './store/numbers';
 import { requireOrganisation } from './store/organisations';
 import {
   activateUsers,
@@ -34,16 +35,30 @@ import type { UserRow } from './tables';
 import { toMe, toPerson, toPreferences } from './views';
 
 type Newcomer = NewPerson & { businessNumber?: string };
-type ProfileChanges = Partial<Pick<User, 'displayName' | 'theme' | 'timeZone'>> & {
+type ProfileChanges = Partial<
+  Pick<User, 'displayName' | 'title' | 'photoId' | 'theme' | 'timeZone' | 'callerNumber'>
+> & {
   preferences?: Partial<Preferences>;
 };
 
 /** Each announcement goes to every colleague, so a larger batch waits for the apps' next fetch of the list. */
 const maxAnnouncements = 100;
 
+const seenByColleagues = ['displayName', 'title', 'photoId', 'timeZone'] as const;
+
+export interface Removal {
+  userId: string;
+  orgId: string;
+  how: 'deactivated' | 'deleted';
+  /** Who inherits their number, and what came to it. */
+  heirId: string | null;
+}
+
 export class People {
   /** Emitted in the transaction that creates a user. */
   readonly added = new Signal<{ userId: string; orgId: string }>();
+  /** Emitted in the transaction that removes a user, before their row changes. A deactivated one may later be deleted. */
+  readonly removed = new Signal<Removal>();
 
   constructor(private readonly platform: Platform) {}
 
@@ -111,6 +126,9 @@ export class People {
       displayName,
       role,
       businessNumber,
+      callerNumber: 'own',
+      title: null,
+      photoId: null,
       account: 'invited',
       timeZone: null,
       theme: 'system',
@@ -119,11 +137,11 @@ export class People {
       passwordHash: null,
       createdAt: timestamp(this.platform.clock),
     };
-    if (!(await insertUser(tx, user))) {
+    if (!(await insertUser(tx, user)) || (businessNumber && !(await claimNumber(tx, orgId, businessNumber)))) {
       const [holder] = await usersByEmail(tx, [email]);
       throw new Refusal(
         'conflict',
-        holder ? `${email} already has an account.` : `${businessNumber} is already in use.`,
+        holder && holder.id !== user.id ? `${email} already has an account.` : `${businessNumber} is already in use.`,
       );
     }
     // First, so that apps know the person before they hear of anything that the listeners do.
@@ -140,7 +158,7 @@ export class People {
       const user = await updateUser(tx, userId, { ...changes, preferences });
       const me = toMe(user, await requireOrganisation(tx, user.orgId));
       tx.afterCommit(() => realtime.emit(channels.user(userId), 'me:updated', me));
-      if (changes.displayName || changes.timeZone) await this.announce(tx, [user]);
+      if (seenByColleagues.some((field) => changes[field] !== undefined)) await this.announce(tx, [user]);
       return me;
     });
   }

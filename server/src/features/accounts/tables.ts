@@ -1,4 +1,4 @@
-import type { DevicePlatform, Person, Plan, Role, SubscriptionStatus, ThemeChoice } from '@bpc/protocol';
+import type { DevicePlatform, Person, Plan, Role, SubscriptionStatus, ThemeChoice, User } from '@bpc/protocol';
 
 export interface OrganisationRow {
   id: string;
@@ -8,6 +8,8 @@ export interface OrganisationRow {
   timeZone: string;
   subscriptionStatus: SubscriptionStatus;
   pastDueSince: string | null;
+  mainNumber: string | null;
+  mainNumberUserId: string | null;
   /** Rises with each change to what colleagues see of each other. */
   peopleRev: number;
   createdAt: string;
@@ -16,12 +18,15 @@ export interface OrganisationRow {
 export interface UserRow {
   id: string;
   orgId: string;
-  /** Lower case. */
+  /** Lower case. A deleted person has their id here, which is unique and is no address. */
   email: string;
   displayName: string;
+  title: string | null;
+  photoId: string | null;
   role: Role;
   account: Person['account'];
   businessNumber: string | null;
+  callerNumber: User['callerNumber'];
   timeZone: string | null;
   theme: ThemeChoice;
   /** JSON of the preferences that the person has set. */
@@ -30,6 +35,12 @@ export interface UserRow {
   rev: number;
   passwordHash: string | null;
   createdAt: string;
+}
+
+/** Every own and main number, which keeps each unique across the server. */
+interface BusinessNumberRow {
+  number: string;
+  orgId: string;
 }
 
 /** `revoked` is a deliberate sign-out, after which the app wipes what it holds. */
@@ -79,6 +90,7 @@ declare module '../../platform/database/schema' {
   interface Tables {
     organisations: OrganisationRow;
     users: UserRow;
+    businessNumbers: BusinessNumberRow;
     devices: DeviceRow;
     links: LinkRow;
     signInCodes: SignInCodeRow;

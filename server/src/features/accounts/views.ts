@@ -9,13 +9,24 @@ import {
 import type { OrganisationRow, UserRow } from './tables';
 
 export function toOrganisation(row: OrganisationRow): Organisation {
-  const { id, name, plan, country, timeZone, subscriptionStatus } = row;
-  return { id, name, plan, country, timeZone, subscriptionStatus, features: planFeatures[plan] };
+  const { id, name, plan, country, timeZone, subscriptionStatus, mainNumber, mainNumberUserId } = row;
+  return {
+    id,
+    name,
+    plan,
+    country,
+    timeZone,
+    subscriptionStatus,
+    mainNumber,
+    mainNumberUserId,
+    features: planFeatures[plan],
+  };
 }
 
 export function toPerson(row: UserRow): Person {
-  const { id, orgId, displayName, email, role, businessNumber, timeZone, account } = row;
-  return { id, orgId, displayName, email, role, businessNumber, timeZone, account };
+  const { id, orgId, displayName, title, photoId, role, businessNumber, timeZone, account } = row;
+  const email = account === 'deleted' ? '' : row.email;
+  return { id, orgId, displayName, title, photoId, email, role, businessNumber, timeZone, account };
 }
 
 export function toPreferences(row: Pick<UserRow, 'preferences'>): Preferences {
@@ -25,7 +36,7 @@ export function toPreferences(row: Pick<UserRow, 'preferences'>): Preferences {
 export function toMe(user: UserRow, organisationRow: OrganisationRow): Me {
   const organisation = toOrganisation(organisationRow);
   return {
-    user: { ...toPerson(user), theme: user.theme, preferences: toPreferences(user) },
+    user: { ...toPerson(user), theme: user.theme, callerNumber: user.callerNumber, preferences: toPreferences(user) },
     organisation,
     features: organisation.features,
   };

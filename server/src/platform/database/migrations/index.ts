@@ -7,6 +7,7 @@ import { createPersonalTables } from './0004-personal';
 import { createFileTables } from './0005-files';
 import { createSearchTables } from './0006-search';
 import { createPushTables } from './0007-push';
+import { addProfilesAndNumbers } from './0008-people';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -17,6 +18,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0005-files': createFileTables,
   '0006-search': createSearchTables,
   '0007-push': createPushTables,
+  '0008-people': addProfilesAndNumbers,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {
