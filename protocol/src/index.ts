@@ -14,6 +14,7 @@ export * from './messaging/message';
 export * from './messaging/messageRoutes';
 export * from './notifications/attention';
 export * from './notifications/push';
+export * from './numbers/party';
 export * from './personal/models';
 export * from './presence/presence';
 export * from './route';
