@@ -5,7 +5,7 @@ import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
 
 test('messages arrive live, and queued ones go out in order, also after a reload', async ({ person }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await person('Ben Okafor');
   const room = await roomOf(ana, ben);
   const [anas, bens] = [chatOn(ana.page), chatOn(ben.page)];
@@ -46,7 +46,10 @@ test('messages arrive live, and queued ones go out in order, also after a reload
 
 test('refused text can be retried, edited or copied, and is never lost @phone', async ({ person, colleague }) => {
   const ben = await colleague('Ben Okafor');
-  const ana = await person('Ana Silva', { browser: { permissions: ['clipboard-read', 'clipboard-write'] } });
+  const ana = await person('Ana Silva', {
+    blank: true,
+    browser: { permissions: ['clipboard-read', 'clipboard-write'] },
+  });
   const { page } = ana;
   const room = await roomOf(ben, ana);
   const chat = chatOn(page);

@@ -2,38 +2,34 @@ import { routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import type { ApiCaller } from '../support/api';
+import { storedIn } from '../support/browsers';
 import { chatOn } from '../support/chat';
-import { test } from '../support/fixtures';
+import { test as base } from '../support/fixtures';
+import { holdFingerOn } from '../support/messageActions';
+import { untilLive } from '../support/network';
 import { button, createRoom, listRow, post } from '../support/rooms';
+import type { Team } from '../support/team';
+
+const test = base.extend<{ ana: Awaited<ReturnType<Team['person']>>; ben: Awaited<ReturnType<Team['colleague']>> }>({
+  ana: async ({ person }, use) => use(await person('Ana Silva')),
+  ben: async ({ colleague }, use) => use(await colleague('Ben Okafor')),
+});
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
 const summary = (page: Page, name: RegExp) => page.getByRole('button', { name });
 const reply = (sender: { api: ApiCaller }, root: { id: string; conversationId: string }, body: string) =>
   sender.api(routes.postMessage, { params: { id: root.conversationId }, body: { body, threadId: root.id } });
 
-async function backToList(page: Page) {
-  if (test.info().project.name === 'phone') await button(page, 'Back').click();
-}
-
 async function openMenu(page: Page, title: string) {
-  const menu = page.getByRole('dialog', { name: title });
-  if (test.info().project.name === 'wide') await listRow(page, title).click({ button: 'right' });
-  else {
-    const { x, y } = (await listRow(page, title).boundingBox())!;
-    const finger = await page.context().newCDPSession(page);
-    await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 100, y: y + 20 }] });
-    await menu.waitFor();
-    await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  }
-  await expect(menu).toBeVisible();
+  const row = listRow(page, title);
+  await (test.info().project.name === 'phone' ? holdFingerOn(row) : row.click({ button: 'right' }));
+  await expect(page.getByRole('dialog', { name: title })).toBeVisible();
 }
 
 test('after threads, edits, removal and archiving, the badge is the sum of its rows and clears offline @wide', async ({
-  person,
-  colleague,
+  ana,
+  ben,
 }) => {
-  const ana = await person('Ana Silva');
-  const ben = await colleague('Ben Okafor');
   const { page } = ana;
   const dispatch = await createRoom(ben, 'Dispatch', ana);
   const sales = await createRoom(ben, 'Sales', ana);
@@ -70,13 +66,7 @@ test('after threads, edits, removal and archiving, the badge is the sum of its r
   await expect(tab(page, 'Activity')).toHaveAccessibleName('Activity');
 });
 
-test('rows have a menu, favourites stay on top, and drafts and scheduled messages show', async ({
-  person,
-  colleague,
-  team,
-}) => {
-  const ana = await person('Ana Silva');
-  const ben = await colleague('Ben Okafor');
+test('rows have a menu, favourites stay on top, and drafts and scheduled messages show', async ({ ana, ben, team }) => {
   const { page } = ana;
   const direct = await ben.api(routes.createConversation, { body: { kind: 'direct', memberIds: [ana.id] } });
   const sales = await createRoom(ben, 'Sales', ana);
@@ -104,7 +94,7 @@ test('rows have a menu, favourites stay on top, and drafts and scheduled message
   await expect(tab(page, 'Messages')).toHaveAccessibleName('Messages');
   await button(page, 'Mark as read').click();
 
-  const laptop = await team.anotherDevice(ana);
+  const laptop = await team.anotherDevice(ana, { blank: true });
   const draft = (body: string) =>
     laptop.api(routes.saveDraft, { params: { id: sales.id }, body: { threadId: figures.id, body } });
   await draft('Which month');
@@ -118,12 +108,7 @@ test('rows have a menu, favourites stay on top, and drafts and scheduled message
   await expect(page.getByText('Lock up')).toBeVisible();
 });
 
-test('Activity gathers what concerns me, page by page, and opens it in context @phone', async ({
-  person,
-  colleague,
-}) => {
-  const ana = await person('Ana Silva');
-  const ben = await colleague('Ben Okafor');
+test('Activity gathers what concerns me, page by page, and opens it in context @phone', async ({ ana, ben }) => {
   const { page } = ana;
   await tab(page, 'Activity').click();
   await expect(page.getByText('Nothing for you yet.')).toBeVisible();
@@ -138,7 +123,7 @@ test('Activity gathers what concerns me, page by page, and opens it in context @
   await summary(page, /new, Mentioned you in Dispatch, @Ana Silva call the bakery/).click();
   await expect(chatOn(page).history.getByText('call the bakery')).toBeVisible();
   await expect.poll(async () => (await ana.api(routes.listConversations)).items[0]?.unreadCount).toBe(0);
-  await backToList(page);
+  await button(page, 'Back').click();
   await expect(tab(page, 'Activity')).toHaveAccessibleName('Activity');
 
   await reply(ben, root, 'It is in van 2');
@@ -160,13 +145,14 @@ test('Activity gathers what concerns me, page by page, and opens it in context @
   await expect(page.getByRole('article').getByText('It is in van 2')).toBeVisible();
 });
 
-test('a reminder is announced, snoozed and done @phone', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
-  const ben = await colleague('Ben Okafor');
+test('a reminder is announced, snoozed and done @phone', async ({ ana, ben }) => {
   const { page } = ana;
   const { id } = await post(ben, await createRoom(ben, 'Dispatch', ana), 'Renew the van insurance');
+  const soon = () => new Date(Date.now() + 300).toISOString();
+  // A time that has passed on the way is refused.
   const remindSoon = () =>
-    ana.api(routes.saveMessage, { params: { id }, body: { remindAt: new Date(Date.now() + 1500).toISOString() } });
+    expect(() => ana.api(routes.saveMessage, { params: { id }, body: { remindAt: soon() } })).toPass();
+  await untilLive(page);
   await expect(listRow(page, 'Dispatch')).toBeVisible();
   await tab(page, 'Activity').click();
   await remindSoon();
@@ -194,9 +180,7 @@ test('a reminder is announced, snoozed and done @phone', async ({ person, collea
   await expect(page.getByText('Nothing saved yet.')).toBeVisible();
 });
 
-test('Saved and Activity follow edits, keep no deleted text, and open offline @wide', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
-  const ben = await colleague('Ben Okafor');
+test('Saved and Activity follow edits, keep no deleted text, and open offline @wide', async ({ ana, ben }) => {
   const { page, context } = ana;
   const room = await createRoom(ben, 'Dispatch', ana);
   const lost = await createRoom(ben, 'Payroll', ana);
@@ -206,7 +190,7 @@ test('Saved and Activity follow edits, keep no deleted text, and open offline @w
   const rates = await post(ben, lost, 'Overtime rates');
   for (const { id } of [gate, parking, spare, rates]) await ana.api(routes.saveMessage, { params: { id }, body: {} });
   await tab(page, 'Saved').click();
-  const stored = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
+  const stored = storedIn(context);
   await expect.poll(stored).toContain('gate code');
   await expect(summary(page, /In Payroll, Overtime rates/)).toBeVisible();
   await expectAccessible(page);
@@ -218,6 +202,7 @@ test('Saved and Activity follow edits, keep no deleted text, and open offline @w
   await button(page, 'Remove from Saved').first().click();
   await expect(summary(page, /Spare keys/)).toBeHidden();
   await expect.poll(stored).not.toMatch(/gate code|bay 3|Overtime/);
+  await expect.poll(stored).toContain('bay 5');
 
   await page.route(
     ({ pathname }) => !pathname.startsWith('/app'),

@@ -1,9 +1,11 @@
 import { routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
 import { fullChromium, pathOf } from '../../scripts/testing/programs';
-import { expectAccessible } from '../support/accessibility';
+import { expectAccessible, expectAccessibleToast } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
+import { untilLive } from '../support/network';
+import { holdToasts } from '../support/toasts';
 
 test.use({
   serviceWorkers: 'allow',
@@ -32,7 +34,7 @@ test('a toast opens its message, and notifications are offered only once they ma
   person,
   colleague,
 }) => {
-  const ana = await person('Ana Silva', { alerts: true });
+  const ana = await person('Ana Silva', { blank: true, alerts: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   const { page } = ana;
@@ -40,16 +42,19 @@ test('a toast opens its message, and notifications are offered only once they ma
     Object.defineProperty(Notification, 'permission', { get: () => sessionStorage.getItem('answer') ?? 'default' });
     Notification.requestPermission = async () => (sessionStorage.setItem('answer', 'denied'), 'denied');
   });
-  await page.reload();
+  await page.goto('/app/');
   const banner = page.getByRole('region', { name: 'Notifications' });
   await expect(page.getByText('Dispatch')).toBeVisible();
   await expect.poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).scope)).toMatch(/\/app$/);
   await expect(banner).toBeHidden();
 
+  await untilLive(page);
+  await holdToasts(page);
   await room.post(ben, 'The van is at the gate');
   const toast = page.getByRole('alert').getByRole('button');
   await expect(toast).toHaveText(/Ben Okafor in Dispatch.*The van is at the gate/);
   await expect(page).toHaveTitle(/^\(1\) Messages/);
+  await expectAccessibleToast(page);
   await toast.click();
   await expect(chatOn(page).line('The van is at the gate')).toBeVisible();
   await expect(page).toHaveTitle(/^Dispatch/);
@@ -78,12 +83,13 @@ test(
   'a hidden tab and a push share one notification, which goes when it is read',
   { tag: '@wide' },
   async ({ person, colleague, team }) => {
-    const ana = await person('Ana Silva', { alerts: true, browser: { permissions: ['notifications'] } });
+    const ana = await person('Ana Silva', { blank: true, alerts: true, browser: { permissions: ['notifications'] } });
     const ben = await colleague('Ben Okafor');
     const room = await roomOf(ana, ben);
     const { page, context } = ana;
     const shown = () => notificationsOn(page);
     await page.goto(room.path);
+    await untilLive(page);
     await room.post(ben, 'Morning');
     await expect.poll(() => room.unreadOf(ana)).toBe(0);
     await setHidden(page, true);
@@ -113,7 +119,7 @@ test(
       }),
     });
     await expect.poll(shown).toEqual(['Ben: Pushed']);
-    const phone = await team.anotherDevice(ana);
+    const phone = await team.anotherDevice(ana, { blank: true });
     await phone.page.goto(room.path);
     await expect.poll(shown).toEqual([]);
 

@@ -6,8 +6,8 @@ import { test } from '../support/fixtures';
 import { holdFingerOn } from '../support/messageActions';
 
 test('messages are scheduled, changed, sent early and deleted', async ({ person, hasTouch }) => {
-  const ana = await person('Ana Silva');
-  const ben = await person('Ben Okafor');
+  const ana = await person('Ana Silva', { blank: true });
+  const ben = await person('Ben Okafor', { blank: true });
   const room = await roomOf(ana, ben);
   const { page } = ana;
   const { input, sendButton } = chatOn(page);
@@ -54,7 +54,7 @@ test('messages are scheduled, changed, sent early and deleted', async ({ person,
 });
 
 test('a message that could not go out says why, live @phone', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ben, ana);
   const { params } = room;
@@ -63,7 +63,16 @@ test('a message that could not go out says why, live @phone', async ({ person, c
   const after = (ms: number) => new Date(Date.now() + ms).toISOString();
   const { id } = await ana.api(routes.scheduleMessage, { params, body: { body: 'Too late', sendAt: after(600_000) } });
   await expect(ana.page.getByText('Too late')).toBeVisible();
-  await ana.api(routes.updateScheduled, { params: { id }, body: { sendAt: after(4000) } });
-  await ben.api(routes.updateRoom, { params, body: { archived: true } });
+  await ana.api(routes.cancelScheduled, { params: { id } });
+  await expect(ana.page.getByText('Too late')).toBeHidden();
+
+  // The room must close between the booking and its time. Where the machine is too slow for that, try again.
+  const setArchived = (archived: boolean) => ben.api(routes.updateRoom, { params, body: { archived } });
+  await expect(async () => {
+    await setArchived(false);
+    await ana.api(routes.scheduleMessage, { params, body: { body: 'Too late', sendAt: after(1000) } });
+    await setArchived(true);
+    expect((await ana.api(routes.listScheduled)).items).toHaveLength(1);
+  }).toPass();
   await expect(ana.page.getByText(/^Not sent\. .*archived/)).toBeVisible();
 });

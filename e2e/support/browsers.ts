@@ -1,6 +1,10 @@
 import type { Browser, BrowserContext, BrowserContextOptions } from '@playwright/test';
 import { Network } from './network';
 
+/** All that a browser has stored, as text. The app saves a little after it shows, so poll this before a reload. */
+export const storedIn = (context: BrowserContext) => async () =>
+  JSON.stringify(await context.storageState({ indexedDB: true }));
+
 /** The browsers of one test. Each shares no storage with the others, like a device of its own. */
 export class Browsers {
   /** Uncaught errors and Content-Security-Policy violations. Any that remain at the end fail the test. */

@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Attachment, routes, type Tokens } from '@bpc/protocol';
-import {
-  type APIRequestContext,
-  type BrowserContext,
-  type BrowserContextOptions,
-  type Cookie,
-  request,
-} from '@playwright/test';
+import { type APIRequestContext, type BrowserContextOptions, type Cookie, type Page, request } from '@playwright/test';
 import { type ApiCaller, apiCaller } from './api';
 import type { Browsers } from './browsers';
 import { inviteFounder } from './founders';
@@ -31,16 +25,16 @@ interface Session {
  * Stores what the app keeps beside the cookie when someone signs in. Playwright's own `storageState` does not wait
  * for IndexedDB to commit, so on a busy machine it can lose the record.
  */
-async function storeSession(context: BrowserContext, session: { serverUrl: string; userId: string }) {
-  const page = await context.newPage();
+async function storeSession(page: Page, session: { serverUrl: string; userId: string }) {
   await page.route('**/*', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto(session.serverUrl);
   await page.evaluate(async (record) => {
     const opening = indexedDB.open('business-phone-chat');
     opening.onupgradeneeded = () => opening.result.createObjectStore('values').put(record, 'session');
     await new Promise((onsuccess, onerror) => Object.assign(opening, { onsuccess, onerror }));
+    opening.result.close();
   }, session);
-  await page.close();
+  await page.unrouteAll();
 }
 
 interface PersonOptions {
@@ -48,6 +42,8 @@ interface PersonOptions {
   admin?: boolean;
   /** Without this the person has alerts off, so that no toast lies over what a test looks for. */
   alerts?: boolean;
+  /** Leaves the page blank, which saves a start of the app in a test that begins with `page.goto`. */
+  blank?: boolean;
   browser?: BrowserContextOptions;
 }
 
@@ -66,11 +62,11 @@ export class Team {
   async person(name: string, options: PersonOptions = {}) {
     const member = await this.colleague(name, options);
     if (!options.alerts) await member.api(routes.updateMe, { body: { preferences: { alertFor: 'nothing' } } });
-    return this.openApp(member, options.browser);
+    return this.openApp(member, options);
   }
 
   /** The same person, signed in a second time in another browser. */
-  async anotherDevice({ id, name, email }: Account, browser?: BrowserContextOptions) {
+  async anotherDevice({ id, name, email }: Account, options: Pick<PersonOptions, 'blank' | 'browser'> = {}) {
     const session = await this.signIn(async (http) => {
       const { url } = await apiCaller(http)(routes.startSignIn, { body: { email } });
       const { pathname, search } = new URL(url);
@@ -78,7 +74,7 @@ export class Team {
       const code = new URL(answer.headers().location!, url).searchParams.get('code')!;
       return apiCaller(http)(routes.issueTokens, { body: { code, device } });
     });
-    return this.openApp({ id, name, email, password, ...session }, browser);
+    return this.openApp({ id, name, email, password, ...session }, options);
   }
 
   /** Someone who has joined and acts only through the API, which is much quicker than a browser. */
@@ -130,14 +126,14 @@ export class Team {
     return { api: apiCaller(http, accessToken), upload, cookies };
   }
 
-  private async openApp({ cookies, ...account }: Account & Session, options?: BrowserContextOptions) {
+  private async openApp({ cookies, ...account }: Account & Session, options: PersonOptions) {
     const browser = await this.browsers.open({
       baseURL: this.server.url,
       storageState: { cookies, origins: [] },
-      ...options,
+      ...options.browser,
     });
-    await storeSession(browser.context, { serverUrl: this.server.url, userId: account.id });
-    await browser.page.goto('/app/');
+    await storeSession(browser.page, { serverUrl: this.server.url, userId: account.id });
+    if (!options.blank) await browser.page.goto('/app/');
     return { ...account, ...browser };
   }
 }

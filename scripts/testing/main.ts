@@ -39,13 +39,15 @@ for (const [name, suite] of chosen) {
     continue;
   }
   const startedAt = Date.now();
-  const { passed, failed } = await runSuite(name, suite, extraArgs);
+  const { passed, failed, retried = [] } = await runSuite(name, suite, extraArgs);
   total.passed += passed;
   total.failed += failed;
   const seconds = Math.round((Date.now() - startedAt) / 1000);
   summary.push(
     `${name.padEnd(10)}${failed ? `FAILED (${failed} of ${passed + failed})` : `ok (${passed})`} in ${seconds} s`,
   );
+  if (retried.length > 0)
+    summary.push(`  ${retried.length} passed only on a second try:`, ...retried.map((title) => `    ${title}`));
 }
 
 console.log(`\n${summary.join('\n')}\n\n${total.passed} passed, ${total.failed} failed`);

@@ -1,9 +1,12 @@
+import type { JSONReport, JSONReportSuite } from '@playwright/test/reporter';
 import { appDir, root, tool } from '../commands';
 import { chromium, postgres, type Program, redis, seaweedFs } from './programs';
 
 export interface Counts {
   passed: number;
   failed: number;
+  /** Those among the passed that failed at first. */
+  retried?: string[];
 }
 
 export interface Suite {
@@ -21,6 +24,18 @@ export interface Suite {
 function countJestReport(report: string): Counts {
   const totals = JSON.parse(report) as { numPassedTests: number; numFailedTests: number };
   return { passed: totals.numPassedTests, failed: totals.numFailedTests };
+}
+
+function retriedIn({ specs, suites: inner = [] }: JSONReportSuite): string[] {
+  const own = specs.flatMap(({ file, title, tests }) =>
+    tests.filter(({ status }) => status === 'flaky').map(({ projectName }) => `${file}: ${title} (${projectName})`),
+  );
+  return [...own, ...inner.flatMap(retriedIn)];
+}
+
+function countPlaywrightReport(report: string): Counts {
+  const { stats, suites: files } = JSON.parse(report) as JSONReport;
+  return { passed: stats.expected + stats.flaky, failed: stats.unexpected, retried: files.flatMap(retriedIn) };
 }
 
 function vitestProject(name: string): Suite {
@@ -57,9 +72,6 @@ export const suites: Record<string, Suite> = {
       cwd: root,
       env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
     }),
-    count(report) {
-      const { stats } = JSON.parse(report) as { stats: { expected: number; unexpected: number } };
-      return { passed: stats.expected, failed: stats.unexpected };
-    },
+    count: countPlaywrightReport,
   },
 };
