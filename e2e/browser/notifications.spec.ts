@@ -73,6 +73,9 @@ test('a toast opens its message, and notifications are offered only once they ma
   await expect
     .poll(async () => (await ana.api(routes.getMe)).user.preferences)
     .toMatchObject({ alertFor: 'direct', sound: false });
+  await expectAccessible(page);
+
+  await page.goto('/app/admin');
   // Notifications are blocked here, so this browser subscribes to nothing.
   await page.getByRole('switch', { name: /^Web Push/ }).click();
   await expect.poll(async () => (await ana.api(routes.getPushServices)).webPushKey).not.toBeNull();

@@ -9,6 +9,9 @@ export const errorStatus = {
   /** The device was signed out on purpose, so it must wipe what it holds. */
   revoked: 401,
   forbidden: 403,
+  not_in_plan: 403,
+  /** The subscription is cancelled or has lapsed. What is unsent waits for it to be active again. */
+  no_plan: 403,
   not_found: 404,
   conflict: 409,
   archived: 409,
@@ -29,7 +32,7 @@ export type Problem = z.infer<typeof problemSchema>;
 
 /** True when the same request may succeed later, so a queue should pause and not give up. */
 export function isTemporary(code: ErrorCode): boolean {
-  return code === 'rate_limited' || code === 'unavailable' || code === 'unauthenticated';
+  return code === 'rate_limited' || code === 'unavailable' || code === 'unauthenticated' || code === 'no_plan';
 }
 
 /** A request that was turned down, with a sentence fit to show to the person who made it. */

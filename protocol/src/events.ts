@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Me, Person } from './accounts/models';
+import type { Organisation } from './accounts/organisation';
 import type { Problem } from './errors';
 import type { ConversationInfo, Standing } from './messaging/conversation';
 import { readMarkSchema } from './messaging/conversationRoutes';
@@ -43,6 +44,8 @@ export interface ServerEvents {
   'session:revoked': null;
   'me:updated': Me;
   'user:updated': Person;
+  /** If the subscription is cancelled, the server then closes the socket. */
+  'organisation:updated': Organisation;
   'conversation:added': { conversationId: string };
   'conversation:updated': ConversationInfo;
   'conversation:removed': { conversationId: string };

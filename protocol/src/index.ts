@@ -1,5 +1,7 @@
+export * from './accounts/audit';
 export * from './accounts/countries';
 export * from './accounts/models';
+export * from './accounts/organisation';
 export * from './accounts/plans';
 export * from './accounts/routes';
 export * from './errors';

@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import type { Feature } from './accounts/plans';
 
 /** One HTTP request: the server validates by it, the app is typed by it, and OpenAPI is made from it. */
 export interface Route {
@@ -7,6 +8,10 @@ export interface Route {
   summary: string;
   /** Who may call it. Left out, any signed-in person. */
   access?: 'public' | 'admin';
+  /** Refused unless the caller's plan and country include this. Old records stay readable, so reading needs none. */
+  feature?: Feature;
+  /** Answers even when the organisation has no active plan. */
+  withoutPlan?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -1,3 +1,5 @@
+import { auditRoutes } from './accounts/audit';
+import { organisationRoutes } from './accounts/organisation';
 import { accountRoutes } from './accounts/routes';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
 import { conversationRoutes } from './messaging/conversationRoutes';
@@ -12,6 +14,8 @@ export const routes = {
   ...conversationRoutes,
   ...messageRoutes,
   ...attachmentRoutes,
+  ...organisationRoutes,
+  ...auditRoutes,
   ...searchRoutes,
   ...pushRoutes,
   ...personalRoutes,

@@ -21,7 +21,7 @@ export interface Features {
 export function createFeatures(platform: Platform): Features {
   const accounts = createAccounts(platform);
   const messaging = createMessaging(platform, accounts);
-  const personal = createPersonal(platform, messaging);
+  const personal = createPersonal(platform, accounts, messaging);
   const presence = createPresence(platform, accounts, messaging);
   const core = { accounts, messaging, personal, presence };
   return {

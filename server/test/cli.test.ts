@@ -74,7 +74,7 @@ describe('the command line', { timeout: 120_000 }, () => {
 
     const [changed] = await cli(`org set ${org.id} --plan premium --status past_due`);
     expect(changed).toMatchObject({ name: 'Acme', plan: 'premium', subscriptionStatus: 'past_due', country: 'US' });
-    expect(await socket.next('me:updated')).toMatchObject({ organisation: changed, features: changed.features });
+    expect(await socket.next('organisation:updated')).toEqual(changed);
   });
 
   test('refuses bad input in one sentence, and changes nothing', async () => {

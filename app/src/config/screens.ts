@@ -17,6 +17,7 @@ export type AccountParams = {
   Settings: undefined;
   Notifications: undefined;
   InvitePeople: undefined;
+  Admin: undefined;
 };
 
 type SingleScreenTabs = Record<'Calls' | 'Meetings' | 'Texts' | 'Tasks', undefined>;
@@ -59,6 +60,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Settings: 'Account',
   Notifications: 'Account',
   InvitePeople: 'Account',
+  Admin: 'Account',
 };
 
 /** The tabs in the bar, in order. */

@@ -2,7 +2,9 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account } from './en/account';
 import { actions } from './en/actions';
+import { admin } from './en/admin';
 import { attaching } from './en/attaching';
+import { audit } from './en/audit';
 import { chat } from './en/chat';
 import { common } from './en/common';
 import { composer } from './en/composer';
@@ -17,7 +19,9 @@ import { shell } from './en/shell';
 import { threads } from './en/threads';
 
 const en = {
+  admin,
   attaching,
+  audit,
   threads,
   common,
   actions,

@@ -6,6 +6,7 @@ import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<AccountParams>();
 
+const AdminScreen = onDemand('AdminScreen');
 const NotificationsScreen = onDemand('NotificationsScreen');
 const InvitePeopleScreen = onDemand('InvitePeopleScreen');
 const SettingsScreen = onDemand('SettingsScreen');
@@ -17,6 +18,7 @@ export function AccountStack(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
+      <Stack.Screen name="Admin" component={AdminScreen} />
     </Stack.Navigator>
   );
 }

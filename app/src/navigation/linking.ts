@@ -34,7 +34,12 @@ const config: LinkingOptions<RootParams>['config'] = {
         Tasks: 'tasks',
         Account: {
           initialRouteName: 'Settings',
-          screens: { Settings: 'settings', Notifications: 'settings/notifications', InvitePeople: 'settings/invite' },
+          screens: {
+            Settings: 'settings',
+            Notifications: 'settings/notifications',
+            InvitePeople: 'settings/invite',
+            Admin: 'admin',
+          },
         },
       },
     },

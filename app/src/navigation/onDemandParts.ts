@@ -4,6 +4,7 @@ export { InvitationScreen } from '@/screens/account/InvitationScreen';
 export { SetUpScreen } from '@/screens/account/SetUpScreen';
 export { SignedInScreen } from '@/screens/account/SignedInScreen';
 export { SignInScreen } from '@/screens/account/SignInScreen';
+export { AdminScreen } from '@/screens/admin/AdminScreen';
 export { DirectoryScreen } from '@/screens/conversations/DirectoryScreen';
 export { NewConversationScreen } from '@/screens/conversations/NewConversationScreen';
 export { NewRoomScreen } from '@/screens/conversations/NewRoomScreen';

@@ -3,6 +3,7 @@ import { dehydrate, type DehydratedState, hydrate, QueryClient, type QueryKey } 
 import { keyOf } from '@/api/queryKeys';
 import type { SyncEngine } from './engine';
 import { followHeldMessages } from './heldMessages';
+import { applyOrganisation } from './organisation';
 import { applyPerson } from './people';
 
 const cacheKey = 'queries';
@@ -45,6 +46,7 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   const refetch = (queryKey?: QueryKey): void => void client.invalidateQueries({ queryKey });
   link.on('ready', () => refetch());
   link.on('me:updated', (me) => client.setQueryData<Me>(keyOf(routes.getMe), me));
+  link.on('organisation:updated', (organisation) => applyOrganisation(client, organisation));
   link.on('push:changed', (services) => client.setQueryData(keyOf(routes.getPushServices), services));
   link.on('user:updated', (person) => applyPerson(client, person));
   link.on('conversation:updated', ({ id }) => refetch(keyOf(routes.listMembers, { params: { id } })));

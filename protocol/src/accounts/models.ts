@@ -1,26 +1,7 @@
 import * as z from 'zod';
 import { idField, listOf, timestampField } from '../fields';
-import { featureSchema, planSchema } from './plans';
-
-export const subscriptionStatusSchema = z.enum(
-  ['active', 'past_due', 'cancelled'],
-  'Choose active, past_due or cancelled.',
-);
-export type SubscriptionStatus = z.infer<typeof subscriptionStatusSchema>;
-
-export const organisationSchema = z.object({
-  id: idField,
-  name: z.string(),
-  plan: planSchema,
-  country: z.string(),
-  timeZone: z.string(),
-  subscriptionStatus: subscriptionStatusSchema,
-  features: z.array(featureSchema),
-  mainNumber: z.string().nullable(),
-  /** Who answers the main number. */
-  mainNumberUserId: idField.nullable(),
-});
-export type Organisation = z.infer<typeof organisationSchema>;
+import { type Organisation, organisationSchema } from './organisation';
+import { featureSchema } from './plans';
 
 export const roleSchema = z.enum(['member', 'admin']);
 export type Role = z.infer<typeof roleSchema>;

@@ -133,7 +133,13 @@ export const accountRoutes = {
     }),
     response: tokensSchema,
   },
-  getMe: { method: 'GET', path: '/me', summary: 'My profile, organisation and features', response: meSchema },
+  getMe: {
+    method: 'GET',
+    path: '/me',
+    summary: 'My profile, organisation and features',
+    withoutPlan: true,
+    response: meSchema,
+  },
   updateMe: {
     method: 'PATCH',
     path: '/me',

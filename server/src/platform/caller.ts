@@ -1,4 +1,4 @@
-import type { Role } from '@bpc/protocol';
+import type { Feature, Role, Route } from '@bpc/protocol';
 
 /** Who is behind a request or a socket. */
 export interface Caller {
@@ -6,8 +6,10 @@ export interface Caller {
   orgId: string;
   deviceId: string;
   role: Role;
+  /** As of the request, or of a socket's last token. Socket events and jobs ask `organisations.entitlements`. */
+  features: Feature[];
   tokenExpiresAt: Date;
 }
 
-/** Checks an access token and that its session still stands, or throws a refusal. */
-export type Authenticate = (accessToken: string | undefined) => Promise<Caller>;
+/** Checks an access token, that its session still stands and that the plan is active, or throws a refusal. */
+export type Authenticate = (accessToken: string | undefined, route?: Pick<Route, 'withoutPlan'>) => Promise<Caller>;

@@ -1,4 +1,4 @@
-import { Refusal } from '@bpc/protocol';
+import { type Feature, Refusal } from '@bpc/protocol';
 import { isStorageFault } from './database/faults';
 import type { Log } from './log';
 
@@ -14,4 +14,14 @@ export function asRefusal(error: unknown, log: Log): Refusal {
 /** Missing and not-yours-to-see get the same answer, so that ids reveal nothing. */
 export function notFound(thing: string): Refusal {
   return new Refusal('not_found', `This ${thing} does not exist, or is not yours to see.`);
+}
+
+export function noPlan(): Refusal {
+  return new Refusal('no_plan', 'Your organisation has no active plan.');
+}
+
+export function requireFeature({ features }: { features: Feature[] }, feature: Feature): void {
+  if (!features.includes(feature)) {
+    throw new Refusal('not_in_plan', 'This is not part of your organisation’s plan, or not offered in its country.');
+  }
 }

@@ -62,7 +62,7 @@ export const notifications = {
     quietElsewhere: { label: 'Keep other devices quiet', detail: 'While you are using one of them' },
   },
   webPush: {
-    title: 'For your organisation',
+    title: 'Notifications',
     label: 'Web Push',
     detail:
       'Reaches browsers while the app is closed. This server will then contact the push service of each person’s browser: Google, Apple, Mozilla or Microsoft. They cannot read the alerts.',

@@ -19,6 +19,7 @@ export const shell = {
     Settings: 'Settings',
     Notifications: 'Notifications',
     InvitePeople: 'Invite people',
+    Admin: 'Admin',
     SignIn: 'Sign in',
     SignedIn: 'Signing in',
     SetUp: 'Set up',

@@ -7,10 +7,9 @@ import { useMe } from '@/hooks/session/useMe';
 import { useGoBack } from '@/hooks/shell/useGoBack';
 import { DeviceSection } from '@/views/notifications/DeviceSection';
 import { PreferenceSections } from '@/views/notifications/PreferenceSections';
-import { WebPushSection } from '@/views/notifications/WebPushSection';
 import { OfflineBar } from '@/views/shell/OfflineBar';
 
-/** This device's notifications, my preferences, and for administrators Web Push. */
+/** This device's notifications, and my preferences. */
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('notifications');
   const user = useMe()?.user;
@@ -21,7 +20,6 @@ export function NotificationsScreen(): ReactElement {
       <FormScroll>
         <DeviceSection />
         {user && <PreferenceSections preferences={user.preferences} />}
-        {user?.role === 'admin' && <WebPushSection />}
       </FormScroll>
     </Page>
   );

@@ -26,7 +26,7 @@ const themeIcons = { system: 'contrast-outline', light: 'sunny-outline', dark: '
 
 /** My name and availability, privacy, the theme, my organisation, and signing out. */
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'shell', 'inbox', 'notifications']);
+  const { t } = useTranslation(['account', 'admin', 'shell', 'inbox', 'notifications']);
   const { wide } = useLayout();
   const goTo = useGoTo();
   const goBack = useGoBack();
@@ -77,6 +77,15 @@ export function SettingsScreen(): ReactElement {
                 icon="person-add-outline"
                 label={t('shell:titles.InvitePeople')}
                 onPress={() => goTo('InvitePeople')}
+              />
+            )}
+            {me.user.role === 'admin' && (
+              <SettingRow
+                chevron
+                icon="shield-checkmark-outline"
+                label={t('shell:titles.Admin')}
+                detail={t('admin:summary')}
+                onPress={() => goTo('Admin')}
               />
             )}
           </Section>

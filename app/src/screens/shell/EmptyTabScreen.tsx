@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
 import { tabIcons } from '@/config/screens';
-import { useMe } from '@/hooks/session/useMe';
+import { useFeature } from '@/hooks/session/useFeature';
 import { OfflineBar } from '@/views/shell/OfflineBar';
 import { TabTitleBar } from '@/views/shell/TabTitleBar';
 
@@ -14,8 +14,8 @@ interface EmptyTabScreenProps {
 /** A tab that has nothing to list and nothing to do. */
 export function EmptyTabScreen({ route: { name } }: EmptyTabScreenProps): ReactElement {
   const { t } = useTranslation('shell');
-  const features = useMe()?.features ?? [];
-  const outsidePlan = name === 'Texts' && !features.includes('sms') && !features.includes('fax');
+  const [sms, fax] = [useFeature('sms'), useFeature('fax')];
+  const outsidePlan = name === 'Texts' && !sms && !fax;
   return (
     <Page>
       <TabTitleBar title={t(`titles.${name}`)} />

@@ -121,7 +121,8 @@ export class Uploads {
         return await this.takeTurn(file, signal);
       } catch (error) {
         if (stopped()) throw new Unreachable();
-        const passing = error instanceof Unreachable || isRefusedAs(error, 'rate_limited', 'unauthenticated');
+        const passing =
+          error instanceof Unreachable || isRefusedAs(error, 'rate_limited', 'unauthenticated', 'no_plan');
         if (!passing && !(isRefusedAs(error, 'unavailable', 'internal') && ++attempts < maxAttempts)) {
           const reason = (error as Error).message;
           this.show(id, { state: 'failed', reason });

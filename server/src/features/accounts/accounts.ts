@@ -22,7 +22,7 @@ export function createAccounts(platform: Platform): Accounts {
   const people = new People(platform);
   const sessions = new Sessions(platform, people);
   return {
-    authenticate: (accessToken) => sessions.authenticate(accessToken),
+    authenticate: (accessToken, route) => sessions.authenticate(accessToken, route),
     organisations,
     people,
     lines,

@@ -1,2 +1,3 @@
 export { type Accounts, createAccounts } from './accounts';
+export { audit } from './audit';
 export { serveAccounts } from './http/routes';

@@ -1,4 +1,12 @@
-import { type Device, type DevicePlatform, type NewDevice, Refusal } from '@bpc/protocol';
+import {
+  type Device,
+  type DevicePlatform,
+  entitlementsOf,
+  hasActivePlan,
+  type NewDevice,
+  Refusal,
+  type Route,
+} from '@bpc/protocol';
 import { v7 as uuid } from 'uuid';
 import type { Caller } from '../../platform/caller';
 import { day, minute, second, timestamp } from '../../platform/clock';
@@ -6,7 +14,7 @@ import { insertRows } from '../../platform/database/bulk';
 import type { Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
-import { notFound } from '../../platform/refusals';
+import { noPlan, notFound } from '../../platform/refusals';
 import { Signal } from '../../platform/signal';
 import { audit } from './audit';
 import type { People } from './people';
@@ -60,12 +68,14 @@ export class Sessions {
     this.readState = sessionStateReader(platform.database);
   }
 
-  async authenticate(accessToken: string | undefined): Promise<Caller> {
+  async authenticate(accessToken: string | undefined, route?: Pick<Route, 'withoutPlan'>): Promise<Caller> {
     const { database, clock, log } = this.platform;
     const claims = accessToken && (await this.accessTokens.read(accessToken));
     if (!claims) throw sessionEnded();
     const state = await this.readState(claims.dev);
     if (!state || state.endedAs) throw sessionEnded(state?.endedAs);
+    const isPaid = hasActivePlan(state, clock.now());
+    if (!isPaid && !route?.withoutPlan) throw noPlan();
     if (state.lastSeenAt < timestamp(clock, -seenEveryMs)) {
       // A full disk must not stop people from reading.
       await markSeen(database, claims.dev, timestamp(clock)).catch((err: unknown) =>
@@ -73,11 +83,13 @@ export class Sessions {
       );
     }
     const tokenExpiresAt = new Date(claims.exp * second);
-    return { userId: claims.sub, orgId: claims.org, deviceId: claims.dev, role: state.role, tokenExpiresAt };
+    const features = isPaid ? entitlementsOf(state).features : [];
+    return { userId: claims.sub, orgId: claims.org, deviceId: claims.dev, role: state.role, features, tokenExpiresAt };
   }
 
   async isLive(deviceId: string): Promise<boolean> {
-    return (await this.readState(deviceId))?.endedAs === null;
+    const state = await this.readState(deviceId);
+    return state?.endedAs === null && hasActivePlan(state, this.platform.clock.now());
   }
 
   open(userId: string, device: NewDevice): Promise<Session> {

@@ -1,4 +1,13 @@
-import type { DevicePlatform, Person, Plan, Role, SubscriptionStatus, ThemeChoice, User } from '@bpc/protocol';
+import type {
+  AuditAction,
+  DevicePlatform,
+  Person,
+  Plan,
+  Role,
+  SubscriptionStatus,
+  ThemeChoice,
+  User,
+} from '@bpc/protocol';
 
 export interface OrganisationRow {
   id: string;
@@ -8,6 +17,8 @@ export interface OrganisationRow {
   timeZone: string;
   subscriptionStatus: SubscriptionStatus;
   pastDueSince: string | null;
+  /** JSON of the providers that may not be connected. */
+  forbiddenIntegrations: string;
   mainNumber: string | null;
   mainNumberUserId: string | null;
   /** Rises with each change to what colleagues see of each other. */
@@ -81,8 +92,10 @@ export interface AuditRow {
   orgId: string;
   /** Null for the operator's command line. */
   actorId: string | null;
-  action: 'organisation.created' | 'organisation.changed' | 'user.invited' | 'user.reset' | 'token.issued';
+  action: AuditAction;
   subjectId: string;
+  /** JSON of `AuditDetails`. */
+  details: string;
   createdAt: string;
 }
 

@@ -1,15 +1,19 @@
 import {
   defaultPreferences,
+  entitlementsOf,
+  noEntitlements,
   type Preferences,
   type Me,
   type Organisation,
   type Person,
-  planFeatures,
+  type Provider,
+  providerSchema,
 } from '@bpc/protocol';
 import type { OrganisationRow, UserRow } from './tables';
 
 export function toOrganisation(row: OrganisationRow): Organisation {
-  const { id, name, plan, country, timeZone, subscriptionStatus, mainNumber, mainNumberUserId } = row;
+  const { id, name, plan, country, timeZone, subscriptionStatus, pastDueSince, mainNumber, mainNumberUserId } = row;
+  const forbidden = JSON.parse(row.forbiddenIntegrations) as Provider[];
   return {
     id,
     name,
@@ -19,7 +23,9 @@ export function toOrganisation(row: OrganisationRow): Organisation {
     subscriptionStatus,
     mainNumber,
     mainNumberUserId,
-    features: planFeatures[plan],
+    pastDueSince,
+    ...(subscriptionStatus === 'cancelled' ? noEntitlements : entitlementsOf(row)),
+    allowedIntegrations: providerSchema.options.filter((provider) => !forbidden.includes(provider)),
   };
 }
 

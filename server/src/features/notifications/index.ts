@@ -35,7 +35,7 @@ export function createNotifications(
 
 export function serveNotifications({ targets }: Notifications, { listing }: Messaging, api: Api): void {
   api.on(routes.getPushServices, ({ caller }) => targets.services(caller.orgId));
-  api.on(routes.switchWebPush, ({ caller, body }) => targets.switchWebPush(caller.orgId, body.on));
+  api.on(routes.switchWebPush, ({ caller, body }) => targets.switchWebPush(caller, body.on));
   api.on(routes.setPushTarget, ({ caller, body }) => targets.set(caller, body));
   api.on(routes.removePushTarget, ({ caller }) => targets.remove(caller.deviceId));
   api.on(routes.testPush, async ({ caller }) =>

@@ -5,7 +5,7 @@ import type { PushGateways } from '../../platform/push/gateways';
 import type { PushOutcome } from '../../platform/push/sender';
 import type { RateLimit } from '../../platform/rateLimits';
 import { channels } from '../../platform/realtime/realtime';
-import type { Accounts } from '../accounts';
+import { type Accounts, audit } from '../accounts';
 import { deleteTargets, findTargets, hasWebPush, putTarget, setWebPush } from './store';
 import type { TargetRow } from './tables';
 
@@ -16,7 +16,7 @@ export class Targets {
   constructor(
     private readonly platform: Platform,
     readonly gateways: PushGateways,
-    accounts: Accounts,
+    private readonly accounts: Accounts,
   ) {
     this.testLimit = platform.rateLimit({ name: 'test-push', uses: 10, seconds: 60 });
     accounts.sessions.ended.listen((tx, deviceIds) => deleteTargets(tx, 'deviceId', deviceIds));
@@ -28,8 +28,13 @@ export class Targets {
     return { webPushKey, apns: Boolean(apns), fcm: Boolean(fcm) };
   }
 
-  async switchWebPush(orgId: string, on: boolean): Promise<PushServices> {
-    await this.platform.database.write((tx) => setWebPush(tx, orgId, on));
+  async switchWebPush({ orgId, userId }: Caller, on: boolean): Promise<PushServices> {
+    const { database, clock } = this.platform;
+    await database.write(async (tx) => {
+      if ((await hasWebPush(tx, orgId)) === on) return;
+      await setWebPush(tx, orgId, on);
+      await audit(tx, clock, [{ orgId, actorId: userId, action: on ? 'webPush.on' : 'webPush.off', subjectId: orgId }]);
+    });
     const services = await this.services(orgId);
     this.platform.realtime.emit(channels.organisation(orgId), 'push:changed', services);
     return services;
@@ -51,7 +56,10 @@ export class Targets {
   }
 
   /** Sends one note, and forgets an address that the gateway calls dead. */
-  async send({ target, address, service }: TargetRow, note: PushNote): Promise<PushOutcome> {
+  async send({ target, address, service, userId }: TargetRow, note: PushNote): Promise<PushOutcome> {
+    if (!(await this.accounts.organisations.hasPlanFor(this.platform.database, userId))) {
+      return { result: 'refused', reason: 'no active plan' };
+    }
     const outcome = await this.gateways.send(JSON.parse(target) as PushTarget, note);
     if (outcome.result === 'gone') await deleteTargets(this.platform.database, 'address', [address]);
     if ('reason' in outcome) this.platform.log.warn({ service, reason: outcome.reason }, 'a push was not taken');

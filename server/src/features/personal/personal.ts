@@ -1,4 +1,5 @@
 import type { Platform } from '../../platform/platform';
+import type { Accounts } from '../accounts';
 import type { Messaging } from '../messaging';
 import { Activity } from './activity/activity';
 import { Drafts } from './drafts/drafts';
@@ -13,12 +14,12 @@ export interface Personal {
   activity: Activity;
 }
 
-export function createPersonal(platform: Platform, messaging: Messaging): Personal {
+export function createPersonal(platform: Platform, accounts: Accounts, messaging: Messaging): Personal {
   const saved = new Saved(platform, messaging);
   return {
     saved,
     drafts: new Drafts(platform),
-    scheduler: new Scheduler(platform, messaging),
+    scheduler: new Scheduler(platform, accounts, messaging),
     activity: new Activity(platform, messaging, saved),
   };
 }

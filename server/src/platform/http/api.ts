@@ -3,13 +3,14 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Authenticate, Caller } from '../caller';
 import type { Platform } from '../platform';
 import type { RateLimit } from '../rateLimits';
+import { requireFeature } from '../refusals';
 
 type Call<R extends Route> = RouteRequest<R> & {
   request: FastifyRequest;
   reply: FastifyReply;
 } & (R extends { access: 'public' } ? unknown : { caller: Caller });
 
-/** Serves the protocol's routes: sign-in, rate limit and validation happen here, once, for all of them. */
+/** Serves the protocol's routes: sign-in, plan, rate limit and validation happen here, once, for all of them. */
 export class Api {
   private readonly callers = new WeakMap<FastifyRequest, Caller>();
   private readonly personLimit: RateLimit;
@@ -49,11 +50,12 @@ export class Api {
 
   private async admit(route: Route, request: FastifyRequest): Promise<void> {
     if (route.access === 'public') return this.addressLimit.use(request.ip);
-    const caller = await this.authenticate(/^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1]);
+    const caller = await this.authenticate(/^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1], route);
     await this.personLimit.use(caller.userId);
     if (route.access === 'admin' && caller.role !== 'admin') {
       throw new Refusal('forbidden', 'Only an administrator can do this.');
     }
+    if (route.feature) requireFeature(caller, route.feature);
     this.callers.set(request, caller);
   }
 }

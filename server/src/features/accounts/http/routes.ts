@@ -6,6 +6,7 @@ import type { Platform } from '../../../platform/platform';
 import type { Accounts } from '../accounts';
 import { type Session, sessionIdleMs } from '../sessions';
 import { cookieOptions, refreshCookie } from './cookies';
+import { serveOrganisation } from './organisationRoutes';
 import { linkOriginFor, originOf } from './origin';
 import { signInPageUrl } from './signInFlow';
 import { serveSignInPage } from './signInRoutes';
@@ -36,6 +37,8 @@ export async function serveAccounts(accounts: Accounts, platform: Platform, api:
     await sessions.signOut(body.refreshToken ?? request.cookies[refreshCookie]);
     if (!body.refreshToken) void reply.clearCookie(refreshCookie, cookieOptions(request, config));
   });
+
+  serveOrganisation(accounts.organisations, platform, api);
 
   api.on(routes.describeLink, ({ body }) => onboarding.describe(body.token));
   api.on(routes.setUp, async ({ body, reply }) => handOver(reply, await onboarding.setUp(body)));

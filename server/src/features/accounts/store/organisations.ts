@@ -1,4 +1,4 @@
-import type { Handle, Transaction } from '../../../platform/database/database';
+import { type Handle, locking, type Transaction } from '../../../platform/database/database';
 import { notFound } from '../../../platform/refusals';
 import type { OrganisationRow } from '../tables';
 
@@ -12,6 +12,11 @@ export function requireOrganisation({ sql }: Handle, id: string): Promise<Organi
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('organisation'));
+}
+
+export function lockOrganisation(tx: Transaction, id: string): Promise<OrganisationRow> {
+  const query = tx.sql.selectFrom('organisations').selectAll().where('id', '=', id);
+  return locking(tx, query).executeTakeFirstOrThrow(() => notFound('organisation'));
 }
 
 export async function anyOrganisationExists({ sql }: Handle): Promise<boolean> {

@@ -4,7 +4,8 @@ import { requireFuture, timestamp } from '../../../platform/clock';
 import type { Transaction } from '../../../platform/database/database';
 import type { JobKind } from '../../../platform/jobs';
 import type { Platform } from '../../../platform/platform';
-import { notFound } from '../../../platform/refusals';
+import { noPlan, notFound } from '../../../platform/refusals';
+import type { Accounts } from '../../accounts';
 import type { Messaging } from '../../messaging';
 import { announceChange, requireWithin } from '../lists';
 import type { ScheduledRow } from '../tables';
@@ -29,6 +30,7 @@ export class Scheduler {
 
   constructor(
     private readonly platform: Platform,
+    private readonly accounts: Accounts,
     private readonly messaging: Messaging,
   ) {
     this.job = platform.jobs.define('scheduled-send', ({ userId }: { userId: string }) => this.sendDue(userId));
@@ -114,8 +116,10 @@ export class Scheduler {
     const { database, clock, realtime } = this.platform;
     return database.write(async (tx) => {
       const due = await takeDue(tx, userId, timestamp(clock));
+      // Kept as failed, not held back: sent weeks late, its words may no longer be true.
+      const hasPlan = await this.accounts.organisations.hasPlanFor(tx, userId);
       for (const row of due) {
-        const outcome = await this.send(tx, row);
+        const outcome = hasPlan ? await this.send(tx, row) : noPlan();
         if (outcome instanceof Refusal) await insertScheduled(tx, { ...row, failure: outcome.message });
       }
       announceChange(tx, realtime, 'scheduled', due);

@@ -8,6 +8,7 @@ import { createFileTables } from './0005-files';
 import { createSearchTables } from './0006-search';
 import { createPushTables } from './0007-push';
 import { addProfilesAndNumbers } from './0008-people';
+import { addPlanColumns } from './0009-plans';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -19,6 +20,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0006-search': createSearchTables,
   '0007-push': createPushTables,
   '0008-people': addProfilesAndNumbers,
+  '0009-plans': addPlanColumns,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {

@@ -1,0 +1,27 @@
+import type { AuditAction } from '@bpc/protocol';
+
+export const audit = {
+  summary: 'What administrators and the operator have done',
+  empty: 'Nothing has been recorded yet.',
+  operator: 'The operator',
+  nothing: 'none',
+  /** `subject` is the person acted on. `name`, `from` and `to` are the entry's details. */
+  actions: {
+    'organisation.created': 'The organisation was created.',
+    'organisation.renamed': '{{actor}} renamed the organisation from “{{from}}” to “{{to}}”.',
+    'organisation.plan': '{{actor}} changed the plan from {{from}} to {{to}}.',
+    'organisation.country': '{{actor}} changed the country from {{from}} to {{to}}.',
+    'organisation.timeZone': '{{actor}} changed the time zone from {{from}} to {{to}}.',
+    'subscription.changed': '{{actor}} changed the subscription from {{from}} to {{to}}.',
+    'subscription.lapsed': 'The subscription was cancelled, because a payment stayed overdue.',
+    'integration.allowed': '{{actor}} allowed the integration “{{name}}”.',
+    'integration.forbidden': '{{actor}} stopped allowing the integration “{{name}}”.',
+    'webPush.on': '{{actor}} switched Web Push on.',
+    'webPush.off': '{{actor}} switched Web Push off.',
+
+    'user.invited': '{{actor}} invited {{subject}}.',
+    'user.reset': '{{actor}} made a password reset link for {{subject}}.',
+
+    'token.issued': '{{actor}} issued an access token for {{subject}}.',
+  } satisfies Record<AuditAction, string>,
+} as const;

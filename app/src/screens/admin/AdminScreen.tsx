@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormScroll } from '@/components/common/FormScroll';
+import { Section } from '@/components/common/Section';
+import { AdminLink } from '@/views/admin/AdminLink';
+import { AdminPage } from '@/views/admin/AdminPage';
+import { WebPushSection } from '@/views/notifications/WebPushSection';
+
+/** The way to everything that an administrator runs. */
+export function AdminScreen(): ReactElement {
+  const { t } = useTranslation(['admin', 'shell']);
+  return (
+    <AdminPage title={t('shell:titles.Admin')}>
+      <FormScroll>
+        <Section title={t('sections.people')}>
+          <AdminLink to="InvitePeople" icon="person-add-outline" />
+        </Section>
+
+        <WebPushSection />
+      </FormScroll>
+    </AdminPage>
+  );
+}
