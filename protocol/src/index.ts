@@ -4,6 +4,7 @@ export * from './accounts/models';
 export * from './accounts/organisation';
 export * from './accounts/plans';
 export * from './accounts/routes';
+export * from './accounts/security';
 export * from './errors';
 export * from './events';
 export * from './fields';

@@ -8,6 +8,7 @@ export const limits = {
   messageLength: 4000,
   attachmentsPerMessage: 10,
   fileBytes: 100 * 2 ** 20,
+  photoBytes: 20 * 2 ** 20,
   directMembers: 8,
   roomMembers: 10_000,
   membersPerRequest: 1000,

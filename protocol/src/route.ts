@@ -15,6 +15,8 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The request is one file, as the multipart field `file`. */
+  multipart?: true;
   /** Left out, the answer is 204. */
   response?: z.ZodType;
   /** The answer is a file. */
@@ -24,7 +26,9 @@ export interface Route {
 type Part = 'params' | 'query' | 'body';
 
 /** What a client passes. */
-export type RouteInput<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> };
+export type RouteInput<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> } & (R extends { multipart: true }
+  ? { body: FormData }
+  : unknown);
 /** What a handler receives, once validated. */
 export type RouteRequest<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> };
 export type RouteAnswer<R extends Route> = R extends { response: z.ZodType }

@@ -1,6 +1,8 @@
 import { auditRoutes } from './accounts/audit';
 import { organisationRoutes } from './accounts/organisation';
+import { profileRoutes } from './accounts/profile';
 import { accountRoutes } from './accounts/routes';
+import { securityRoutes } from './accounts/security';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
 import { conversationRoutes } from './messaging/conversationRoutes';
 import { messageRoutes } from './messaging/messageRoutes';
@@ -11,6 +13,8 @@ import { searchRoutes } from './search/routes';
 
 export const routes = {
   ...accountRoutes,
+  ...profileRoutes,
+  ...securityRoutes,
   ...conversationRoutes,
   ...messageRoutes,
   ...attachmentRoutes,

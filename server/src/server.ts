@@ -59,6 +59,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
       () => sweepScratch(config.dataDir),
       () => features.accounts.sessions.sweep(),
       () => features.accounts.onboarding.sweep(),
+      () => features.accounts.resets.sweep(),
     ]);
 
     const stop = async (): Promise<void> => {

@@ -3,6 +3,7 @@ import axios, { type AxiosInstance } from 'axios';
 import { Unreachable } from './failure';
 
 const timeoutMs = 15_000;
+const formTimeoutMs = 120_000;
 
 /** The input can be left out for a route that takes none. */
 export type Arguments<R extends Route> =
@@ -19,7 +20,7 @@ export class Transport {
   private readonly http: AxiosInstance;
 
   constructor(readonly serverUrl: string) {
-    this.http = axios.create({ baseURL: serverUrl, timeout: timeoutMs, validateStatus: null });
+    this.http = axios.create({ baseURL: serverUrl, validateStatus: null });
   }
 
   async send<R extends Route>(
@@ -34,6 +35,7 @@ export class Transport {
         url: fillPath(route, params),
         params: query,
         data: body ?? (route.method === 'GET' ? undefined : {}),
+        timeout: body instanceof FormData ? formTimeoutMs : timeoutMs,
         headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
       })
       .catch((error: unknown) => {

@@ -15,6 +15,9 @@ export type MessagesParams = {
 
 export type AccountParams = {
   Settings: undefined;
+  Profile: undefined;
+  Security: undefined;
+  Devices: undefined;
   Notifications: undefined;
   InvitePeople: undefined;
   Admin: undefined;
@@ -58,6 +61,9 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Texts: 'Texts',
   Tasks: 'Tasks',
   Settings: 'Account',
+  Profile: 'Account',
+  Security: 'Account',
+  Devices: 'Account',
   Notifications: 'Account',
   InvitePeople: 'Account',
   Admin: 'Account',

@@ -1,11 +1,23 @@
 import { appScheme, type NewDevice } from '@bpc/protocol';
 import { localTimeZone } from '@/utils/places';
 
-// In this order, since each browser also claims to be the ones after it.
+// In this order, since each also claims to be the ones after it.
 const browsers = { Edg: 'Edge', Firefox: 'Firefox', Chrome: 'Chrome', Safari: 'Safari' };
+const systems = {
+  iPhone: 'iPhone',
+  iPad: 'iPad',
+  Android: 'Android',
+  CrOS: 'ChromeOS',
+  Windows: 'Windows',
+  Mac: 'macOS',
+  Linux: 'Linux',
+};
+
+const firstClaimed = (names: Record<string, string>): string | undefined =>
+  Object.entries(names).find(([mark]) => navigator.userAgent.includes(mark))?.[1];
 
 export function describeDevice(): NewDevice {
-  const name = Object.entries(browsers).find(([mark]) => navigator.userAgent.includes(mark))?.[1] ?? '';
+  const name = [firstClaimed(browsers), firstClaimed(systems)].filter(Boolean).join(' · ');
   return { platform: 'web', name, timeZone: localTimeZone() };
 }
 

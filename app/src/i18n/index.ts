@@ -15,6 +15,7 @@ import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { rooms } from './en/rooms';
 import { search } from './en/search';
+import { settings } from './en/settings';
 import { shell } from './en/shell';
 import { threads } from './en/threads';
 
@@ -35,6 +36,7 @@ const en = {
   people,
   rooms,
   search,
+  settings,
   inbox,
 };
 

@@ -9,6 +9,9 @@ const Stack = createStackNavigator<AccountParams>();
 const AdminScreen = onDemand('AdminScreen');
 const NotificationsScreen = onDemand('NotificationsScreen');
 const InvitePeopleScreen = onDemand('InvitePeopleScreen');
+const ProfileScreen = onDemand('ProfileScreen');
+const SecurityScreen = onDemand('SecurityScreen');
+const DevicesScreen = onDemand('DevicesScreen');
 const SettingsScreen = onDemand('SettingsScreen');
 
 /** Settings and the screens under it. */
@@ -16,6 +19,9 @@ export function AccountStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Security" component={SecurityScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
       <Stack.Screen name="Admin" component={AdminScreen} />

@@ -36,6 +36,9 @@ const config: LinkingOptions<RootParams>['config'] = {
           initialRouteName: 'Settings',
           screens: {
             Settings: 'settings',
+            Profile: 'settings/profile',
+            Security: 'settings/security',
+            Devices: 'settings/devices',
             Notifications: 'settings/notifications',
             InvitePeople: 'settings/invite',
             Admin: 'admin',

@@ -13,5 +13,8 @@ export { FilesScreen } from '@/screens/files/FilesScreen';
 export { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 export { ScheduledScreen } from '@/screens/scheduled/ScheduledScreen';
 export { InvitePeopleScreen } from '@/screens/settings/InvitePeopleScreen';
+export { DevicesScreen } from '@/screens/settings/DevicesScreen';
+export { ProfileScreen } from '@/screens/settings/ProfileScreen';
+export { SecurityScreen } from '@/screens/settings/SecurityScreen';
 export { SettingsScreen } from '@/screens/settings/SettingsScreen';
 export { ForwardSheet } from '@/views/actions/ForwardSheet';

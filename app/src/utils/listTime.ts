@@ -18,3 +18,6 @@ export function listTime(timestamp: string, today: number): string {
   if (days < 7) return weekday.format(moment);
   return (isSameYear(today, moment) ? dayOfYear : date).format(moment);
 }
+
+export const fullTime = (timestamp: string): string =>
+  formatter({ dateStyle: 'medium', timeStyle: 'short' }).format(new Date(timestamp));

@@ -19,7 +19,8 @@ export function countryChoices(language: string): Place[] {
     .sort((a, b) => a.label.localeCompare(b.label, language));
 }
 
-export function timeZoneChoices(): Place[] {
-  const zones = new Set([localTimeZone(), 'UTC', ...Intl.supportedValuesOf('timeZone')]);
+/** A phone passes the server's list. */
+export function timeZoneChoices(known = Intl.supportedValuesOf('timeZone')): Place[] {
+  const zones = new Set([localTimeZone(), 'UTC', ...known]);
   return [...zones].map((value) => ({ value, label: value.replaceAll('_', ' ') }));
 }

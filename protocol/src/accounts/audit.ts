@@ -18,6 +18,8 @@ export const auditActionSchema = z.enum([
 
   'user.invited',
   'user.reset',
+  'user.resetUsed',
+  'device.signedOut',
 
   'token.issued',
 ]);

@@ -120,5 +120,7 @@ export const invitationSchema = z.object({
   expiresAt: timestampField,
   /** True when the server's public address is a loopback one, so the link works on that machine alone. */
   localOnly: z.boolean(),
+  /** True when the link is also on its way by mail. */
+  mailed: z.boolean(),
 });
 export type Invitation = z.infer<typeof invitationSchema>;

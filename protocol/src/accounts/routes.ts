@@ -4,6 +4,7 @@ import { limits } from '../limits';
 import type { Route } from '../route';
 import { countryField } from './countries';
 import {
+  callerNumberSchema,
   deviceSchema,
   invitationSchema,
   meSchema,
@@ -48,6 +49,14 @@ export const newPersonSchema = z.object({
   role: roleSchema.default('member'),
 });
 export type NewPerson = z.infer<typeof newPersonSchema>;
+
+export const profileSchema = z.object({
+  displayName: nameField,
+  title: lineField(limits.nameLength)
+    .nullable()
+    .transform((title) => title || null),
+  timeZone: timeZoneField,
+});
 
 export const accountRoutes = {
   startSignIn: {
@@ -144,13 +153,8 @@ export const accountRoutes = {
     method: 'PATCH',
     path: '/me',
     summary: 'Change my profile or settings',
-    body: z
-      .object({
-        displayName: nameField,
-        theme: themeChoiceSchema,
-        timeZone: timeZoneField,
-        preferences: preferencesSchema.partial(),
-      })
+    body: profileSchema
+      .extend({ theme: themeChoiceSchema, callerNumber: callerNumberSchema, preferences: preferencesSchema.partial() })
       .partial(),
     response: meSchema,
   },
@@ -170,5 +174,10 @@ export const accountRoutes = {
     response: invitationSchema,
   },
   listDevices: { method: 'GET', path: '/devices', summary: 'My signed-in devices', response: listOf(deviceSchema) },
-  removeDevice: { method: 'DELETE', path: '/devices/:id', summary: 'Sign one of my devices out', params: idParams },
+  removeDevice: {
+    method: 'DELETE',
+    path: '/devices/:id',
+    summary: "Sign out one of my devices, or as an administrator a colleague's",
+    params: idParams,
+  },
 } as const satisfies Record<string, Route>;

@@ -47,15 +47,16 @@ const userSchema = z.object({
 
 export async function addUser(input: object): Promise<Result[]> {
   const { org, email, name, admin, number } = parseInput(userSchema, input);
-  const { id, inviteUrl } = await withFeatures(({ accounts }) =>
+  const { id, inviteUrl, mailed } = await withFeatures(({ accounts }) =>
     accounts.people.invite(org, { email, displayName: name, role: admin ? 'admin' : 'member', businessNumber: number }),
   );
-  return [{ data: { id, inviteUrl }, text: `Added ${name}, with the id ${id}\nSend them this link: ${inviteUrl}` }];
+  const advice = mailed ? 'The server mails them this link' : 'Send them this link';
+  return [{ data: { id, inviteUrl }, text: `Added ${name}, with the id ${id}\n${advice}: ${inviteUrl}` }];
 }
 
 export async function resetUser(input: object): Promise<Result[]> {
   const { email } = parseInput(z.object({ email: emailField }), input);
-  const resetUrl = await withFeatures(({ accounts }) => accounts.onboarding.resetUrl(email));
+  const { resetUrl } = await withFeatures(({ accounts }) => accounts.resets.linkFromOperator(email));
   return [{ data: { resetUrl }, text: `Send ${email} this link: ${resetUrl}` }];
 }
 

@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { parseInput } from '@bpc/protocol';
+import { emailField, parseInput } from '@bpc/protocol';
 import * as z from 'zod';
 
 const portMessage = 'Use a port number from 0 to 65535.';
@@ -11,6 +11,15 @@ const proxySchema = z.union([
   z.cidrv4(),
   z.cidrv6(),
 ]);
+
+/** `chat@example.com`, or `Acme Chat <chat@example.com>`. */
+const senderSchema = z
+  .string()
+  .transform((text) => {
+    const [, name = '', address = text] = /^"?(.*?)"? *<(.*)>$/.exec(text) ?? [];
+    return { name: name || 'Business Phone Chat', address };
+  })
+  .refine(({ address }) => emailField.safeParse(address).success, 'Use an address such as chat@example.com.');
 
 const settingsSchema = z
   .object({
@@ -39,6 +48,14 @@ const settingsSchema = z
     S3_REGION: z.string().default('us-east-1'),
     S3_ACCESS_KEY_ID: z.string().default(''),
     S3_SECRET_ACCESS_KEY: z.string().default(''),
+    SMTP_URL: z
+      .url({
+        protocol: /^smtps?$/,
+        hostname: /./,
+        error: 'Use an address such as smtps://user:password@mail.example.com.',
+      })
+      .optional(),
+    MAIL_FROM: senderSchema.optional(),
     METRICS_TOKEN: z.string().min(16, 'Use at least 16 characters.').optional(),
     OUTBOUND_ALLOW: z.string().default(''),
     APNS_KEY_FILE: z.string().optional(),
@@ -52,6 +69,10 @@ const settingsSchema = z
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   })
   .refine((settings) => !settings.TLS_CERT === !settings.TLS_KEY, 'Set both TLS_CERT and TLS_KEY, or neither.')
+  .refine(
+    (settings) => !settings.SMTP_URL || (settings.MAIL_FROM && settings.PUBLIC_URL),
+    'With SMTP_URL, set MAIL_FROM and PUBLIC_URL too.',
+  )
   .refine((settings) => !settings.REDIS_URL || settings.DATABASE_URL, 'With REDIS_URL, set DATABASE_URL too.')
   .refine(
     (settings) => !settings.S3_BUCKET || (settings.S3_ACCESS_KEY_ID && settings.S3_SECRET_ACCESS_KEY),
@@ -66,6 +87,7 @@ export type ApnsSettings = Record<'keyFile' | 'keyId' | 'teamId' | 'topic' | 'ur
 export type S3Settings = Record<'bucket' | 'region' | 'accessKeyId' | 'secretAccessKey', string> & {
   endpoint?: string;
 };
+export type MailSettings = { url: string; from: { name: string; address: string } };
 export type FcmSettings = Record<'keyFile' | 'url', string>;
 
 export interface Config {
@@ -81,6 +103,7 @@ export interface Config {
   databaseUrl?: string;
   redisUrl?: string;
   s3?: S3Settings;
+  mail?: MailSettings;
   metricsToken?: string;
   /** Private hosts that addresses from users may lead to. */
   outboundAllow: string[];
@@ -115,6 +138,7 @@ export function readConfig(environment: Record<string, string | undefined>): Con
           secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
         }
       : undefined,
+    mail: settings.SMTP_URL && settings.MAIL_FROM ? { url: settings.SMTP_URL, from: settings.MAIL_FROM } : undefined,
     metricsToken: settings.METRICS_TOKEN,
     outboundAllow: settings.OUTBOUND_ALLOW.toLowerCase()
       .split(/[\s,]+/)

@@ -9,6 +9,7 @@ import type { FileStore } from './files/fileStore';
 import { type Identity, loadIdentity } from './identity';
 import { Jobs } from './jobs';
 import { createLog, type Log } from './log';
+import { Mailer } from './mail';
 import { type CreateRateLimit, noRateLimit, rateLimitIn } from './rateLimits';
 import { type Deliver, Realtime } from './realtime/realtime';
 
@@ -21,6 +22,7 @@ export interface Platform {
   files: FileStore;
   identity: Identity;
   jobs: Jobs;
+  mail: Mailer;
   bus: Bus;
   realtime: Realtime;
   rateLimit: CreateRateLimit;
@@ -57,6 +59,8 @@ export async function openPlatform(config: Config, clock: Clock, deliver: Delive
     const files = await openFiles(config);
     const redis = await joinRedis(config, identity, clock, log);
     const bus = redis ?? onlyServer;
+    const jobs = new Jobs(database, clock, log);
+    const mail = new Mailer(config.mail, { jobs, identity, clock, log });
     return {
       config,
       clock,
@@ -65,11 +69,13 @@ export async function openPlatform(config: Config, clock: Clock, deliver: Delive
       files,
       identity,
       bus,
-      jobs: new Jobs(database, clock, log),
+      jobs,
+      mail,
       realtime: new Realtime(deliver, bus),
       rateLimit: config.rateLimits ? rateLimitIn(redis?.commands) : noRateLimit,
       async close() {
         redis?.close();
+        await mail.close();
         await database.close();
       },
     };

@@ -115,10 +115,10 @@ describe('invitations', () => {
 
 describe('a reset link', () => {
   test('changes the password and ends every session and code, without wiping the devices', async () => {
-    const { server, onboarding, accept } = await started();
+    const { server, accept } = await started();
     const ana = await join(server);
     const socket = await (await server.addDevice(ana)).connect();
-    const link = await onboarding.resetUrl(ana.email);
+    const { resetUrl: link } = await server.running.features.accounts.resets.linkFromOperator(ana.email);
     const code = await codeFor(server, { email: ana.email });
     const { refreshToken } = await accept(link, { password: 'a different password' });
 
@@ -135,8 +135,10 @@ describe('a reset link', () => {
   });
 
   test('expires after a day', async () => {
-    const { clock, server, onboarding, accept } = await started();
-    const link = await onboarding.resetUrl((await join(server)).email);
+    const { clock, server, accept } = await started();
+    const { resetUrl: link } = await server.running.features.accounts.resets.linkFromOperator(
+      (await join(server)).email,
+    );
     clock.advance(day);
     await expect(accept(link)).rejects.toMatchObject(expired);
   });

@@ -18,12 +18,13 @@ interface InvitationSheetProps {
 /** A new invitation link, to copy or to scan. */
 export function InvitationSheet({ name, invitation, onClose }: InvitationSheetProps): ReactElement {
   const { t } = useTranslation('account');
-  const { inviteUrl, expiresAt, localOnly } = invitation;
+  const { inviteUrl, expiresAt, localOnly, mailed } = invitation;
   // The sheet covers the usual notice, so the button says it too.
   const [copied, setCopied] = useState(false);
   return (
     <Sheet visible title={t('invite.linkFor', { name })} onClose={onClose}>
       {localOnly && <Notice kind="warning" title={t('invite.localOnlyTitle')} message={t('invite.localOnly')} />}
+      <Text tone="secondary">{t(mailed ? 'invite.mailed' : 'invite.notMailed')}</Text>
       <QrCode text={inviteUrl} label={t('invite.qrCode')} />
       <Text variant="small" centered selectable>
         {inviteUrl}

@@ -6,3 +6,4 @@ export const emailInput = { ...verbatim, inputMode: 'email', autoComplete: 'emai
 export const addressInput = { ...verbatim, inputMode: 'url' } as const;
 export const nameInput = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'name' } as const;
 export const newPasswordInput = { ...verbatim, secureTextEntry: true, autoComplete: 'new-password' } as const;
+export const currentPasswordInput = { ...newPasswordInput, autoComplete: 'current-password' } as const;

@@ -63,7 +63,7 @@ export function MessageSummary(props: MessageSummaryProps): ReactElement {
           aria-current={props.current}
           style={[styles.row, props.current && styles.current]}
         >
-          <Avatar name={name} size="md" />
+          <Avatar userId={personId} name={name} size="md" />
           <View style={styles.grow}>
             <View style={styles.line}>
               <Text variant="label" weight={unread ? 'bold' : 'medium'} numberOfLines={1} style={styles.grow}>

@@ -21,7 +21,7 @@ export function SenderLine({ senderId, at }: SenderLineProps): ReactElement {
   return (
     <View style={styles.line}>
       <RowButton onPress={() => showProfile(senderId)} style={styles.name}>
-        <Avatar name={name} size="sm" />
+        <Avatar userId={senderId} name={name} size="sm" />
         <Text variant="label" numberOfLines={1} style={styles.name}>
           {name}
         </Text>

@@ -33,7 +33,7 @@ export function ThreadSummary({ root, replies: { count, userIds }, onPress }: Th
     <RowButton aria-label={label} onPress={onPress}>
       <View style={styles.faces}>
         {names.map((name, index) => (
-          <Avatar key={userIds[index]} name={name} size="sm" />
+          <Avatar key={userIds[index]} userId={userIds[index]} name={name} size="sm" />
         ))}
       </View>
       <Text variant="label" tone="accent">

@@ -32,7 +32,9 @@ export function SuggestionList({ picker: { id, sign, suggestions, active, pick }
             onPress={() => pick(suggestion)}
             style={[styles.option, index === active && styles.active]}
           >
-            {typeof picture === 'string' && <Avatar name={title} kind={picture} size="sm" />}
+            {typeof picture === 'string' && (
+              <Avatar userId={picture === 'person' ? key : undefined} name={title} kind={picture} size="sm" />
+            )}
             {typeof picture === 'object' && <Text variant="heading">{picture.emoji}</Text>}
             <Text variant="label" numberOfLines={1} style={styles.title}>
               {title}

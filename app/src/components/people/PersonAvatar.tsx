@@ -11,13 +11,13 @@ interface PersonAvatarProps {
   size?: keyof Theme['size']['avatar'];
 }
 
-/** A person's initials, with their presence on the corner once it is known. */
+/** A person's avatar, with their presence on the corner once it is known. */
 export function PersonAvatar({ userId, name, size = 'lg' }: PersonAvatarProps): ReactElement {
   const styles = useStyles();
   const known = usePresence(userId);
   return (
     <View>
-      <Avatar name={name} size={size} />
+      <Avatar userId={userId} name={name} size={size} />
       {known && (
         <View style={styles.corner}>
           <PresenceDot presence={known.presence} size={size} />

@@ -19,7 +19,7 @@ interface ProfileDetailsProps {
 export function ProfileDetails({ person }: ProfileDetailsProps): ReactElement {
   const { t } = useTranslation('people');
   const styles = useStyles();
-  const { id, displayName, email, businessNumber, timeZone, role, account } = person;
+  const { id, displayName, title, email, businessNumber, timeZone, role, account } = person;
   const known = usePresence(id);
   const until = useStatusUntil(known?.status);
   const localTime = useLocalTime(timeZone);
@@ -29,6 +29,7 @@ export function ProfileDetails({ person }: ProfileDetailsProps): ReactElement {
       <View style={styles.top}>
         <PersonAvatar userId={id} name={displayName} size="xl" />
         <View style={styles.words}>
+          {title && <Text>{title}</Text>}
           {around && <Text weight="medium">{around}</Text>}
           <Text variant="small" tone="secondary">
             {t(`profile.${role}`)}

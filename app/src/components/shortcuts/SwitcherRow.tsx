@@ -33,7 +33,11 @@ export function SwitcherRow({ elementId, target, chosen, onPress }: SwitcherRowP
       onPress={onPress}
       style={[styles.row, chosen && styles.chosen]}
     >
-      {conversation ? <ConversationAvatar conversation={conversation} title={title} /> : <Avatar name={title} />}
+      {conversation ? (
+        <ConversationAvatar conversation={conversation} title={title} />
+      ) : (
+        <Avatar userId={target.id} name={title} />
+      )}
       <Text weight={count > 0 ? 'semibold' : 'regular'} numberOfLines={1} style={styles.title}>
         {title}
       </Text>

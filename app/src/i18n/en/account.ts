@@ -54,7 +54,6 @@ export const account = {
     stay: 'Stay signed in',
   },
   settings: {
-    changeName: 'Change your name',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
     organisation: 'Organisation',
@@ -66,7 +65,7 @@ export const account = {
       '{{count}} messages or changes have not reached the server. Signing out deletes them from this device.',
   },
   invite: {
-    intro: 'Each colleague gets a link of their own, which works once. You pass it on yourself: no email is sent.',
+    intro: 'Each colleague gets a link of their own, which works once.',
     name: 'Name',
     admin: 'Administrator',
     adminDetail: 'Can invite people too',
@@ -75,6 +74,8 @@ export const account = {
     renew: 'New link',
     renewFor: 'New link for {{name}}',
     linkFor: 'Link for {{name}}',
+    mailed: 'The link is on its way to them by email. You can also pass it on yourself.',
+    notMailed: 'No email is sent, so pass the link on yourself.',
     qrCode: 'QR code of the link',
     expires: 'Works once, until {{date}}.',
     copy: 'Copy link',

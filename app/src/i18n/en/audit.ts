@@ -21,6 +21,8 @@ export const audit = {
 
     'user.invited': '{{actor}} invited {{subject}}.',
     'user.reset': '{{actor}} made a password reset link for {{subject}}.',
+    'user.resetUsed': 'The password reset link for {{subject}} was used.',
+    'device.signedOut': '{{actor}} signed {{subject}} out on “{{name}}”.',
 
     'token.issued': '{{actor}} issued an access token for {{subject}}.',
   } satisfies Record<AuditAction, string>,

@@ -24,9 +24,9 @@ import { OfflineBar } from '@/views/shell/OfflineBar';
 
 const themeIcons = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' } as const;
 
-/** My name and availability, privacy, the theme, my organisation, and signing out. */
+/** My profile and availability, my account, privacy, the theme, my organisation, and signing out. */
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'admin', 'shell', 'inbox', 'notifications']);
+  const { t } = useTranslation(['account', 'admin', 'shell', 'inbox', 'notifications', 'settings']);
   const { wide } = useLayout();
   const goTo = useGoTo();
   const goBack = useGoBack();
@@ -46,13 +46,27 @@ export function SettingsScreen(): ReactElement {
       <FormScroll>
         {me && <ProfileRow user={me.user} />}
         <AvailabilitySection />
-        <Section title={t('notifications:title')}>
+        <Section title={t('settings:account')}>
           <SettingRow
             chevron
             icon="notifications-outline"
             label={t('notifications:title')}
             detail={t('notifications:summary')}
             onPress={() => goTo('Notifications')}
+          />
+          <SettingRow
+            chevron
+            icon="key-outline"
+            label={t('shell:titles.Security')}
+            detail={t('settings:security.summary')}
+            onPress={() => goTo('Security')}
+          />
+          <SettingRow
+            chevron
+            icon="phone-portrait-outline"
+            label={t('shell:titles.Devices')}
+            detail={t('settings:devices.summary')}
+            onPress={() => goTo('Devices')}
           />
         </Section>
         {me && <PrivacySection preferences={me.user.preferences} />}

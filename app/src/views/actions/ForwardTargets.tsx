@@ -42,7 +42,11 @@ export function ForwardTargets({ onPick }: ForwardTargetsProps): ReactElement {
         renderItem={({ item: { title, conversation }, item }) => (
           <ListRow
             leading={
-              conversation ? <ConversationAvatar conversation={conversation} title={title} /> : <Avatar name={title} />
+              conversation ? (
+                <ConversationAvatar conversation={conversation} title={title} />
+              ) : (
+                <Avatar userId={item.id} name={title} />
+              )
             }
             onPress={() => onPick(item)}
           >

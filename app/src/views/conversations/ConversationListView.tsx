@@ -13,6 +13,7 @@ import { useListTab } from '@/stores/listTabStore';
 import { makeStyles } from '@/theme';
 import { ActivityView } from '@/views/activity/ActivityView';
 import { PermissionBanner } from '@/views/notifications/PermissionBanner';
+import { ResetBanners } from '@/views/security/ResetBanners';
 import { SavedView } from '@/views/saved/SavedView';
 import { ListSearch } from '@/views/search/ListSearch';
 import { OfflineBar } from '@/views/shell/OfflineBar';
@@ -97,6 +98,7 @@ export function ConversationListView({ selectedId }: ConversationListViewProps):
           />
         )}
       </ListSearch>
+      <ResetBanners />
       <PermissionBanner />
       {inMenu && <RowMenu conversation={inMenu} onClose={() => setMenuId('')} />}
     </View>

@@ -11,7 +11,7 @@ interface MyAvatarButtonProps {
   size: 'md' | 'lg';
 }
 
-/** My initials and presence, which lead to Settings. */
+/** My avatar and presence, which lead to Settings. */
 export function MyAvatarButton({ size }: MyAvatarButtonProps): ReactElement {
   const { t } = useTranslation('shell');
   const styles = useStyles();

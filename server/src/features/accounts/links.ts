@@ -1,35 +1,41 @@
 import { Refusal } from '@bpc/protocol';
-import { type Clock, day, timestamp } from '../../platform/clock';
+import { type Clock, day, hour, timestamp } from '../../platform/clock';
 import type { Transaction } from '../../platform/database/database';
 import { hashSecret, newSecret } from '../../platform/secrets';
 import { insertLink, takeLinks } from './store/links';
 import type { LinkRow } from './tables';
 
+/**
+ * A link that `replaces` ends the person's earlier ones. Set-up links do not, so that a restart spoils no open form,
+ * nor do those for a forgotten password, which any stranger can ask for.
+ */
 const kinds = {
-  setup: { page: 'setup', lifeMs: 7 * day },
-  invite: { page: 'invite', lifeMs: 7 * day },
-  reset: { page: 'invite', lifeMs: day },
-};
+  setup: { purpose: 'setup', page: 'setup', lifeMs: 7 * day, replaces: false },
+  invite: { purpose: 'invite', page: 'invite', lifeMs: 7 * day, replaces: true },
+  reset: { purpose: 'reset', page: 'invite', lifeMs: day, replaces: true },
+  forgotten: { purpose: 'reset', page: 'invite', lifeMs: hour, replaces: false },
+} as const;
 
 export interface IssuedLink {
   /** To be put after the server's address. */
   path: string;
+  hash: string;
   expiresAt: string;
 }
 
-/** A person has one link at a time. Set-up links stand side by side, so that a restart spoils no open form. */
 export async function issueLink(
   tx: Transaction,
   clock: Clock,
-  purpose: LinkRow['purpose'],
+  kind: keyof typeof kinds,
   userId: string | null,
 ): Promise<IssuedLink> {
-  const { page, lifeMs } = kinds[purpose];
+  const { purpose, page, lifeMs, replaces } = kinds[kind];
   const token = newSecret();
   const expiresAt = timestamp(clock, lifeMs);
-  if (userId) await takeLinks(tx, userId);
-  await insertLink(tx, { hash: hashSecret(token), purpose, userId, expiresAt });
-  return { path: `/app/${page}/${token}`, expiresAt };
+  const hash = hashSecret(token);
+  if (replaces) await takeLinks(tx, userId);
+  await insertLink(tx, { hash, purpose, userId, expiresAt });
+  return { path: `/app/${page}/${token}`, hash, expiresAt };
 }
 
 export function linkExpired(): Refusal {

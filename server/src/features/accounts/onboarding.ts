@@ -1,18 +1,17 @@
 import type { accountRoutes, RouteAnswer, RouteRequest } from '@bpc/protocol';
 import { timestamp } from '../../platform/clock';
 import type { Platform } from '../../platform/platform';
-import { audit } from './audit';
+import { hashSecret } from '../../platform/secrets';
 import { issueLink, linkExpired, spendLink } from './links';
 import type { Organisations } from './organisations';
 import { hashPassword } from './passwords';
 import type { People } from './people';
-import { hashSecret } from '../../platform/secrets';
+import type { Resets } from './resets';
 import type { Session, Sessions } from './sessions';
 import { deleteExpiredLinks, liveLink } from './store/links';
 import { anyOrganisationExists } from './store/organisations';
-import { deleteCodesOf } from './store/signInCodes';
 import { updateUser } from './store/users';
-import type { LinkRow, UserRow } from './tables';
+import type { LinkRow } from './tables';
 
 type Routes = typeof accountRoutes;
 
@@ -23,6 +22,7 @@ export class Onboarding {
     private readonly organisations: Organisations,
     private readonly people: People,
     private readonly sessions: Sessions,
+    private readonly resets: Resets,
   ) {}
 
   /** A new set-up link, while no organisation exists. */
@@ -31,15 +31,6 @@ export class Onboarding {
     return database.write(async (tx) => {
       if (await anyOrganisationExists(tx)) return undefined;
       return config.publicUrl + (await issueLink(tx, clock, 'setup', null)).path;
-    });
-  }
-
-  resetUrl(email: string): Promise<string> {
-    const { database, clock, config } = this.platform;
-    return database.write(async (tx) => {
-      const [{ id, orgId }] = (await this.people.requireByEmail(tx, [email])) as [UserRow];
-      await audit(tx, clock, [{ orgId, actorId: null, action: 'user.reset', subjectId: id }]);
-      return config.publicUrl + (await issueLink(tx, clock, 'reset', id)).path;
     });
   }
 
@@ -71,11 +62,9 @@ export class Onboarding {
     const passwordHash = await hashPassword(password);
     return this.platform.database.write(async (tx) => {
       await spendLink(tx, link);
-      if (link.purpose === 'reset') {
-        await deleteCodesOf(tx, userId);
-        await this.sessions.expireAll(tx, userId);
-      }
-      return this.sessions.openIn(tx, await this.people.change(tx, userId, { passwordHash, displayName }), device);
+      const user = await this.people.change(tx, userId, { passwordHash, displayName });
+      if (link.purpose === 'reset') await this.resets.finish(tx, user, link.hash);
+      return this.sessions.openIn(tx, user, device);
     });
   }
 

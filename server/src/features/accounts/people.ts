@@ -1,12 +1,4 @@
-import {
-  type Invitation,
-  type Me,
-  type NewPerson,
-  type PeopleList,
-  type Preferences,
-  Refusal,
-  type User,
-} from '@bpc/protocol';
+import { type Invitation, type Me, type NewPerson, type PeopleList, type Preferences, Refusal } from '@bpc/protocol';
 import { v7 as uuid } from 'uuid';
 import type { Caller } from '../../platform/caller';
 import { timestamp } from '../../platform/clock';
@@ -16,14 +8,13 @@ import { channels } from '../../platform/realtime/realtime';
 import { notFound } from '../../platform/refusals';
 import { Signal } from '../../platform/signal';
 import { audit } from './audit';
-import { isLocalOnly, issueLink } from './links';
+import { issueInvitation } from './invitations';
 import { claimNumber } from './store/numbers';
 import { requireOrganisation } from './store/organisations';
 import {
   activateUsers,
   countUsersAmong,
   insertUser,
-  lockUser,
   requireUser,
   stampUsers,
   updateUser,
@@ -35,16 +26,9 @@ import type { UserRow } from './tables';
 import { toMe, toPerson, toPreferences } from './views';
 
 type Newcomer = NewPerson & { businessNumber?: string };
-type ProfileChanges = Partial<
-  Pick<User, 'displayName' | 'title' | 'photoId' | 'theme' | 'timeZone' | 'callerNumber'>
-> & {
-  preferences?: Partial<Preferences>;
-};
 
 /** Each announcement goes to every colleague, so a larger batch waits for the apps' next fetch of the list. */
 const maxAnnouncements = 100;
-
-const seenByColleagues = ['displayName', 'title', 'photoId', 'timeZone'] as const;
 
 export interface Removal {
   userId: string;
@@ -150,19 +134,6 @@ export class People {
     return user;
   }
 
-  updateProfile(userId: string, changes: ProfileChanges): Promise<Me> {
-    const { database, realtime } = this.platform;
-    return database.write(async (tx) => {
-      const stored = JSON.parse((await lockUser(tx, userId)).preferences) as Partial<Preferences>;
-      const preferences = JSON.stringify({ ...stored, ...changes.preferences });
-      const user = await updateUser(tx, userId, { ...changes, preferences });
-      const me = toMe(user, await requireOrganisation(tx, user.orgId));
-      tx.afterCommit(() => realtime.emit(channels.user(userId), 'me:updated', me));
-      if (seenByColleagues.some((field) => changes[field] !== undefined)) await this.announce(tx, [user]);
-      return me;
-    });
-  }
-
   async change(tx: Transaction, userId: string, changes: Partial<UserRow>): Promise<UserRow> {
     const user = await updateUser(tx, userId, changes);
     await this.announce(tx, [user]);
@@ -191,8 +162,7 @@ export class People {
 
   private async inviteIn(tx: Transaction, user: UserRow, actorId: string | null, origin: string): Promise<Invitation> {
     const { clock } = this.platform;
-    const { path, expiresAt } = await issueLink(tx, clock, 'invite', user.id);
     await audit(tx, clock, [{ orgId: user.orgId, actorId, action: 'user.invited', subjectId: user.id }]);
-    return { id: user.id, inviteUrl: origin + path, expiresAt, localOnly: isLocalOnly(origin) };
+    return issueInvitation(tx, this.platform, user, actorId, origin);
   }
 }

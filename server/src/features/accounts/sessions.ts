@@ -1,12 +1,4 @@
-import {
-  type Device,
-  type DevicePlatform,
-  entitlementsOf,
-  hasActivePlan,
-  type NewDevice,
-  Refusal,
-  type Route,
-} from '@bpc/protocol';
+import { type DevicePlatform, entitlementsOf, hasActivePlan, type NewDevice, Refusal, type Route } from '@bpc/protocol';
 import { v7 as uuid } from 'uuid';
 import type { Caller } from '../../platform/caller';
 import { day, minute, second, timestamp } from '../../platform/clock';
@@ -14,7 +6,7 @@ import { insertRows } from '../../platform/database/bulk';
 import type { Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
-import { noPlan, notFound } from '../../platform/refusals';
+import { noPlan } from '../../platform/refusals';
 import { Signal } from '../../platform/signal';
 import { audit } from './audit';
 import type { People } from './people';
@@ -27,10 +19,11 @@ import {
   idleDeviceIds,
   liveDevicesOf,
   markSeen,
+  type OwnedDevice,
   sessionStateReader,
 } from './store/devices';
 import { requireUser } from './store/users';
-import type { DeviceRow, SessionEnd, UserRow } from './tables';
+import type { SessionEnd, UserRow } from './tables';
 import { AccessTokens, type RefreshClaims, RefreshTokens } from './tokens';
 
 /** A session ends once its device has been away this long. */
@@ -42,8 +35,6 @@ export interface Session {
   refreshToken: string;
   platform: DevicePlatform;
 }
-
-type OwnedDevice = DeviceRow & { orgId: string };
 
 function sessionEnded(how?: SessionEnd | null): Refusal {
   return how === 'revoked'
@@ -134,25 +125,9 @@ export class Sessions {
     if (found) await this.platform.database.write((tx) => this.end(tx, [found.device.id], 'revoked'));
   }
 
-  async listDevices(caller: Caller): Promise<Device[]> {
-    const { database, clock } = this.platform;
-    const devices = await liveDevicesOf(database, caller.userId, timestamp(clock, -sessionIdleMs));
-    return devices.map(({ id, userId, platform, name, lastSeenAt }) => {
-      return { id, userId, platform, name, lastSeenAt, current: id === caller.deviceId };
-    });
-  }
-
-  removeDevice(caller: Caller, deviceId: string): Promise<void> {
-    return this.platform.database.write(async (tx) => {
-      const devices = await liveDevicesOf(tx, caller.userId);
-      if (!devices.some(({ id }) => id === deviceId)) throw notFound('device');
-      await this.end(tx, [deviceId], 'revoked');
-    });
-  }
-
   /** The apps keep their unsent work for when the person signs in again. */
-  async expireAll(tx: Transaction, userId: string): Promise<void> {
-    const deviceIds = (await liveDevicesOf(tx, userId)).map(({ id }) => id);
+  async expireAll(tx: Transaction, userId: string, exceptDeviceId?: string): Promise<void> {
+    const deviceIds = (await liveDevicesOf(tx, userId)).map(({ id }) => id).filter((id) => id !== exceptDeviceId);
     await this.end(tx, deviceIds, 'expired');
   }
 
@@ -162,6 +137,17 @@ export class Sessions {
     return database.write(async (tx) => {
       await this.end(tx, await idleDeviceIds(tx, timestamp(clock, -sessionIdleMs)), 'expired');
       await deleteExpiredDevices(tx);
+    });
+  }
+
+  async end(tx: Transaction, deviceIds: string[], how: SessionEnd): Promise<void> {
+    const { realtime } = this.platform;
+    await endDevices(tx, deviceIds, how);
+    await this.ended.emit(tx, deviceIds);
+    tx.afterCommit(() => {
+      const sockets = deviceIds.map(channels.device);
+      if (how === 'revoked') realtime.emit(sockets, 'session:revoked', null);
+      realtime.disconnect(sockets);
     });
   }
 
@@ -195,16 +181,5 @@ export class Sessions {
     const claims = this.refreshTokens.read(refreshToken);
     const device = claims && (await deviceByRefreshHash(this.platform.database, hashSecret(claims.secret)));
     return device && { ...claims, device };
-  }
-
-  private async end(tx: Transaction, deviceIds: string[], how: SessionEnd): Promise<void> {
-    const { realtime } = this.platform;
-    await endDevices(tx, deviceIds, how);
-    await this.ended.emit(tx, deviceIds);
-    tx.afterCommit(() => {
-      const sockets = deviceIds.map(channels.device);
-      if (how === 'revoked') realtime.emit(sockets, 'session:revoked', null);
-      realtime.disconnect(sockets);
-    });
   }
 }

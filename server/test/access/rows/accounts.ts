@@ -49,6 +49,6 @@ export const rows: Row[] = [
   {
     route: routes.removeDevice,
     input: ({ spareDevice }) => ({ params: { id: spareDevice.deviceId } }),
-    verdicts: membersOnly,
+    verdicts: { ...membersOnly, administrator: 'entitled' },
   },
 ];

@@ -8,6 +8,7 @@ import { type Session, sessionIdleMs } from '../sessions';
 import { cookieOptions, refreshCookie } from './cookies';
 import { serveOrganisation } from './organisationRoutes';
 import { linkOriginFor, originOf } from './origin';
+import { serveSettings } from './settingsRoutes';
 import { signInPageUrl } from './signInFlow';
 import { serveSignInPage } from './signInRoutes';
 
@@ -45,11 +46,9 @@ export async function serveAccounts(accounts: Accounts, platform: Platform, api:
   api.on(routes.acceptLink, async ({ body, reply }) => handOver(reply, await onboarding.accept(body)));
 
   api.on(routes.getMe, ({ caller }) => people.me(caller.userId));
-  api.on(routes.updateMe, ({ caller, body }) => people.updateProfile(caller.userId, body));
   api.on(routes.listPeople, ({ caller, query }) => people.list(caller.orgId, query.after));
   api.on(routes.invitePerson, ({ caller, body, request }) =>
     people.inviteOrRenew(caller, body, linkOriginFor(request, config)),
   );
-  api.on(routes.listDevices, async ({ caller }) => ({ items: await sessions.listDevices(caller), more: false }));
-  api.on(routes.removeDevice, ({ caller, params }) => sessions.removeDevice(caller, params.id));
+  serveSettings(accounts, platform, api);
 }

@@ -17,18 +17,26 @@ export function sessionStateReader({ sql }: Handle): (deviceId: string) => Promi
   return async (deviceId) => (await sql.executeQuery<SessionState>({ ...query, parameters: [deviceId] })).rows[0];
 }
 
-export function deviceByRefreshHash(
+export type OwnedDevice = DeviceRow & { orgId: string };
+
+function deviceBy(
   { sql }: Handle,
-  refreshHash: string,
-): Promise<(DeviceRow & { orgId: string }) | undefined> {
+  column: 'refreshHash' | 'devices.id',
+  value: string,
+): Promise<OwnedDevice | undefined> {
   return sql
     .selectFrom('devices')
     .innerJoin('users', 'users.id', 'devices.userId')
     .selectAll('devices')
     .select('orgId')
-    .where('refreshHash', '=', refreshHash)
+    .where(column, '=', value)
     .executeTakeFirst();
 }
+
+export const deviceByRefreshHash = (db: Handle, hash: string): Promise<OwnedDevice | undefined> =>
+  deviceBy(db, 'refreshHash', hash);
+
+export const deviceById = (db: Handle, id: string): Promise<OwnedDevice | undefined> => deviceBy(db, 'devices.id', id);
 
 export function liveDevicesOf({ sql }: Handle, userId: string, seenSince = ''): Promise<DeviceRow[]> {
   return sql

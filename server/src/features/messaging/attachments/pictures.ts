@@ -1,7 +1,8 @@
 import { open, readFile, rename } from 'node:fs/promises';
 import { Refusal } from '@bpc/protocol';
 import readExif from 'exif-reader';
-import type { Metadata, Sharp } from 'sharp';
+import type { Metadata } from 'sharp';
+import { loadImage, pictureTypes } from '../../../platform/files/images';
 
 export interface Picture {
   width: number;
@@ -9,18 +10,7 @@ export interface Picture {
   thumbnailPath: string;
 }
 
-/** SVG is not among them: it is a document, and is never drawn. */
-const pictureTypes = /^image\/(jpeg|png|apng|gif|webp|avif|heic|heif)/;
-/** Decoding more would take too much memory. A larger picture is shared as a plain file. */
-const maxPixels = 110_000_000;
 const thumbnailSide = 960;
-
-async function load(path: string, limitInputPixels: number | false = maxPixels): Promise<Sharp> {
-  // Loaded on first use, since commands and most starts never need it.
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  return sharp(path, { limitInputPixels, failOn: 'truncated', autoOrient: true });
-}
 
 function mayHoldPosition({ exif, xmp, comments = [] }: Metadata): boolean {
   if (xmp?.includes('GPS') || comments.some(({ keyword }) => keyword.startsWith('Raw profile'))) return true;
@@ -55,7 +45,7 @@ async function removePosition(path: string, metadata: Metadata): Promise<void> {
   const { format, compression } = metadata;
   const options = { png: {}, heif: { quality: 80, compression, effort: 2 } }[format as string] ?? { quality: 92 };
   try {
-    await (await load(path)).keepIccProfile().toFormat(format, options).toFile(rewritten);
+    await (await loadImage(path)).keepIccProfile().toFormat(format, options).toFile(rewritten);
   } catch {
     return blankMetadata(path, metadata);
   }
@@ -65,11 +55,11 @@ async function removePosition(path: string, metadata: Metadata): Promise<void> {
 /** Removes a photo's GPS position, and makes a thumbnail if it can be decoded. Any other file is left as it is. */
 export async function preparePicture(path: string, mime: string): Promise<Picture | undefined> {
   if (!pictureTypes.test(mime)) return undefined;
-  const metadata = await (await load(path, false)).metadata().catch(() => undefined);
+  const metadata = await (await loadImage(path, false)).metadata().catch(() => undefined);
   if (!metadata) return undefined;
   if (mayHoldPosition(metadata)) await removePosition(path, metadata);
   const thumbnailPath = `${path}.thumbnail`;
-  return (await load(path))
+  return (await loadImage(path))
     .resize(thumbnailSide, thumbnailSide, { fit: 'inside', withoutEnlargement: true })
     .webp()
     .toFile(thumbnailPath)

@@ -4,7 +4,7 @@ import { stat } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { type Attachment, limits, Refusal } from '@bpc/protocol';
+import type { Attachment } from '@bpc/protocol';
 import { fileTypeFromFile } from 'file-type';
 import { lookup as mimeByName } from 'mime-types';
 import { timestamp } from '../../../platform/clock';
@@ -17,9 +17,6 @@ import { insertAttachment, toAttachment } from './store';
 import { removeVideoPosition } from './videos';
 
 const maxNameLength = 200;
-
-export const tooLarge = (): Refusal =>
-  new Refusal('too_large', `A file can be at most ${limits.fileBytes / 2 ** 20} MB.`);
 
 /** Without folders, control characters, or the direction marks that can disguise an extension. */
 function cleanName(given: string): string {

@@ -9,6 +9,7 @@ import { createSearchTables } from './0006-search';
 import { createPushTables } from './0007-push';
 import { addProfilesAndNumbers } from './0008-people';
 import { addPlanColumns } from './0009-plans';
+import { createResetTables } from './0012-resets';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -21,6 +22,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0007-push': createPushTables,
   '0008-people': addProfilesAndNumbers,
   '0009-plans': addPlanColumns,
+  '0012-resets': createResetTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {

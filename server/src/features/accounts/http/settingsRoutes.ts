@@ -1,0 +1,32 @@
+import { limits, routes } from '@bpc/protocol';
+import type { Api } from '../../../platform/http/api';
+import { withFilePart } from '../../../platform/http/filePart';
+import { sendBytes } from '../../../platform/http/sendBytes';
+import type { Platform } from '../../../platform/platform';
+import type { Accounts } from '../accounts';
+import { linkOriginFor } from './origin';
+
+/** A person's profile, password and devices, and what an administrator may do about the last two. */
+export function serveSettings({ profiles, photos, resets, devices }: Accounts, { config }: Platform, api: Api): void {
+  api.on(routes.updateMe, ({ caller, body }) => profiles.update(caller.userId, body));
+  api.on(routes.listTimeZones, async () => ({ items: Intl.supportedValuesOf('timeZone'), more: false }));
+  api.on(routes.setPhoto, ({ caller, request, reply }) =>
+    withFilePart(request, reply, limits.photoBytes, (bytes) => photos.receive(caller.userId, bytes)),
+  );
+  api.on(routes.removePhoto, ({ caller }) => photos.replace(caller.userId, null));
+  api.on(routes.getPhoto, async ({ caller, params, request, reply }) => {
+    const bytes = await sendBytes(request, reply, await photos.open(caller.orgId, params.id, params.photoId), false);
+    void reply.header('cache-control', 'private, max-age=31536000, immutable');
+    return bytes;
+  });
+
+  api.on(routes.getSecurity, ({ caller }) => resets.securityOf(caller.userId));
+  api.on(routes.changePassword, ({ caller, body }) => resets.change(caller, body));
+  api.on(routes.createResetLink, ({ caller, params, request }) =>
+    resets.linkFromAdministrator(caller, params.id, linkOriginFor(request, config)),
+  );
+
+  api.on(routes.listDevices, ({ caller }) => devices.list(caller, caller.userId));
+  api.on(routes.listPersonDevices, ({ caller, params }) => devices.list(caller, params.id));
+  api.on(routes.removeDevice, ({ caller, params }) => devices.signOut(caller, params.id));
+}

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { CompactEncrypt, compactDecrypt } from 'jose';
+import type { Transporter } from 'nodemailer';
+import { type Clock, second, timestamp } from './clock';
+import type { MailSettings } from './config';
+import type { Transaction } from './database/database';
+import type { Identity } from './identity';
+import type { JobKind, Jobs } from './jobs';
+import type { Log } from './log';
+
+/** Plain text only, so that nothing which people typed can become markup. */
+export interface Mail {
+  to: { name: string; address: string };
+  subject: string;
+  text: string;
+  /** An iCalendar object, which mail programs show as an invitation. */
+  icalEvent?: { method: 'REQUEST' | 'CANCEL'; content: string };
+}
+
+interface Queued {
+  id: string;
+  /** Encrypted, since a mail may hold a link that opens an account. */
+  mail: string;
+}
+
+/** A large batch goes out at this pace, so that other jobs do not wait behind it. */
+const bulkGapMs = 250;
+const bulkAtOnce = 10;
+
+async function connect({ url }: MailSettings): Promise<Transporter> {
+  const { createTransport } = await import('nodemailer');
+  const { password, hostname } = new URL(url);
+  return createTransport({
+    url,
+    pool: true,
+    maxConnections: 3,
+    // The password never crosses a network in the clear.
+    requireTLS: Boolean(password) && !['localhost', '127.0.0.1', '[::1]'].includes(hostname),
+    // Within a job's lease, after which the mail would be sent a second time.
+    connectionTimeout: 10 * second,
+    greetingTimeout: 10 * second,
+    socketTimeout: 30 * second,
+  });
+}
+
+/** Mail through the operator's SMTP server, as jobs that outlast a restart and are tried again. */
+export class Mailer {
+  private readonly job: JobKind<Queued>;
+  private readonly key: Uint8Array;
+  private transport?: Promise<Transporter>;
+  private bulkEndsAt = 0;
+
+  constructor(
+    private readonly settings: MailSettings | undefined,
+    private readonly parts: { jobs: Jobs; identity: Identity; clock: Clock; log: Log },
+  ) {
+    this.key = parts.identity.keyFor('queued mail');
+    this.job = parts.jobs.define('mail', (queued: Queued) => this.deliver(queued));
+  }
+
+  get enabled(): boolean {
+    return this.settings !== undefined;
+  }
+
+  /** Sends a mail if `tx` commits. Returns false, having done nothing, while mail is not set up. */
+  async send(tx: Transaction, mail: Mail, { bulk = false } = {}): Promise<boolean> {
+    if (!this.enabled) return false;
+    const encrypted = await new CompactEncrypt(Buffer.from(JSON.stringify(mail)))
+      .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+      .encrypt(this.key);
+    await this.job.schedule(tx, { id: randomUUID(), mail: encrypted }, { at: bulk ? this.nextBulkTurn() : undefined });
+    return true;
+  }
+
+  async close(): Promise<void> {
+    (await this.transport)?.close();
+  }
+
+  private nextBulkTurn(): string | undefined {
+    const { clock } = this.parts;
+    const now = clock.now().getTime();
+    this.bulkEndsAt = Math.max(this.bulkEndsAt, now) + bulkGapMs;
+    const waitMs = this.bulkEndsAt - now - bulkAtOnce * bulkGapMs;
+    return waitMs > 0 ? timestamp(clock, waitMs) : undefined;
+  }
+
+  private async deliver(queued: Queued): Promise<void> {
+    const { settings } = this;
+    if (!settings) throw new Error('A mail is waiting, but this server has no SMTP_URL.');
+    const mail = JSON.parse(Buffer.from((await compactDecrypt(queued.mail, this.key)).plaintext).toString()) as Mail;
+    const transport = await (this.transport ??= connect(settings));
+    try {
+      await transport.sendMail({
+        ...mail,
+        from: settings.from,
+        // The same at each try, so that a mailbox can drop a repeat.
+        messageId: `<${queued.id}@${settings.from.address.split('@').at(-1)}>`,
+        headers: { 'Auto-Submitted': 'auto-generated' },
+      });
+    } catch (err) {
+      const { command, responseCode = 0 } = err as { command?: string; responseCode?: number };
+      // Only an unknown recipient is final. A wrong setting may yet be put right.
+      if (command !== 'RCPT TO' || responseCode < 500) throw err;
+      this.parts.log.warn({ err }, 'the mail server refused a recipient');
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import { routes } from '@bpc/protocol';
+import { everyone, membersOnly, ownDataOnly, type Row } from '../table';
+
+const administratorsOnly = { ...membersOnly, administrator: 'entitled' } as const;
+const nobodySucceeds = { verdicts: everyone('refused'), ownerIsRefused: true };
+
+// The photo's tests try strangers with a real one.
+export const rows: Row[] = [
+  { route: routes.listTimeZones, verdicts: ownDataOnly },
+  { route: routes.setPhoto, ...nobodySucceeds },
+  { route: routes.removePhoto, verdicts: { ...ownDataOnly, colleague: 'entitled', administrator: 'entitled' } },
+  // A shared file is no photo, though both lie in one store.
+  {
+    route: routes.getPhoto,
+    input: ({ owner, file }) => ({ params: { id: owner.id, photoId: file.id } }),
+    ...nobodySucceeds,
+  },
+  { route: routes.getSecurity, verdicts: ownDataOnly },
+  {
+    route: routes.changePassword,
+    input: () => ({ body: { currentPassword: 'a guessed password', newPassword: 'a password of mine' } }),
+    ...nobodySucceeds,
+  },
+  {
+    route: routes.createResetLink,
+    input: ({ member }) => ({ params: { id: member.id } }),
+    verdicts: administratorsOnly,
+  },
+  {
+    route: routes.listPersonDevices,
+    input: ({ member }) => ({ params: { id: member.id } }),
+    verdicts: administratorsOnly,
+  },
+];
