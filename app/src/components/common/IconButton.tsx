@@ -14,7 +14,7 @@ interface IconButtonProps {
 
 /** An icon in a round touch target. */
 export function IconButton({ icon, label, tone, size = 'lg', ...rest }: IconButtonProps): ReactElement {
-  const styles = useStyles();
+  const styles = useIconButtonStyles();
   return (
     <Touchable aria-label={label} style={styles.target} {...rest}>
       <Icon name={icon} size={size} tone={tone} />
@@ -22,7 +22,7 @@ export function IconButton({ icon, label, tone, size = 'lg', ...rest }: IconButt
   );
 }
 
-const useStyles = makeStyles(({ size, radius }) => ({
+export const useIconButtonStyles = makeStyles(({ size, radius }) => ({
   target: {
     width: size.touch,
     height: size.touch,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Download } from '@/hooks/files/useDownload';
-import { makeStyles } from '@/theme';
+import { useIconButtonStyles } from '../common/IconButton';
 import { DownloadMark } from './DownloadMark';
 import { FileButton } from './FileButton';
 
@@ -13,20 +13,10 @@ interface DownloadButtonProps {
 /** Downloads a file whose own press does something else. */
 export function DownloadButton({ name, download: { start, busy } }: DownloadButtonProps): ReactElement {
   const { t } = useTranslation('files');
-  const { target } = useStyles();
+  const { target } = useIconButtonStyles();
   return (
     <FileButton feedback="tint" aria-label={t('download', { name })} aria-busy={busy} onPress={start} style={target}>
       <DownloadMark busy={busy} />
     </FileButton>
   );
 }
-
-const useStyles = makeStyles(({ size, radius }) => ({
-  target: {
-    width: size.touch,
-    height: size.touch,
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-}));

@@ -115,10 +115,8 @@ export class Alerts {
     const { conversations } = this.engine;
     const causes = this.waiting.splice(0);
     // A first message can come before its conversation does.
-    const unknownIds = new Set(
-      causes.map(({ message }) => message.conversationId).filter((id) => !conversations.get(id)),
-    );
-    if (unknownIds.size > 0) await conversations.refresh().catch(() => {});
+    if (causes.some(({ message }) => !conversations.get(message.conversationId)))
+      await conversations.refresh().catch(() => {});
 
     const chosen = new Map<string, Alert>();
     for (const alert of causes.flatMap((cause) => this.toAlert(cause) ?? [])) {

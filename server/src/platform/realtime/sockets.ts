@@ -55,7 +55,7 @@ export class Sockets {
     this.on('auth:renew', async ({ token }, connection) => {
       connection.renew(await authenticate(token));
       // If word of a removal was lost between servers, the socket hears no more after this.
-      await this.resubscribe(connection);
+      await this.resubscribe(connection, () => this.subscriptionsOf(connection.caller));
     });
   }
 
@@ -87,12 +87,14 @@ export class Sockets {
     return (await Promise.all(this.subscribers.map((list) => list(caller)))).flat();
   }
 
-  private async resubscribe(connection: Connection): Promise<void> {
-    const before = connection
-      .channels()
-      .filter((channel) => this.prefixes.some((prefix) => channel.startsWith(prefix)));
-    const current = new Set(await this.subscriptionsOf(connection.caller));
-    connection.leave(before.filter((channel) => !current.has(channel)));
+  /** Brings a socket's channels into line with what `look` finds. */
+  private async resubscribe(connection: Connection, look: () => Promise<string[]>): Promise<void> {
+    const isSubscription = (channel: string): boolean => this.prefixes.some((prefix) => channel.startsWith(prefix));
+    const before = new Set(connection.channels().filter(isSubscription));
+    const current = new Set(await look());
+    connection.leave([...before].filter((channel) => !current.has(channel)));
+    // Only what is new: joining the rest again would undo a removal that came during the look.
+    connection.join([...current].filter((channel) => !before.has(channel)));
   }
 
   private async admit(socket: Socket): Promise<Admission> {
@@ -114,15 +116,8 @@ export class Sockets {
     });
     for (const greet of this.greeters) greet(connection);
     // Until this moment the socket could not hear of a removal or a sign-out, so look once more.
-    this.admit(socket).then(
-      (current) => {
-        const kept = new Set(current.subscriptions);
-        connection.leave(subscriptions.filter((channel) => !kept.has(channel)));
-        // Only what is new: joining the rest again would undo a removal that came during this look.
-        const joined = new Set(subscriptions);
-        connection.join(current.subscriptions.filter((channel) => !joined.has(channel)));
-        connection.emit('ready', { epoch: this.platform.identity.epoch });
-      },
+    this.resubscribe(connection, async () => (await this.admit(socket)).subscriptions).then(
+      () => connection.emit('ready', { epoch: this.platform.identity.epoch }),
       // It comes back, and hears the reason then.
       () => socket.conn.close(),
     );
