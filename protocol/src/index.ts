@@ -9,6 +9,7 @@ export * from './errors';
 export * from './events';
 export * from './fields';
 export * from './limits';
+export * from './media/recording';
 export * from './messaging/attachment';
 export * from './messaging/conversation';
 export * from './messaging/conversationRoutes';

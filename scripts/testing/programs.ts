@@ -36,6 +36,16 @@ export const redis: Program = {
   find: () => findExecutable(['redis-server']),
 };
 
+export const ffmpeg: Program = { title: 'ffmpeg', debianPackages: ['ffmpeg'], find: () => findExecutable(['ffmpeg']) };
+
+export const flite: Program = { title: 'Flite', debianPackages: ['flite'], find: () => findExecutable(['flite']) };
+
+export const pocketsphinx: Program = {
+  title: 'PocketSphinx',
+  debianPackages: ['pocketsphinx', 'pocketsphinx-en-us'],
+  find: () => findExecutable(['pocketsphinx_continuous']),
+};
+
 const condaFolder = (name: string): string => join(root, 'node_modules/.cache/conda', name);
 
 export const seaweedFs: Program = {

@@ -1,6 +1,6 @@
 import type { JSONReport, JSONReportSuite } from '@playwright/test/reporter';
 import { appDir, root, tool } from '../commands';
-import { chromium, postgres, type Program, redis, seaweedFs } from './programs';
+import { chromium, ffmpeg, flite, pocketsphinx, postgres, type Program, redis, seaweedFs } from './programs';
 
 export interface Counts {
   passed: number;
@@ -56,6 +56,7 @@ export const suites: Record<string, Suite> = {
   sqlite: vitestProject('sqlite'),
   postgres: { ...vitestProject('postgres'), needs: [postgres] },
   sync: vitestProject('sync'),
+  media: { ...vitestProject('media'), needs: [ffmpeg, flite, pocketsphinx] },
   faults: { ...vitestProject('faults'), drill: true, usesBuild: true },
   cluster: { ...vitestProject('cluster'), drill: true, usesBuild: true, needs: [postgres, redis, seaweedFs] },
   native: {

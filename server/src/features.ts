@@ -3,6 +3,7 @@ import { createMessaging, type Messaging, serveMessaging } from './features/mess
 import { createNotifications, type Notifications, serveNotifications } from './features/notifications';
 import { createPersonal, type Personal, servePersonal } from './features/personal';
 import { createPresence, type PresenceFeature, servePresence } from './features/presence';
+import { Recordings } from './features/recordings';
 import { Search, serveSearch } from './features/search';
 import type { Api } from './platform/http/api';
 import type { Platform } from './platform/platform';
@@ -13,6 +14,7 @@ export interface Features {
   messaging: Messaging;
   personal: Personal;
   presence: PresenceFeature;
+  recordings: Recordings;
   search: Search;
   notifications: Notifications;
 }
@@ -23,9 +25,11 @@ export function createFeatures(platform: Platform): Features {
   const messaging = createMessaging(platform, accounts);
   const personal = createPersonal(platform, accounts, messaging);
   const presence = createPresence(platform, accounts, messaging);
+  const recordings = new Recordings(platform, messaging);
   const core = { accounts, messaging, personal, presence };
   return {
     ...core,
+    recordings,
     search: new Search(platform, accounts, messaging),
     notifications: createNotifications(platform, core),
   };

@@ -57,6 +57,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
     const stopWatching = dropStalledClients(io, clock);
     const stopHousekeeping = keepHouse(clock, platform.log, [
       () => sweepScratch(config.dataDir),
+      () => features.recordings.sweep(),
       () => features.accounts.sessions.sweep(),
       () => features.accounts.onboarding.sweep(),
       () => features.accounts.resets.sweep(),
@@ -68,7 +69,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
       askToReconnect(io);
       await fastify.close();
       io.engine.close();
-      await Promise.all([platform.jobs.stop(), stopHousekeeping()]);
+      await Promise.all([platform.jobs.stop(), stopHousekeeping(), features.recordings.close()]);
       features.notifications.targets.gateways.close();
       await platform.close();
     };

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { emailField, parseInput } from '@bpc/protocol';
 import * as z from 'zod';
+import { type RecorderSettings, recorderSettings, toRecorderSettings } from './recorderSettings';
 
 const portMessage = 'Use a port number from 0 to 65535.';
 
@@ -65,6 +66,7 @@ const settingsSchema = z
     APNS_URL: z.url().default('https://api.push.apple.com'),
     FCM_KEY_FILE: z.string().optional(),
     FCM_URL: z.url().default('https://fcm.googleapis.com'),
+    ...recorderSettings.shape,
     RATE_LIMITS: z.enum(['on', 'off'], 'Use on or off.').default('on'),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   })
@@ -109,6 +111,7 @@ export interface Config {
   outboundAllow: string[];
   apns?: ApnsSettings;
   fcm?: FcmSettings;
+  recorder: RecorderSettings;
   rateLimits: boolean;
   logLevel: string;
 }
@@ -153,6 +156,7 @@ export function readConfig(environment: Record<string, string | undefined>): Con
         }
       : undefined,
     fcm: settings.FCM_KEY_FILE ? { keyFile: settings.FCM_KEY_FILE, url: settings.FCM_URL } : undefined,
+    recorder: toRecorderSettings(settings),
     rateLimits: settings.RATE_LIMITS === 'on',
     logLevel: settings.LOG_LEVEL,
   };

@@ -34,6 +34,7 @@ const maxAttempts = 12;
 /** Durable work, claimed by one server at a time. A crash can repeat a job, so handlers are idempotent. */
 export class Jobs {
   private readonly handlers = new Map<string, (payload: never) => Promise<void>>();
+  private readonly longKinds = new Set<string>();
   private readonly running = new Set<Promise<void>>();
   private claiming: Promise<number> = Promise.resolve(0);
   private cancelPoll?: () => void;
@@ -44,8 +45,10 @@ export class Jobs {
     private readonly log: Log,
   ) {}
 
-  define<Payload>(kind: string, handler: (payload: Payload) => Promise<void>): JobKind<Payload> {
+  /** A `long` job may take more than a minute, so its lease is renewed while it runs. */
+  define<Payload>(kind: string, handler: (payload: Payload) => Promise<void>, { long = false } = {}): JobKind<Payload> {
     this.handlers.set(kind, handler);
+    if (long) this.longKinds.add(kind);
     return {
       schedule: async (tx, payload, { at, key = randomUUID() } = {}) => {
         const job = { payload: JSON.stringify(payload), runAt: at ?? timestamp(this.clock), attempts: 0, claim: null };
@@ -137,19 +140,36 @@ export class Jobs {
     return claimed.length;
   }
 
-  private async run({ id, kind, payload, attempts, claim }: JobRow): Promise<void> {
+  private async postpone({ id, claim }: JobRow, delayMs: number): Promise<void> {
+    const runAt = timestamp(this.clock, delayMs);
+    await this.database.sql
+      .updateTable('jobs')
+      .set({ runAt })
+      .where('id', '=', id)
+      .where('claim', '=', claim)
+      .execute();
+  }
+
+  private async holdLease(job: JobRow, work: Promise<void>): Promise<void> {
+    const renew = (): void => {
+      cancel = this.clock.after(leaseMs / 3, renew);
+      this.postpone(job, leaseMs).catch((err: unknown) => this.log.warn({ err }, 'could not renew a lease'));
+    };
+    let cancel = this.clock.after(leaseMs / 3, renew);
+    await work.finally(() => cancel());
+  }
+
+  private async run(job: JobRow): Promise<void> {
+    const { id, kind, payload, attempts, claim } = job;
     const { sql } = this.database;
     try {
       const handler = this.handlers.get(kind);
       if (!handler) throw new Error('This server has no handler for the job.');
-      await handler(JSON.parse(payload) as never);
+      const work = handler(JSON.parse(payload) as never);
+      await (this.longKinds.has(kind) ? this.holdLease(job, work) : work);
     } catch (err) {
       this.log.warn({ err, kind, attempts }, 'job failed');
-      if (attempts < maxAttempts) {
-        const runAt = timestamp(this.clock, Math.min(hour, 2 ** attempts * second));
-        await sql.updateTable('jobs').set({ runAt }).where('id', '=', id).where('claim', '=', claim).execute();
-        return;
-      }
+      if (attempts < maxAttempts) return this.postpone(job, Math.min(hour, 2 ** attempts * second));
     }
     await sql.deleteFrom('jobs').where('id', '=', id).where('claim', '=', claim).execute();
   }

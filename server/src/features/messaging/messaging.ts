@@ -2,6 +2,7 @@ import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
 import { Downloads } from './attachments/downloads';
 import { Holds } from './attachments/holds';
+import { KeptFiles } from './attachments/keptFiles';
 import { Uploads } from './attachments/uploads';
 import { Listing } from './conversations/listing';
 import { Members } from './conversations/members';
@@ -27,6 +28,7 @@ export interface Messaging {
   lookups: typeof lookups;
   reading: Reading;
   holds: Holds;
+  keptFiles: KeptFiles;
   uploads: Uploads;
   downloads: Downloads;
 }
@@ -40,6 +42,7 @@ export function createMessaging(platform: Platform, accounts: Accounts): Messagi
   const holds = new Holds(platform, signals);
   return {
     holds,
+    keptFiles: new KeptFiles(platform.files, holds),
     uploads: new Uploads(platform, holds),
     downloads: new Downloads(platform, accounts),
     signals,

@@ -63,17 +63,18 @@ export class Downloads {
     });
   }
 
-  /** Until a message holds it, a file is its owner's alone. */
+  /** Until a message holds it, a file is its owner's alone. One that is kept for them stays theirs after that too. */
   private requireReadable(userId: string, id: string): Promise<AttachmentRow> {
     return this.platform.database.snapshot(async (db) => {
       const attachment = await findAttachment(db, id);
-      const holders = (await findHolders(db, id)).filter((holder) => holder !== nowhere);
+      const holders = await findHolders(db, id);
       const isMember = await checkMembers(
         db,
         holders.map((conversationId) => [conversationId, userId]),
       );
+      const isKeptForOwner = holders.length === 0 || holders.includes(nowhere);
       const allowed =
-        holders.length > 0 ? holders.some((holder) => isMember(holder, userId)) : attachment?.ownerId === userId;
+        (isKeptForOwner && attachment?.ownerId === userId) || holders.some((holder) => isMember(holder, userId));
       if (!attachment || !allowed) throw notFound('file');
       return attachment;
     });

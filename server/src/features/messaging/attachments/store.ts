@@ -3,7 +3,7 @@ import { among } from '../../../platform/database/bulk';
 import { type Handle, locking, type Transaction } from '../../../platform/database/database';
 import type { AttachmentRow } from '../tables';
 
-/** The conversation of a hold whose message is not sent yet. */
+/** The conversation of a hold whose message is not sent yet, or that is no message's. */
 export const nowhere = '';
 
 export function toSharedFile({ id, fileName, mime, sizeBytes, width, height }: AttachmentRow): SharedFile {
@@ -20,6 +20,22 @@ export async function insertAttachment({ sql }: Transaction, row: AttachmentRow)
 
 export function findAttachment({ sql }: Handle, id: string): Promise<AttachmentRow | undefined> {
   return sql.selectFrom('attachments').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function findAttachments(db: Handle, ids: string[]): Promise<AttachmentRow[]> {
+  return db.sql
+    .selectFrom('attachments')
+    .selectAll()
+    .where(among(db, 'id', ids))
+    .execute();
+}
+
+export async function setOwner(tx: Transaction, ids: string[], ownerId: string): Promise<void> {
+  await tx.sql
+    .updateTable('attachments')
+    .set({ ownerId })
+    .where(among(tx, 'id', ids))
+    .execute();
 }
 
 /** Locked, so that a file cannot be swept while a message is taking hold of it. */

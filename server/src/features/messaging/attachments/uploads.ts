@@ -50,34 +50,39 @@ export class Uploads {
   }
 
   async receive(ownerId: string, givenName: string, bytes: Readable): Promise<Attachment> {
-    const { config, database, clock, files } = this.platform;
     await this.limit.use(ownerId);
-    return withScratch(config.dataDir, async (folder) => {
+    return withScratch(this.platform.config.dataDir, async (folder) => {
       const path = join(folder, 'file');
       await pipeline(bytes, createWriteStream(path, { mode: 0o600 }));
-      const fileName = cleanName(givenName);
-      const mime = await detectMime(path, fileName);
-      await removeVideoPosition(path, mime);
-      const picture = await preparePicture(path, mime);
-      const row = {
-        id: randomUUID(),
-        ownerId,
-        fileName,
-        mime,
-        sizeBytes: (await stat(path)).size,
-        width: picture?.width ?? null,
-        height: picture?.height ?? null,
-        createdAt: timestamp(clock),
-        keepUntil: '',
-      };
-      // The record and its sweep come first, so that no crash can leave bytes that nothing knows of.
-      await database.write(async (tx) => {
-        await insertAttachment(tx, row);
-        await this.holds.keepNew(tx, row.id);
-      });
-      await files.put(row.id, path);
-      if (picture) await files.put(thumbnailKey(row.id), picture.thumbnailPath);
-      return toAttachment(row);
+      return this.take(ownerId, givenName, path);
     });
+  }
+
+  /** Takes over a file in a scratch folder. Like an upload, it goes after a day unless something holds it. */
+  async take(ownerId: string, givenName: string, path: string): Promise<Attachment> {
+    const { database, clock, files } = this.platform;
+    const fileName = cleanName(givenName);
+    const mime = await detectMime(path, fileName);
+    await removeVideoPosition(path, mime);
+    const picture = await preparePicture(path, mime);
+    const row = {
+      id: randomUUID(),
+      ownerId,
+      fileName,
+      mime,
+      sizeBytes: (await stat(path)).size,
+      width: picture?.width ?? null,
+      height: picture?.height ?? null,
+      createdAt: timestamp(clock),
+      keepUntil: '',
+    };
+    // The record and its sweep come first, so that no crash can leave bytes that nothing knows of.
+    await database.write(async (tx) => {
+      await insertAttachment(tx, row);
+      await this.holds.keepNew(tx, row.id);
+    });
+    await files.put(row.id, path);
+    if (picture) await files.put(thumbnailKey(row.id), picture.thumbnailPath);
+    return toAttachment(row);
   }
 }

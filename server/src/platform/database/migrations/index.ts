@@ -10,6 +10,7 @@ import { createPushTables } from './0007-push';
 import { addProfilesAndNumbers } from './0008-people';
 import { addPlanColumns } from './0009-plans';
 import { createResetTables } from './0012-resets';
+import { createRecordingTables } from './0013-recordings';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -23,6 +24,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0008-people': addProfilesAndNumbers,
   '0009-plans': addPlanColumns,
   '0012-resets': createResetTables,
+  '0013-recordings': createRecordingTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {

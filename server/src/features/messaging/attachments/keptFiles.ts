@@ -1,0 +1,41 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import type { Attachment } from '@bpc/protocol';
+import type { Handle, Transaction } from '../../../platform/database/database';
+import type { FileStore } from '../../../platform/files/fileStore';
+import type { Holds } from './holds';
+import { findAttachments, setKeep, setOwner, toAttachment } from './store';
+
+/**
+ * Files that another feature's record holds, as a recording holds its sound. Each comes from `Uploads`, and stays
+ * until its holder drops it. Its owner can always fetch it, and others only through a message. No method checks access.
+ */
+export class KeptFiles {
+  constructor(
+    private readonly files: FileStore,
+    private readonly holds: Holds,
+  ) {}
+
+  /** `holderId` is the id of the record. */
+  async keep(tx: Transaction, holderId: string, ids: string[]): Promise<void> {
+    await this.holds.reserve(tx, holderId, ids);
+  }
+
+  /** Deletes the files, kept yet or not, unless a message or another record holds them. */
+  async drop(tx: Transaction, holderId: string, ids: string[]): Promise<void> {
+    await setKeep(tx, ids, '');
+    await this.holds.letGo(tx, holderId, ids);
+  }
+
+  handOver(tx: Transaction, ids: string[], ownerId: string): Promise<void> {
+    return setOwner(tx, ids, ownerId);
+  }
+
+  async describe(db: Handle, ids: string[]): Promise<Map<string, Attachment>> {
+    return new Map((await findAttachments(db, ids)).map((row) => [row.id, toAttachment(row)]));
+  }
+
+  async copyTo(id: string, localPath: string): Promise<void> {
+    await pipeline(await this.files.read(id), createWriteStream(localPath, { mode: 0o600 }));
+  }
+}

@@ -1,0 +1,117 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Transaction } from '../../../platform/database/database';
+import { withScratch } from '../../../platform/files/scratch';
+import type { Platform } from '../../../platform/platform';
+import { Signal } from '../../../platform/signal';
+import { Turns } from '../../../platform/turns';
+import { writeOgg } from '../sound/containers';
+import { fillGaps, holdsSound, placePackets } from '../sound/timeline';
+import { deleteTracks, findRecordings, findTracks, lockRecordings } from '../store';
+import type { RecordingRow, Span } from '../tables';
+import type { TrackFiles } from '../tracks';
+import { readPacketLog } from './packetLog';
+import type { Capture, Receivers } from './receivers';
+
+const endedTopic = 'recordings-ended';
+
+/** Moves the tracks of ended recordings from this server's disk to the file store, where any server can mix them. */
+export class Collector {
+  /** Emitted, with the recording's id, when the last of its tracks has been collected. */
+  readonly completed = new Signal<string>();
+  private readonly turns = new Turns();
+  private readonly underWay = new Set<Promise<void>>();
+  private isClosed = false;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly receivers: Receivers,
+    private readonly trackFiles: TrackFiles,
+  ) {
+    platform.bus.subscribe<string[]>(endedTopic, (ids) => this.stopHere(ids));
+    platform.bus.onDoubt(() => this.detach(() => this.collectAll()));
+  }
+
+  /** After the commit, every server stops these recordings and collects its part of them. */
+  stopEverywhere(tx: Transaction, ids: string[]): void {
+    tx.afterCommit(() => {
+      this.platform.bus.publish(endedTopic, ids);
+      this.stopHere(ids);
+    });
+  }
+
+  /** Finds what a crash left, or what lost news left running. */
+  async collectAll(): Promise<void> {
+    const ids = new Set((await this.receivers.captures()).map(({ recordingId }) => recordingId));
+    for (const id of ids) await this.collect(id).catch((err: unknown) => this.report(err));
+  }
+
+  collect(id: string): Promise<void> {
+    return this.turns.take(id, async () => {
+      const [recording] = await findRecordings(this.platform.database, [id]);
+      // Servers may share the folder, so a running recording's files may be another's.
+      if (recording?.state === 'recording') return;
+      await this.receivers.close(id);
+      for (const capture of await this.receivers.captures()) {
+        if (capture.recordingId !== id) continue;
+        if (recording) await this.store(recording, capture);
+        await rm(capture.path, { force: true });
+      }
+    });
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await Promise.all(this.underWay);
+  }
+
+  private stopHere(ids: string[]): void {
+    for (const id of ids) void this.receivers.close(id);
+    const ended = new Set(ids);
+    this.detach(async () => {
+      const here = (await this.receivers.captures()).filter(({ recordingId }) => ended.has(recordingId));
+      for (const id of new Set(here.map(({ recordingId }) => recordingId))) await this.collect(id);
+    });
+  }
+
+  private detach(work: () => Promise<void>): void {
+    if (this.isClosed) return;
+    const run: Promise<void> = work()
+      .catch((err: unknown) => this.report(err))
+      .finally(() => this.underWay.delete(run));
+    this.underWay.add(run);
+  }
+
+  private report(err: unknown): void {
+    this.platform.log.warn({ err }, 'could not collect a track');
+  }
+
+  private async store(recording: RecordingRow, { trackId, path }: Capture): Promise<void> {
+    const sound = await this.upload(recording, path);
+    await this.platform.database.write(async (tx) => {
+      const [current] = await lockRecordings(tx, [recording.id]);
+      const awaited = (await findTracks(tx, [recording.id])).filter(({ fileId }) => !fileId);
+      const track = awaited.find(({ id }) => id === trackId);
+      if (!current || !track) return sound && this.trackFiles.discard(tx, recording.id, sound.fileId);
+      await deleteTracks(tx, [trackId]);
+      if (sound) await this.trackFiles.add(tx, current, { ...track, ...sound });
+      if (awaited.length === 1 || current.state !== 'processing') await this.completed.emit(tx, recording.id);
+    });
+  }
+
+  private async upload(recording: RecordingRow, logPath: string): Promise<(Span & { fileId: string }) | undefined> {
+    const arrivals = await readPacketLog(logPath).catch((error: NodeJS.ErrnoException) => {
+      // Another server with the same folder has collected it.
+      if (error.code === 'ENOENT') return [];
+      throw error;
+    });
+    const packets = placePackets(arrivals);
+    if (!holdsSound(packets)) return undefined;
+    return withScratch(this.platform.config.dataDir, async (folder) => {
+      const path = join(folder, 'track');
+      const durationMs = await writeOgg(fillGaps(packets), path);
+      const startMs = Math.round(packets[0]?.atMs ?? 0);
+      return { startMs, durationMs, fileId: await this.trackFiles.upload(recording, path, 'ogg') };
+    });
+  }
+}

@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Refusal } from '@bpc/protocol';
+import { second } from '../../../platform/clock';
+import type { Handle } from '../../../platform/database/database';
+import type { Platform } from '../../../platform/platform';
+import { Turns } from '../../../platform/turns';
+import { findRecordings, findTracks, insertTrack, lockRecordings } from '../store';
+import type { RecordingRow } from '../tables';
+import { PacketLog } from './packetLog';
+import { openPeer, type Peer } from './peer';
+import { findReach } from './reach';
+
+/** A track's packets on this server's disk. */
+export interface Capture {
+  recordingId: string;
+  trackId: string;
+  path: string;
+}
+
+const maxTracks = 100;
+const maxTracksPerLink = 20;
+const replacedTopic = 'tracks-replaced';
+
+/** This server's peers, and the folder that they write to. */
+export class Receivers {
+  /** By track. Each stays here until its file is whole. */
+  private readonly live = new Map<string, { recordingId: string; close: () => Promise<void> }>();
+  private readonly turns = new Turns();
+  private readonly folder: string;
+
+  constructor(private readonly platform: Platform) {
+    this.folder = join(platform.config.dataDir, 'recordings');
+    platform.bus.subscribe<string[]>(replacedTopic, (trackIds) => void this.closeTracks(trackIds));
+  }
+
+  async answer(recordingId: string, linkId: string, offerSdp: string): Promise<string> {
+    const { database, bus } = this.platform;
+    const [recording] = await findRecordings(database, [recordingId]);
+    await this.requireRoom(database, recording, linkId);
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    const peer = await this.open(offerSdp);
+    const trackId = randomUUID();
+    const path = join(this.folder, `${trackId}.${encodeURIComponent(recordingId)}`);
+    try {
+      // The peer and its file come before the row, so that an ending at any moment finds them or refuses the row.
+      this.record(peer, recording as RecordingRow, trackId, path);
+      await database.write(async (tx) => {
+        const replaced = await this.requireRoom(tx, (await lockRecordings(tx, [recordingId]))[0], linkId);
+        await insertTrack(tx, { id: trackId, recordingId, linkId, fileId: null, startMs: 0, durationMs: 0 });
+        tx.afterCommit(() => {
+          if (replaced.length > 0) bus.publish(replacedTopic, replaced);
+          return this.closeTracks(replaced);
+        });
+      });
+      return peer.answerSdp;
+    } catch (error) {
+      await Promise.all([peer.close(), this.closeTracks([trackId])]);
+      await rm(path, { force: true });
+      throw error;
+    }
+  }
+
+  /** Stops taking sound for one recording, or for all. */
+  close(recordingId?: string): Promise<void> {
+    const chosen = [...this.live].filter(([, each]) => !recordingId || each.recordingId === recordingId);
+    return this.closeTracks(chosen.map(([trackId]) => trackId));
+  }
+
+  async captures(): Promise<Capture[]> {
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    return (await readdir(this.folder)).flatMap((name) => {
+      const [, trackId, encoded] = /^([\da-f-]{36})\.(.+)$/.exec(name) ?? [];
+      return trackId && encoded
+        ? { trackId, recordingId: decodeURIComponent(encoded), path: join(this.folder, name) }
+        : [];
+    });
+  }
+
+  /** Refuses one more track where none fits, and otherwise gives the link's earlier ones. */
+  private async requireRoom(db: Handle, recording: RecordingRow | undefined, linkId: string): Promise<string[]> {
+    if (recording?.state !== 'recording' || Date.parse(recording.endsAt) <= this.platform.clock.now().getTime())
+      throw new Refusal('conflict', 'This recording has ended.');
+    const tracks = await findTracks(db, [recording.id]);
+    const earlier = tracks.filter((track) => track.linkId === linkId);
+    if (tracks.length >= maxTracks || earlier.length >= maxTracksPerLink)
+      throw new Refusal('limit_reached', 'This recording has reconnected too often to take more sound.');
+    return earlier.map(({ id }) => id);
+  }
+
+  /** One at a time, since two peers that look for a free port at once would choose the same. */
+  private async open(offerSdp: string): Promise<Peer> {
+    const { config, clock } = this.platform;
+    const reach = await findReach(config);
+    return new Promise((resolve, reject) => {
+      void this.turns.take('port', () => openPeer(offerSdp, reach, config.recorder.ports, clock).then(resolve, reject));
+    });
+  }
+
+  private record(peer: Peer, recording: RecordingRow, trackId: string, path: string): void {
+    const { clock, log } = this.platform;
+    const [startMs, endMs] = [Date.parse(recording.startedAt), Date.parse(recording.endsAt)];
+    const file = new PacketLog(path, (endMs - startMs) / second, log);
+    peer.onAudio = ({ header: { timestamp, ssrc }, payload }) =>
+      file.append({ arrivedMs: clock.now().getTime() - startMs, timestamp, ssrc, payload });
+    let closing: Promise<void> | undefined;
+    const shut = async (): Promise<void> => {
+      cancelLimit();
+      await Promise.allSettled([file.close(), peer.close()]);
+      this.live.delete(trackId);
+    };
+    const close = (): Promise<void> => (closing ??= shut());
+    // This holds even if no word of the ending reaches this server.
+    const cancelLimit = clock.after(endMs - clock.now().getTime(), () => void close());
+    this.live.set(trackId, { recordingId: recording.id, close });
+  }
+
+  private async closeTracks(trackIds: string[]): Promise<void> {
+    await Promise.all(trackIds.map(async (trackId) => this.live.get(trackId)?.close()));
+  }
+}

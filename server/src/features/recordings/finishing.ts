@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import type { Recording } from '@bpc/protocol';
+import { day, minute, timestamp } from '../../platform/clock';
+import type { Transaction } from '../../platform/database/database';
+import { withScratch } from '../../platform/files/scratch';
+import type { JobKind } from '../../platform/jobs';
+import type { Platform } from '../../platform/platform';
+import { Signal } from '../../platform/signal';
+import type { Collector } from './capture/collector';
+import { isMissingProgram, type Programs } from './sound/programs';
+import { findTracks, lockRecordings, updateRecordings } from './store';
+import type { RecordingRow, TrackRow } from './tables';
+import { spanOf, storedAmong, type StoredTrack, type TrackFiles } from './tracks';
+
+export interface RecordingChange {
+  id: string;
+  ownerId: string;
+  state: Recording['state'];
+}
+
+/** How long a mix waits for a track whose server is down. A later one is still mixed in. */
+const patienceMs = 5 * minute;
+const maxTranscriptLength = 20_000;
+
+const idsOf = (tracks: TrackRow[]): string => tracks.map(({ id }) => id).join();
+
+/** Makes one file of an ended recording's tracks, and then its transcript. */
+export class Finishing {
+  readonly changed = new Signal<RecordingChange>();
+  private readonly mixJob: JobKind<string>;
+  private readonly transcriptJob: JobKind<string>;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly collector: Collector,
+    private readonly trackFiles: TrackFiles,
+    private readonly programs: Programs,
+  ) {
+    const { jobs } = platform;
+    this.mixJob = jobs.define('recording-mix', (id: string) => this.mix(id), { long: true });
+    this.transcriptJob = jobs.define('recording-transcript', (id: string) => this.transcribe(id), { long: true });
+    collector.completed.listen((tx, id) => this.start(tx, id));
+  }
+
+  start(tx: Transaction, id: string, at?: string): Promise<void> {
+    return this.mixJob.schedule(tx, id, { key: id, at });
+  }
+
+  async announce(tx: Transaction, { id, ownerId, state, transcribe }: RecordingRow): Promise<void> {
+    if (state === 'ready' && transcribe) await this.transcriptJob.schedule(tx, id, { key: id });
+    await this.changed.emit(tx, { id, ownerId, state });
+  }
+
+  private async mix(id: string): Promise<void> {
+    const { database } = this.platform;
+    await this.collector.collect(id);
+    const due = await database.write((tx) => this.takeIfDue(tx, id));
+    if (!due) return;
+    const fileId = await this.mixFile(due.recording, due.tracks);
+    await database.write(async (tx) => {
+      const [recording] = await lockRecordings(tx, [id]);
+      const tracks = storedAmong(await findTracks(tx, [id]));
+      if (!recording || idsOf(tracks) !== idsOf(due.tracks)) {
+        if (fileId) await this.trackFiles.discard(tx, id, fileId);
+        return recording && this.start(tx, id);
+      }
+      if (fileId) {
+        await this.trackFiles.remove(tx, tracks);
+        await this.trackFiles.add(tx, recording, { id: randomUUID(), linkId: null, fileId, ...spanOf(tracks) });
+      }
+      const state = tracks.length > 0 ? 'ready' : 'empty';
+      if (state === recording.state && !fileId) return;
+      await updateRecordings(tx, [id], { state });
+      await this.announce(tx, { ...recording, state });
+    });
+  }
+
+  /** While tracks are still awaited, it puts the job off instead. The last of them brings it forward again. */
+  private async takeIfDue(
+    tx: Transaction,
+    id: string,
+  ): Promise<{ recording: RecordingRow; tracks: StoredTrack[] } | undefined> {
+    const [recording] = await lockRecordings(tx, [id]);
+    if (!recording) return undefined;
+    const all = await findTracks(tx, [id]);
+    const tracks = storedAmong(all);
+    const waitedMs = this.platform.clock.now().getTime() - Date.parse(recording.endsAt);
+    // With nothing else to offer, it waits far longer before it calls the recording empty.
+    if (tracks.length === all.length || waitedMs >= (tracks.length > 0 ? patienceMs : day))
+      return { recording, tracks };
+    await this.start(tx, id, timestamp(this.platform.clock, minute));
+    return undefined;
+  }
+
+  /** Undefined when the tracks stay as they are. */
+  private async mixFile(recording: RecordingRow, tracks: StoredTrack[]): Promise<string | undefined> {
+    if (tracks.every(({ linkId }) => linkId === null)) return undefined;
+    return withScratch(this.platform.config.dataDir, async (folder) => {
+      const sources = await this.trackFiles.fetch(tracks, folder);
+      const path = join(folder, 'mix');
+      try {
+        await this.programs.mixToM4a(sources, path);
+      } catch (error) {
+        return this.goWithout('a mix', error);
+      }
+      return this.trackFiles.upload(recording, path, 'm4a');
+    });
+  }
+
+  private async transcribe(id: string): Promise<void> {
+    const { database, config } = this.platform;
+    const tracks = storedAmong(await findTracks(database, [id]));
+    if (tracks.length === 0) return;
+    const printed = await withScratch(config.dataDir, async (folder) =>
+      this.programs
+        .transcribe(await this.trackFiles.fetch(tracks, folder), join(folder, 'speech.wav'))
+        .catch((error: unknown) => this.goWithout('a transcript', error)),
+    );
+    const transcript = printed
+      ?.replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim()
+      .slice(0, maxTranscriptLength);
+    if (!transcript) return;
+    await database.write(async (tx) => {
+      const [recording] = await lockRecordings(tx, [id]);
+      if (!recording || recording.transcript === transcript) return;
+      await updateRecordings(tx, [id], { transcript });
+      await this.changed.emit(tx, { id, ownerId: recording.ownerId, state: recording.state });
+    });
+  }
+
+  /** A program's failure loses no sound. One that a shutdown cut short runs again. */
+  private goWithout(what: 'a mix' | 'a transcript', err: unknown): undefined {
+    if (this.programs.isStopped) throw err;
+    if (what === 'a transcript' || !isMissingProgram(err)) this.platform.log.warn({ err }, `could not make ${what}`);
+    return undefined;
+  }
+}

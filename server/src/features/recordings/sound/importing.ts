@@ -1,0 +1,42 @@
+import { chmod, copyFile, stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { limits, Refusal } from '@bpc/protocol';
+import { fileTypeFromFile } from 'file-type';
+import { hour, second } from '../../../platform/clock';
+import { measureSound } from './containers';
+import { isMissingProgram, type Programs } from './programs';
+
+const maxDurationMs = hour;
+
+/** Copies a sound file into a scratch folder: as M4A, or without ffmpeg as it is. */
+export async function importSound(
+  givenPath: string,
+  folder: string,
+  programs: Programs,
+): Promise<{ path: string; extension: string; durationMs: number }> {
+  const name = basename(givenPath);
+  const unreadable = (): Refusal => new Refusal('invalid', `The file "${name}" does not exist, or cannot be read.`);
+  const notSound = (): Refusal => new Refusal('invalid', `"${name}" is not an audio file. Use WAV, MP3, M4A or Ogg.`);
+  const facts = await stat(givenPath).catch(() => undefined);
+  if (!facts?.isFile()) throw unreadable();
+  if (facts.size > limits.fileBytes)
+    throw new Refusal('too_large', `An audio file can be at most ${limits.fileBytes / 2 ** 20} MB.`);
+  const [copy, converted] = [join(folder, 'given'), join(folder, 'converted')];
+  await copyFile(givenPath, copy).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EACCES' ? unreadable() : error;
+  });
+  await chmod(copy, 0o600);
+  const path = await programs.mixToM4a([{ path: copy, delayMs: 0 }], converted, maxDurationMs / second + 1).then(
+    () => converted,
+    (error: unknown) => {
+      if (isMissingProgram(error)) return copy;
+      throw programs.isStopped ? error : notSound();
+    },
+  );
+  const durationMs = await measureSound(path);
+  const extension = (await fileTypeFromFile(path))?.ext;
+  if (durationMs <= 0 || !extension) throw notSound();
+  if (durationMs > maxDurationMs + second / 2)
+    throw new Refusal('too_large', 'An audio file can be at most an hour long.');
+  return { path, extension, durationMs };
+}
