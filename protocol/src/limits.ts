@@ -2,6 +2,7 @@
 export const limits = {
   nameLength: 80,
   descriptionLength: 500,
+  passkeys: 20,
   passwordMinLength: 10,
   passwordMaxLength: 256,
   /** Code points, with a mention counting as one. */

@@ -1,8 +1,10 @@
 import { auditRoutes } from './accounts/audit';
 import { organisationRoutes } from './accounts/organisation';
+import { passkeyRoutes } from './accounts/passkeys';
 import { profileRoutes } from './accounts/profile';
 import { accountRoutes } from './accounts/routes';
 import { securityRoutes } from './accounts/security';
+import { ssoRoutes } from './accounts/singleSignOn';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
 import { conversationRoutes } from './messaging/conversationRoutes';
 import { messageRoutes } from './messaging/messageRoutes';
@@ -20,6 +22,8 @@ export const routes = {
   ...attachmentRoutes,
   ...organisationRoutes,
   ...auditRoutes,
+  ...ssoRoutes,
+  ...passkeyRoutes,
   ...searchRoutes,
   ...pushRoutes,
   ...personalRoutes,

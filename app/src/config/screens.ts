@@ -21,6 +21,7 @@ export type AccountParams = {
   Notifications: undefined;
   InvitePeople: undefined;
   Admin: undefined;
+  SignInSettings: undefined;
 };
 
 type SingleScreenTabs = Record<'Calls' | 'Meetings' | 'Texts' | 'Tasks', undefined>;
@@ -67,6 +68,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Notifications: 'Account',
   InvitePeople: 'Account',
   Admin: 'Account',
+  SignInSettings: 'Account',
 };
 
 /** The tabs in the bar, in order. */

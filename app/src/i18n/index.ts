@@ -17,6 +17,7 @@ import { rooms } from './en/rooms';
 import { search } from './en/search';
 import { settings } from './en/settings';
 import { shell } from './en/shell';
+import { signIn } from './en/signIn';
 import { threads } from './en/threads';
 
 const en = {
@@ -29,6 +30,7 @@ const en = {
   composer,
   account,
   shell,
+  signIn,
   conversations,
   chat,
   files,

@@ -12,6 +12,7 @@ const InvitePeopleScreen = onDemand('InvitePeopleScreen');
 const ProfileScreen = onDemand('ProfileScreen');
 const SecurityScreen = onDemand('SecurityScreen');
 const DevicesScreen = onDemand('DevicesScreen');
+const SignInSettingsScreen = onDemand('SignInSettingsScreen');
 const SettingsScreen = onDemand('SettingsScreen');
 
 /** Settings and the screens under it. */
@@ -25,6 +26,7 @@ export function AccountStack(): ReactElement {
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
       <Stack.Screen name="Admin" component={AdminScreen} />
+      <Stack.Screen name="SignInSettings" component={SignInSettingsScreen} />
     </Stack.Navigator>
   );
 }

@@ -42,6 +42,7 @@ const config: LinkingOptions<RootParams>['config'] = {
             Notifications: 'settings/notifications',
             InvitePeople: 'settings/invite',
             Admin: 'admin',
+            SignInSettings: 'admin/sign-in',
           },
         },
       },

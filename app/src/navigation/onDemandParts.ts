@@ -5,6 +5,7 @@ export { SetUpScreen } from '@/screens/account/SetUpScreen';
 export { SignedInScreen } from '@/screens/account/SignedInScreen';
 export { SignInScreen } from '@/screens/account/SignInScreen';
 export { AdminScreen } from '@/screens/admin/AdminScreen';
+export { SignInSettingsScreen } from '@/screens/admin/SignInSettingsScreen';
 export { DirectoryScreen } from '@/screens/conversations/DirectoryScreen';
 export { NewConversationScreen } from '@/screens/conversations/NewConversationScreen';
 export { NewRoomScreen } from '@/screens/conversations/NewRoomScreen';

@@ -21,6 +21,12 @@ export async function signIn(serverUrl: string, email: string): Promise<void> {
   if (grant) await redeem(serverUrl, grant);
 }
 
+/** For a link that leads to single sign-on, and so must not be opened again afterwards. */
+export function signInFromLink(serverUrl: string, email: string): Promise<void> {
+  useDestination.setState({ path: undefined });
+  return signIn(serverUrl, email);
+}
+
 /** Finishes a browser's sign-in. False when this tab did not start it. */
 export async function resumeSignIn(serverUrl: string, answer: { code?: string; state?: string }): Promise<boolean> {
   const kept = handOff.resume(answer.state);

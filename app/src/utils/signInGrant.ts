@@ -1,3 +1,5 @@
+import type { NewCredential } from '@bpc/protocol';
+
 /** What `/auth/start` needs to tie a sign-in to this device. */
 export interface Challenge {
   redirectUri: string;
@@ -16,4 +18,16 @@ export interface HandOff {
   open(addressFor: (challenge: Challenge) => Promise<string>, destination?: string): Promise<Grant | undefined>;
   /** After coming back from that page: what was kept for this `state`. It answers once. */
   resume(state: string | undefined): { codeVerifier: string; destination?: string } | undefined;
+}
+
+/** The server's side of making a passkey: either its page, or its two steps. */
+interface PasskeyErrand {
+  url: string;
+  start: () => Promise<unknown>;
+  finish: (credential: NewCredential) => Promise<void>;
+}
+
+export interface PasskeyMaker {
+  supported: boolean;
+  make(errand: PasskeyErrand): Promise<'done' | 'duplicate' | 'declined'>;
 }

@@ -13,6 +13,10 @@ export const auditActionSchema = z.enum([
   'subscription.lapsed',
   'integration.allowed',
   'integration.forbidden',
+  'sso.saved',
+  'sso.required',
+  'sso.optional',
+  'sso.removed',
   'webPush.on',
   'webPush.off',
 

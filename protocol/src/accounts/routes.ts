@@ -111,6 +111,8 @@ export const accountRoutes = {
         email: z.string(),
         displayName: z.string(),
         organisationName: z.string(),
+        /** The link sets no password: its holder goes through single sign-on. */
+        ssoOnly: z.boolean(),
       }),
     ]),
   },

@@ -20,7 +20,11 @@ const passwordResetSchema = z.object({
 });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 
-const securitySchema = z.object({ hasPassword: z.boolean(), resets: z.array(passwordResetSchema) });
+const securitySchema = z.object({
+  hasPassword: z.boolean(),
+  ssoOnly: z.boolean(),
+  resets: z.array(passwordResetSchema),
+});
 export type AccountSecurity = z.infer<typeof securitySchema>;
 
 const resetLinkSchema = invitationSchema.pick({ expiresAt: true, localOnly: true }).extend({ resetUrl: z.string() });

@@ -76,6 +76,7 @@ describe('invitations', () => {
     expect(await socket.next('user:updated')).toMatchObject({ id, account: 'invited', timeZone: null });
     expect(await describeLink(inviteUrl)).toEqual({
       purpose: 'invite',
+      ssoOnly: false,
       email: 'ben@example.com',
       displayName: 'Ben',
       organisationName: 'Acme',

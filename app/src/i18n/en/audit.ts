@@ -16,6 +16,10 @@ export const audit = {
     'subscription.lapsed': 'The subscription was cancelled, because a payment stayed overdue.',
     'integration.allowed': '{{actor}} allowed the integration “{{name}}”.',
     'integration.forbidden': '{{actor}} stopped allowing the integration “{{name}}”.',
+    'sso.saved': '{{actor}} set up single sign-on with {{name}}.',
+    'sso.required': '{{actor}} made single sign-on the only way in.',
+    'sso.optional': '{{actor}} allowed passwords and passkeys again.',
+    'sso.removed': '{{actor}} removed single sign-on with {{name}}.',
     'webPush.on': '{{actor}} switched Web Push on.',
     'webPush.off': '{{actor}} switched Web Push off.',
 

@@ -20,6 +20,8 @@ export const settings = {
     changeDetail: 'Also signs out your other devices',
     current: 'Current password',
     changed: 'Password changed',
+    ssoOnly: 'Single sign-on',
+    ssoOnlyDetail: 'It is your organisation’s only way in, so passwords and passkeys do not work.',
     none: 'You have no password',
     noneDetail: 'You sign in another way.',
   },

@@ -23,6 +23,7 @@ export const shell = {
     Notifications: 'Notifications',
     InvitePeople: 'Invite people',
     Admin: 'Admin',
+    SignInSettings: 'Sign-in',
     SignIn: 'Sign in',
     SignedIn: 'Signing in',
     SetUp: 'Set up',

@@ -6,6 +6,7 @@ import { useSession } from '@/stores/sessionStore';
 import { serverOrigin } from '@/utils/serverAddress';
 import { AcceptLinkForm } from '@/views/account/AcceptLinkForm';
 import { LinkGate } from '@/views/account/LinkGate';
+import { SsoLinkView } from '@/views/account/SsoLinkView';
 import { SwitchAccountView } from '@/views/account/SwitchAccountView';
 
 /** An invitation or a password reset. A link that opens the phone app names its server. */
@@ -14,10 +15,14 @@ export function InvitationScreen({ route: { params } }: ScreenProps<'Invitation'
   const session = useSession();
   const { token } = params;
   const serverUrl = servingOrigin ?? serverOrigin(params.server ?? '') ?? session.serverUrl;
-  const Form = session.phase === 'signedIn' ? SwitchAccountView : AcceptLinkForm;
   return (
     <LinkGate serverUrl={serverUrl} token={token} advice={t('link.expiredInvitation')}>
-      {(link) => link.purpose !== 'setup' && <Form serverUrl={serverUrl} token={token} link={link} />}
+      {(link) => {
+        if (link.purpose === 'setup') return false;
+        const Entry = link.ssoOnly ? SsoLinkView : AcceptLinkForm;
+        const Form = session.phase === 'signedIn' ? SwitchAccountView : Entry;
+        return <Form serverUrl={serverUrl} token={token} link={link} />;
+      }}
     </LinkGate>
   );
 }

@@ -4,6 +4,7 @@ import { FormScroll } from '@/components/common/FormScroll';
 import { Header } from '@/components/common/Header';
 import { Page } from '@/components/common/Page';
 import { useGoBack } from '@/hooks/shell/useGoBack';
+import { PasskeysSection } from '@/views/security/PasskeysSection';
 import { PasswordSection } from '@/views/security/PasswordSection';
 import { ResetsSection } from '@/views/security/ResetsSection';
 import { OfflineBar } from '@/views/shell/OfflineBar';
@@ -17,6 +18,7 @@ export function SecurityScreen(): ReactElement {
       <OfflineBar />
       <FormScroll>
         <PasswordSection />
+        <PasskeysSection />
         <ResetsSection />
       </FormScroll>
     </Page>

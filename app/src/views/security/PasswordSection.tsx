@@ -26,7 +26,7 @@ export function PasswordSection(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'password' });
   const api = useApi();
   const email = useMe()?.user.email ?? '';
-  const hasPassword = useSecurity()?.hasPassword ?? true;
+  const { hasPassword = true, ssoOnly } = useSecurity() ?? {};
   const [open, setOpen] = useState(false);
   const form = useForm({ resolver, defaultValues: { currentPassword: '', newPassword: '' } });
   function close(): void {
@@ -45,7 +45,9 @@ export function PasswordSection(): ReactElement {
   });
   return (
     <Section title={t('section')}>
-      {hasPassword ? (
+      {ssoOnly ? (
+        <SettingRow icon="business-outline" label={t('ssoOnly')} detail={t('ssoOnlyDetail')} />
+      ) : hasPassword ? (
         <SettingRow
           chevron
           icon="key-outline"

@@ -4,12 +4,15 @@ import { Devices } from './devices';
 import * as lines from './lines';
 import { Onboarding } from './onboarding';
 import { Organisations } from './organisations';
+import { Passkeys } from './passkeys/passkeys';
 import { People } from './people';
 import { Photos } from './photos';
 import { Profiles } from './profiles';
 import { Resets } from './resets';
 import { Sessions } from './sessions';
 import { SignIn } from './signIn';
+import { Providers } from './sso/providers';
+import { SingleSignOn } from './sso/singleSignOn';
 
 export interface Accounts {
   authenticate: Authenticate;
@@ -22,6 +25,9 @@ export interface Accounts {
   devices: Devices;
   resets: Resets;
   signIn: SignIn;
+  passkeys: Passkeys;
+  providers: Providers;
+  singleSignOn: SingleSignOn;
   onboarding: Onboarding;
 }
 
@@ -31,6 +37,8 @@ export function createAccounts(platform: Platform): Accounts {
   const sessions = new Sessions(platform, people);
   const profiles = new Profiles(platform, people);
   const resets = new Resets(platform, people, sessions);
+  const signIn = new SignIn(platform, sessions);
+  const providers = new Providers(platform);
   return {
     authenticate: (accessToken, route) => sessions.authenticate(accessToken, route),
     organisations,
@@ -41,7 +49,10 @@ export function createAccounts(platform: Platform): Accounts {
     sessions,
     devices: new Devices(platform, sessions),
     resets,
-    signIn: new SignIn(platform, sessions),
+    signIn,
+    passkeys: new Passkeys(platform, people, signIn),
+    providers,
+    singleSignOn: new SingleSignOn(platform, providers, signIn),
     onboarding: new Onboarding(platform, organisations, people, sessions, resets),
   };
 }

@@ -42,7 +42,7 @@ export function resetDoneMail(to: Recipient, usedAt: string, link?: { maker?: st
     ? `that ${link.maker ?? "the server's operator"} made on ${localTime(to, link.madeAt)}`
     : 'that was mailed to you';
   return letter(to.user, `Your ${product} password was reset`, [
-    `Your password at ${to.organisation.name} was reset on ${localTime(to, usedAt)}, with a link ${origin}. All your devices were signed out.`,
+    `Your password at ${to.organisation.name} was reset on ${localTime(to, usedAt)}, with a link ${origin}. All your devices were signed out, and any passkeys removed.`,
     'If it was not you who used the link, choose "Forgot password" on the sign-in page, and tell an administrator whom you trust.',
   ]);
 }

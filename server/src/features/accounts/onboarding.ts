@@ -1,4 +1,4 @@
-import type { accountRoutes, RouteAnswer, RouteRequest } from '@bpc/protocol';
+import { type accountRoutes, Refusal, type RouteAnswer, type RouteRequest } from '@bpc/protocol';
 import { timestamp } from '../../platform/clock';
 import type { Platform } from '../../platform/platform';
 import { hashSecret } from '../../platform/secrets';
@@ -8,6 +8,7 @@ import { hashPassword } from './passwords';
 import type { People } from './people';
 import type { Resets } from './resets';
 import type { Session, Sessions } from './sessions';
+import { linkGivesWay, ssoOnlyReason } from './sso/onlyWay';
 import { deleteExpiredLinks, liveLink } from './store/links';
 import { anyOrganisationExists } from './store/organisations';
 import { updateUser } from './store/users';
@@ -35,10 +36,11 @@ export class Onboarding {
   }
 
   async describe(token: string): Promise<RouteAnswer<Routes['describeLink']>> {
-    const { purpose, userId } = await this.requireLink(token);
+    const { purpose, userId, hash } = await this.requireLink(token);
     if (purpose === 'setup' || !userId) return { purpose: 'setup' };
     const { user, organisation } = await this.people.me(userId);
-    return { purpose, email: user.email, displayName: user.displayName, organisationName: organisation.name };
+    const ssoOnly = await linkGivesWay(this.platform.database, organisation.id, hash);
+    return { purpose, email: user.email, displayName: user.displayName, organisationName: organisation.name, ssoOnly };
   }
 
   async setUp(details: RouteRequest<Routes['setUp']>['body']): Promise<Session> {
@@ -63,6 +65,7 @@ export class Onboarding {
     return this.platform.database.write(async (tx) => {
       await spendLink(tx, link);
       const user = await this.people.change(tx, userId, { passwordHash, displayName });
+      if (await linkGivesWay(tx, user.orgId, link.hash)) throw new Refusal('conflict', ssoOnlyReason);
       if (link.purpose === 'reset') await this.resets.finish(tx, user, link.hash);
       return this.sessions.openIn(tx, user, device);
     });

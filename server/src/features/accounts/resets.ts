@@ -9,9 +9,11 @@ import { notFound } from '../../platform/refusals';
 import { audit } from './audit';
 import { isLocalOnly, issueLink } from './links';
 import { resetDoneMail, resetMail } from './mails';
+import { deletePasskeysOf } from './passkeys/store';
 import { hashPassword, matchesPassword } from './passwords';
 import type { People } from './people';
 import type { Sessions } from './sessions';
+import { isSsoOnly, refuseIfSsoOnly } from './sso/onlyWay';
 import { takeLinks } from './store/links';
 import { requireOrganisation } from './store/organisations';
 import { deleteResetsBefore, insertReset, markResetUsed, usedResetsOf } from './store/passwordResets';
@@ -42,13 +44,15 @@ export class Resets {
 
   async securityOf(userId: string): Promise<AccountSecurity> {
     const { database } = this.platform;
-    const { passwordHash } = await requireUser(database, userId);
-    return { hasPassword: passwordHash !== null, resets: await usedResetsOf(database, userId) };
+    const { passwordHash, orgId } = await requireUser(database, userId);
+    const ssoOnly = await isSsoOnly(database, orgId);
+    return { hasPassword: passwordHash !== null, ssoOnly, resets: await usedResetsOf(database, userId) };
   }
 
-  async change({ userId, deviceId }: Caller, { currentPassword, newPassword }: PasswordChange): Promise<void> {
+  async change({ userId, orgId, deviceId }: Caller, { currentPassword, newPassword }: PasswordChange): Promise<void> {
     const { database } = this.platform;
     const wrong = new Refusal('forbidden', 'That is not your current password.');
+    await refuseIfSsoOnly(database, orgId);
     await this.guesses.use(userId);
     const { passwordHash: oldHash } = await requireUser(database, userId);
     if (!(await matchesPassword(oldHash, currentPassword))) throw wrong;
@@ -83,6 +87,7 @@ export class Resets {
     return this.platform.database.write(async (tx) => {
       const user = await requireUser(tx, userId);
       if (user.orgId !== caller.orgId) throw notFound('person');
+      await refuseIfSsoOnly(tx, user.orgId);
       // Or a borrowed, signed-in device would be enough to take the account over.
       if (userId === caller.userId) throw new Refusal('conflict', 'Change your own password in Settings.');
       if (user.account === 'invited') throw new Refusal('conflict', 'Send a new invitation instead.');
@@ -96,6 +101,8 @@ export class Resets {
     const { id, orgId } = user;
     const usedAt = timestamp(clock);
     await deleteCodesOf(tx, id);
+    // Whoever had the password could have added one.
+    await deletePasskeysOf(tx, id);
     await this.sessions.expireAll(tx, id);
     const reset = await markResetUsed(tx, linkHash, usedAt);
     if (reset) await audit(tx, clock, [{ orgId, actorId: id, action: 'user.resetUsed', subjectId: id }]);
@@ -122,7 +129,7 @@ export class Resets {
     const { database, clock, config, mail } = this.platform;
     return database.write(async (tx) => {
       const [user] = await usersByEmail(tx, [email]);
-      if (user?.account !== 'active') return;
+      if (user?.account !== 'active' || (await isSsoOnly(tx, user.orgId))) return;
       const organisation = await requireOrganisation(tx, user.orgId);
       const { path } = await issueLink(tx, clock, 'forgotten', user.id);
       await mail.send(tx, resetMail({ user, organisation }, config.publicUrl + path));

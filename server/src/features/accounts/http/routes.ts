@@ -4,7 +4,9 @@ import type { FastifyReply } from 'fastify';
 import type { Api } from '../../../platform/http/api';
 import type { Platform } from '../../../platform/platform';
 import type { Accounts } from '../accounts';
+import { servePasskeys } from '../passkeys/routes';
 import { type Session, sessionIdleMs } from '../sessions';
+import { serveSso } from '../sso/routes';
 import { cookieOptions, refreshCookie } from './cookies';
 import { serveOrganisation } from './organisationRoutes';
 import { linkOriginFor, originOf } from './origin';
@@ -16,7 +18,9 @@ export async function serveAccounts(accounts: Accounts, platform: Platform, api:
   const { people, sessions, signIn, onboarding } = accounts;
   const { config } = platform;
   await api.fastify.register(fastifyCookie);
-  await api.fastify.register((pages) => serveSignInPage(pages, signIn, platform));
+  await api.fastify.register((pages) => serveSignInPage(pages, accounts, platform));
+  servePasskeys(accounts.passkeys, platform, api);
+  serveSso(accounts, platform, api);
 
   /** A browser's refresh token goes where no script can read it. */
   function handOver(reply: FastifyReply, { accessToken, refreshToken, platform }: Session): Tokens {

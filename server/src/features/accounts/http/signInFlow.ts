@@ -9,8 +9,9 @@ import {
 import * as z from 'zod';
 
 export const signInPath = '/auth/sign-in';
+export const ssoStartPath = '/auth/sso/start';
 
-/** What the password page carries in its address. It names an app, never a place, so a code can go nowhere else. */
+/** What the sign-in page carries in its address. It names an app, never a place, so a code can go nowhere else. */
 export const flowSchema = accountRoutes.startSignIn.body
   .omit({ redirectUri: true })
   .extend({ app: z.enum(['web', 'phone']) })
@@ -18,12 +19,13 @@ export const flowSchema = accountRoutes.startSignIn.body
   .refine((flow) => flow.app === 'web' || flow.codeChallenge, 'The phone app must send a codeChallenge.');
 export type Flow = z.infer<typeof flowSchema>;
 
-function withQuery(address: string, fields: Record<string, string | undefined>): string {
+export function withQuery(address: string, fields: Record<string, string | undefined>): string {
   const given = Object.entries(fields).filter((field): field is [string, string] => field[1] !== undefined);
   return `${address}?${new URLSearchParams(given).toString()}`;
 }
 
 export const flowPath = (flow: Flow): string => withQuery(signInPath, flow);
+export const ssoPath = (flow: Flow): string => withQuery(ssoStartPath, flow);
 
 /** A browser gets the page on the origin that it will come back to, where it has left its PKCE verifier. */
 export function signInPageUrl(

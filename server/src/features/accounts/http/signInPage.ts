@@ -1,6 +1,14 @@
-import { limits } from '@bpc/protocol';
-import { backAddress, type Flow, flowPath } from './signInFlow';
+import { limits, phoneRedirectUri } from '@bpc/protocol';
+import { backAddress, type Flow, flowPath, ssoPath } from './signInFlow';
 import { signInStyles } from './signInStyles';
+
+export const passkeyScriptPath = '/auth/passkeys.js';
+
+/** The ways in that stand beside the password. */
+interface OtherWays {
+  sso: boolean;
+  passkeySite?: string;
+}
 
 const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
@@ -18,8 +26,22 @@ function page(title: string, content: string): string {
 </html>`;
 }
 
-/** The same for every email, whether it has an account or not. The email is a field so that password managers see it. */
-export function passwordPage(flow: Flow, error?: string): string {
+/** Hidden until the script finds that the browser can use it. */
+function passkeyForm(site: string, content: string, { action = '', error = '' } = {}): string {
+  return `<form id="passkey" method="post" action="${escapeHtml(action)}" data-site="${escapeHtml(site)}" hidden>${content}
+<p id="passkey-error" class="error" role="alert">${escapeHtml(error)}</p>
+</form><script defer src="${passkeyScriptPath}"></script>`;
+}
+
+function otherWays(flow: Flow, { sso, passkeySite }: OtherWays, error?: string): string {
+  const link = `<a class="button" href="${escapeHtml(ssoPath(flow))}">Continue with single sign-on</a>`;
+  const passkey = '<input type="hidden" name="passkey"><button class="button">Use a passkey</button>';
+  return (sso ? link : '') + (passkeySite ? passkeyForm(passkeySite, passkey, { action: flowPath(flow), error }) : '');
+}
+
+/** The same whether the email has an account or not. The email is a field so that password managers see it. */
+export function signInPage(flow: Flow, ways: OtherWays, errors: { password?: string; passkey?: string } = {}): string {
+  const error = errors.password;
   return page(
     'Sign in',
     `<form method="post" action="${escapeHtml(flowPath(flow))}">
@@ -31,10 +53,28 @@ export function passwordPage(flow: Flow, error?: string): string {
 ${error ? `<p id="error" class="error" role="alert">${escapeHtml(error)}</p>` : ''}
 <button type="submit">Sign in</button>
 </form>
+${otherWays(flow, ways, errors.passkey)}
 <p class="hint">Forgot it, or never chose one? Ask your administrator for a new link.</p>`,
   );
 }
 
-export function brokenLinkPage(): string {
-  return page('This sign-in link is incomplete', '<a href="/app/">Start again</a>');
+/** Where the phone app sends someone to make a passkey. */
+export function newPasskeyPage(site: string): string {
+  const content = `<p>Next time, sign in with your fingerprint, face or screen lock.</p><button>Add a passkey</button>`;
+  return page(
+    'Add a passkey',
+    `${passkeyForm(site, content)}<a id="back" href="${phoneRedirectUri}">Back to the app</a>`,
+  );
+}
+
+export function ssoFailurePage(reason: string, retryAddress: string, back: string): string {
+  return page(
+    'Sign-in did not finish',
+    `<p role="alert">${escapeHtml(reason)}</p>
+<a class="button main" href="${escapeHtml(retryAddress)}">Try again</a><a href="${escapeHtml(back)}">Back to the app</a>`,
+  );
+}
+
+export function brokenLinkPage(title = 'This sign-in link is incomplete'): string {
+  return page(title, '<a href="/app/">Start again</a>');
 }

@@ -1,53 +1,37 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { appScheme, errorStatus, limits, parseInput, type Refusal } from '@bpc/protocol';
+import { limits, parseInput, passkeyProofSchema, Refusal } from '@bpc/protocol';
 import formBody from '@fastify/formbody';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { minute, second } from '../../../platform/clock';
 import type { Platform } from '../../../platform/platform';
-import { asRefusal } from '../../../platform/refusals';
-import type { SignIn } from '../signIn';
+import type { Accounts } from '../accounts';
+import { supportsPasskeys } from '../passkeys/webAuthn';
+import { ssoOnlyReason } from '../sso/onlyWay';
 import { cookieOptions, passCookie } from './cookies';
-import { flowSchema, signInPath, successAddress } from './signInFlow';
-import { brokenLinkPage, passwordPage } from './signInPage';
+import { siteOf } from './origin';
+import { backAddress, type Flow, flowSchema, signInPath, ssoPath, successAddress } from './signInFlow';
+import { brokenLinkPage, signInPage, ssoFailurePage } from './signInPage';
+import { sendOn, sendPage, sendRefusal } from './signInReplies';
 import { fontPath } from './signInStyles';
 
 const require = createRequire(import.meta.url);
 
-const formSchema = z.object({ password: z.string().max(limits.passwordMaxLength) });
+const passwordForm = z.object({ password: z.string().max(limits.passwordMaxLength) });
+const passkeyForm = z.object({ passkey: z.string() });
 
-// Browsers hold the redirect that follows a form to `form-action` too.
-const contentPolicy = [
-  "default-src 'none'",
-  "style-src 'unsafe-inline'",
-  "font-src 'self'",
-  "img-src 'self'",
-  `form-action 'self' ${appScheme}:`,
-  "base-uri 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
-
-function sendPage(reply: FastifyReply, status: number, page: string): FastifyReply {
-  return reply
-    .code(status)
-    .type('text/html; charset=utf-8')
-    .headers({ 'cache-control': 'no-store', 'content-security-policy': contentPolicy })
-    .send(page);
+function readProof(json: string): z.infer<typeof passkeyProofSchema> {
+  try {
+    return passkeyProofSchema.parse(JSON.parse(json));
+  } catch {
+    throw new Refusal('invalid', 'The browser’s answer could not be read. Try again.');
+  }
 }
 
-function explain({ code, message, retryAfterMs = 0 }: Refusal): string {
-  if (code !== 'rate_limited') return message;
-  const wait = new Intl.RelativeTimeFormat('en').format(Math.ceil(retryAfterMs / minute), 'minute');
-  return `Too many attempts. Try again ${wait}.`;
-}
-
-/** The password page. It has a scope of its own, so that no other route accepts a form. */
-export async function serveSignInPage(
-  pages: FastifyInstance,
-  signIn: SignIn,
-  { config, log }: Platform,
-): Promise<void> {
+/** The sign-in page. It has a scope of its own, so that no other route accepts a form. */
+export async function serveSignInPage(pages: FastifyInstance, accounts: Accounts, platform: Platform): Promise<void> {
+  const { signIn, passkeys, singleSignOn } = accounts;
+  const { config, log } = platform;
   await pages.register(formBody, { bodyLimit: 8192 });
 
   pages.get(fontPath, async (_, reply) => {
@@ -55,25 +39,36 @@ export async function serveSignInPage(
     return reply.type('font/woff2').header('cache-control', 'public, max-age=2592000').send(font);
   });
 
+  async function checkPassword(flow: Flow, request: FastifyRequest, reply: FastifyReply): Promise<string> {
+    const { password } = parseInput(passwordForm, request.body);
+    const guesser = { email: flow.email, address: request.ip, pass: request.cookies[passCookie] };
+    const { code, pass } = await signIn.withPassword(guesser, password, flow.codeChallenge);
+    void reply.setCookie(passCookie, pass, cookieOptions(request, config));
+    return code;
+  }
+
   pages.route({
     method: ['GET', 'POST'],
     url: signInPath,
     handler: async (request, reply) => {
       const { data: flow } = flowSchema.safeParse(request.query);
       if (!flow) return sendPage(reply, 400, brokenLinkPage());
-      if (request.method !== 'POST') return sendPage(reply, 200, passwordPage(flow));
+      const sso = await singleSignOn.offerFor(flow.email);
+      if (sso?.required && request.method !== 'POST') return sendOn(reply, ssoPath(flow));
+      if (sso?.required) return sendPage(reply, 403, ssoFailurePage(ssoOnlyReason, ssoPath(flow), backAddress(flow)));
+      const site = siteOf(request, config);
+      const ways = { sso: Boolean(sso), passkeySite: supportsPasskeys(site) ? site : undefined };
+      if (request.method !== 'POST') return sendPage(reply, 200, signInPage(flow, ways));
+      const passkey = passkeyForm.safeParse(request.body).data?.passkey;
       try {
-        const { password } = parseInput(formSchema, request.body);
-        const guesser = { email: flow.email, address: request.ip, pass: request.cookies[passCookie] };
-        const { code, pass } = await signIn.withPassword(guesser, password, flow.codeChallenge);
-        return reply
-          .setCookie(passCookie, pass, cookieOptions(request, config))
-          .header('cache-control', 'no-store')
-          .redirect(successAddress(flow, code), 303);
+        const code = passkey
+          ? await passkeys.signInWith(site, readProof(passkey), flow.codeChallenge)
+          : await checkPassword(flow, request, reply);
+        return sendOn(reply, successAddress(flow, code));
       } catch (error) {
-        const refusal = asRefusal(error, log);
-        if (refusal.retryAfterMs) void reply.header('retry-after', Math.ceil(refusal.retryAfterMs / second));
-        return sendPage(reply, errorStatus[refusal.code], passwordPage(flow, explain(refusal)));
+        return sendRefusal(reply, log, error, (reason) =>
+          signInPage(flow, ways, { [passkey ? 'passkey' : 'password']: reason }),
+        );
       }
     },
   });

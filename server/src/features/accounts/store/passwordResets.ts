@@ -35,6 +35,15 @@ export function markResetUsed(
     .executeTakeFirst();
 }
 
+export async function isOperatorLink({ sql }: Handle, linkHash: string): Promise<boolean> {
+  const row = await sql
+    .selectFrom('passwordResets')
+    .select('madeById')
+    .where('linkHash', '=', linkHash)
+    .executeTakeFirst();
+  return row?.madeById === null;
+}
+
 export function usedResetsOf({ sql }: Handle, userId: string): Promise<PasswordReset[]> {
   return sql
     .selectFrom('passwordResets')

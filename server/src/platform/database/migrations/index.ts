@@ -9,6 +9,7 @@ import { createSearchTables } from './0006-search';
 import { createPushTables } from './0007-push';
 import { addProfilesAndNumbers } from './0008-people';
 import { addPlanColumns } from './0009-plans';
+import { createSignInTables } from './0010-sign-in';
 import { createResetTables } from './0012-resets';
 import { createRecordingTables } from './0013-recordings';
 
@@ -23,6 +24,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0007-push': createPushTables,
   '0008-people': addProfilesAndNumbers,
   '0009-plans': addPlanColumns,
+  '0010-sign-in': createSignInTables,
   '0012-resets': createResetTables,
   '0013-recordings': createRecordingTables,
 };
