@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import type { Me, Person } from './accounts/models';
 import type { Organisation } from './accounts/organisation';
+import type { CallRecord } from './calls/models';
+import { callEvents } from './calls/routes';
 import type { Problem } from './errors';
+import type { LinkSignal } from './media/links';
 import type { ConversationInfo, Standing } from './messaging/conversation';
 import { readMarkSchema } from './messaging/conversationRoutes';
 import { type Message, type NewMessage, sendMessageSchema } from './messaging/message';
@@ -15,6 +18,7 @@ export const clientEvents = {
   'message:send': sendMessageSchema,
   read: readMarkSchema,
   ...presenceEvents,
+  ...callEvents,
 } as const;
 
 export type ClientEvent = keyof typeof clientEvents;
@@ -66,6 +70,15 @@ export interface ServerEvents {
   'presence:elsewhere': { active: boolean };
   /** Someone has read a message of mine in this conversation. */
   'seen:changed': { conversationId: string };
+  'call:incoming': CallRecord;
+  /** Any other news of a record of mine, live or past. */
+  'call:state': CallRecord;
+  'call:move-offer': CallRecord;
+  'call:signal': LinkSignal & { id: string };
+  /** Keys that a colleague in the call has pressed. */
+  'call:tones': { id: string; tones: string };
+  /** My history and its counts are worth fetching again. */
+  'calls:changed': null;
 }
 
 export type ServerEvent = keyof ServerEvents;

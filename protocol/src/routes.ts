@@ -5,6 +5,7 @@ import { profileRoutes } from './accounts/profile';
 import { accountRoutes } from './accounts/routes';
 import { securityRoutes } from './accounts/security';
 import { ssoRoutes } from './accounts/singleSignOn';
+import { callRoutes } from './calls/routes';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
 import { conversationRoutes } from './messaging/conversationRoutes';
 import { messageRoutes } from './messaging/messageRoutes';
@@ -28,4 +29,5 @@ export const routes = {
   ...pushRoutes,
   ...personalRoutes,
   ...presenceRoutes,
+  ...callRoutes,
 } as const;

@@ -1,4 +1,7 @@
 import { type Accounts, createAccounts, serveAccounts } from './features/accounts';
+import { type Calls, createCalls, serveCalls } from './features/calls';
+import { SimulatedCarrier } from './features/carrier';
+import { type Contacts, createContacts } from './features/contacts';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
 import { createNotifications, type Notifications, serveNotifications } from './features/notifications';
 import { createPersonal, type Personal, servePersonal } from './features/personal';
@@ -15,6 +18,9 @@ export interface Features {
   personal: Personal;
   presence: PresenceFeature;
   recordings: Recordings;
+  contacts: Contacts;
+  carrier: SimulatedCarrier;
+  calls: Calls;
   search: Search;
   notifications: Notifications;
 }
@@ -26,10 +32,12 @@ export function createFeatures(platform: Platform): Features {
   const personal = createPersonal(platform, accounts, messaging);
   const presence = createPresence(platform, accounts, messaging);
   const recordings = new Recordings(platform, messaging);
-  const core = { accounts, messaging, personal, presence };
+  const contacts = createContacts(accounts);
+  const carrier = new SimulatedCarrier(platform);
+  const calls = createCalls(platform, { accounts, presence, contacts, carrier, recordings });
+  const core = { accounts, messaging, personal, presence, recordings, contacts, carrier, calls };
   return {
     ...core,
-    recordings,
     search: new Search(platform, accounts, messaging),
     notifications: createNotifications(platform, core),
   };
@@ -40,6 +48,7 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveMessaging(features.messaging, api, sockets);
   servePersonal(features.personal, api);
   servePresence(features.presence, api, sockets);
+  serveCalls(features.calls, api, sockets);
   serveSearch(features.search, api);
   serveNotifications(features.notifications, features.messaging, api);
 }

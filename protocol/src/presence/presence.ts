@@ -5,7 +5,7 @@ import type { Route } from '../route';
 
 export const presenceSchema = z.object({
   userId: idField,
-  /** Offline with no device connected; otherwise busy by choice, or available. */
+  /** Offline with no device connected; otherwise in a call, busy by choice, or available. */
   presence: z.enum(['available', 'busy', 'in_call', 'offline']),
   status: z.object({ text: z.string(), expiresAt: z.string().nullable() }).nullable(),
 });

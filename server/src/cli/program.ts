@@ -3,6 +3,7 @@ import { print, type Result } from './output';
 
 // Each command loads its code when it runs, so that none pays for the others.
 const accountCommands = (): Promise<typeof import('./accountCommands')> => import('./accountCommands');
+const carrierCommands = (): Promise<typeof import('./carrierCommands')> => import('./carrierCommands');
 
 /** An action that is given its command's arguments and options, and whose results are printed. */
 function printing(run: (args: string[], options: object) => Promise<Result[]>): (this: Command) => Promise<void> {
@@ -58,6 +59,16 @@ export function createProgram(webAppDir: string): Command {
     .command('token <emails...>')
     .description('sign people in for a script, as a device that they can see and remove')
     .action(printing(async (emails) => (await accountCommands()).issueTokens(emails)));
+
+  const carrier = program.command('carrier').description('play the outside world on the simulated line');
+  carrier
+    .command('ring')
+    .description('make an inbound call')
+    .requiredOption('--from <number>', 'a number, a name, or Anonymous')
+    .requiredOption('--to <number>', 'a business number, such as +12025550100')
+    .option('--voicemail <file>', 'an audio file to leave if nobody answers')
+    .option('--hang-up-after <seconds>', 'give up if nobody has answered by then')
+    .action(printing(async (_, options) => (await carrierCommands()).ring(options)));
 
   return program;
 }

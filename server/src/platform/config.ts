@@ -58,6 +58,15 @@ const settingsSchema = z
       .optional(),
     MAIL_FROM: senderSchema.optional(),
     METRICS_TOKEN: z.string().min(16, 'Use at least 16 characters.').optional(),
+    TURN_URL: z
+      .string()
+      .transform((list) => list.split(',').map((url) => url.trim()))
+      .refine(
+        (urls) => urls.every((url) => /^turns?:[^/\s]+$/.test(url)),
+        'Use an address such as turn:turn.example.com:3478.',
+      )
+      .optional(),
+    TURN_SECRET: z.string().optional(),
     OUTBOUND_ALLOW: z.string().default(''),
     APNS_KEY_FILE: z.string().optional(),
     APNS_KEY_ID: z.string().default(''),
@@ -75,6 +84,7 @@ const settingsSchema = z
     (settings) => !settings.SMTP_URL || (settings.MAIL_FROM && settings.PUBLIC_URL),
     'With SMTP_URL, set MAIL_FROM and PUBLIC_URL too.',
   )
+  .refine((settings) => !settings.TURN_URL === !settings.TURN_SECRET, 'Set both TURN_URL and TURN_SECRET, or neither.')
   .refine((settings) => !settings.REDIS_URL || settings.DATABASE_URL, 'With REDIS_URL, set DATABASE_URL too.')
   .refine(
     (settings) => !settings.S3_BUCKET || (settings.S3_ACCESS_KEY_ID && settings.S3_SECRET_ACCESS_KEY),
@@ -107,6 +117,7 @@ export interface Config {
   s3?: S3Settings;
   mail?: MailSettings;
   metricsToken?: string;
+  turn?: { urls: string[]; secret: string };
   /** Private hosts that addresses from users may lead to. */
   outboundAllow: string[];
   apns?: ApnsSettings;
@@ -143,6 +154,8 @@ export function readConfig(environment: Record<string, string | undefined>): Con
       : undefined,
     mail: settings.SMTP_URL && settings.MAIL_FROM ? { url: settings.SMTP_URL, from: settings.MAIL_FROM } : undefined,
     metricsToken: settings.METRICS_TOKEN,
+    turn:
+      settings.TURN_URL && settings.TURN_SECRET ? { urls: settings.TURN_URL, secret: settings.TURN_SECRET } : undefined,
     outboundAllow: settings.OUTBOUND_ALLOW.toLowerCase()
       .split(/[\s,]+/)
       .filter(Boolean),

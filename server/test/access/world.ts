@@ -40,7 +40,12 @@ export async function createWorld(server: TestServer) {
   const file = await upload(owner, `${unique('File')}.txt`, contents);
   await owner.call(routes.postMessage, { params: room, body: { attachmentIds: [file.id] } });
 
+  const placed = await owner.call(routes.placeCall, { body: { to: member.id } });
+  await member.call(routes.acceptCall, { params: placed });
+  const call = await owner.call(routes.getCall, { params: placed });
+
   const roomSecrets = [
+    call.id,
     file.id,
     file.fileName,
     contents,
@@ -62,5 +67,5 @@ export async function createWorld(server: TestServer) {
       secrets: orgSecrets,
     },
   };
-  return { owner, member, newcomer, spareDevice, room, openRoom, message, scheduled, file, strangers };
+  return { owner, member, newcomer, spareDevice, room, openRoom, message, scheduled, file, call, strangers };
 }

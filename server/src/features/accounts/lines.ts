@@ -22,3 +22,14 @@ export async function callsFrom(db: Handle, userId: string): Promise<string | nu
   const user = await requireUser(db, userId);
   return callerNumberOf(user, await requireOrganisation(db, user.orgId));
 }
+
+/** The colleagues whose own numbers are among these. */
+export async function holdersOf(
+  db: Handle,
+  orgId: string,
+  numbers: string[],
+): Promise<{ number: string; userId: string; name: string }[]> {
+  return (await numberUses(db, numbers)).flatMap(({ number, holderId, holderName, ...use }) =>
+    use.orgId === orgId && holderId ? { number, userId: holderId, name: holderName ?? '' } : [],
+  );
+}

@@ -77,6 +77,10 @@ export class Organisations {
     return toOrganisation(row);
   }
 
+  async find(db: Handle, id: string): Promise<Organisation> {
+    return toOrganisation(await requireOrganisation(db, id));
+  }
+
   /** The features and limits at this moment. Without an active plan there are none. */
   async entitlements(db: Handle, id: string): Promise<Entitlements> {
     const row = await requireOrganisation(db, id);

@@ -22,6 +22,7 @@ export class PresenceBoard {
   private readonly expiry: JobKind<string>;
   private cancelFlush?: () => void;
   private stopped = false;
+  private inCall?: (userIds: string[]) => Promise<string[]>;
 
   constructor(
     private readonly platform: Platform,
@@ -33,6 +34,11 @@ export class PresenceBoard {
 
   track(connection: Connection): void {
     this.use.track(connection);
+  }
+
+  /** Takes the way to find who is in a call. Whoever gives it publishes those who start or end one. */
+  showCalls(inCall: (userIds: string[]) => Promise<string[]>): void {
+    this.inCall = inCall;
   }
 
   setActive(connection: Connection, active: boolean): void {
@@ -104,7 +110,7 @@ export class PresenceBoard {
     this.publish(userIds).catch((err: unknown) => this.platform.log.error({ err }, 'could not publish presence'));
   }
 
-  private async publish(userIds: string[]): Promise<void> {
+  async publish(userIds: string[]): Promise<void> {
     for (const presence of await this.read(userIds)) {
       this.platform.realtime.emit(watchersOf(presence.userId), 'presence', [presence]);
     }
@@ -113,9 +119,10 @@ export class PresenceBoard {
   private async read(userIds: string[]): Promise<Presence[]> {
     const now = timestamp(this.platform.clock);
     const rows = new Map((await findStatuses(this.platform.database, userIds)).map((row) => [row.userId, row]));
+    const inCall = new Set(await this.inCall?.(userIds));
     return userIds.map((userId) => {
       const { busy, text = '', expiresAt = null } = rows.get(userId) ?? {};
-      const whenConnected = busy ? 'busy' : 'available';
+      const whenConnected = inCall.has(userId) ? 'in_call' : busy ? 'busy' : 'available';
       return {
         userId,
         presence: this.use.roster.isConnected(userId) ? whenConnected : 'offline',

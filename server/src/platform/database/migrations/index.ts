@@ -12,6 +12,7 @@ import { addPlanColumns } from './0009-plans';
 import { createSignInTables } from './0010-sign-in';
 import { createResetTables } from './0012-resets';
 import { createRecordingTables } from './0013-recordings';
+import { createCallTables } from './0014-calls';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -27,6 +28,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0010-sign-in': createSignInTables,
   '0012-resets': createResetTables,
   '0013-recordings': createRecordingTables,
+  '0014-calls': createCallTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {

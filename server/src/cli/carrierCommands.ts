@@ -1,0 +1,20 @@
+import { parseInput, textField } from '@bpc/protocol';
+import { businessNumberField } from '@bpc/protocol/numbers';
+import * as z from 'zod';
+import type { Result } from './output';
+import { withFeatures } from './withFeatures';
+
+const ringSchema = z.object({
+  from: textField,
+  to: businessNumberField,
+  voicemail: z.string().optional(),
+  hangUpAfter: z.coerce.number('Give a number of seconds.').positive().max(3600).optional(),
+});
+
+export async function ring(input: object): Promise<Result[]> {
+  const { from, to, voicemail, hangUpAfter } = parseInput(ringSchema, input);
+  const callId = await withFeatures(({ carrier }) =>
+    carrier.ring(from, to, { voicemailPath: voicemail, hangUpAfterSec: hangUpAfter }),
+  );
+  return [{ data: { callId }, text: `Ringing ${to} on the simulated line, as the call ${callId}` }];
+}

@@ -1,0 +1,63 @@
+import type { Platform } from '../../platform/platform';
+import type { Accounts } from '../accounts';
+import type { Carrier } from '../carrier';
+import type { Contacts } from '../contacts';
+import type { PresenceFeature } from '../presence';
+import type { Recordings } from '../recordings';
+import { CallRecording } from './callRecording';
+import { Controls } from './controls';
+import { followDepartures } from './departures';
+import { Dialling } from './dialling';
+import { History } from './history';
+import { Records } from './records';
+import { isPresent } from './rules';
+import { Seats } from './seats';
+import { liveLegs } from './store';
+import { Switchboard } from './switchboard';
+import { Voicemails } from './voicemail';
+
+export interface Calls {
+  changed: Switchboard['changed'];
+  dialling: Dialling;
+  controls: Controls;
+  seats: Seats;
+  recording: CallRecording;
+  voicemails: Voicemails;
+  history: History;
+}
+
+interface Needs {
+  accounts: Accounts;
+  presence: PresenceFeature;
+  contacts: Contacts;
+  carrier: Carrier;
+  recordings: Recordings;
+}
+
+function showInPresence({ database }: Platform, { board }: PresenceFeature, { changed }: Switchboard): void {
+  board.showCalls(async (userIds) =>
+    (await liveLegs(database, userIds)).filter(isPresent).flatMap(({ userId }) => userId ?? []),
+  );
+  changed.listen((tx, changes) =>
+    tx.afterCommit(() =>
+      board.publish(changes.flatMap(({ record, before }) => (record.state === before?.state ? [] : record.userId))),
+    ),
+  );
+}
+
+export function createCalls(platform: Platform, features: Needs): Calls {
+  const { carrier, recordings, presence } = features;
+  const records = new Records(platform, features);
+  const switchboard = new Switchboard(platform, features, records);
+  followDepartures(platform, features, switchboard);
+  showInPresence(platform, presence, switchboard);
+  return {
+    changed: switchboard.changed,
+    dialling: new Dialling(platform, features, switchboard),
+    controls: new Controls(platform, carrier, switchboard),
+    seats: new Seats(platform, recordings),
+    recording: new CallRecording(platform, recordings, switchboard),
+    voicemails: new Voicemails(platform, features, switchboard, records),
+    history: new History(platform, records),
+  };
+}

@@ -1,0 +1,131 @@
+import { type CallRecord, idField, isEmergencyNumber, type PlaceCall, Refusal, type Party } from '@bpc/protocol';
+import { parseParty, parseSender } from '@bpc/protocol/numbers';
+import { v4 as randomId, v7 as orderedId } from 'uuid';
+import type { Caller } from '../../platform/caller';
+import type { Transaction } from '../../platform/database/database';
+import type { Platform } from '../../platform/platform';
+import type { RateLimit } from '../../platform/rateLimits';
+import type { Accounts } from '../accounts';
+import type { Carrier } from '../carrier';
+import { asRemote } from './records';
+import { advanceLine, invite, isPresent, leave, type NewLeg, requireTalking, start } from './rules';
+import { findLeg, insertCall } from './store';
+import type { Switchboard } from './switchboard';
+import type { Call, Leg } from './tables';
+
+/** A colleague, or an outside party. */
+type Target = { userId: string; number: string | null } | (Party & { userId?: undefined });
+type Remote = ReturnType<typeof asRemote>;
+
+const remoteOf = (target: Target): Remote =>
+  target.userId === undefined
+    ? { remoteKind: target.kind, remoteNumber: target.number || null, remoteUserId: null }
+    : { remoteKind: 'number', remoteNumber: target.number, remoteUserId: target.userId };
+
+/** Brings parties into calls: placed here, arriving from the carrier, added or transferred. */
+export class Dialling {
+  private readonly limit: RateLimit;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly features: { accounts: Accounts; carrier: Carrier },
+    private readonly switchboard: Switchboard,
+  ) {
+    this.limit = platform.rateLimit({ name: 'calls', uses: 30, seconds: 60 });
+    features.carrier.incoming.listen((tx, line) => this.receive(tx, line));
+    features.carrier.progress.listen(async (tx, { lineId, status }) => {
+      const line = await findLeg(tx, { id: lineId });
+      // A carrier may skip the ringing, which a record never does.
+      for (const step of status === 'answered' ? (['ringing', status] as const) : [status]) {
+        if (line) await switchboard.changeLeg(tx, line, (call, leg, now) => advanceLine(call, leg, step, now));
+      }
+    });
+  }
+
+  async place({ userId, orgId, deviceId }: Caller, { id = randomId(), to, seat }: PlaceCall): Promise<CallRecord> {
+    await this.limit.use(userId);
+    return this.platform.database.write(async (tx) => {
+      if (await this.open(tx, id, orgId)) {
+        const target = await this.resolve(tx, orgId, to);
+        if (target.userId === userId) throw new Refusal('invalid', 'You cannot call yourself.');
+        const localNumber = await this.features.accounts.lines.callsFrom(tx, userId);
+        const caller = { id: orderedId(), userId, localNumber, deviceId, seat: seat ?? randomId() };
+        await this.switchboard.change(tx, id, (call, now) => {
+          const leg = start(call, { ...caller, ...remoteOf(target) }, now);
+          this.ring(call, target, { from: leg, about: leg }, now);
+        });
+      }
+      return this.switchboard.changeOwn(tx, userId, id, () => {});
+    });
+  }
+
+  async bringIn({ userId, orgId }: Caller, id: string, to: string, how: 'added' | 'transfer'): Promise<CallRecord> {
+    await this.limit.use(userId);
+    return this.platform.database.write((tx) =>
+      this.switchboard.changeOwn(tx, userId, id, async (call, leg, now) => {
+        requireTalking(leg);
+        const others = call.legs.filter((other) => other !== leg && isPresent(other));
+        // Whoever is rung most needs to know the customer, if there is one.
+        const about = others.find((other) => !other.userId) ?? (how === 'transfer' ? others[0] : leg);
+        if (!about) throw new Refusal('conflict', 'There is nobody to transfer yet.');
+        this.ring(call, await this.resolve(tx, orgId, to), { from: leg, about, via: how }, now);
+        if (how === 'transfer') leave(call, leg, now, 'transferred');
+      }),
+    );
+  }
+
+  private open(tx: Transaction, id: string, orgId: string): Promise<boolean> {
+    return insertCall(tx, { id, orgId, rev: 0, simulated: 0, recordingId: null, recordingLegId: null });
+  }
+
+  private async receive(
+    tx: Transaction,
+    { lineId, from, to }: { lineId: string; from: string; to: string },
+  ): Promise<void> {
+    const { lines, organisations } = this.features.accounts;
+    const { orgId, userId } = (await lines.whoAnswers(tx, to)) ?? {};
+    if (!orgId || !userId) throw new Refusal('not_found', `Nobody here answers ${to}.`);
+    const { features } = await organisations.entitlements(tx, orgId);
+    const { country } = await organisations.find(tx, orgId);
+    if (!features.includes('calls')) throw new Refusal('forbidden', 'This organisation has no active plan.');
+    if (!(await this.open(tx, lineId, orgId))) return;
+    await this.switchboard.change(tx, lineId, (call, now) => {
+      const line = start(
+        call,
+        { id: lineId, userId: null, localNumber: to, ...remoteOf(parseSender(from, country)) },
+        now,
+      );
+      this.ring(call, { userId, number: to }, { from: line, about: line }, now);
+    });
+  }
+
+  private ring(call: Call, target: Target, cause: { from: Leg; about: Leg; via?: Leg['via'] }, now: Date): void {
+    const { from, about, via = null } = cause;
+    const party: NewLeg = {
+      id: orderedId(),
+      via,
+      viaUserId: via && from.userId,
+      ...(target.userId === undefined
+        ? { userId: null, localNumber: from.localNumber, ...remoteOf(target) }
+        : { userId: target.userId, localNumber: target.number, ...asRemote(about) }),
+    };
+    invite(call, party, now);
+  }
+
+  /** A colleague's business number reaches them directly, without the carrier. */
+  private async resolve(tx: Transaction, orgId: string, to: string): Promise<Target> {
+    const { people, lines, organisations } = this.features.accounts;
+    const userId = idField.safeParse(to).data;
+    if (userId) {
+      await people.requireColleagues(tx, orgId, [userId]);
+      return { userId, number: await lines.callsFrom(tx, userId) };
+    }
+    if (isEmergencyNumber(to)) {
+      throw new Refusal('invalid', "This app cannot call emergency or service numbers. Use a phone's own dialler.");
+    }
+    const party = parseParty(to, (await organisations.find(tx, orgId)).country);
+    if (!party) throw new Refusal('invalid', 'This is not a phone number. Check its digits, or add the country code.');
+    const line = await lines.whoAnswers(tx, party.number);
+    return line?.orgId === orgId && line.userId ? { userId: line.userId, number: party.number } : party;
+  }
+}

@@ -1,0 +1,46 @@
+import { type CallQuery, type CallRecord, type CallSummary, limits, type List } from '@bpc/protocol';
+import type { Platform } from '../../platform/platform';
+import { channels } from '../../platform/realtime/realtime';
+import { notFound } from '../../platform/refusals';
+import type { Records } from './records';
+import { countLegs, findLeg, liveLegs, markSeen, pageOfLegs } from './store';
+
+/** A person's own calls, past and live. */
+export class History {
+  constructor(
+    private readonly platform: Platform,
+    private readonly records: Records,
+  ) {}
+
+  list(userId: string, query: CallQuery): Promise<List<CallRecord>> {
+    return this.platform.database.snapshot(async (db) => {
+      const legs = await pageOfLegs(db, userId, query, limits.pageSize + 1);
+      return {
+        items: await this.records.load(db, legs.slice(0, limits.pageSize)),
+        more: legs.length > limits.pageSize,
+      };
+    });
+  }
+
+  get(userId: string, recordId: string): Promise<CallRecord> {
+    return this.platform.database.snapshot(async (db) => {
+      const leg = await findLeg(db, { userId, recordId });
+      const [record] = await this.records.load(db, leg ? [leg] : []);
+      if (!record) throw notFound('call');
+      return record;
+    });
+  }
+
+  summary(userId: string): Promise<CallSummary> {
+    return this.platform.database.snapshot(async (db) => ({
+      live: await this.records.load(db, await liveLegs(db, [userId])),
+      unseenMissed: await countLegs(db, { userId, seen: 0 }),
+      unheardVoicemail: await countLegs(db, { userId, voicemail: 'new' }),
+    }));
+  }
+
+  async markSeen(userId: string, upTo: string): Promise<void> {
+    await markSeen(this.platform.database, userId, upTo);
+    this.platform.realtime.emit(channels.user(userId), 'calls:changed', null);
+  }
+}

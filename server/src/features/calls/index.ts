@@ -1,0 +1,2 @@
+export { type Calls, createCalls } from './calls';
+export { serveCalls } from './routes';

@@ -1,0 +1,68 @@
+import { isLiveCall, type LinkSignal, Refusal } from '@bpc/protocol';
+import { second, timestamp } from '../../platform/clock';
+import type { Platform } from '../../platform/platform';
+import type { Connection } from '../../platform/realtime/connection';
+import { channels } from '../../platform/realtime/realtime';
+import { notFound } from '../../platform/refusals';
+import type { Recordings } from '../recordings';
+import { linksOf } from './links';
+import { callOver } from './rules';
+import { findCalls, findLeg, renewSeat } from './store';
+import type { Leg } from './tables';
+
+const renewMs = 10 * second;
+const leaseMs = 3 * renewMs;
+
+/** The sockets that carry calls: it passes their links' signals on, and keeps their calls alive. */
+export class Seats {
+  private readonly attended = new WeakMap<Connection, Set<string>>();
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly recordings: Recordings,
+  ) {}
+
+  /** The server renews the lease, since a phone in a pocket runs no timers but keeps its socket. */
+  async attend(connection: Connection, id: string, seat: string): Promise<void> {
+    const { database, clock, log } = this.platform;
+    const leg = await this.requireLeg(connection, id);
+    if (!isLiveCall(leg) || leg.seat !== seat) throw callOver();
+    const seats = this.attended.get(connection) ?? new Set();
+    const key = leg.id + seat;
+    if (seats.has(key) || !connection.isOpen) return;
+    this.attended.set(connection, seats.add(key));
+    let cancel: (() => void) | undefined;
+    const renew = async (): Promise<void> => {
+      const stands = await renewSeat(database, leg, timestamp(clock, leaseMs)).catch((err: unknown) => {
+        log.warn({ err }, 'could not renew a call');
+        return true;
+      });
+      if (stands && connection.isOpen) cancel = clock.after(renewMs, () => void renew());
+      else seats.delete(key);
+    };
+    connection.onClose(() => cancel?.());
+    await renew();
+  }
+
+  async signal(connection: Connection, id: string, signal: LinkSignal): Promise<void> {
+    const { database, realtime } = this.platform;
+    const leg = await this.requireLeg(connection, id);
+    const [call] = await findCalls(database, [leg.callId]);
+    const link = call && linksOf(call, leg).find((link) => link.id === signal.linkId);
+    if (link?.peer?.deviceId) {
+      return realtime.emit(channels.device(link.peer.deviceId), 'call:signal', { ...signal, id: link.peer.recordId });
+    }
+    const mailbox = call?.legs.find(({ id }) => id === leg.voicemailLegId);
+    const recordingId = link ? call.recordingId : mailbox?.voicemailId === signal.linkId && signal.linkId;
+    if (!recordingId) throw new Refusal('conflict', 'This link is closed.');
+    if (signal.description?.type !== 'offer') return;
+    const sdp = await this.recordings.answer(recordingId, signal.linkId, signal.description.sdp);
+    connection.emit('call:signal', { id, linkId: signal.linkId, description: { type: 'answer', sdp } });
+  }
+
+  private async requireLeg({ caller: { userId, deviceId } }: Connection, recordId: string): Promise<Leg> {
+    const leg = await findLeg(this.platform.database, { userId, recordId });
+    if (leg?.deviceId !== deviceId) throw notFound('call');
+    return leg;
+  }
+}

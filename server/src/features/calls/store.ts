@@ -1,0 +1,158 @@
+import { type CallQuery, liveCallStates } from '@bpc/protocol';
+import { among, updateRows } from '../../platform/database/bulk';
+import { type Handle, locking, type Transaction } from '../../platform/database/database';
+import type { Call, CallRow, Leg } from './tables';
+
+/** Whether the call is new. */
+export async function insertCall({ sql }: Transaction, row: CallRow): Promise<boolean> {
+  const inserted = sql
+    .insertInto('calls')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id');
+  return Boolean(await inserted.executeTakeFirst());
+}
+
+async function withLegs(db: Handle, rows: CallRow[]): Promise<Call[]> {
+  const calls = new Map(rows.map((row): [string, Call] => [row.id, { ...row, legs: [] }]));
+  const legs = db.sql
+    .selectFrom('callLegs')
+    .selectAll()
+    .where(among(db, 'callId', [...calls.keys()]));
+  for (const leg of await legs.orderBy('id').execute()) calls.get(leg.callId)?.legs.push(leg);
+  return [...calls.values()];
+}
+
+export async function findCalls(db: Handle, ids: string[]): Promise<Call[]> {
+  return withLegs(
+    db,
+    await db.sql
+      .selectFrom('calls')
+      .selectAll()
+      .where(among(db, 'id', ids))
+      .execute(),
+  );
+}
+
+export async function lockCall(tx: Transaction, id: string): Promise<Call | undefined> {
+  const rows = await locking(tx, tx.sql.selectFrom('calls').selectAll().where('id', '=', id)).execute();
+  return (await withLegs(tx, rows))[0];
+}
+
+export async function saveCall({ sql }: Transaction, { legs: _, ...row }: Call, changed: Leg[]): Promise<void> {
+  await sql.updateTable('calls').set(row).where('id', '=', row.id).execute();
+  for (const leg of changed) {
+    await sql
+      .insertInto('callLegs')
+      .values(leg)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(leg))
+      .execute();
+  }
+}
+
+export function findLeg({ sql }: Handle, match: Partial<Leg>): Promise<Leg | undefined> {
+  return sql
+    .selectFrom('callLegs')
+    .selectAll()
+    .where((leg) => leg.and(match))
+    .executeTakeFirst();
+}
+
+export function liveLegs(db: Handle, userIds: string[]): Promise<Leg[]> {
+  return db.sql
+    .selectFrom('callLegs')
+    .selectAll()
+    .where(among(db, 'userId', userIds))
+    .where('endedAt', 'is', null)
+    .execute();
+}
+
+export function legsOnDevices(db: Handle, deviceIds: string[]): Promise<Leg[]> {
+  return db.sql
+    .selectFrom('callLegs')
+    .selectAll()
+    .where(among(db, 'deviceId', deviceIds))
+    .where('endedAt', 'is', null)
+    .execute();
+}
+
+export function pageOfLegs(
+  { sql }: Handle,
+  userId: string,
+  { view, before }: CallQuery,
+  limit: number,
+): Promise<Leg[]> {
+  let legs = sql.selectFrom('callLegs').selectAll().where('userId', '=', userId);
+  if (view === 'missed') legs = legs.where('state', '=', 'missed');
+  if (view === 'voicemail') legs = legs.where('voicemail', 'is not', null).where('voicemail', '!=', 'leaving');
+  if (before) legs = legs.where('id', '<', before);
+  return legs.orderBy('id', 'desc').limit(limit).execute();
+}
+
+export async function countLegs({ sql }: Handle, match: Partial<Leg>): Promise<number> {
+  const counted = sql
+    .selectFrom('callLegs')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where((leg) => leg.and(match));
+  return (await counted.executeTakeFirstOrThrow()).count;
+}
+
+export async function markSeen({ sql }: Handle, userId: string, upTo: string): Promise<void> {
+  const unseen = sql.updateTable('callLegs').where('userId', '=', userId).where('seen', '=', 0);
+  await unseen.where('id', '<=', upTo).set({ seen: 1 }).execute();
+}
+
+/** False once the seat no longer holds a live call. */
+export async function renewSeat({ sql }: Handle, { id, seat }: Leg, dueAt: string): Promise<boolean> {
+  const renewed = sql
+    .updateTable('callLegs')
+    .set((leg) => ({ dueAt: leg.case().when('dueAt', '<', dueAt).then(dueAt).else(leg.ref('dueAt')).end() }))
+    .where('id', '=', id)
+    .where('seat', '=', seat)
+    .where('state', 'in', liveCallStates)
+    .returning('id');
+  return Boolean(await renewed.executeTakeFirst());
+}
+
+export async function addRecording({ sql }: Transaction, recordingId: string, legId: string): Promise<void> {
+  await sql.insertInto('callRecordings').values({ recordingId, legId }).execute();
+}
+
+export function findRecordings(
+  db: Handle,
+  column: 'legId' | 'recordingId',
+  ids: string[],
+): Promise<{ recordingId: string; legId: string }[]> {
+  return db.sql
+    .selectFrom('callRecordings')
+    .selectAll()
+    .where(among(db, column, ids))
+    .orderBy('recordingId')
+    .execute();
+}
+
+export async function deleteRecordings(tx: Transaction, ids: string[]): Promise<void> {
+  await tx.sql
+    .deleteFrom('callRecordings')
+    .where(among(tx, 'recordingId', ids))
+    .execute();
+}
+
+export function legsOfUser({ sql }: Handle, userId: string): Promise<Leg[]> {
+  return sql.selectFrom('callLegs').selectAll().where('userId', '=', userId).execute();
+}
+
+export async function deleteLegs(tx: Transaction, ids: string[]): Promise<void> {
+  await tx.sql
+    .deleteFrom('callLegs')
+    .where(among(tx, 'id', ids))
+    .execute();
+}
+
+export function giveLegs(tx: Transaction, legs: Pick<Leg, 'id' | 'recordId'>[], userId: string): Promise<void> {
+  return updateRows(
+    tx,
+    'callLegs',
+    legs.map((leg) => ({ ...leg, userId })),
+  );
+}

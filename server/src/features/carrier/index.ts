@@ -1,0 +1,2 @@
+export type { Carrier, LineProgress } from './carrier';
+export { SimulatedCarrier } from './simulatedCarrier';
