@@ -11,6 +11,7 @@ import { composer } from './en/composer';
 import { conversations } from './en/conversations';
 import { files } from './en/files';
 import { inbox } from './en/inbox';
+import { liveCall } from './en/liveCall';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { rooms } from './en/rooms';
@@ -34,6 +35,7 @@ const en = {
   conversations,
   chat,
   files,
+  liveCall,
   notifications,
   people,
   rooms,

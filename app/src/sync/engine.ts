@@ -7,6 +7,7 @@ import { type KeyValueStore, scoped } from '@/utils/keyValueStore';
 import type { Tabs } from '@/utils/tabs';
 import { Alerts } from './alerts/alerts';
 import { Cache } from './cache';
+import { LiveCalls } from './calls/liveCalls';
 import { ConversationBook } from './conversations/conversationBook';
 import { ReadMarks } from './conversations/readMarks';
 import { Drafts } from './drafts';
@@ -48,6 +49,7 @@ export class SyncEngine {
   /** Rewordings that are being typed, by the key of their place. They stay on this device. */
   readonly edits: UnsentRecords<MessageEditing>;
   readonly alerts: Alerts;
+  readonly calls: LiveCalls;
   /** True from connecting until what was missed meanwhile is in. */
   readonly catchingUp = createStore<boolean>(() => false);
   private epoch?: string;
@@ -70,6 +72,7 @@ export class SyncEngine {
     this.trays = new Trays(unsentWork('trays'), this.outbox.records, this.uploads);
     this.drafts = new Drafts(unsentWork('drafts'), api);
     this.edits = unsentWork('edits');
+    this.calls = new LiveCalls(api, this.link, (work) => this.inBackground(work));
     this.alerts = new Alerts(this, tabs);
     this.listen();
   }

@@ -1,5 +1,12 @@
 import { type Me, type PersonalList, type Route, routes } from '@bpc/protocol';
-import { dehydrate, type DehydratedState, hydrate, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  dehydrate,
+  type DehydratedState,
+  hydrate,
+  QueryClient,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { keyOf } from '@/api/queryKeys';
 import type { SyncEngine } from './engine';
 import { followHeldMessages } from './heldMessages';
@@ -12,6 +19,9 @@ const personalLists: Record<PersonalList, Route> = {
   saved: routes.listSaved,
   scheduled: routes.listScheduled,
 };
+
+/** Keys that start with `calls`, or with the path of a route under `/calls`. */
+const aboutCalls: QueryFilters = { predicate: ({ queryKey }) => /^\/?calls\b/.test(String(queryKey[0])) };
 
 /** Server data other than messages. Queries marked `meta: { keep: true }` are saved for starting offline. */
 export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
@@ -55,5 +65,8 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
     // Without the cancelling, a first answer that is on its way would be taken as current.
     void client.cancelQueries({ queryKey }).then(() => refetch(queryKey));
   });
+  for (const event of ['call:incoming', 'call:state', 'calls:changed'] as const) {
+    link.on(event, () => void client.cancelQueries(aboutCalls).then(() => client.invalidateQueries(aboutCalls)));
+  }
   return client;
 }

@@ -21,6 +21,8 @@ export const size = {
   form: 400,
   dialog: 440,
   menu: 256,
+  callKey: 64,
+  callControl: 56,
   qrCode: 192,
   fileCard: 304,
   thumbnail: { small: 96, large: 144 },
