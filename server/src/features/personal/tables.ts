@@ -37,11 +37,20 @@ export interface ActivityRow {
   at: string;
 }
 
+/** A mention of a whole room is one row, which stands in the activity of all who were members then. */
+export interface RoomMentionRow extends Omit<ActivityRow, 'userId' | 'kind'> {
+  /** The conversation's, at the time. Whoever joins later has a higher `joinSeq`. */
+  lastSeq: number;
+}
+
 declare module '../../platform/database/schema' {
   interface Tables {
     drafts: DraftRow;
     scheduled: ScheduledRow;
     saves: SaveRow;
     activity: ActivityRow;
+    roomMentions: RoomMentionRow;
+    /** Who does not get one: its sender, those whom the message had named already, and those who dismissed it. */
+    roomMentionSkips: { id: string; userId: string };
   }
 }

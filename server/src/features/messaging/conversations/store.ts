@@ -1,6 +1,8 @@
 import type { ConversationInfo } from '@bpc/protocol';
+import type { SelectQueryBuilder } from 'kysely';
 import { among, insertRows, updateRows } from '../../../platform/database/bulk';
 import type { Handle, Transaction } from '../../../platform/database/database';
+import type { Tables } from '../../../platform/database/schema';
 import type { ConversationRow, MembershipRow } from '../tables';
 
 export function toInfo(row: ConversationRow): ConversationInfo {
@@ -101,6 +103,14 @@ export function findHeads(
     .select(['id', 'rev', 'version', 'stamp'])
     .where('userId', '=', userId)
     .execute();
+}
+
+/** A person's conversations and where they joined each, as a part for another feature's query. */
+export function selectJoins(
+  { sql }: Handle,
+  userId: string,
+): SelectQueryBuilder<Tables, 'memberships', Pick<MembershipRow, 'conversationId' | 'joinSeq'>> {
+  return sql.selectFrom('memberships').select(['conversationId', 'joinSeq']).where('userId', '=', userId);
 }
 
 export type Member = Pick<MembershipRow, 'userId' | 'joinedAt'>;

@@ -1,23 +1,30 @@
+import { type SelectQueryBuilder, sql as fragment, type SqlBool } from 'kysely';
 import { among, insertRows } from '../../../platform/database/bulk';
 import type { Handle, Transaction } from '../../../platform/database/database';
 import type { ActivityRow } from '../tables';
+
+export type Entry = Pick<ActivityRow, 'id' | 'kind' | 'messageId' | 'at'>;
+
+/** One page. `before` is the last entry's `at` and `id`, joined by a space. */
+export function newestFirst<From, Table extends keyof From, Row>(
+  query: SelectQueryBuilder<From, Table, Row>,
+  before: string | undefined,
+  limit: number,
+): SelectQueryBuilder<From, Table, Row> {
+  const [at = '', id = ''] = before?.split(' ') ?? [];
+  return (before ? query.where(fragment<SqlBool>`(at, id) < (${at}, ${id})`) : query)
+    .orderBy(fragment.ref('at'), 'desc')
+    .orderBy(fragment.ref('id'), 'desc')
+    .limit(limit);
+}
 
 export function findActivity(
   { sql }: Handle,
   userId: string,
   before: string | undefined,
   limit: number,
-): Promise<ActivityRow[]> {
-  const [at = '', id = ''] = before?.split(' ') ?? [];
-  return sql
-    .selectFrom('activity')
-    .selectAll()
-    .where('userId', '=', userId)
-    .$if(Boolean(before), (query) => query.where((row) => row(row.refTuple('at', 'id'), '<', row.tuple(at, id))))
-    .orderBy('at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit)
-    .execute();
+): Promise<Entry[]> {
+  return newestFirst(sql.selectFrom('activity').selectAll().where('userId', '=', userId), before, limit).execute();
 }
 
 export function putActivity(tx: Transaction, rows: ActivityRow[]): Promise<void> {

@@ -46,6 +46,21 @@ export const createPersonalTables = (sql: Sql): Promise<void> =>
     create index activity_in_order on activity ("userId", at, id);
     create index activity_of_message on activity ("messageId");
 
+    create table "roomMentions" (
+      id text primary key,
+      "conversationId" text not null,
+      "messageId" text not null,
+      "lastSeq" integer not null,
+      at text not null
+    );
+    create index room_mentions_in_order on "roomMentions" ("conversationId", at, id);
+
+    create table "roomMentionSkips" (
+      id text not null references "roomMentions" (id) on delete cascade,
+      "userId" text not null,
+      primary key (id, "userId")
+    );
+
     create table statuses (
       "userId" text primary key references users (id),
       busy integer not null default 0,
