@@ -16,11 +16,11 @@ import {
   deleteExpiredDevices,
   deviceByRefreshHash,
   endDevices,
+  findSessionState,
   idleDeviceIds,
   liveDevicesOf,
   markSeen,
   type OwnedDevice,
-  sessionStateReader,
 } from './store/devices';
 import { requireUser } from './store/users';
 import type { SessionEnd, UserRow } from './tables';
@@ -48,7 +48,6 @@ export class Sessions {
   readonly ended = new Signal<string[]>();
   private readonly accessTokens: AccessTokens;
   private readonly refreshTokens: RefreshTokens;
-  private readonly readState: ReturnType<typeof sessionStateReader>;
 
   constructor(
     private readonly platform: Platform,
@@ -56,14 +55,13 @@ export class Sessions {
   ) {
     this.accessTokens = new AccessTokens(platform.identity, platform.clock);
     this.refreshTokens = new RefreshTokens(platform.identity);
-    this.readState = sessionStateReader(platform.database);
   }
 
   async authenticate(accessToken: string | undefined, route?: Pick<Route, 'withoutPlan'>): Promise<Caller> {
     const { database, clock, log } = this.platform;
     const claims = accessToken && (await this.accessTokens.read(accessToken));
     if (!claims) throw sessionEnded();
-    const state = await this.readState(claims.dev);
+    const [state] = await findSessionState(database, claims.dev);
     if (!state || state.endedAs) throw sessionEnded(state?.endedAs);
     const isPaid = hasActivePlan(state, clock.now());
     if (!isPaid && !route?.withoutPlan) throw noPlan();
@@ -79,7 +77,7 @@ export class Sessions {
   }
 
   async isLive(deviceId: string): Promise<boolean> {
-    const state = await this.readState(deviceId);
+    const [state] = await findSessionState(this.platform.database, deviceId);
     return state?.endedAs === null && hasActivePlan(state, this.platform.clock.now());
   }
 

@@ -1,5 +1,6 @@
 import { type Message, Refusal } from '@bpc/protocol';
 import { amongPairs, type Pair } from '../../platform/database/bulk';
+import { builtOnce } from '../../platform/database/builtOnce';
 import type { Handle } from '../../platform/database/database';
 import { notFound } from '../../platform/refusals';
 import { findMessages } from './messages/store';
@@ -10,13 +11,16 @@ export const conversationChannel = (id: string): string => `c:${id}`;
 
 export type IsMember = (conversationId: string, userId: string) => boolean;
 
-/** The one access check: membership is the only way to read or write a conversation, for administrators too. */
-export async function checkMembers(db: Handle, pairs: Pair[]): Promise<IsMember> {
-  const rows = await db.sql
+const findMemberships = builtOnce((db, pairs: Pair[]) =>
+  db.sql
     .selectFrom('memberships')
     .select(['conversationId', 'userId'])
-    .where(amongPairs(db, ['conversationId', 'userId'], pairs))
-    .execute();
+    .where(amongPairs(db, ['conversationId', 'userId'], pairs)),
+);
+
+/** The one access check: membership is the only way to read or write a conversation, for administrators too. */
+export async function checkMembers(db: Handle, pairs: Pair[]): Promise<IsMember> {
+  const rows = await findMemberships(db, pairs);
   const members = new Set(rows.map(({ conversationId, userId }) => conversationId + userId));
   return (conversationId, userId) => members.has(conversationId + userId);
 }

@@ -1,4 +1,5 @@
 import { among, amongPairs, insertRows, type Pair } from '../../platform/database/bulk';
+import { builtOnce } from '../../platform/database/builtOnce';
 import type { Handle, Transaction } from '../../platform/database/database';
 import type { ShownAlertRow, TargetRow } from './tables';
 
@@ -14,15 +15,10 @@ export async function setWebPush(tx: Transaction, orgId: string, on: boolean): P
   await tx.sql.deleteFrom('pushTargets').where('orgId', '=', orgId).where('service', '=', 'web').execute();
 }
 
-/** Every commit asks this. The limit is a literal, since SQLite plans a statement anew for each bound one. */
-export async function anyTargets({ sql }: Handle): Promise<boolean> {
-  return Boolean(
-    await sql
-      .selectFrom('pushTargets')
-      .select('deviceId')
-      .limit((row) => row.lit(1))
-      .executeTakeFirst(),
-  );
+const findOneTarget = builtOnce(({ sql }) => sql.selectFrom('pushTargets').select('deviceId').limit(1));
+
+export async function anyTargets(db: Handle): Promise<boolean> {
+  return (await findOneTarget(db)).length > 0;
 }
 
 export function findTargets(db: Handle, by: 'userId' | 'deviceId', ids: string[]): Promise<TargetRow[]> {

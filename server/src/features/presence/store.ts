@@ -1,15 +1,15 @@
-import type { Selectable, Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 import { among } from '../../platform/database/bulk';
-import type { Handle, Transaction } from '../../platform/database/database';
+import { builtOnce } from '../../platform/database/builtOnce';
+import type { Transaction } from '../../platform/database/database';
 import type { StatusTable } from './tables';
 
-export function findStatuses(db: Handle, userIds: string[]): Promise<Selectable<StatusTable>[]> {
-  return db.sql
+export const findStatuses = builtOnce((db, userIds: string[]) =>
+  db.sql
     .selectFrom('statuses')
     .selectAll()
-    .where(among(db, 'userId', userIds))
-    .execute();
-}
+    .where(among(db, 'userId', userIds)),
+);
 
 export async function putStatus({ sql }: Transaction, userId: string, changes: Updateable<StatusTable>): Promise<void> {
   await sql

@@ -1,5 +1,6 @@
 import { sql as fragment } from 'kysely';
 import { day } from '../../platform/clock';
+import { builtOnce } from '../../platform/database/builtOnce';
 import type { Handle } from '../../platform/database/database';
 import type {} from './tables';
 
@@ -46,7 +47,8 @@ export async function findLastPlaceUntil(db: Handle, moment: string): Promise<nu
   return (await findPlacesBeside(db, moment, -1)).last ?? findPlaceBefore(db, moment);
 }
 
-export async function findLastPlace({ sql }: Handle): Promise<number> {
-  const last = sql.selectFrom('searchEntries').select(({ fn }) => fn.max('n').as('n'));
-  return (await last.executeTakeFirst())?.n ?? 0;
+const findLast = builtOnce(({ sql }) => sql.selectFrom('searchEntries').select(({ fn }) => fn.max('n').as('n')));
+
+export async function findLastPlace(db: Handle): Promise<number> {
+  return (await findLast(db))[0]?.n ?? 0;
 }

@@ -6,6 +6,7 @@ import {
   type SqlBool,
   type Updateable,
 } from 'kysely';
+import { derive } from './builtOnce';
 import type { Handle, Transaction } from './database';
 import type { Tables } from './schema';
 
@@ -70,7 +71,7 @@ export function updateRows<Table extends keyof Tables>(
 /** `column in (…)` with one parameter, so that a list of any length shares one prepared statement. */
 export function among({ engine }: Handle, column: string, values: readonly string[]): Expression<SqlBool> {
   return engine === 'sqlite'
-    ? fragment<SqlBool>`${fragment.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
+    ? fragment<SqlBool>`${fragment.ref(column)} in (select value from json_each(${derive(values, JSON.stringify)}))`
     : fragment<SqlBool>`${fragment.ref(column)} = any(${values})`;
 }
 
@@ -78,10 +79,11 @@ export type Pair = readonly [string, string];
 
 /** The same for a key of two columns. */
 export function amongPairs({ engine }: Handle, [first, second]: Pair, pairs: Pair[]): Expression<SqlBool> {
+  const column = (at: 0 | 1): unknown => derive(pairs, (all) => all.map((pair) => pair[at]));
   const rows =
     engine === 'sqlite'
       ? // Without the casts, SQLite would use only the index's first column.
-        fragment`select cast(value ->> 0 as text), cast(value ->> 1 as text) from json_each(${JSON.stringify(pairs)})`
-      : fragment`select * from unnest(${pairs.map(([a]) => a)}::text[], ${pairs.map(([, b]) => b)}::text[])`;
+        fragment`select cast(value ->> 0 as text), cast(value ->> 1 as text) from json_each(${derive(pairs, JSON.stringify)})`
+      : fragment`select * from unnest(${column(0)}::text[], ${column(1)}::text[])`;
   return fragment<SqlBool>`(${fragment.ref(first)}, ${fragment.ref(second)}) in (${rows})`;
 }

@@ -4,10 +4,13 @@ import {
   type DatabaseConnection,
   type Dialect,
   type Driver,
+  type LimitNode,
+  type QueryCompiler,
   SqliteAdapter,
   SqliteDialect,
   type SqliteDialectConfig,
   SqliteDriver,
+  SqliteQueryCompiler,
   type SqliteStatement,
   type TransactionSettings,
 } from 'kysely';
@@ -37,6 +40,14 @@ class LockingDriver extends SqliteDriver {
 class AtomicMigrationAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
+  }
+}
+
+/** SQLite plans a statement anew each time that a bare parameter is bound as its limit. */
+class PlanKeepingCompiler extends SqliteQueryCompiler {
+  protected override visitLimit({ limit }: LimitNode): void {
+    this.append('limit 0 + ');
+    this.visitNode(limit);
   }
 }
 
@@ -84,6 +95,7 @@ export function sqliteDialect(path: string): Dialect {
   };
   return new (class extends SqliteDialect {
     override createDriver = (): Driver => new LockingDriver(config, file);
+    override createQueryCompiler = (): QueryCompiler => new PlanKeepingCompiler();
     override createAdapter = (): SqliteAdapter => new AtomicMigrationAdapter();
   })(config);
 }

@@ -1,21 +1,16 @@
-import type { Role, Subscription } from '@bpc/protocol';
 import { among } from '../../../platform/database/bulk';
+import { builtOnce } from '../../../platform/database/builtOnce';
 import type { Handle, Transaction } from '../../../platform/database/database';
 import type { DeviceRow, SessionEnd } from '../tables';
 
-type SessionState = Pick<DeviceRow, 'endedAs' | 'lastSeenAt'> & Subscription & { role: Role };
-
-/** Every request asks this, so the query is built once. */
-export function sessionStateReader({ sql }: Handle): (deviceId: string) => Promise<SessionState | undefined> {
-  const query = sql
+export const findSessionState = builtOnce(({ sql }, deviceId: string) =>
+  sql
     .selectFrom('devices')
     .innerJoin('users', 'users.id', 'devices.userId')
     .innerJoin('organisations', 'organisations.id', 'users.orgId')
     .select(['endedAs', 'lastSeenAt', 'role', 'plan', 'country', 'subscriptionStatus', 'pastDueSince'])
-    .where('devices.id', '=', '')
-    .compile();
-  return async (deviceId) => (await sql.executeQuery<SessionState>({ ...query, parameters: [deviceId] })).rows[0];
-}
+    .where('devices.id', '=', deviceId),
+);
 
 export type OwnedDevice = DeviceRow & { orgId: string };
 

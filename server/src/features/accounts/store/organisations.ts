@@ -1,3 +1,4 @@
+import { builtOnce } from '../../../platform/database/builtOnce';
 import { type Handle, locking, type Transaction } from '../../../platform/database/database';
 import { notFound } from '../../../platform/refusals';
 import type { OrganisationRow } from '../tables';
@@ -6,12 +7,14 @@ export async function insertOrganisation({ sql }: Transaction, row: Organisation
   await sql.insertInto('organisations').values(row).execute();
 }
 
-export function requireOrganisation({ sql }: Handle, id: string): Promise<OrganisationRow> {
-  return sql
-    .selectFrom('organisations')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('organisation'));
+const findOrganisation = builtOnce(({ sql }, id: string) =>
+  sql.selectFrom('organisations').selectAll().where('id', '=', id),
+);
+
+export async function requireOrganisation(db: Handle, id: string): Promise<OrganisationRow> {
+  const [organisation] = await findOrganisation(db, id);
+  if (!organisation) throw notFound('organisation');
+  return organisation;
 }
 
 export function lockOrganisation(tx: Transaction, id: string): Promise<OrganisationRow> {

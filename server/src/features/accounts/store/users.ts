@@ -1,4 +1,5 @@
 import { among } from '../../../platform/database/bulk';
+import { builtOnce } from '../../../platform/database/builtOnce';
 import { type Handle, locking, type Transaction } from '../../../platform/database/database';
 import { notFound } from '../../../platform/refusals';
 import type { UserRow } from '../tables';
@@ -14,12 +15,12 @@ export async function insertUser({ sql }: Transaction, row: UserRow): Promise<bo
   return Boolean(inserted);
 }
 
-export function requireUser({ sql }: Handle, id: string): Promise<UserRow> {
-  return sql
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('person'));
+const findUser = builtOnce(({ sql }, id: string) => sql.selectFrom('users').selectAll().where('id', '=', id));
+
+export async function requireUser(db: Handle, id: string): Promise<UserRow> {
+  const [user] = await findUser(db, id);
+  if (!user) throw notFound('person');
+  return user;
 }
 
 export function lockUser(tx: Transaction, id: string): Promise<UserRow> {
@@ -34,15 +35,9 @@ export function usersByEmail(db: Handle, emails: string[]): Promise<UserRow[]> {
     .execute();
 }
 
-export function usersOf({ sql }: Handle, orgId: string, afterRev = 0): Promise<UserRow[]> {
-  return sql
-    .selectFrom('users')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where('rev', '>', afterRev)
-    .orderBy('rev')
-    .execute();
-}
+export const usersOf = builtOnce(({ sql }, orgId: string, afterRev: number) =>
+  sql.selectFrom('users').selectAll().where('orgId', '=', orgId).where('rev', '>', afterRev).orderBy('rev'),
+);
 
 /** The organisation's row stays locked, so the numbers commit in order. */
 export async function stampUsers(tx: Transaction, orgId: string, ids: string[]): Promise<void> {
@@ -67,13 +62,15 @@ export function usersAmong(db: Handle, ids: string[]): Promise<Pick<UserRow, 'id
     .execute();
 }
 
-export async function countUsersAmong(db: Handle, orgId: string, ids: string[]): Promise<number> {
-  const rows = await db.sql
+const findOrgIds = builtOnce((db, ids: string[]) =>
+  db.sql
     .selectFrom('users')
     .select('orgId')
-    .where(among(db, 'id', ids))
-    .execute();
-  return rows.filter((row) => row.orgId === orgId).length;
+    .where(among(db, 'id', ids)),
+);
+
+export async function countUsersAmong(db: Handle, orgId: string, ids: string[]): Promise<number> {
+  return (await findOrgIds(db, ids)).filter((row) => row.orgId === orgId).length;
 }
 
 export function updateUser({ sql }: Transaction, id: string, changes: Partial<UserRow>): Promise<UserRow> {

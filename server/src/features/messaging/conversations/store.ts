@@ -1,6 +1,7 @@
 import type { ConversationInfo } from '@bpc/protocol';
 import type { SelectQueryBuilder } from 'kysely';
 import { among, insertRows, updateRows } from '../../../platform/database/bulk';
+import { builtOnce } from '../../../platform/database/builtOnce';
 import type { Handle, Transaction } from '../../../platform/database/database';
 import type { Tables } from '../../../platform/database/schema';
 import type { ConversationRow, MembershipRow } from '../tables';
@@ -25,13 +26,12 @@ export function toInfo(row: ConversationRow): ConversationInfo {
   };
 }
 
-export function findConversations(db: Handle, ids: string[]): Promise<ConversationRow[]> {
-  return db.sql
+export const findConversations = builtOnce((db, ids: string[]) =>
+  db.sql
     .selectFrom('conversations')
     .selectAll()
-    .where(among(db, 'id', ids))
-    .execute();
-}
+    .where(among(db, 'id', ids)),
+);
 
 /** On SQLite, the transaction already holds the only write lock. */
 export function lockConversations(tx: Transaction, ids: string[]): Promise<ConversationRow[]> {
@@ -88,22 +88,21 @@ export function findRooms({ sql }: Handle, orgId: string, trait: 'open' | 'autoJ
     .execute();
 }
 
-export async function conversationIdsOf({ sql }: Handle, userId: string): Promise<string[]> {
-  const rows = await sql.selectFrom('memberships').select('conversationId').where('userId', '=', userId).execute();
-  return rows.map(({ conversationId }) => conversationId);
+const findOwn = builtOnce(({ sql }, userId: string) =>
+  sql.selectFrom('memberships').select('conversationId').where('userId', '=', userId),
+);
+
+export async function conversationIdsOf(db: Handle, userId: string): Promise<string[]> {
+  return (await findOwn(db, userId)).map(({ conversationId }) => conversationId);
 }
 
-export function findHeads(
-  { sql }: Handle,
-  userId: string,
-): Promise<(Pick<ConversationRow, 'id' | 'rev' | 'version'> & { stamp: number })[]> {
-  return sql
+export const findHeads = builtOnce(({ sql }, userId: string) =>
+  sql
     .selectFrom('memberships')
     .innerJoin('conversations', 'conversations.id', 'memberships.conversationId')
     .select(['id', 'rev', 'version', 'stamp'])
-    .where('userId', '=', userId)
-    .execute();
-}
+    .where('userId', '=', userId),
+);
 
 /** A person's conversations and where they joined each, as a part for another feature's query. */
 export function selectJoins(

@@ -1,6 +1,7 @@
 import { type Counts, limits, type Standing, totalCounts, type UnreadThread } from '@bpc/protocol';
-import { type Expression, type RawBuilder, sql as fragment, type SqlBool } from 'kysely';
+import { type Compilable, type Expression, type RawBuilder, sql as fragment, type SqlBool } from 'kysely';
 import { among } from '../../../platform/database/bulk';
+import { builtOnce } from '../../../platform/database/builtOnce';
 import type { Handle } from '../../../platform/database/database';
 import { wholeRoom } from '../messages/rows';
 
@@ -33,22 +34,41 @@ const inThread = fragment`m."threadId" = mine."threadId" and m."inRoom" = 0`;
 const unlessCaughtUp = (count: RawBuilder<number>): RawBuilder<number> =>
   fragment`case when mine."readSeq" >= conversations."previewSeq" then 0 else ${count} end`;
 
-function belongsTo(db: Handle, { userIds, conversationIds }: Whose): Expression<SqlBool> {
-  const people = among(db, 'mine.userId', userIds);
-  return conversationIds
-    ? fragment<SqlBool>`${people} and ${among(db, 'mine.conversationId', conversationIds)}`
-    : people;
+/** A reader of the rows of `mine` that belong to someone. */
+function belonging<Row>(
+  build: (db: Handle, chosen: Expression<SqlBool>) => Compilable<Row>,
+): (db: Handle, whose: Whose) => Promise<Row[]> {
+  const inAll = builtOnce((db, userIds: string[]) => build(db, among(db, 'mine.userId', userIds)));
+  const inSome = builtOnce((db, userIds: string[], ids: string[]) =>
+    build(db, fragment`${among(db, 'mine.userId', userIds)} and ${among(db, 'mine.conversationId', ids)}`),
+  );
+  return (db, { userIds, conversationIds }) =>
+    conversationIds ? inSome(db, userIds, conversationIds) : inAll(db, userIds);
 }
 
-async function findUnreadThreads(db: Handle, whose: Whose): Promise<Map<string, UnreadThread[]>> {
-  const rows = await db.sql
+const countThreads = belonging(({ sql }, chosen) =>
+  sql
     .selectFrom('follows as mine')
     .select(['conversationId', 'userId', 'threadId', 'readSeq'])
     .select([unreadIn(inThread).as('unreadCount'), mentionsIn('threadId').as('mentionCount')])
-    .where(belongsTo(db, whose))
+    .where(chosen)
     .where('following', '=', 1)
-    .where(unreadIn(inThread), '>', 0)
-    .execute();
+    .where(unreadIn(inThread), '>', 0),
+);
+
+const countTimelines = belonging(({ sql }, chosen) =>
+  sql
+    .selectFrom('memberships as mine')
+    .crossJoin('conversations')
+    .select(['conversationId', 'userId', 'rev', 'stamp', 'notify', 'favourite', 'readSeq', 'lastReadAt'])
+    .select(unlessCaughtUp(unreadIn(inRoom)).as('unreadCount'))
+    .select(unlessCaughtUp(mentionsIn('conversationId')).as('mentionCount'))
+    .whereRef('conversations.id', '=', 'mine.conversationId')
+    .where(chosen),
+);
+
+async function findUnreadThreads(db: Handle, whose: Whose): Promise<Map<string, UnreadThread[]>> {
+  const rows = await countThreads(db, whose);
   const threads = new Map<string, UnreadThread[]>();
   for (const { conversationId, userId, ...thread } of rows) {
     const list = threads.get(conversationId + userId) ?? [];
@@ -60,15 +80,7 @@ async function findUnreadThreads(db: Handle, whose: Whose): Promise<Map<string, 
 
 /** Counts are worked out from read marks when asked for, and never stored, so they cannot drift. Use a snapshot. */
 export async function findStandings(db: Handle, whose: Whose): Promise<MemberStanding[]> {
-  const rows = await db.sql
-    .selectFrom('memberships as mine')
-    .crossJoin('conversations')
-    .select(['conversationId', 'userId', 'rev', 'stamp', 'notify', 'favourite', 'readSeq', 'lastReadAt'])
-    .select(unlessCaughtUp(unreadIn(inRoom)).as('unreadCount'))
-    .select(unlessCaughtUp(mentionsIn('conversationId')).as('mentionCount'))
-    .whereRef('conversations.id', '=', 'mine.conversationId')
-    .where(belongsTo(db, whose))
-    .execute();
+  const rows = await countTimelines(db, whose);
   const threads = await findUnreadThreads(db, whose);
   return rows.map((row) => {
     const { conversationId, userId, rev, stamp, notify, readSeq, lastReadAt } = row;

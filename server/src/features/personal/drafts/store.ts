@@ -1,9 +1,10 @@
-import type { Handle, Transaction } from '../../../platform/database/database';
+import { builtOnce } from '../../../platform/database/builtOnce';
+import type { Transaction } from '../../../platform/database/database';
 import type { DraftRow } from '../tables';
 
-export function findDrafts({ sql }: Handle, userId: string): Promise<DraftRow[]> {
-  return sql.selectFrom('drafts').selectAll().where('userId', '=', userId).execute();
-}
+export const findDrafts = builtOnce(({ sql }, userId: string) =>
+  sql.selectFrom('drafts').selectAll().where('userId', '=', userId),
+);
 
 export async function putDraft({ sql }: Transaction, row: DraftRow): Promise<void> {
   await sql
