@@ -16,21 +16,27 @@ export interface MemberStanding {
   standing: Standing;
 }
 
+const cap = fragment.lit(limits.unreadCount);
 const capped = (rows: RawBuilder<unknown>): RawBuilder<number> =>
-  fragment`(select count(*) from (select 1 ${rows} limit ${fragment.lit(limits.unreadCount)}) as unread)`;
+  fragment`(select count(*) from (select 1 ${rows} limit ${cap}) as unread)`;
+/** The same, and quicker for rows that mostly reach the cap: stepping over one costs less than counting it. */
+const likelyCapped = (rows: RawBuilder<unknown>): RawBuilder<number> =>
+  fragment`coalesce((select ${cap} ${rows} limit 1 offset ${cap} - 1), (select count(*) ${rows}))`;
 
 // In these, `mine` is a membership or a follow: both have a conversation, a user and a read mark.
-const unreadIn = (timeline: RawBuilder<unknown>): RawBuilder<number> =>
-  capped(fragment`from messages m
-    where ${timeline} and m.seq > mine."readSeq" and m.countable = 1 and m."senderId" <> mine."userId"`);
+const unreadIn = (timeline: RawBuilder<unknown>): RawBuilder<unknown> =>
+  fragment`from messages m
+    where ${timeline} and m.seq > mine."readSeq" and m.countable = 1 and m."senderId" <> mine."userId"`;
 
 const mentionsIn = (place: 'conversationId' | 'threadId'): RawBuilder<number> =>
   capped(fragment`from mentions n
     where n.place = ${fragment.ref(`mine.${place}`)} and n.target in (mine."userId", ${fragment.lit(wholeRoom)})
       and n.seq > mine."readSeq" and n."senderId" <> mine."userId"`);
 
-const inRoom = fragment`m."conversationId" = mine."conversationId" and m."inRoom" = 1`;
-const inThread = fragment`m."threadId" = mine."threadId" and m."inRoom" = 0`;
+const inRoom = unreadIn(fragment`m."conversationId" = mine."conversationId" and m."inRoom" = 1`);
+const unreadInRoom = fragment<number>`case when conversations."previewSeq" - mine."readSeq" < ${cap}
+  then (select count(*) ${inRoom}) else ${likelyCapped(inRoom)} end`;
+const unreadInThread = capped(unreadIn(fragment`m."threadId" = mine."threadId" and m."inRoom" = 0`));
 const unlessCaughtUp = (count: RawBuilder<number>): RawBuilder<number> =>
   fragment`case when mine."readSeq" >= conversations."previewSeq" then 0 else ${count} end`;
 
@@ -50,10 +56,10 @@ const countThreads = belonging(({ sql }, chosen) =>
   sql
     .selectFrom('follows as mine')
     .select(['conversationId', 'userId', 'threadId', 'readSeq'])
-    .select([unreadIn(inThread).as('unreadCount'), mentionsIn('threadId').as('mentionCount')])
+    .select([unreadInThread.as('unreadCount'), mentionsIn('threadId').as('mentionCount')])
     .where(chosen)
     .where('following', '=', 1)
-    .where(unreadIn(inThread), '>', 0),
+    .where(unreadInThread, '>', 0),
 );
 
 const countTimelines = belonging(({ sql }, chosen) =>
@@ -61,7 +67,7 @@ const countTimelines = belonging(({ sql }, chosen) =>
     .selectFrom('memberships as mine')
     .crossJoin('conversations')
     .select(['conversationId', 'userId', 'rev', 'stamp', 'notify', 'favourite', 'readSeq', 'lastReadAt'])
-    .select(unlessCaughtUp(unreadIn(inRoom)).as('unreadCount'))
+    .select(unlessCaughtUp(unreadInRoom).as('unreadCount'))
     .select(unlessCaughtUp(mentionsIn('conversationId')).as('mentionCount'))
     .whereRef('conversations.id', '=', 'mine.conversationId')
     .where(chosen),
