@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { CompactEncrypt, compactDecrypt } from 'jose';
 import type { Transporter } from 'nodemailer';
 import { type Clock, second, timestamp } from './clock';
 import type { MailSettings } from './config';
@@ -7,6 +6,7 @@ import type { Transaction } from './database/database';
 import type { Identity } from './identity';
 import type { JobKind, Jobs } from './jobs';
 import type { Log } from './log';
+import { decrypt, encrypt } from './secrets';
 
 /** Plain text only, so that nothing which people typed can become markup. */
 export interface Mail {
@@ -65,9 +65,7 @@ export class Mailer {
   /** Sends a mail if `tx` commits. Returns false, having done nothing, while mail is not set up. */
   async send(tx: Transaction, mail: Mail, { bulk = false } = {}): Promise<boolean> {
     if (!this.enabled) return false;
-    const encrypted = await new CompactEncrypt(Buffer.from(JSON.stringify(mail)))
-      .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-      .encrypt(this.key);
+    const encrypted = await encrypt(this.key, JSON.stringify(mail));
     await this.job.schedule(tx, { id: randomUUID(), mail: encrypted }, { at: bulk ? this.nextBulkTurn() : undefined });
     return true;
   }
@@ -87,7 +85,7 @@ export class Mailer {
   private async deliver(queued: Queued): Promise<void> {
     const { settings } = this;
     if (!settings) throw new Error('A mail is waiting, but this server has no SMTP_URL.');
-    const mail = JSON.parse(Buffer.from((await compactDecrypt(queued.mail, this.key)).plaintext).toString()) as Mail;
+    const mail = JSON.parse(await decrypt(this.key, queued.mail)) as Mail;
     const transport = await (this.transport ??= connect(settings));
     try {
       await transport.sendMail({

@@ -8,6 +8,7 @@ import { newPasswordInput } from './fieldProps';
 interface NewPasswordFieldProps<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
+  label?: string;
   onSubmitEditing: () => void;
 }
 
@@ -17,5 +18,5 @@ export function NewPasswordField<Values extends FieldValues, Parsed>(
 ): ReactElement {
   const { t } = useTranslation('account');
   const hint = t('fields.passwordHint', { count: limits.passwordMinLength });
-  return <FormField {...props} {...newPasswordInput} label={t('fields.password')} hint={hint} />;
+  return <FormField {...props} {...newPasswordInput} label={props.label ?? t('fields.password')} hint={hint} />;
 }

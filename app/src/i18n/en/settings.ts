@@ -19,6 +19,7 @@ export const settings = {
     change: 'Change password',
     changeDetail: 'Also signs out your other devices',
     current: 'Current password',
+    new: 'New password',
     changed: 'Password changed',
     ssoOnly: 'Single sign-on',
     ssoOnlyDetail: 'It is your organisation’s only way in, so passwords and passkeys do not work.',

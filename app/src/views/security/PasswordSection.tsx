@@ -68,7 +68,7 @@ export function PasswordSection(): ReactElement {
             label={t('current')}
             onSubmitEditing={() => form.setFocus('newPassword')}
           />
-          <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={submit} />
+          <NewPasswordField control={form.control} name="newPassword" label={t('new')} onSubmitEditing={submit} />
           <Notice kind="error" message={failure} />
           <Button label={t('change')} busy={busy} onPress={submit} />
         </CredentialsForm>

@@ -1,4 +1,4 @@
-import { type AccountSecurity, type PasswordChange, Refusal, type ResetLink } from '@bpc/protocol';
+import { type AccountSecurity, isGone, type PasswordChange, Refusal, type ResetLink } from '@bpc/protocol';
 import type { Caller } from '../../platform/caller';
 import { day, timestamp } from '../../platform/clock';
 import type { Transaction } from '../../platform/database/database';
@@ -7,7 +7,7 @@ import type { Platform } from '../../platform/platform';
 import type { RateLimit } from '../../platform/rateLimits';
 import { notFound } from '../../platform/refusals';
 import { audit } from './audit';
-import { isLocalOnly, issueLink } from './links';
+import { isLocalOnly, issueLink, linkExpired } from './links';
 import { resetDoneMail, resetMail } from './mails';
 import { deletePasskeysOf } from './passkeys/store';
 import { hashPassword, matchesPassword } from './passwords';
@@ -105,10 +105,12 @@ export class Resets {
     await deletePasskeysOf(tx, id);
     await this.sessions.expireAll(tx, id);
     const reset = await markResetUsed(tx, linkHash, usedAt);
+    const maker = reset?.madeById ? await requireUser(tx, reset.madeById) : undefined;
+    // An administrator must not keep a way in past the end of their role.
+    if (maker && (maker.role !== 'admin' || isGone(maker))) throw linkExpired();
     if (reset) await audit(tx, clock, [{ orgId, actorId: id, action: 'user.resetUsed', subjectId: id }]);
-    const maker = reset?.madeById ? (await requireUser(tx, reset.madeById)).displayName : undefined;
     const to = { user, organisation: await requireOrganisation(tx, orgId) };
-    await mail.send(tx, resetDoneMail(to, usedAt, reset && { maker, madeAt: reset.madeAt }));
+    await mail.send(tx, resetDoneMail(to, usedAt, reset && { maker: maker?.displayName, madeAt: reset.madeAt }));
   }
 
   sweep(): Promise<void> {
@@ -117,8 +119,8 @@ export class Resets {
 
   private async makeLink(tx: Transaction, user: UserRow, madeById: string | null, origin: string): Promise<ResetLink> {
     const { clock } = this.platform;
-    const { id: userId, orgId, account } = user;
-    if (account !== 'active' && account !== 'invited') throw new Refusal('conflict', 'This account is not active.');
+    const { id: userId, orgId } = user;
+    if (isGone(user)) throw new Refusal('conflict', 'This account is not active.');
     const { path, hash: linkHash, expiresAt } = await issueLink(tx, clock, 'reset', userId);
     await insertReset(tx, { linkHash, userId, madeById, madeAt: timestamp(clock), usedAt: null });
     await audit(tx, clock, [{ orgId, actorId: madeById, action: 'user.reset', subjectId: userId }]);

@@ -3,6 +3,7 @@ import { everyone, membersOnly, ownDataOnly, type Row } from '../table';
 
 const administratorsOnly = { ...membersOnly, administrator: 'entitled' } as const;
 const nobodySucceeds = { verdicts: everyone('refused'), ownerIsRefused: true };
+const forgotten = () => ({ query: { email: 'someone@example.com', app: 'web' } });
 
 // The photo's tests try strangers with a real one.
 export const rows: Row[] = [
@@ -15,6 +16,9 @@ export const rows: Row[] = [
     input: ({ owner, file }) => ({ params: { id: owner.id, photoId: file.id } }),
     ...nobodySucceeds,
   },
+  { route: { method: 'GET', path: '/auth/forgot' }, input: forgotten, verdicts: everyone('harmless') },
+  // This server sends no mail.
+  { route: { method: 'POST', path: '/auth/forgot' }, input: forgotten, ...nobodySucceeds },
   { route: routes.getSecurity, verdicts: ownDataOnly },
   {
     route: routes.changePassword,

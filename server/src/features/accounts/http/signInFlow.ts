@@ -9,6 +9,7 @@ import {
 import * as z from 'zod';
 
 export const signInPath = '/auth/sign-in';
+export const forgotPath = '/auth/forgot';
 export const ssoStartPath = '/auth/sso/start';
 
 /** What the sign-in page carries in its address. It names an app, never a place, so a code can go nowhere else. */

@@ -1,5 +1,5 @@
 import { limits, phoneRedirectUri } from '@bpc/protocol';
-import { backAddress, type Flow, flowPath, ssoPath } from './signInFlow';
+import { backAddress, type Flow, flowPath, forgotPath, ssoPath, withQuery } from './signInFlow';
 import { signInStyles } from './signInStyles';
 
 export const passkeyScriptPath = '/auth/passkeys.js';
@@ -7,12 +7,13 @@ export const passkeyScriptPath = '/auth/passkeys.js';
 /** The ways in that stand beside the password. */
 interface OtherWays {
   sso: boolean;
+  mail: boolean;
   passkeySite?: string;
 }
 
-const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+export const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
-function page(title: string, content: string): string {
+export function page(title: string, content: string): string {
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -42,6 +43,9 @@ function otherWays(flow: Flow, { sso, passkeySite }: OtherWays, error?: string):
 /** The same whether the email has an account or not. The email is a field so that password managers see it. */
 export function signInPage(flow: Flow, ways: OtherWays, errors: { password?: string; passkey?: string } = {}): string {
   const error = errors.password;
+  const help = ways.mail
+    ? `<a href="${escapeHtml(withQuery(forgotPath, flow))}">Forgot password</a>`
+    : 'Forgot it, or never chose one? Ask your administrator for a new link.';
   return page(
     'Sign in',
     `<form method="post" action="${escapeHtml(flowPath(flow))}">
@@ -54,7 +58,7 @@ ${error ? `<p id="error" class="error" role="alert">${escapeHtml(error)}</p>` : 
 <button type="submit">Sign in</button>
 </form>
 ${otherWays(flow, ways, errors.passkey)}
-<p class="hint">Forgot it, or never chose one? Ask your administrator for a new link.</p>`,
+<p class="hint">${help}</p>`,
   );
 }
 

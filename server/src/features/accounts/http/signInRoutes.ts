@@ -9,6 +9,7 @@ import type { Accounts } from '../accounts';
 import { supportsPasskeys } from '../passkeys/webAuthn';
 import { ssoOnlyReason } from '../sso/onlyWay';
 import { cookieOptions, passCookie } from './cookies';
+import { serveForgotPage } from './forgotRoutes';
 import { siteOf } from './origin';
 import { backAddress, type Flow, flowSchema, signInPath, ssoPath, successAddress } from './signInFlow';
 import { brokenLinkPage, signInPage, ssoFailurePage } from './signInPage';
@@ -33,6 +34,7 @@ export async function serveSignInPage(pages: FastifyInstance, accounts: Accounts
   const { signIn, passkeys, singleSignOn } = accounts;
   const { config, log } = platform;
   await pages.register(formBody, { bodyLimit: 8192 });
+  serveForgotPage(pages, accounts.resets, log);
 
   pages.get(fontPath, async (_, reply) => {
     const font = await readFile(require.resolve('@fontsource-variable/lexend/files/lexend-latin-wght-normal.woff2'));
@@ -57,7 +59,11 @@ export async function serveSignInPage(pages: FastifyInstance, accounts: Accounts
       if (sso?.required && request.method !== 'POST') return sendOn(reply, ssoPath(flow));
       if (sso?.required) return sendPage(reply, 403, ssoFailurePage(ssoOnlyReason, ssoPath(flow), backAddress(flow)));
       const site = siteOf(request, config);
-      const ways = { sso: Boolean(sso), passkeySite: supportsPasskeys(site) ? site : undefined };
+      const ways = {
+        sso: Boolean(sso),
+        mail: platform.mail.enabled,
+        passkeySite: supportsPasskeys(site) ? site : undefined,
+      };
       if (request.method !== 'POST') return sendPage(reply, 200, signInPage(flow, ways));
       const passkey = passkeyForm.safeParse(request.body).data?.passkey;
       try {
