@@ -8,7 +8,9 @@ const ada = { email: 'ada@example.com', password: 'plum ladder window' };
 
 async function invite(page: Page, name: string, email: string) {
   await button(page, 'Settings').click();
-  await button(page, 'Invite people').click();
+  await page.getByRole('button', { name: /^Admin/ }).click();
+  await page.getByRole('button', { name: /^Users/ }).click();
+  await button(page, 'Invite').click();
   await page.getByLabel('Name', { exact: true }).fill(name);
   await page.getByLabel('Work email').fill(email);
   await button(page, 'Create link').click();
@@ -48,16 +50,18 @@ test('first run over HTTPS: set up, invite a colleague, sign out and in', async 
   expect(link).toContain(server.url);
   await expect(page.getByText(/works only on/)).toBeHidden();
   await page.keyboard.press('Escape');
-  await expect(button(page, 'New link for Ben Reyes')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expectAccessible(page);
+  await page.goto(`${server.url}/app/admin/users`);
+  const benRow = page.getByRole('button', { name: /Ben Reyes/ });
+  await expect(benRow).toContainText('Invited');
 
   const ben = await browsers.open({});
   await ben.page.goto(link);
   await expect(heading(ben.page, 'Join Northgate Joinery')).toBeVisible();
   await expectAccessible(ben.page);
   await join(ben.page);
-  await expect(button(page, 'New link for Ben Reyes')).toBeHidden();
+  await expect(benRow).not.toContainText('Invited');
   for (const used of [link, setUpLink]) {
     await ben.page.goto(used);
     await expect(heading(ben.page, 'This link no longer works')).toBeVisible();
@@ -103,7 +107,7 @@ test('a link on localhost says so, and opening it while signed in asks first @ph
   await join(page);
   await button(page, 'Settings').click();
   await expect(page.getByRole('button', { name: /Ben Reyes/ })).toBeVisible();
-  await expect(button(page, 'Invite people')).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Admin/ })).toBeHidden();
 });
 
 test('a name that could not be saved stays in its form @phone', async ({ person }) => {

@@ -37,7 +37,7 @@ test('a new organisation starts empty on every tab, each with its own address', 
   await page.goForward();
   await expect(heading(page, 'Tasks')).toBeVisible();
 
-  await page.goto('/app/settings/invite');
+  await page.goto('/app/admin/users/invite');
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/app/settings');
   if (isMobile) {

@@ -10,6 +10,7 @@ export * from './accounts/singleSignOn';
 export * from './calls/models';
 export * from './calls/routes';
 export * from './contacts/callerId';
+export * from './accounts/staff';
 export * from './errors';
 export * from './events';
 export * from './fields';

@@ -10,6 +10,8 @@ export const limits = {
   attachmentsPerMessage: 10,
   fileBytes: 100 * 2 ** 20,
   photoBytes: 20 * 2 ** 20,
+  importedPeople: 10_000,
+  importBytes: 5 * 2 ** 20,
   directMembers: 8,
   roomMembers: 10_000,
   membersPerRequest: 1000,

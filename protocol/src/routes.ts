@@ -6,6 +6,7 @@ import { accountRoutes } from './accounts/routes';
 import { securityRoutes } from './accounts/security';
 import { ssoRoutes } from './accounts/singleSignOn';
 import { callRoutes } from './calls/routes';
+import { staffRoutes } from './accounts/staff';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
 import { conversationRoutes } from './messaging/conversationRoutes';
 import { messageRoutes } from './messaging/messageRoutes';
@@ -18,6 +19,7 @@ export const routes = {
   ...accountRoutes,
   ...profileRoutes,
   ...securityRoutes,
+  ...staffRoutes,
   ...conversationRoutes,
   ...messageRoutes,
   ...attachmentRoutes,

@@ -19,7 +19,11 @@ export type AccountParams = {
   Security: undefined;
   Devices: undefined;
   Notifications: undefined;
+  Users: undefined;
   InvitePeople: undefined;
+  ImportPeople: undefined;
+  Person: { userId: string };
+  Numbers: undefined;
   Admin: undefined;
   SignInSettings: undefined;
 };
@@ -66,7 +70,11 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Security: 'Account',
   Devices: 'Account',
   Notifications: 'Account',
+  Users: 'Account',
   InvitePeople: 'Account',
+  ImportPeople: 'Account',
+  Person: 'Account',
+  Numbers: 'Account',
   Admin: 'Account',
   SignInSettings: 'Account',
 };

@@ -19,6 +19,7 @@ import { search } from './en/search';
 import { settings } from './en/settings';
 import { shell } from './en/shell';
 import { signIn } from './en/signIn';
+import { staff } from './en/staff';
 import { threads } from './en/threads';
 
 const en = {
@@ -26,6 +27,7 @@ const en = {
   attaching,
   audit,
   threads,
+  staff,
   common,
   actions,
   composer,

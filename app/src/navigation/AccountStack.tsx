@@ -8,7 +8,11 @@ const Stack = createStackNavigator<AccountParams>();
 
 const AdminScreen = onDemand('AdminScreen');
 const NotificationsScreen = onDemand('NotificationsScreen');
+const ImportPeopleScreen = onDemand('ImportPeopleScreen');
 const InvitePeopleScreen = onDemand('InvitePeopleScreen');
+const NumbersScreen = onDemand('NumbersScreen');
+const PersonScreen = onDemand('PersonScreen');
+const UsersScreen = onDemand('UsersScreen');
 const ProfileScreen = onDemand('ProfileScreen');
 const SecurityScreen = onDemand('SecurityScreen');
 const DevicesScreen = onDemand('DevicesScreen');
@@ -24,7 +28,11 @@ export function AccountStack(): ReactElement {
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="ImportPeople" component={ImportPeopleScreen} />
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
+      <Stack.Screen name="Numbers" component={NumbersScreen} />
+      <Stack.Screen name="Person" component={PersonScreen} />
+      <Stack.Screen name="Users" component={UsersScreen} />
       <Stack.Screen name="Admin" component={AdminScreen} />
       <Stack.Screen name="SignInSettings" component={SignInSettingsScreen} />
     </Stack.Navigator>

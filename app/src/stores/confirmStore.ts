@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   /** The verb on the button that agrees, such as "Leave". */

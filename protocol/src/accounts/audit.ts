@@ -20,6 +20,16 @@ export const auditActionSchema = z.enum([
   'webPush.on',
   'webPush.off',
 
+  'mainNumber.changed',
+  'mainNumber.assigned',
+  'mainNumber.unassigned',
+
+  'user.promoted',
+  'user.demoted',
+  'user.number',
+  'user.deactivated',
+  'user.reactivated',
+  'user.deleted',
   'user.invited',
   'user.reset',
   'user.resetUsed',

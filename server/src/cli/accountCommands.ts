@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import {
   countryField,
   emailField,
@@ -52,6 +53,33 @@ export async function addUser(input: object): Promise<Result[]> {
   );
   const advice = mailed ? 'The server mails them this link' : 'Send them this link';
   return [{ data: { id, inviteUrl }, text: `Added ${name}, with the id ${id}\n${advice}: ${inviteUrl}` }];
+}
+
+const importSchema = z.object({ org: idField, file: z.string(), preview: z.boolean().optional() });
+
+/** The good rows go in, and the command still fails if there were bad ones. */
+export async function importUsers(input: object): Promise<Result[]> {
+  const { org, file, preview } = parseInput(importSchema, input);
+  const bytes = await readFile(file).catch(() => {
+    throw new Refusal('invalid', `${file} is not a file that can be read.`);
+  });
+  const { added, invitations, existing, skipped, ignoredColumns } = await withFeatures(({ accounts: { importer } }) =>
+    preview ? importer.preview(org, bytes) : importer.run(org, bytes),
+  );
+  if (ignoredColumns.length > 0) console.error(`Columns not read: ${ignoredColumns.join(', ')}.`);
+  if (existing.length > 0) console.error(`Already in the organisation, and left as they are: ${existing.length}.`);
+  for (const { row, reason } of skipped) console.error(`Row ${row} is skipped. ${reason}`);
+  if (skipped.length > 0) process.exitCode = 1;
+  if (!preview) {
+    return invitations.map(({ id, email, inviteUrl }) => ({
+      data: { id, email, inviteUrl },
+      text: `${email}  ${inviteUrl}`,
+    }));
+  }
+  return added.map(({ displayName, email, role, businessNumber }) => ({
+    data: { displayName, email, role, businessNumber },
+    text: [displayName, email, role, businessNumber].join('  ').trim(),
+  }));
 }
 
 export async function resetUser(input: object): Promise<Result[]> {

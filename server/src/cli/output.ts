@@ -8,5 +8,5 @@ export interface Result {
 
 export function print(command: Command, results: Result[]): void {
   const { json } = command.optsWithGlobals<{ json?: boolean }>();
-  console.log(results.map(({ data, text }) => (json ? JSON.stringify(data) : text)).join('\n'));
+  if (results.length > 0) console.log(results.map(({ data, text }) => (json ? JSON.stringify(data) : text)).join('\n'));
 }

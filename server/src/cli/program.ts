@@ -51,6 +51,12 @@ export function createProgram(webAppDir: string): Command {
     .option('--number <e164>', 'their business number, such as +12025550100')
     .action(printing(async (_, options) => (await accountCommands()).addUser(options)));
   user
+    .command('import <file>')
+    .description('add the people of a CSV file (name, email, optional role and number), and print their links')
+    .requiredOption('--org <org-id>', 'their organisation')
+    .option('--preview', 'only show who would be added')
+    .action(printing(async ([file], options) => (await accountCommands()).importUsers({ file, ...options })));
+  user
     .command('reset <email>')
     .description('print a link with which a person chooses a new password')
     .action(printing(async ([email]) => (await accountCommands()).resetUser({ email })));

@@ -6,7 +6,7 @@ import { nameSearch } from '@/utils/nameSearch';
 import { byActivity, partnerOf } from '../conversations/listOrder';
 import { useNameSearch } from '../conversations/useNameSearch';
 import { useConversationTitle } from '../messaging/useConversationTitle';
-import { usePeople } from '../session/usePeople';
+import { useColleagues } from '../session/usePeople';
 import { useApi, useEngine, useMyId } from '../session/useWorkspace';
 
 export interface ForwardTarget {
@@ -27,7 +27,7 @@ interface ForwardTargets {
 /** Where I may post, most recently active first, and then the colleagues with whom I have no chat. */
 export function useForwardTargets(query: string): ForwardTargets {
   const { byId } = useStore(useEngine().conversations.store);
-  const people = usePeople();
+  const people = useColleagues();
   const myId = useMyId();
   const nameOf = useConversationTitle();
   const targets = useMemo(() => {

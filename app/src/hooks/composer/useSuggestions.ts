@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { loadEmoji, matchEmoji } from '@/utils/emoji';
 import { useReferenceLabel } from '../messaging/useReferenceLabel';
-import { usePeople } from '../session/usePeople';
+import { useColleagues } from '../session/usePeople';
 import { useEngine, useMyId } from '../session/useWorkspace';
 import { useLayout } from '../shell/useLayout';
 import { beginningWith, type Trigger } from './text/triggers';
@@ -31,7 +31,7 @@ export function useSuggestions(
 ): Suggestion[] {
   const { t } = useTranslation('composer');
   const { conversations } = useEngine();
-  const people = usePeople();
+  const people = useColleagues();
   const myId = useMyId();
   const label = useReferenceLabel();
   const limit = most[useLayout().wide ? 'wide' : 'phone'];

@@ -1,6 +1,6 @@
 import { type Conversation, type Person, routes } from '@bpc/protocol';
 import { useMemo } from 'react';
-import { usePeople } from '../session/usePeople';
+import { useColleagues } from '../session/usePeople';
 import { useRequest } from '../session/useRequest';
 
 interface Members {
@@ -13,7 +13,7 @@ interface Members {
 }
 
 export function useMembers({ id, kind, memberIds, ownerId }: Conversation): Members {
-  const people = usePeople();
+  const people = useColleagues();
   const isRoom = kind === 'room';
   const { data, error, refetch } = useRequest(
     routes.listMembers,

@@ -1,4 +1,4 @@
-import type { ConversationInfo, Person } from '@bpc/protocol';
+import { type ConversationInfo, isGone, type Person } from '@bpc/protocol';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { nameSearch } from '@/utils/nameSearch';
@@ -28,10 +28,12 @@ export function useFoundNames(name: string): Record<'people' | 'rooms', FoundNam
       ...(openRooms ?? []).filter(({ id }) => !conversations.has(id)),
     ];
     const names = [
-      ...[...people.values()].map((person): FoundName => {
-        const { id, displayName } = person;
-        return { type: 'person', id, title: displayName, conversationId: chats.get(id), person };
-      }),
+      ...[...people.values()]
+        .filter((person) => !isGone(person) || chats.has(person.id))
+        .map((person): FoundName => {
+          const { id, displayName } = person;
+          return { type: 'person', id, title: displayName, conversationId: chats.get(id), person };
+        }),
       ...rooms.map((room): FoundName => {
         const { id } = room;
         return { type: 'room', id, title: titleOf(room), conversationId: id, room, joined: conversations.has(id) };

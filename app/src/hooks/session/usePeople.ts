@@ -1,4 +1,4 @@
-import type { PeopleList, Person } from '@bpc/protocol';
+import { isGone, type PeopleList, type Person } from '@bpc/protocol';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { peopleQuery } from '@/sync/people';
 import { useApi } from './useWorkspace';
@@ -8,6 +8,7 @@ export type People = ReadonlyMap<string, Person>;
 const nobody: People = new Map();
 // One index for each answer, however many rows ask for it.
 const indexes = new WeakMap<PeopleList, People>();
+const stayers = new WeakMap<People, People>();
 
 function indexOf(list: PeopleList): People {
   const known = indexes.get(list);
@@ -23,8 +24,16 @@ export function usePeopleRequest(): UseQueryResult<PeopleList> {
   return useQuery(peopleQuery(useApi()));
 }
 
-/** Everyone in the organisation by id, in name order. */
+/** Everyone by id, in name order, with those who are gone: old messages still need their names. */
 export function usePeople(): People {
   const { data } = usePeopleRequest();
   return data ? indexOf(data) : nobody;
+}
+
+/** The same without those who are gone. Whatever offers people to pick uses this. */
+export function useColleagues(): People {
+  const people = usePeople();
+  const colleagues = stayers.get(people) ?? new Map([...people].filter(([, person]) => !isGone(person)));
+  stayers.set(people, colleagues);
+  return colleagues;
 }

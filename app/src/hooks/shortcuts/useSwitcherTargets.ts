@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { nameSearch } from '@/utils/nameSearch';
 import { byActivity, isUnstarted, partnerOf } from '../conversations/listOrder';
 import { useConversationTitle } from '../messaging/useConversationTitle';
-import { usePeople } from '../session/usePeople';
+import { useColleagues } from '../session/usePeople';
 import { useEngine, useMyId } from '../session/useWorkspace';
 import { useOpenConversationId } from './useOpenConversationId';
 
@@ -24,7 +24,7 @@ function rankOf(conversation: Conversation, openId: string | undefined): number 
 /** Where the switcher can go: the unread first, then the recent, then people. */
 export function useSwitcherTargets(query: string): SwitcherTarget[] {
   const { conversations } = useEngine();
-  const people = usePeople();
+  const people = useColleagues();
   const myId = useMyId();
   const titleOf = useConversationTitle();
   const [openId] = useState(useOpenConversationId());

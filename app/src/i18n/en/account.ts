@@ -68,11 +68,8 @@ export const account = {
     intro: 'Each colleague gets a link of their own, which works once.',
     name: 'Name',
     admin: 'Administrator',
-    adminDetail: 'Can invite people too',
+    adminDetail: 'Manages people, numbers and the plan',
     submit: 'Create link',
-    pending: 'Not joined yet',
-    renew: 'New link',
-    renewFor: 'New link for {{name}}',
     linkFor: 'Link for {{name}}',
     mailed: 'The link is on its way to them by email. You can also pass it on yourself.',
     notMailed: 'No email is sent, so pass the link on yourself.',
@@ -83,6 +80,5 @@ export const account = {
     localOnlyTitle: 'This link works only on the server’s own machine',
     localOnly:
       'Restart the server with PUBLIC_URL set to an address that colleagues can reach, and HOST=0.0.0.0 unless it is behind a proxy. Then make a new link.',
-    adminsOnly: 'Only an administrator can invite people.',
   },
 } as const;

@@ -23,6 +23,16 @@ export const audit = {
     'webPush.on': '{{actor}} switched Web Push on.',
     'webPush.off': '{{actor}} switched Web Push off.',
 
+    'mainNumber.changed': '{{actor}} changed the main number from {{from}} to {{to}}.',
+    'mainNumber.assigned': '{{actor}} chose {{subject}} to answer the main number.',
+    'mainNumber.unassigned': '{{actor}} left the main number with nobody to answer it.',
+
+    'user.promoted': '{{actor}} made {{subject}} an administrator.',
+    'user.demoted': '{{actor}} made {{subject}} a member.',
+    'user.number': '{{actor}} changed the number of {{subject}} from {{from}} to {{to}}.',
+    'user.deactivated': '{{actor}} deactivated {{subject}}.',
+    'user.reactivated': '{{actor}} reactivated {{subject}}.',
+    'user.deleted': '{{actor}} deleted a user.',
     'user.invited': '{{actor}} invited {{subject}}.',
     'user.reset': '{{actor}} made a password reset link for {{subject}}.',
     'user.resetUsed': 'The password reset link for {{subject}} was used.',

@@ -13,11 +13,18 @@ export const people = {
     several: 'Seen by {{first}} and {{others}} others',
     title: 'Seen by',
   },
+  closedChat: {
+    deactivated: '{{name}}’s account is deactivated, so this chat can only be read.',
+    deleted: 'This person’s account was deleted, so this chat can only be read.',
+    group: 'Everyone else here has left the organisation, so this chat can only be read.',
+  },
   profile: {
     title: 'Profile',
     member: 'Member',
     admin: 'Administrator',
     invited: 'Invited, and has not signed in yet',
+    deactivated: 'This account is deactivated.',
+    deleted: 'This account was deleted.',
     localTime: 'Local time',
     email: 'Email',
     number: 'Business number',

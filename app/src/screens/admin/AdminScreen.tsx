@@ -8,12 +8,13 @@ import { WebPushSection } from '@/views/notifications/WebPushSection';
 
 /** The way to everything that an administrator runs. */
 export function AdminScreen(): ReactElement {
-  const { t } = useTranslation(['admin', 'shell', 'signIn']);
+  const { t } = useTranslation(['admin', 'shell', 'signIn', 'staff']);
   return (
     <AdminPage title={t('shell:titles.Admin')}>
       <FormScroll>
         <Section title={t('sections.people')}>
-          <AdminLink to="InvitePeople" icon="person-add-outline" />
+          <AdminLink to="Users" icon="people-outline" detail={t('staff:summary.users')} />
+          <AdminLink to="Numbers" icon="call-outline" detail={t('staff:summary.numbers')} />
           <AdminLink to="SignInSettings" icon="key-outline" detail={t('signIn:sso.summary')} />
         </Section>
 

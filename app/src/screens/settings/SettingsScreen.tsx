@@ -88,14 +88,6 @@ export function SettingsScreen(): ReactElement {
             {me.user.role === 'admin' && (
               <SettingRow
                 chevron
-                icon="person-add-outline"
-                label={t('shell:titles.InvitePeople')}
-                onPress={() => goTo('InvitePeople')}
-              />
-            )}
-            {me.user.role === 'admin' && (
-              <SettingRow
-                chevron
                 icon="shield-checkmark-outline"
                 label={t('shell:titles.Admin')}
                 detail={t('admin:summary')}

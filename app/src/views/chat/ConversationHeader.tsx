@@ -7,6 +7,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { useChatPartner } from '@/hooks/messaging/useChatPartner';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
+import { useMemberCount } from '@/hooks/messaging/useMemberCount';
 import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
 import { useStartSearch } from '@/hooks/search/useStartSearch';
 import { useMyId } from '@/hooks/session/useWorkspace';
@@ -29,7 +30,8 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
   const title = useConversationTitle()(conversation);
   usePageTitle(title);
   const [pinsOpen, setPinsOpen] = useState(false);
-  const { id, kind, memberCount, archived, pinnedCount } = conversation;
+  const { id, kind, archived, pinnedCount } = conversation;
+  const memberCount = useMemberCount(conversation);
   const personId = useChatPartner(conversation);
   const presence = usePresenceLine(personId);
   const pins =

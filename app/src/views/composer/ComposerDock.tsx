@@ -7,6 +7,7 @@ import { DropTarget } from '@/components/attaching/DropTarget';
 import { Column } from '@/components/chat/Column';
 import { Notice } from '@/components/common/Notice';
 import { useComposerMode } from '@/hooks/composer/useComposerMode';
+import { useClosedChatReason } from '@/hooks/messaging/useClosedChatReason';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { type Place, placeKey } from '@/sync/drafts';
@@ -27,6 +28,7 @@ export function ComposerDock({ place, onSent }: ComposerDockProps): ReactElement
   const conversation = useConversation(place.conversationId);
   const myId = useMyId();
   const { edit } = useComposerMode(place);
+  const closedReason = useClosedChatReason(conversation);
   if (!conversation) return null;
   const open = !conversation.archived && (Boolean(place.threadId) || mayPostInRoom(conversation, myId));
   return (
@@ -38,7 +40,7 @@ export function ComposerDock({ place, onSent }: ComposerDockProps): ReactElement
           ) : (
             <>
               <KeptDraft place={place} />
-              <Notice message={t(conversation.archived ? 'archived' : 'announcement')} />
+              <Notice message={closedReason ?? t(conversation.archived ? 'archived' : 'announcement')} />
             </>
           )}
         </Column>

@@ -7,7 +7,7 @@ import { Text } from '@/components/common/Text';
 import { ComposerBanner } from '@/components/composer/ComposerBanner';
 import { useMemberIds } from '@/hooks/composer/useMemberIds';
 import { useAddMembers } from '@/hooks/rooms/useRoomChanges';
-import { usePeople } from '@/hooks/session/usePeople';
+import { useColleagues } from '@/hooks/session/usePeople';
 import { useMyId } from '@/hooks/session/useWorkspace';
 
 interface OutsidersNoteProps {
@@ -19,7 +19,7 @@ interface OutsidersNoteProps {
 /** After I mention people who are not here: says so, and offers to add them if I may. */
 export function OutsidersNote({ conversation, mentionedIds, onClose }: OutsidersNoteProps): ReactElement | null {
   const { t } = useTranslation('composer');
-  const people = usePeople();
+  const people = useColleagues();
   const myId = useMyId();
   const memberIds = useMemberIds(conversation, true);
   const add = useAddMembers(conversation.id);

@@ -12,7 +12,7 @@ import { ShortcutRow } from '@/components/conversations/ShortcutRow';
 import { useCreateConversation } from '@/hooks/conversations/useCreateConversation';
 import { useReplaceWithConversation } from '@/hooks/conversations/useReplaceWithConversation';
 import { useMe } from '@/hooks/session/useMe';
-import { usePeople, usePeopleRequest } from '@/hooks/session/usePeople';
+import { useColleagues, usePeopleRequest } from '@/hooks/session/usePeople';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
@@ -24,7 +24,7 @@ export function NewChatView(): ReactElement {
   const { wide } = useLayout();
   const myId = useMyId();
   const isAdmin = useMe()?.user.role === 'admin';
-  const people = usePeople();
+  const people = useColleagues();
   const { error, refetch } = usePeopleRequest();
   const everyone = useMemo(() => [...people.values()], [people]);
   const [pickedIds, setPickedIds] = useState<string[]>([]);

@@ -1,3 +1,4 @@
+import { isGone } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -36,6 +37,13 @@ export function ProfileCard({ userId }: ProfileCardProps): ReactElement {
   };
   const message = (): void =>
     chatId ? open(chatId) : create.mutate({ kind: 'direct', memberIds: [userId] }, { onSuccess: open });
+  if (person && isGone(person)) {
+    return (
+      <Sheet visible title={person.displayName} onClose={hideProfile}>
+        <Notice message={t(person.account === 'deleted' ? 'deleted' : 'deactivated')} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet visible title={person?.displayName ?? t('title')} onClose={hideProfile}>
       {person ? <ProfileDetails person={person} /> : <Notice message={t('unknown')} />}

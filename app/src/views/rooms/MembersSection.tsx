@@ -6,6 +6,7 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Section } from '@/components/common/Section';
 import { MemberList } from '@/components/rooms/MemberList';
+import { useMemberCount } from '@/hooks/messaging/useMemberCount';
 import { useMembers } from '@/hooks/rooms/useMembers';
 import { useRemoveMember } from '@/hooks/rooms/useRoomChanges';
 import { useMyId } from '@/hooks/session/useWorkspace';
@@ -20,7 +21,8 @@ interface MembersSectionProps {
 /** Who is in a conversation. A room's owner adds and removes people here, and in an open room anyone adds. */
 export function MembersSection({ conversation, editable }: MembersSectionProps): ReactElement {
   const { t } = useTranslation('conversations', { keyPrefix: 'members' });
-  const { id, ownerId, memberCount } = conversation;
+  const { id, ownerId } = conversation;
+  const memberCount = useMemberCount(conversation);
   const mayAdd = mayAddMembers(conversation, useMyId()) && !conversation.archived;
   const { members, others, error, retry } = useMembers(conversation);
   const { mutateAsync: removeMember } = useRemoveMember(id);

@@ -16,14 +16,14 @@ import { useCreateConversation } from '@/hooks/conversations/useCreateConversati
 import { useReplaceWithConversation } from '@/hooks/conversations/useReplaceWithConversation';
 import { useDiscardGuard } from '@/hooks/rooms/useDiscardGuard';
 import { useRoomForm } from '@/hooks/rooms/useRoomForm';
-import { usePeople } from '@/hooks/session/usePeople';
+import { useColleagues } from '@/hooks/session/usePeople';
 import { useMyId } from '@/hooks/session/useWorkspace';
 
 /** The form that creates a room, with me as its owner. */
 export function NewRoomView(): ReactElement {
   const { t } = useTranslation('conversations');
   const myId = useMyId();
-  const people = usePeople();
+  const people = useColleagues();
   const { control, handleSubmit, formState } = useRoomForm('', '');
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const [kind, setKind] = useState<RoomKind>({ open: false, announcement: false, autoJoin: false });

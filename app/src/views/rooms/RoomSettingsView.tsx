@@ -38,7 +38,7 @@ export function RoomSettingsView({ conversationId }: RoomSettingsViewProps): Rea
   return (
     <FormScroll width="column">
       <DetailsSection conversation={conversation} editable={editable} />
-      <Notice message={archived ? t('archived') : undefined} />
+      <Notice message={archived && kind === 'room' ? t('archived') : undefined} />
       <View>
         <FilesLink conversationId={conversationId} />
         <FavouriteRow conversation={conversation} />

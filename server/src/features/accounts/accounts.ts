@@ -1,7 +1,9 @@
 import type { Authenticate } from '../../platform/caller';
 import type { Platform } from '../../platform/platform';
 import { Devices } from './devices';
+import { Importer } from './importing/importer';
 import * as lines from './lines';
+import { MainNumber } from './numbers';
 import { Onboarding } from './onboarding';
 import { Organisations } from './organisations';
 import { Passkeys } from './passkeys/passkeys';
@@ -13,11 +15,15 @@ import { Sessions } from './sessions';
 import { SignIn } from './signIn';
 import { Providers } from './sso/providers';
 import { SingleSignOn } from './sso/singleSignOn';
+import { Staff } from './staff';
 
 export interface Accounts {
   authenticate: Authenticate;
   organisations: Organisations;
   people: People;
+  staff: Staff;
+  importer: Importer;
+  mainNumber: MainNumber;
   lines: typeof lines;
   profiles: Profiles;
   photos: Photos;
@@ -34,6 +40,7 @@ export interface Accounts {
 export function createAccounts(platform: Platform): Accounts {
   const organisations = new Organisations(platform);
   const people = new People(platform);
+  const mainNumber = new MainNumber(platform, organisations, people);
   const sessions = new Sessions(platform, people);
   const profiles = new Profiles(platform, people);
   const resets = new Resets(platform, people, sessions);
@@ -43,6 +50,9 @@ export function createAccounts(platform: Platform): Accounts {
     authenticate: (accessToken, route) => sessions.authenticate(accessToken, route),
     organisations,
     people,
+    staff: new Staff(platform, people, mainNumber),
+    importer: new Importer(platform, people),
+    mainNumber,
     lines,
     profiles,
     photos: new Photos(platform, profiles, people),

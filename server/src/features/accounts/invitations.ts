@@ -1,25 +1,41 @@
 import type { Invitation } from '@bpc/protocol';
 import type { Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
-import { isLocalOnly, issueLink } from './links';
+import { audit } from './audit';
+import { isLocalOnly, type IssuedLink, issueLinks } from './links';
 import { invitationMail } from './mails';
 import { requireOrganisation } from './store/organisations';
 import { requireUser } from './store/users';
 import type { UserRow } from './tables';
 
-/** Makes a person's link, and mails it if mail is set up. `origin` is for the inviter's copy alone. */
-export async function issueInvitation(
+/** Makes links for people of one organisation, and mails them if mail is set up. `origin` is for the inviter's copy. */
+export async function issueInvitations(
   tx: Transaction,
   { clock, config, mail }: Platform,
-  user: UserRow,
+  users: UserRow[],
   inviterId: string | null,
   origin: string,
-): Promise<Invitation> {
-  const { path, expiresAt } = await issueLink(tx, clock, 'invite', user.id);
-  if (mail.enabled) {
-    const to = { user, organisation: await requireOrganisation(tx, user.orgId) };
-    const inviter = inviterId ? (await requireUser(tx, inviterId)).displayName : undefined;
-    await mail.send(tx, invitationMail(to, inviter, config.publicUrl + path, expiresAt), { bulk: true });
+): Promise<Invitation[]> {
+  if (!users[0]) return [];
+  const organisation = await requireOrganisation(tx, users[0].orgId);
+  const inviter = inviterId ? (await requireUser(tx, inviterId)).displayName : undefined;
+  const ids = users.map(({ id }) => id);
+  const deed = { orgId: organisation.id, actorId: inviterId, action: 'user.invited' } as const;
+  await audit(
+    tx,
+    clock,
+    ids.map((subjectId) => ({ ...deed, subjectId })),
+  );
+  const links = await issueLinks(tx, clock, 'invite', ids);
+  const shared = { localOnly: isLocalOnly(origin), mailed: mail.enabled };
+  const invitations: Invitation[] = [];
+  for (const [index, user] of users.entries()) {
+    const { path, expiresAt } = links[index] as IssuedLink;
+    if (mail.enabled) {
+      const letter = invitationMail({ user, organisation }, inviter, config.publicUrl + path, expiresAt);
+      await mail.send(tx, letter, { bulk: true });
+    }
+    invitations.push({ id: user.id, inviteUrl: origin + path, expiresAt, ...shared });
   }
-  return { id: user.id, inviteUrl: origin + path, expiresAt, localOnly: isLocalOnly(origin), mailed: mail.enabled };
+  return invitations;
 }

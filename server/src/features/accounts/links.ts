@@ -2,7 +2,7 @@ import { Refusal } from '@bpc/protocol';
 import { type Clock, day, hour, timestamp } from '../../platform/clock';
 import type { Transaction } from '../../platform/database/database';
 import { hashSecret, newSecret } from '../../platform/secrets';
-import { insertLink, takeLinks } from './store/links';
+import { deleteLinksOf, insertLinks, takeLinks } from './store/links';
 import type { LinkRow } from './tables';
 
 /**
@@ -23,19 +23,40 @@ export interface IssuedLink {
   expiresAt: string;
 }
 
+type LinkKind = keyof typeof kinds;
+
+/** One link for each person, in the same order. */
+export async function issueLinks(
+  tx: Transaction,
+  clock: Clock,
+  kind: LinkKind,
+  userIds: (string | null)[],
+): Promise<IssuedLink[]> {
+  const { purpose, page, lifeMs, replaces } = kinds[kind];
+  const expiresAt = timestamp(clock, lifeMs);
+  const made = userIds.map((userId) => {
+    const token = newSecret();
+    return { userId, path: `/app/${page}/${token}`, hash: hashSecret(token) };
+  });
+  if (replaces)
+    await deleteLinksOf(
+      tx,
+      userIds.flatMap((id) => id ?? []),
+    );
+  await insertLinks(
+    tx,
+    made.map(({ hash, userId }) => ({ hash, purpose, userId, expiresAt })),
+  );
+  return made.map(({ path, hash }) => ({ path, hash, expiresAt }));
+}
+
 export async function issueLink(
   tx: Transaction,
   clock: Clock,
-  kind: keyof typeof kinds,
+  kind: LinkKind,
   userId: string | null,
 ): Promise<IssuedLink> {
-  const { purpose, page, lifeMs, replaces } = kinds[kind];
-  const token = newSecret();
-  const expiresAt = timestamp(clock, lifeMs);
-  const hash = hashSecret(token);
-  if (replaces) await takeLinks(tx, userId);
-  await insertLink(tx, { hash, purpose, userId, expiresAt });
-  return { path: `/app/${page}/${token}`, hash, expiresAt };
+  return (await issueLinks(tx, clock, kind, [userId]))[0] as IssuedLink;
 }
 
 export function linkExpired(): Refusal {

@@ -36,7 +36,7 @@ const fieldActions = {
 
 type Field = keyof typeof fieldActions;
 type OrganisationChanges = Partial<Pick<Organisation, Field>>;
-type Reason = Pick<Deed, 'action' | 'details'>;
+export type Reason = Pick<Deed, 'action' | 'details'> & { subjectId?: string };
 
 /** Organisations, their plans and their subscriptions. */
 export class Organisations {
@@ -152,7 +152,7 @@ export class Organisations {
     return this.save(tx, row, { subscriptionStatus: 'cancelled' }, null, [{ action: 'subscription.lapsed' }]);
   }
 
-  private async save(
+  async save(
     tx: Transaction,
     before: OrganisationRow,
     changes: Partial<OrganisationRow>,

@@ -1,5 +1,12 @@
-import { type Invitation, type Me, type NewPerson, type PeopleList, type Preferences, Refusal } from '@bpc/protocol';
-import { v7 as uuid } from 'uuid';
+import {
+  type Invitation,
+  isGone,
+  type Me,
+  type NewPerson,
+  type PeopleList,
+  type Preferences,
+  Refusal,
+} from '@bpc/protocol';
 import type { Caller } from '../../platform/caller';
 import { timestamp } from '../../platform/clock';
 import type { Handle, Transaction } from '../../platform/database/database';
@@ -7,25 +14,23 @@ import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
 import { notFound } from '../../platform/refusals';
 import { Signal } from '../../platform/signal';
-import { audit } from './audit';
-import { issueInvitation } from './invitations';
-import { claimNumber } from './store/numbers';
-import { requireOrganisation } from './store/organisations';
+import { issueInvitations } from './invitations';
+import { createUsers, type Newcomer } from './newcomers';
+import { lockOrganisation, requireOrganisation } from './store/organisations';
 import {
   activateUsers,
-  countUsersAmong,
-  insertUser,
+  lockUser,
   requireUser,
   stampUsers,
+  statesOf,
   updateUser,
   usersAmong,
   usersByEmail,
   usersOf,
+  type UserState,
 } from './store/users';
 import type { UserRow } from './tables';
 import { toMe, toPerson, toPreferences } from './views';
-
-type Newcomer = NewPerson & { businessNumber?: string };
 
 /** Each announcement goes to every colleague, so a larger batch waits for the apps' next fetch of the list. */
 const maxAnnouncements = 100;
@@ -38,11 +43,22 @@ export interface Removal {
   heirId: string | null;
 }
 
+function requireAllIn(orgId: string, userIds: string[], users: UserState[]): void {
+  if (users.filter((user) => user.orgId === orgId).length < new Set(userIds).size) throw notFound('person');
+}
+
+function requireNoneGone(users: UserState[]): void {
+  const gone = users.find(isGone);
+  if (gone) throw new Refusal('conflict', `${gone.displayName} is no longer in the organisation.`);
+}
+
 export class People {
-  /** Emitted in the transaction that creates a user. */
-  readonly added = new Signal<{ userId: string; orgId: string }>();
+  /** Emitted in the transaction that creates users. */
+  readonly added = new Signal<{ userIds: string[]; orgId: string }>();
   /** Emitted in the transaction that removes a user, before their row changes. A deactivated one may later be deleted. */
   readonly removed = new Signal<Removal>();
+  /** Emitted in the transaction that reactivates a user. */
+  readonly returned = new Signal<{ userId: string; orgId: string }>();
 
   constructor(private readonly platform: Platform) {}
 
@@ -59,9 +75,20 @@ export class People {
     return { items: users.map(toPerson), more: false, rev: users.at(-1)?.rev ?? afterRev };
   }
 
-  /** Refuses unless all of them are in the organisation. Those who are only invited count. */
+  /** Refuses unless all of them are in the organisation, and none is gone. Those who are only invited count. */
   async requireColleagues(db: Handle, orgId: string, userIds: string[]): Promise<void> {
-    if ((await countUsersAmong(db, orgId, userIds)) < new Set(userIds).size) throw notFound('person');
+    const users = await statesOf(db, userIds, 'afterCommit' in db ? 'share' : undefined);
+    requireAllIn(orgId, userIds, users);
+    requireNoneGone(users);
+  }
+
+  /** The same, but those who are gone count too. */
+  async requireKnown(db: Handle, orgId: string, userIds: string[]): Promise<void> {
+    requireAllIn(orgId, userIds, await statesOf(db, userIds));
+  }
+
+  async goneAmong(db: Handle, userIds: string[]): Promise<Set<string>> {
+    return new Set((await statesOf(db, userIds)).filter(isGone).map(({ id }) => id));
   }
 
   async preferences(db: Handle, userIds: string[]): Promise<Map<string, Preferences>> {
@@ -78,6 +105,7 @@ export class People {
     return emails.map((email) => {
       const user = users.get(email);
       if (!user) throw new Refusal('not_found', `Nobody has the email ${email}.`);
+      requireNoneGone([user]);
       return user;
     });
   }
@@ -91,7 +119,8 @@ export class People {
   /** An administrator adds someone new, or renews the link of a colleague who has not joined yet. */
   inviteOrRenew({ orgId, userId }: Caller, person: NewPerson, origin: string): Promise<Invitation> {
     return this.platform.database.write(async (tx) => {
-      const [known] = await usersByEmail(tx, [person.email]);
+      const [found] = await usersByEmail(tx, [person.email]);
+      const known = found && (await lockUser(tx, found.id));
       const user =
         known?.orgId === orgId && known.account === 'invited'
           ? await this.change(tx, known.id, { displayName: person.displayName, role: person.role })
@@ -101,37 +130,17 @@ export class People {
   }
 
   async add(tx: Transaction, orgId: string, person: Newcomer): Promise<UserRow> {
-    const { email, displayName, role, businessNumber = null } = person;
-    await requireOrganisation(tx, orgId);
-    const user: UserRow = {
-      id: uuid(),
-      orgId,
-      email,
-      displayName,
-      role,
-      businessNumber,
-      callerNumber: 'own',
-      title: null,
-      photoId: null,
-      account: 'invited',
-      timeZone: null,
-      theme: 'system',
-      preferences: '{}',
-      rev: 0,
-      passwordHash: null,
-      createdAt: timestamp(this.platform.clock),
-    };
-    if (!(await insertUser(tx, user)) || (businessNumber && !(await claimNumber(tx, orgId, businessNumber)))) {
-      const [holder] = await usersByEmail(tx, [email]);
-      throw new Refusal(
-        'conflict',
-        holder && holder.id !== user.id ? `${email} already has an account.` : `${businessNumber} is already in use.`,
-      );
-    }
-    // First, so that apps know the person before they hear of anything that the listeners do.
-    await this.announce(tx, [user]);
-    await this.added.emit(tx, { userId: user.id, orgId });
-    return user;
+    return (await this.addAll(tx, orgId, [person]))[0] as UserRow;
+  }
+
+  async addAll(tx: Transaction, orgId: string, people: Newcomer[]): Promise<UserRow[]> {
+    await lockOrganisation(tx, orgId);
+    if (people.length === 0) return [];
+    const users = await createUsers(tx, orgId, people, timestamp(this.platform.clock));
+    // First, so that apps know the people before they hear of anything that the listeners do.
+    await this.announce(tx, users);
+    await this.added.emit(tx, { userIds: users.map(({ id }) => id), orgId });
+    return users;
   }
 
   async change(tx: Transaction, userId: string, changes: Partial<UserRow>): Promise<UserRow> {
@@ -140,8 +149,11 @@ export class People {
     return user;
   }
 
-  /** A first sign-in makes an account active and gives it a time zone. Later ones change nothing. */
+  /** Every way of signing in ends here. The first time makes an account active and gives it a time zone. */
   async activate(tx: Transaction, userIds: string[], timeZone: string | undefined): Promise<void> {
+    if ((await statesOf(tx, userIds, 'update')).some(isGone)) {
+      throw new Refusal('forbidden', 'This account has been deactivated. Ask your administrator.');
+    }
     await this.announce(tx, await activateUsers(tx, userIds, timeZone));
   }
 
@@ -161,8 +173,6 @@ export class People {
   }
 
   private async inviteIn(tx: Transaction, user: UserRow, actorId: string | null, origin: string): Promise<Invitation> {
-    const { clock } = this.platform;
-    await audit(tx, clock, [{ orgId: user.orgId, actorId, action: 'user.invited', subjectId: user.id }]);
-    return issueInvitation(tx, this.platform, user, actorId, origin);
+    return (await issueInvitations(tx, this.platform, [user], actorId, origin))[0] as Invitation;
   }
 }

@@ -15,8 +15,10 @@ import {
   advanceGeneration,
   deleteExpiredDevices,
   deviceByRefreshHash,
+  deviceIdsOf,
   endDevices,
   findSessionState,
+  forgetDeviceNames,
   idleDeviceIds,
   liveDevicesOf,
   markSeen,
@@ -55,6 +57,10 @@ export class Sessions {
   ) {
     this.accessTokens = new AccessTokens(platform.identity, platform.clock);
     this.refreshTokens = new RefreshTokens(platform.identity);
+    people.removed.listen(async (tx, { userId, how }) => {
+      await this.end(tx, await deviceIdsOf(tx, userId), 'revoked');
+      if (how === 'deleted') await forgetDeviceNames(tx, userId);
+    });
   }
 
   async authenticate(accessToken: string | undefined, route?: Pick<Route, 'withoutPlan'>): Promise<Caller> {

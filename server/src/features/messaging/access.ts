@@ -57,7 +57,10 @@ export async function requireReadable(db: Handle, messageId: string, userId: str
 }
 
 export function requireUnarchived(conversation: ConversationRow): void {
-  if (conversation.archived) throw new Refusal('archived', 'This room is archived, so it can only be read.');
+  if (!conversation.archived) return;
+  const why =
+    conversation.kind === 'room' ? 'This room is archived' : 'Nobody else in this chat is still in the organisation';
+  throw new Refusal('archived', `${why}, so it can only be read.`);
 }
 
 export function requireRoom(conversation: ConversationRow): void {

@@ -4,6 +4,7 @@ import { Downloads } from './attachments/downloads';
 import { Holds } from './attachments/holds';
 import { KeptFiles } from './attachments/keptFiles';
 import { Uploads } from './attachments/uploads';
+import { Departures } from './conversations/departures';
 import { Listing } from './conversations/listing';
 import { Members } from './conversations/members';
 import { Rooms } from './conversations/rooms';
@@ -38,6 +39,7 @@ export function createMessaging(platform: Platform, accounts: Accounts): Messagi
   const signals = new MessagingSignals();
   const ledgers = new Ledgers(platform, signals);
   const members = new Members(ledgers, realtime, accounts, signals);
+  new Departures(ledgers, members, accounts).follow();
   const reading = new Reading(platform, ledgers, signals);
   const holds = new Holds(platform, signals);
   return {

@@ -2,6 +2,7 @@ import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
 import type { Messaging } from '../messaging';
 import { Activity } from './activity/activity';
+import { clearUpAfterLeavers } from './departures';
 import { Drafts } from './drafts/drafts';
 import { Saved } from './saved/saved';
 import { Scheduler } from './scheduled/scheduler';
@@ -16,10 +17,12 @@ export interface Personal {
 
 export function createPersonal(platform: Platform, accounts: Accounts, messaging: Messaging): Personal {
   const saved = new Saved(platform, messaging);
+  const scheduler = new Scheduler(platform, accounts, messaging);
+  clearUpAfterLeavers(accounts, scheduler);
   return {
     saved,
     drafts: new Drafts(platform),
-    scheduler: new Scheduler(platform, accounts, messaging),
+    scheduler,
     activity: new Activity(platform, messaging, saved),
   };
 }

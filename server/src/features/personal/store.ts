@@ -38,3 +38,7 @@ export function deleteOfMember(
     .returning('userId')
     .execute();
 }
+
+export async function deleteOwn({ sql }: Transaction, table: PointerTable | 'drafts', userId: string): Promise<void> {
+  await sql.deleteFrom(table).where('userId', '=', userId).execute();
+}

@@ -30,6 +30,10 @@ export class PresenceBoard {
   ) {
     this.use = new DeviceUse(platform, (userId) => this.publishSoon(userId));
     this.expiry = platform.jobs.define('status-expiry', (userId: string) => this.publish([userId]));
+    accounts.people.removed.listen(async (tx, { userId }) => {
+      await putStatus(tx, userId, { busy: 0, text: '', expiresAt: null });
+      tx.afterCommit(() => this.publish([userId]));
+    });
   }
 
   track(connection: Connection): void {
@@ -56,7 +60,7 @@ export class PresenceBoard {
       const wanted = new Set(userIds);
       const before = this.watched.get(connection) ?? new Set();
       const added = [...wanted].filter((id) => !before.has(id));
-      await this.accounts.people.requireColleagues(this.platform.database, orgId, added);
+      await this.accounts.people.requireKnown(this.platform.database, orgId, added);
       this.watched.set(connection, wanted);
       connection.leave([...before].filter((id) => !wanted.has(id)).map(watchersOf));
       connection.join(added.map(watchersOf));

@@ -13,6 +13,7 @@ import { linkOriginFor, originOf } from './origin';
 import { serveSettings } from './settingsRoutes';
 import { signInPageUrl } from './signInFlow';
 import { serveSignInPage } from './signInRoutes';
+import { serveStaff } from './staffRoutes';
 
 export async function serveAccounts(accounts: Accounts, platform: Platform, api: Api): Promise<void> {
   const { people, sessions, signIn, onboarding } = accounts;
@@ -43,6 +44,7 @@ export async function serveAccounts(accounts: Accounts, platform: Platform, api:
     if (!body.refreshToken) void reply.clearCookie(refreshCookie, cookieOptions(request, config));
   });
 
+  serveStaff(accounts, platform, api);
   serveOrganisation(accounts.organisations, platform, api);
 
   api.on(routes.describeLink, ({ body }) => onboarding.describe(body.token));

@@ -44,6 +44,15 @@ export function liveDevicesOf({ sql }: Handle, userId: string, seenSince = ''): 
     .execute();
 }
 
+/** Ended ones too. */
+export async function deviceIdsOf({ sql }: Handle, userId: string): Promise<string[]> {
+  return (await sql.selectFrom('devices').select('id').where('userId', '=', userId).execute()).map(({ id }) => id);
+}
+
+export async function forgetDeviceNames({ sql }: Transaction, userId: string): Promise<void> {
+  await sql.updateTable('devices').set({ name: '' }).where('userId', '=', userId).execute();
+}
+
 export async function markSeen({ sql }: Handle, id: string, lastSeenAt: string): Promise<void> {
   await sql.updateTable('devices').set({ lastSeenAt }).where('id', '=', id).execute();
 }

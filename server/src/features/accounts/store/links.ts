@@ -1,8 +1,16 @@
+import { among, insertRows } from '../../../platform/database/bulk';
 import type { Handle, Transaction } from '../../../platform/database/database';
 import type { LinkRow } from '../tables';
 
-export async function insertLink({ sql }: Transaction, row: LinkRow): Promise<void> {
-  await sql.insertInto('links').values(row).execute();
+export function insertLinks(tx: Transaction, rows: LinkRow[]): Promise<void> {
+  return insertRows(tx, 'links', rows);
+}
+
+export async function deleteLinksOf(tx: Transaction, userIds: string[]): Promise<void> {
+  await tx.sql
+    .deleteFrom('links')
+    .where(among(tx, 'userId', userIds))
+    .execute();
 }
 
 export function liveLink({ sql }: Handle, hash: string, now: string): Promise<LinkRow | undefined> {

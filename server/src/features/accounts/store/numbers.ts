@@ -1,15 +1,16 @@
 import { among } from '../../../platform/database/bulk';
 import type { Handle, Transaction } from '../../../platform/database/database';
 
-/** False when the number is in use anywhere on the server. Of two transactions that race for it, one gets it. */
-export async function claimNumber({ sql }: Transaction, orgId: string, number: string): Promise<boolean> {
+/** Returns those that were free on the whole server. Of two transactions that race for a number, one gets it. */
+export async function claimNumbers({ sql }: Transaction, orgId: string, numbers: string[]): Promise<string[]> {
+  if (numbers.length === 0) return [];
   const claimed = await sql
     .insertInto('businessNumbers')
-    .values({ number, orgId })
+    .values(numbers.map((number) => ({ number, orgId })))
     .onConflict((conflict) => conflict.doNothing())
     .returning('number')
-    .executeTakeFirst();
-  return Boolean(claimed);
+    .execute();
+  return claimed.map(({ number }) => number);
 }
 
 export async function releaseNumber({ sql }: Transaction, number: string | null): Promise<void> {

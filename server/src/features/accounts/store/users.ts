@@ -1,18 +1,14 @@
-import { among } from '../../../platform/database/bulk';
+import type { SelectQueryBuilder } from 'kysely';
 import { builtOnce } from '../../../platform/database/builtOnce';
+import { among, insertRows } from '../../../platform/database/bulk';
 import { type Handle, locking, type Transaction } from '../../../platform/database/database';
+import type { Tables } from '../../../platform/database/schema';
 import { notFound } from '../../../platform/refusals';
 import type { UserRow } from '../tables';
 
-/** False when the email or the business number is taken. */
-export async function insertUser({ sql }: Transaction, row: UserRow): Promise<boolean> {
-  const inserted = await sql
-    .insertInto('users')
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return Boolean(inserted);
+/** Leaves out a row whose email or business number is taken. */
+export function insertUsers(tx: Transaction, rows: UserRow[]): Promise<void> {
+  return insertRows(tx, 'users', rows, 'on conflict do nothing');
 }
 
 const findUser = builtOnce(({ sql }, id: string) => sql.selectFrom('users').selectAll().where('id', '=', id));
@@ -62,15 +58,31 @@ export function usersAmong(db: Handle, ids: string[]): Promise<Pick<UserRow, 'id
     .execute();
 }
 
-const findOrgIds = builtOnce((db, ids: string[]) =>
+export type UserState = Pick<UserRow, 'id' | 'orgId' | 'displayName' | 'account'>;
+
+const selectStates = (db: Handle, ids: string[]): SelectQueryBuilder<Tables, 'users', UserState> =>
   db.sql
     .selectFrom('users')
-    .select('orgId')
-    .where(among(db, 'id', ids)),
-);
+    .select(['id', 'orgId', 'displayName', 'account'])
+    .where(among(db, 'id', ids));
 
-export async function countUsersAmong(db: Handle, orgId: string, ids: string[]): Promise<number> {
-  return (await findOrgIds(db, ids)).filter((row) => row.orgId === orgId).length;
+const findStates = builtOnce(selectStates);
+
+/** With a lock, none of them can be removed until the commit. `update` is for a transaction that will change them. */
+export function statesOf(db: Handle, ids: string[], lock?: 'share' | 'update'): Promise<UserState[]> {
+  if (!lock || db.engine === 'sqlite') return findStates(db, ids);
+  const query = selectStates(db, ids).orderBy('id');
+  return (lock === 'share' ? query.forShare() : query.forNoKeyUpdate()).execute();
+}
+
+export function lockWithAdministrators(tx: Transaction, orgId: string, ids: string[]): Promise<UserRow[]> {
+  const query = tx.sql
+    .selectFrom('users')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where((user) => user.or([user('role', '=', 'admin'), among(tx, 'id', ids)]))
+    .orderBy('id');
+  return locking(tx, query).execute();
 }
 
 export function updateUser({ sql }: Transaction, id: string, changes: Partial<UserRow>): Promise<UserRow> {

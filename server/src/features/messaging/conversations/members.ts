@@ -10,6 +10,8 @@ import type { MessagingSignals } from '../signals';
 import type { ConversationRow } from '../tables';
 import { deleteMembership, findMembers, findRooms, insertMemberships, toInfo } from './store';
 
+const maxJoinLines = 10;
+
 /** Who is in a conversation. Changes take the conversation's lock, so no message slips past one. */
 export class Members {
   constructor(
@@ -18,7 +20,7 @@ export class Members {
     private readonly accounts: Accounts,
     private readonly signals: MessagingSignals,
   ) {
-    accounts.people.added.listen((tx, { orgId, userId }) => this.autoJoin(tx, orgId, userId));
+    accounts.people.added.listen((tx, { orgId, userIds }) => this.autoJoin(tx, orgId, userIds));
   }
 
   /** Seats people who are not members yet. Their read marks start at the newest message. */
@@ -70,35 +72,44 @@ export class Members {
     return this.ledgers.write(async (ledger) => {
       const { tx } = ledger;
       const room = await ledger.lockAsMember(conversationId, actorId);
-      const leaving = userId === actorId;
-      if (leaving) requireRoom(room);
+      if (userId === actorId) requireRoom(room);
       else requireOwner(room, actorId);
       if ((await membersAmong(tx, conversationId, [userId])).length === 0) throw notFound('member');
-
-      await deleteMembership(tx, conversationId, userId);
-      // Before the ledger's own broadcasts, so that the person hears nothing more.
-      tx.afterCommit(() => {
-        this.realtime.unsubscribe([userId], conversationChannel(conversationId));
-        this.realtime.emit(channels.user(userId), 'conversation:removed', { conversationId });
-      });
-      ledger.note(room, actorId, leaving ? { type: 'left' } : { type: 'removed', userIds: [userId] });
-      ledger.amend(room, { memberCount: room.memberCount - 1 });
-      if (room.ownerId === userId) {
-        const [heir] = await findMembers(tx, conversationId);
-        ledger.amend(room, { ownerId: heir?.userId ?? null });
-        if (heir) ledger.note(room, actorId, { type: 'owner_changed', userIds: [heir.userId] });
-      }
-      await this.signals.memberLeft.emit(tx, { conversationId, userId });
+      await this.unseat(ledger, room, userId, actorId);
     });
   }
 
-  private async autoJoin(tx: Transaction, orgId: string, userId: string): Promise<void> {
+  /** Takes a member out of a room. If they owned it, the longest-standing member takes over. */
+  async unseat(ledger: Ledger, room: ConversationRow, userId: string, actorId: string): Promise<void> {
+    const { tx } = ledger;
+    const { id: conversationId } = room;
+    await deleteMembership(tx, conversationId, userId);
+    // Before the ledger's own broadcasts, so that the person hears nothing more.
+    tx.afterCommit(() => {
+      this.realtime.unsubscribe([userId], conversationChannel(conversationId));
+      this.realtime.emit(channels.user(userId), 'conversation:removed', { conversationId });
+    });
+    ledger.note(room, actorId, userId === actorId ? { type: 'left' } : { type: 'removed', userIds: [userId] });
+    ledger.amend(room, { memberCount: room.memberCount - 1 });
+    if (room.ownerId === userId) {
+      const [heir] = await findMembers(tx, conversationId);
+      ledger.amend(room, { ownerId: heir?.userId ?? null });
+      if (heir) ledger.note(room, actorId, { type: 'owner_changed', userIds: [heir.userId] });
+    }
+    await this.signals.memberLeft.emit(tx, { conversationId, userId });
+  }
+
+  /** Seats people in the rooms that everyone joins. A crowd comes in without a line each. */
+  async autoJoin(tx: Transaction, orgId: string, userIds: string[]): Promise<void> {
     const ids = (await findRooms(tx, orgId, 'autoJoin')).map(({ id }) => id);
     await this.ledgers.within(tx, async (ledger) => {
       await ledger.lock(ids);
-      const rooms = ids.map((id) => ledger.conversation(id));
-      // A full room must not stop someone from joining the organisation.
-      for (const room of rooms) if (room.memberCount < limits.roomMembers) await this.enter(ledger, room, userId);
+      for (const room of ids.map((id) => ledger.conversation(id))) {
+        // A full room must not stop someone from joining the organisation.
+        const fitting = userIds.slice(0, limits.roomMembers - room.memberCount);
+        if (fitting.length <= maxJoinLines) for (const userId of fitting) await this.enter(ledger, room, userId);
+        else await this.seat(ledger, room, fitting);
+      }
     });
   }
 

@@ -75,6 +75,14 @@ export class Scheduler {
     return this.take(userId, id, (tx, row) => this.letFilesGo(tx, row));
   }
 
+  async cancelAll(tx: Transaction, userId: string): Promise<void> {
+    for (const row of await findScheduled(tx, userId)) {
+      await takeScheduled(tx, userId, row.id);
+      await this.job.cancel(tx, row.id);
+      await this.letFilesGo(tx, row);
+    }
+  }
+
   private take<Result>(
     userId: string,
     id: string,

@@ -3,27 +3,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { notifyFailure } from '@/api/describeFailure';
 import { emailInput, nameInput } from '@/components/account/fieldProps';
 import { InvitationSheet } from '@/components/account/InvitationSheet';
-import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
 import { FormScroll } from '@/components/common/FormScroll';
 import { Notice } from '@/components/common/Notice';
-import { Section } from '@/components/common/Section';
-import { SettingRow } from '@/components/common/SettingRow';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
-import { usePeople } from '@/hooks/session/usePeople';
-import { useInvite } from '@/hooks/settings/useInvite';
+import { useInvite } from '@/hooks/staff/useInvite';
 import { useSubmit } from '@/hooks/shell/useSubmit';
 
-/** The form for one more colleague, above those who have not joined yet. */
+/** The form for one more colleague. */
 export function InvitePeopleView(): ReactElement {
   const { t } = useTranslation('account');
   const { invite, made, dismiss } = useInvite();
-  const waiting = [...usePeople().values()].filter(({ account }) => account === 'invited');
   const form = useForm({
     resolver: zodResolver(newPersonSchema),
     defaultValues: { displayName: '', email: '', role: 'member' },
@@ -48,27 +42,6 @@ export function InvitePeopleView(): ReactElement {
       />
       <Notice kind="error" message={failure} />
       <Button label={t('invite.submit')} busy={busy} onPress={submit} />
-      {waiting.length > 0 && (
-        <Section title={t('invite.pending')}>
-          {waiting.map((person) => (
-            <SettingRow
-              key={person.id}
-              leading={<Avatar name={person.displayName} />}
-              label={person.displayName}
-              detail={person.email}
-              trailing={
-                <Button
-                  compact
-                  variant="secondary"
-                  label={t('invite.renew')}
-                  spokenLabel={t('invite.renewFor', { name: person.displayName })}
-                  onPress={() => void invite(person).catch(notifyFailure)}
-                />
-              }
-            />
-          ))}
-        </Section>
-      )}
       {made && <InvitationSheet {...made} onClose={dismiss} />}
     </FormScroll>
   );
