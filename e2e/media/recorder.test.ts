@@ -1,6 +1,7 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
+import { minute } from '../../server/src/platform/clock';
 import { onDisk } from '../../server/test/files/upload';
 import { openStudio } from '../../server/test/recordings/studio';
 import { scratchDir } from '../../server/test/support/storage';
@@ -27,6 +28,27 @@ test('two people are mixed into one file, in time through a late start, a hold a
   expect([durationSec, files]).toMatchObject([5, [{ fileName: 'recording-2027-01-04.m4a', mime: 'audio/x-m4a' }]]);
   expect(tonesBySecond(await studio.download(files[0]), [low, high])).toEqual([[low], [high], [], [low, high], [high]]);
   expect(onDisk(studio.server)).toHaveLength(1);
+});
+
+test('a track from a server that was down is mixed in when it returns', async () => {
+  const studio = await openStudio();
+  const { server, clock, recordings } = studio;
+  const id = await studio.begin();
+  await (await studio.connect(id, 'away')).speak(await tone(low));
+  await server.stop();
+  const [folder, away] = [join(server.settings.DATA_DIR, 'recordings'), join(scratchDir(), 'recordings')];
+  renameSync(folder, away);
+  await server.restart();
+  await (await studio.connect(id, 'here')).speak(await tone(high));
+  await studio.write((tx) => recordings().finish(tx, id));
+  clock.advance(6 * minute);
+  expect((await studio.settled(id)).durationSec).toBe(1);
+
+  cpSync(away, folder, { recursive: true });
+  await recordings().sweep();
+  const { files } = await studio.settled(id);
+  expect(files).toHaveLength(1);
+  expect(tonesBySecond(await studio.download(files[0]), [low, high])).toEqual([[low], [high]]);
 });
 
 test('where ffmpeg fails, the raw track plays, with its gap', async () => {

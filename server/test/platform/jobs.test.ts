@@ -10,10 +10,10 @@ import { freshStorage } from '../support/storage';
 async function cluster() {
   const clock = new TestClock();
   const config = readConfig({ ...(await freshStorage()), LOG_LEVEL: 'silent' });
-  async function addServer(handler: (payload: number) => Promise<unknown> | void) {
+  async function addServer(handler: (payload: number) => Promise<unknown> | void, long = false) {
     const { database, jobs } = await openPlatform(config, clock, () => {});
     cleanUp(() => database.close());
-    const kind = jobs.define('count', async (payload: number) => void (await handler(payload)));
+    const kind = jobs.define('count', async (payload: number) => void (await handler(payload)), { long });
     const schedule = (payload: number, options?: { at?: string; key?: string }) =>
       database.write((tx) => kind.schedule(tx, payload, options));
     const after = (ms: number) => (clock.advance(ms), jobs.settle());
@@ -90,4 +90,20 @@ test('a job whose server died is taken over after a minute', async () => {
   expect(rescue).not.toHaveBeenCalled();
   await other.after(1);
   expect(rescue.mock.calls).toEqual([[1]]);
+});
+
+test('a long job is not taken over while its server is alive', async () => {
+  const { clock, addServer } = await cluster();
+  const [slow, rescue] = [vi.fn(() => new Promise(() => {})), vi.fn()];
+  const [working, other] = [await addServer(slow, true), await addServer(rescue)];
+  await working.schedule(1);
+  void working.jobs.settle();
+  await expect.poll(() => slow.mock.calls).toHaveLength(1);
+  for (let round = 0; round < 3; round++) {
+    await other.after(40 * second);
+    await expect
+      .poll(() => other.database.sql.selectFrom('jobs').select('runAt').execute())
+      .toEqual([{ runAt: timestamp(clock, minute) }]);
+  }
+  expect(rescue).not.toHaveBeenCalled();
 });

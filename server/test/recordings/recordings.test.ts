@@ -1,3 +1,5 @@
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
 import { appendFileSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { routes } from '@bpc/protocol';
@@ -5,8 +7,9 @@ import { expect, test } from 'vitest';
 import { day, minute, second } from '../../src/platform/clock';
 import { onDisk } from '../files/upload';
 import { post } from '../messaging/office';
+import { cleanUp } from '../support/cleanUp';
 import { scratchDir } from '../support/storage';
-import { capturedSizes, makeOffer } from './sender';
+import { capturedSizes, connectSender, makeOffer } from './sender';
 import { openStudio } from './studio';
 
 const noFfmpeg = { FFMPEG_PATH: 'no-such-program' };
@@ -97,6 +100,23 @@ test('a track on a server that is down is waited for, and joins the recording wh
   renameSync(away, folder);
   await server.restart();
   await expect.poll(() => studio.describe(id), { timeout: 10_000 }).toMatchObject({ durationSec: 3 });
+});
+
+test('the recorder uses the given ports, and sends nothing to an address that an offer names', async () => {
+  const bystander = createSocket('udp4').bind(0, '127.0.0.1');
+  cleanUp(() => bystander.close());
+  await once(bystander, 'listening');
+  const heard: Buffer[] = [];
+  bystander.on('message', (message) => heard.push(message));
+  const studio = await openStudio({ ...noFfmpeg, RECORDER_PORTS: '24000-24999' });
+  const id = await studio.begin();
+  const named = `a=candidate:1 1 udp 2130706431 127.0.0.1 ${bystander.address().port} typ host`;
+  const { answerSdp, send } = await connectSender(studio.server.settings.DATA_DIR, (offer) =>
+    studio.recordings().answer(id, 'a', offer.replace(/a=candidate:.*/, named)),
+  );
+  await send(talk(1));
+  expect(answerSdp).toMatch(/ 127\.0\.0\.1 24\d{3} typ host/);
+  expect([(await studio.finish(id)).state, heard]).toEqual(['ready', []]);
 });
 
 test('bad offers are refused, as is a link that reconnects without end', async () => {

@@ -61,7 +61,7 @@ export async function openStudio(settings: Record<string, string> = {}) {
     },
     async download(file: Attachment) {
       const { path } = await ana.call(routes.linkAttachment, { params: file });
-      return Buffer.from(await (await fetch(server.url + path)).arrayBuffer());
+      return Buffer.from(await (await fetch(server.url + path, { headers: { connection: 'close' } })).arrayBuffer());
     },
   };
 }

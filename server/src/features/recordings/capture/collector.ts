@@ -6,7 +6,7 @@ import type { Platform } from '../../../platform/platform';
 import { Signal } from '../../../platform/signal';
 import { Turns } from '../../../platform/turns';
 import { writeOgg } from '../sound/containers';
-import { fillGaps, holdsSound, placePackets } from '../sound/timeline';
+import { fillGaps, placePackets } from '../sound/timeline';
 import { deleteTracks, findRecordings, findTracks, lockRecordings } from '../store';
 import type { RecordingRow, Span } from '../tables';
 import type { TrackFiles } from '../tracks';
@@ -106,7 +106,7 @@ export class Collector {
       throw error;
     });
     const packets = placePackets(arrivals);
-    if (!holdsSound(packets)) return undefined;
+    if (packets.length === 0) return undefined;
     return withScratch(this.platform.config.dataDir, async (folder) => {
       const path = join(folder, 'track');
       const durationMs = await writeOgg(fillGaps(packets), path);

@@ -73,10 +73,6 @@ function placeRun(run: SentPacket[]): PlacedPacket[] {
 /** Puts packets in order, and says when each was spoken, by the server's clock. */
 export const placePackets = (arrivals: Arrival[]): PlacedPacket[] => splitIntoRuns(arrivals).flatMap(placeRun);
 
-/** An encoder gives the very shortest packets for a switched-off microphone. */
-export const holdsSound = (packets: OpusPacket[]): boolean =>
-  packets.some(({ payload }) => payload.length > silence.payload.length);
-
 /** From the first packet on, with silence wherever none came, so that the track keeps time with the others. */
 export function* fillGaps(packets: PlacedPacket[]): Generator<OpusPacket> {
   let endMs = packets[0]?.atMs ?? 0;
