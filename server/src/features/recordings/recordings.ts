@@ -69,6 +69,8 @@ export class Recordings {
 
   /** Does nothing to one that has ended or is gone. */
   async finish(tx: Transaction, id: string): Promise<void> {
+    // An ended one is not locked: its mix may hold it while a listener waits for the caller's own rows.
+    if ((await findRecordings(tx, [id]))[0]?.state !== 'recording') return;
     const [recording] = await lockRecordings(tx, [id]);
     if (recording?.state !== 'recording') return;
     await updateRecordings(tx, [id], { state: 'processing', endsAt: timestamp(this.platform.clock) });
