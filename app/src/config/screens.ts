@@ -26,6 +26,9 @@ export type AccountParams = {
   Numbers: undefined;
   Admin: undefined;
   SignInSettings: undefined;
+  AdminPlan: undefined;
+  AllowList: undefined;
+  AuditLog: undefined;
 };
 
 type SingleScreenTabs = Record<'Calls' | 'Meetings' | 'Texts' | 'Tasks', undefined>;
@@ -77,6 +80,9 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Numbers: 'Account',
   Admin: 'Account',
   SignInSettings: 'Account',
+  AdminPlan: 'Account',
+  AllowList: 'Account',
+  AuditLog: 'Account',
 };
 
 /** The tabs in the bar, in order. */

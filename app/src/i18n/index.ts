@@ -14,6 +14,7 @@ import { inbox } from './en/inbox';
 import { liveCall } from './en/liveCall';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
+import { plans } from './en/plans';
 import { rooms } from './en/rooms';
 import { search } from './en/search';
 import { settings } from './en/settings';
@@ -40,6 +41,7 @@ const en = {
   liveCall,
   notifications,
   people,
+  plans,
   rooms,
   search,
   settings,

@@ -7,6 +7,9 @@ import { useStackOptions } from './useStackOptions';
 const Stack = createStackNavigator<AccountParams>();
 
 const AdminScreen = onDemand('AdminScreen');
+const PlanScreen = onDemand('PlanScreen');
+const AllowListScreen = onDemand('AllowListScreen');
+const AuditLogScreen = onDemand('AuditLogScreen');
 const NotificationsScreen = onDemand('NotificationsScreen');
 const ImportPeopleScreen = onDemand('ImportPeopleScreen');
 const InvitePeopleScreen = onDemand('InvitePeopleScreen');
@@ -35,6 +38,9 @@ export function AccountStack(): ReactElement {
       <Stack.Screen name="Users" component={UsersScreen} />
       <Stack.Screen name="Admin" component={AdminScreen} />
       <Stack.Screen name="SignInSettings" component={SignInSettingsScreen} />
+      <Stack.Screen name="AdminPlan" component={PlanScreen} />
+      <Stack.Screen name="AllowList" component={AllowListScreen} />
+      <Stack.Screen name="AuditLog" component={AuditLogScreen} />
     </Stack.Navigator>
   );
 }

@@ -9,10 +9,10 @@ import { useAlertState } from '@/stores/alertStore';
 import { useDestination } from '@/stores/destinationStore';
 import { useSession } from '@/stores/sessionStore';
 import { useTheme } from '@/theme';
-import { HomeTabs } from './HomeTabs';
 import { linking, stateForPath, type RootParams } from './linking';
 import { mainRegion } from './mainRegion';
 import { onDemand } from './onDemand';
+import { PlanGate } from './PlanGate';
 import { useStackOptions } from './useStackOptions';
 
 // In browsers too, so that screens out of sight are also out of the keyboard's reach.
@@ -59,7 +59,7 @@ export function RootNavigator(): ReactElement {
         }}
       >
         <Stack.Navigator screenOptions={stackOptions}>
-          {signedIn && <Stack.Screen name="Home" component={HomeTabs} />}
+          {signedIn && <Stack.Screen name="Home" component={PlanGate} />}
           <Stack.Group screenLayout={mainRegion}>
             {!signedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
             {!signedIn && <Stack.Screen name="SignedIn" component={SignedInScreen} />}

@@ -23,6 +23,8 @@ const answerTimeoutMs = 10_000;
 /** The realtime connection. Each try gets a new socket, so nothing is ever sent late from Socket.IO's buffer. */
 export class Link {
   readonly store = createStore<{ status: LinkStatus }>(() => ({ status: 'connecting' }));
+  /** Why the server last turned a connection away. */
+  readonly refusals = createStore<{ last?: Problem }>(() => ({}));
   private readonly listeners = new Map<string, Set<(payload: never) => void>>();
   private readonly bursts = new Bursts((messages) => this.announce('message:new', messages));
   private socket?: Socket;
@@ -133,6 +135,7 @@ export class Link {
     });
     socket.on('connect_error', ({ data }: Error & { data?: Problem }) => {
       if (data?.code === 'unauthenticated' || data?.code === 'revoked') this.api.discard(token);
+      if (data) this.refusals.setState({ last: data });
       this.drop();
     });
     socket.on('disconnect', () => this.drop());

@@ -10,7 +10,7 @@ import {
 import { keyOf } from '@/api/queryKeys';
 import type { SyncEngine } from './engine';
 import { followHeldMessages } from './heldMessages';
-import { applyOrganisation } from './organisation';
+import { followOrganisation } from './organisation';
 import { applyPerson } from './people';
 
 const cacheKey = 'queries';
@@ -52,11 +52,11 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   });
 
   followHeldMessages(client, engine);
+  followOrganisation(client, link);
 
   const refetch = (queryKey?: QueryKey): void => void client.invalidateQueries({ queryKey });
   link.on('ready', () => refetch());
   link.on('me:updated', (me) => client.setQueryData<Me>(keyOf(routes.getMe), me));
-  link.on('organisation:updated', (organisation) => applyOrganisation(client, organisation));
   link.on('push:changed', (services) => client.setQueryData(keyOf(routes.getPushServices), services));
   link.on('user:updated', (person) => applyPerson(client, person));
   link.on('conversation:updated', ({ id }) => refetch(keyOf(routes.listMembers, { params: { id } })));

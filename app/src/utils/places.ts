@@ -1,4 +1,4 @@
-import { countryCodes } from '@bpc/protocol';
+import { namedCountries } from '@bpc/protocol';
 
 interface Place {
   value: string;
@@ -13,10 +13,7 @@ export const likelyCountry = (): string =>
   new Intl.Locale(Intl.DateTimeFormat().resolvedOptions().locale).maximize().region ?? '';
 
 export function countryChoices(language: string): Place[] {
-  const names = new Intl.DisplayNames(language, { type: 'region' });
-  return countryCodes
-    .map((value) => ({ value, label: names.of(value) ?? value }))
-    .sort((a, b) => a.label.localeCompare(b.label, language));
+  return namedCountries(language).map(({ code, name }) => ({ value: code, label: name }));
 }
 
 /** A phone passes the server's list. */

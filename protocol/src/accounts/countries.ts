@@ -13,6 +13,14 @@ export const countryCodes: string[] = `
   .trim()
   .split(/\s+/);
 
+/** In order of name. It needs a part of `Intl` that phones lack. */
+export function namedCountries(language: string): { code: string; name: string }[] {
+  const names = new Intl.DisplayNames(language, { type: 'region' });
+  return countryCodes
+    .map((code) => ({ code, name: names.of(code) ?? code }))
+    .sort((a, b) => a.name.localeCompare(b.name, language));
+}
+
 export const countryField = z
   .string()
   .trim()

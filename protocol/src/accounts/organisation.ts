@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, nameField, timestampField, timeZoneField } from '../fields';
+import { idField, listOf, nameField, timestampField, timeZoneField } from '../fields';
 import type { Route } from '../route';
 import { countryField } from './countries';
 import { entitlementsSchema, planSchema, subscriptionStatusSchema } from './plans';
@@ -46,6 +46,12 @@ export const organisationRoutes = {
     access: 'admin',
     body: z.object({ name: nameField, country: countryField, timeZone: timeZoneField }).partial(),
     response: organisationSchema,
+  },
+  listCountries: {
+    method: 'GET',
+    path: '/countries',
+    summary: 'The countries that an organisation can be in, with their English names',
+    response: listOf(z.object({ code: z.string(), name: z.string() })),
   },
   purchasePlan: {
     method: 'PUT',

@@ -27,6 +27,17 @@ async function openWith(startGateway: (clock: Clock) => Promise<Gateway>, settin
   return { ...office, clock, gateway, phone, pass };
 }
 
+test('no push goes out while the organisation has no plan', async () => {
+  const { server, org, ana, room, pass } = await openWith(fcmGateway);
+  const { organisations } = server.running.features.accounts;
+  await post(ana, room, 'just before the end');
+  await organisations.change(org.id, { subscriptionStatus: 'cancelled' });
+  expect(await pass()).toEqual([]);
+  await organisations.change(org.id, { subscriptionStatus: 'active' });
+  await post(ana, room, 'back again');
+  expect(await pass()).toHaveLength(1);
+});
+
 const fcmError = (status: number, errorCode: string): Reply => ({
   status,
   body: { error: { status: errorCode, details: [{ errorCode }] } },

@@ -3,6 +3,8 @@ import type { AuditAction } from '@bpc/protocol';
 export const audit = {
   summary: 'What administrators and the operator have done',
   empty: 'Nothing has been recorded yet.',
+  older: 'Show older entries',
+  olderFailed: 'Older entries could not be loaded. Try again',
   operator: 'The operator',
   nothing: 'none',
   /** `subject` is the person acted on. `name`, `from` and `to` are the entry's details. */

@@ -4,6 +4,7 @@ import { FormScroll } from '@/components/common/FormScroll';
 import { Section } from '@/components/common/Section';
 import { AdminLink } from '@/views/admin/AdminLink';
 import { AdminPage } from '@/views/admin/AdminPage';
+import { OrganisationLinks } from '@/views/admin/OrganisationLinks';
 import { WebPushSection } from '@/views/notifications/WebPushSection';
 
 /** The way to everything that an administrator runs. */
@@ -16,6 +17,10 @@ export function AdminScreen(): ReactElement {
           <AdminLink to="Users" icon="people-outline" detail={t('staff:summary.users')} />
           <AdminLink to="Numbers" icon="call-outline" detail={t('staff:summary.numbers')} />
           <AdminLink to="SignInSettings" icon="key-outline" detail={t('signIn:sso.summary')} />
+        </Section>
+
+        <Section title={t('sections.organisation')}>
+          <OrganisationLinks />
         </Section>
 
         <WebPushSection />

@@ -1,6 +1,6 @@
-import { profileSchema, routes, type User } from '@bpc/protocol';
+import { profileSchema, type User } from '@bpc/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { nameInput } from '@/components/account/fieldProps';
@@ -9,11 +9,10 @@ import { FormField } from '@/components/common/FormField';
 import { Notice } from '@/components/common/Notice';
 import { SelectField } from '@/components/common/SelectField';
 import { useDiscardGuard } from '@/hooks/rooms/useDiscardGuard';
-import { useRequest } from '@/hooks/session/useRequest';
+import { useTimeZones } from '@/hooks/settings/useTimeZones';
 import { useUpdateMe } from '@/hooks/settings/useUpdateMe';
 import { useSubmit } from '@/hooks/shell/useSubmit';
 import { notify } from '@/utils/notify';
-import { timeZoneChoices } from '@/utils/places';
 
 const resolver = zodResolver(profileSchema);
 
@@ -26,8 +25,7 @@ export function ProfileForm({ user }: ProfileFormProps): ReactElement {
   const { t } = useTranslation(['settings', 'account', 'common']);
   const updateMe = useUpdateMe();
   const timeZone = user.timeZone ?? 'UTC';
-  const known = useRequest(routes.listTimeZones, undefined, { staleTime: Infinity }).data?.items;
-  const zones = useMemo(() => timeZoneChoices([timeZone, ...(known ?? [])]), [timeZone, known]);
+  const zones = useTimeZones(timeZone);
   const form = useForm({
     resolver,
     values: { displayName: user.displayName, title: user.title ?? '', timeZone },

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { TitleBar } from '@/components/common/TitleBar';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { MyAvatarButton } from './MyAvatarButton';
+import { OverdueBanner } from './OverdueBanner';
 
 interface TabTitleBarProps {
   title: string;
@@ -12,14 +13,17 @@ interface TabTitleBarProps {
 export function TabTitleBar({ title, actions }: TabTitleBarProps): ReactElement {
   const { wide } = useLayout();
   return (
-    <TitleBar
-      title={title}
-      actions={
-        <>
-          {actions}
-          {!wide && <MyAvatarButton size="md" />}
-        </>
-      }
-    />
+    <>
+      <TitleBar
+        title={title}
+        actions={
+          <>
+            {actions}
+            {!wide && <MyAvatarButton size="md" />}
+          </>
+        }
+      />
+      <OverdueBanner />
+    </>
   );
 }

@@ -1,10 +1,11 @@
 import { routes } from '@bpc/protocol';
-import { membersOnly, type Row } from '../table';
+import { membersOnly, ownDataOnly, type Row } from '../table';
 
 // Another organisation's administrator reaches only their own, whatever the request says.
 const verdicts = { ...membersOnly, administrator: 'entitled', foreigner: 'harmless' } as const;
 
 export const rows: Row[] = [
+  { route: routes.listCountries, verdicts: ownDataOnly },
   {
     route: routes.updateOrganisation,
     input: ({ owner }) => ({ body: { id: owner.orgId, name: 'Renamed', country: 'US', timeZone: 'Europe/Oslo' } }),
