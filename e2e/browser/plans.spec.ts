@@ -91,4 +91,7 @@ test('the operator’s changes reach open apps, which keep their outbox and reco
   await expect(heading(page, 'Messages')).toBeVisible({ timeout: 30_000 });
   await expect(page.getByText('Payment is overdue')).toBeHidden();
   await expect.poll(() => room.bodies()).toEqual(['While overdue', 'Written meanwhile']);
+
+  await set('--status', 'cancelled');
+  await expect(heading(page, notice)).toBeVisible();
 });

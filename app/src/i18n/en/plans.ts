@@ -51,7 +51,7 @@ export const plans = {
     done: 'Your {{name}} plan is active',
   },
   form: {
-    notOffered: 'The simulated carrier does not offer this in {{country}}: {{features}}.',
+    notOffered: 'Not offered in this country by the simulated carrier: {{features}}.',
     saved: 'Saved',
   },
   integrations: {

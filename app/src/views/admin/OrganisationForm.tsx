@@ -65,7 +65,7 @@ export function OrganisationForm({ organisation }: OrganisationFormProps): React
         />
       </Section>
       <SelectField control={control} name="country" label={t('account:setUp.country')} options={countries} />
-      <Notice kind="warning" message={features && t('form.notOffered', { country: chosenName, features })} />
+      <Notice kind="warning" message={features && t('form.notOffered', { features })} />
       <SelectField control={control} name="timeZone" label={t('account:setUp.timeZone')} options={zones} />
       <Notice kind="error" message={failure} />
       <Button label={t('common:save')} busy={busy} onPress={submit} />
