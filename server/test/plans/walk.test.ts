@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { text } from 'node:stream/consumers';
 import { clientEvents, countryGaps, fillPath, planSchema, type Route, routes } from '@bpc/protocol';
 import { beforeAll, expect, test } from 'vitest';
 import { day } from '../../src/platform/clock';
@@ -24,11 +27,17 @@ beforeAll(async () => {
 
 /** The plan's word on a request. One that gets past it has a broken body or names nothing, so it changes nothing. */
 async function verdictOn(person: TestPerson, route: Route) {
-  const broken = route.method === 'GET' ? undefined : new URLSearchParams('{');
-  const headers = { connection: 'keep-alive', 'content-type': 'application/json' };
-  const path = fillPath(route, new Proxy({}, { get: () => 'nothing' }));
-  const { status, body } = await person.request(route.method, path, broken, headers);
-  return [401, 403].includes(status) ? `${status} ${body.error.code}` : 'admitted';
+  const url = server.url + fillPath(route, new Proxy({}, { get: () => 'nothing' }));
+  const broken = route.method === 'GET' ? '' : '{';
+  const headers = {
+    authorization: `Bearer ${person.tokens.accessToken}`,
+    'content-type': 'application/json',
+    'content-length': broken.length,
+  };
+  // Not `fetch`, which costs several times as much, and there are thousands of these.
+  const [answer] = await once(request(url, { method: route.method, headers }).end(broken), 'response');
+  const body = await text(answer);
+  return [401, 403].includes(answer.statusCode) ? `${answer.statusCode} ${JSON.parse(body).error.code}` : 'admitted';
 }
 
 async function expectEverywhere(admin: TestPerson, features: string[] | 'no plan') {
@@ -38,9 +47,7 @@ async function expectEverywhere(admin: TestPerson, features: string[] | 'no plan
   };
   const me = await admin.call(routes.getMe);
   expect(me.features).toEqual(features === 'no plan' ? [] : features);
-  expect(
-    await Promise.all(signedInRoutes.map(async (route) => [nameOf(route), await verdictOn(admin, route)])),
-  ).toEqual(signedInRoutes.map((route) => [nameOf(route), expected(route)]));
+  for (const route of signedInRoutes) expect(await verdictOn(admin, route), nameOf(route)).toBe(expected(route));
 
   // Every event needs a socket.
   if (features === 'no plan') return expect(admin.connect()).rejects.toMatchObject({ code: 'no_plan' });
