@@ -4,7 +4,7 @@ import { hour, minute } from '../../src/platform/clock';
 import { readConfig } from '../../src/platform/config';
 import { startTestServer, type TestServer } from '../support';
 import { startMailingServer } from '../support/mailing';
-import { join, password, submitPassword, tokenOf } from './signInSteps';
+import { imposeSso, join, password, submitPassword, tokenOf } from './signInSteps';
 
 const expired = { code: 'link_expired' };
 const newPassword = 'a different password';
@@ -112,6 +112,16 @@ describe('a forgotten password', () => {
     for (const { link } of [mails[0]!, second!]) await expect(accept(server, link)).rejects.toMatchObject(expired);
     expect((await submitPassword(server, { email: ana.email }, newPassword)).status).toBe(303);
     expect(await delivered()).toMatchObject([{ subject: 'Your Business Phone Chat password was reset' }]);
+  });
+
+  test('gets no mail where single sign-on is the only way', async () => {
+    const { server, delivered } = await startMailingServer();
+    const ana = await join(server);
+    await delivered();
+    const { organisation } = await server.running.features.accounts.people.me(ana.id);
+    await imposeSso(server, organisation.id);
+    await forgot(server, ana.email);
+    expect(await delivered()).toEqual([]);
   });
 
   test('gets three mails in a quarter of an hour, each good for an hour', async () => {

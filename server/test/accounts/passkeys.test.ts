@@ -5,7 +5,7 @@ import { minute } from '../../src/platform/clock';
 import { supportsPasskeys } from '../../src/features/accounts/passkeys/webAuthn';
 import { startTestServer, TestClock, TestPerson } from '../support';
 import { Authenticator } from './authenticator';
-import { codeChallenge, join, password, tokenOf, verifier } from './signInSteps';
+import { codeChallenge, imposeSso, join, password, tokenOf, verifier } from './signInSteps';
 
 const site = 'https://chat.example.com';
 
@@ -114,11 +114,7 @@ describe('passkeys', () => {
     const { server, ana, key, add, signIn } = await withAna();
     const { sql } = server.running.platform.database;
     await add(key);
-    const provider = { revision: '1', issuer: site, clientId: 'chat', encryptedSecret: '', requiredSince: '2027' };
-    await sql
-      .insertInto('ssoProviders')
-      .values({ orgId: ana.orgId, ...provider })
-      .execute();
+    await imposeSso(server, ana.orgId);
     const { options } = await server.anonymous.call(routes.challengePasskey);
     const form = new URLSearchParams({ passkey: JSON.stringify(key.get(options)) });
     // On another email's page, which does not give way to the provider.
@@ -134,6 +130,18 @@ describe('passkeys', () => {
     const { resetUrl } = await server.running.features.accounts.resets.linkFromOperator(ana.email);
     await server.anonymous.call(routes.acceptLink, { body: { token: tokenOf(resetUrl), password } });
     expect(await signIn(key)).toBe(401);
+  });
+
+  test('deleting a person deletes theirs, and deactivating keeps them', async () => {
+    const { server, ana, key, add } = await withAna();
+    const { platform, features } = server.running;
+    await add(key);
+    const leftAfter = async (how: 'deactivated' | 'deleted') => {
+      const removal = { userId: ana.id, orgId: ana.orgId, how, heirId: null };
+      await platform.database.write((tx) => features.accounts.people.removed.emit(tx, removal));
+      return (await features.accounts.passkeys.list(ana.id)).length;
+    };
+    expect([await leftAfter('deactivated'), await leftAfter('deleted')]).toEqual([1, 0]);
   });
 
   test('they are absent where the address cannot have them', async () => {

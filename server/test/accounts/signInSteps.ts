@@ -28,3 +28,12 @@ export async function codeFor(server: TestServer, start: object, typed = passwor
   const { headers } = await submitPassword(server, start, typed);
   return new URL(headers.get('location')!, server.url).searchParams.get('code')!;
 }
+
+/** Makes single sign-on the only way, for tests that never go to the provider. */
+export async function imposeSso(server: TestServer, orgId: string) {
+  const provider = { revision: '1', issuer: '', clientId: '', encryptedSecret: '', requiredSince: '2027' };
+  await server.running.platform.database.sql
+    .insertInto('ssoProviders')
+    .values({ orgId, ...provider })
+    .execute();
+}

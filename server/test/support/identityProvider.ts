@@ -1,9 +1,8 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import Provider from 'oidc-provider';
 
 export const signingKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey;
 
@@ -12,6 +11,8 @@ const loginPage = `<!doctype html><html lang="en"><title>Provider</title>
 
 /** A real OpenID provider on a free port. Its login page believes any email, and verifies all but `unverified`. */
 export async function startIdentityProvider(redirectUri: string) {
+  // Loaded here, so that merely listing the tests does not pay for it.
+  const { default: Provider } = await import('oidc-provider');
   const http = createServer();
   await once(http.listen(0, '127.0.0.1'), 'listening');
   const issuer = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
@@ -43,7 +44,7 @@ export async function startIdentityProvider(redirectUri: string) {
     if (body?.id_token) body.id_token = await handle.rewrite(body.id_token);
   });
   const serve = provider.callback();
-  http.on('request', async (request, response) => {
+  async function answer(request: IncomingMessage, response: ServerResponse) {
     if (!request.url!.startsWith('/interaction/')) return serve(request, response);
     if (request.method === 'GET') return response.setHeader('content-type', 'text/html').end(loginPage);
     const accountId = encodeURIComponent(new URLSearchParams(await text(request)).get('login')!);
@@ -53,6 +54,7 @@ export async function startIdentityProvider(redirectUri: string) {
       login: { accountId },
       consent: { grantId: await grant.save() },
     });
-  });
+  }
+  http.on('request', (request, response) => void answer(request, response));
   return handle;
 }
