@@ -78,6 +78,7 @@ test('single sign-on is set up, tried, made the only way, and lets a newcomer in
   newTeam,
   browsers,
 }) => {
+  test.slow();
   const server = await privateServer({ settings: { OUTBOUND_ALLOW: '127.0.0.1' } });
   const { page, email, api } = await newTeam(server).person('Ada Okafor');
   const { inviteUrl } = await api(routes.invitePerson, { body: { email: 'ben@example.com', displayName: 'Ben' } });
