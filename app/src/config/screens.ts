@@ -13,6 +13,12 @@ export type MessagesParams = {
   Files: { conversationId: string };
 };
 
+export type CallsParams = {
+  CallList: undefined;
+  Dialpad: { number?: string } | undefined;
+  CallDetail: { callId: string };
+};
+
 export type AccountParams = {
   Settings: undefined;
   Profile: undefined;
@@ -31,10 +37,10 @@ export type AccountParams = {
   AuditLog: undefined;
 };
 
-type SingleScreenTabs = Record<'Calls' | 'Meetings' | 'Texts' | 'Tasks', undefined>;
+type SingleScreenTabs = Record<'Meetings' | 'Texts' | 'Tasks', undefined>;
 
 /** The screens of a signed-in person. */
-export type HomeParams = MessagesParams & AccountParams & SingleScreenTabs;
+export type HomeParams = MessagesParams & CallsParams & AccountParams & SingleScreenTabs;
 
 /** The screens outside the tabs. */
 export type EntryParams = {
@@ -52,7 +58,7 @@ export interface ScreenProps<Name extends keyof ScreenParams> {
   route: RouteProp<ScreenParams, Name>;
 }
 
-export type TabName = 'Messages' | 'Account' | keyof SingleScreenTabs;
+export type TabName = 'Messages' | 'Calls' | 'Account' | keyof SingleScreenTabs;
 
 /** The tab that holds each screen. */
 export const tabOf: Record<keyof HomeParams, TabName> = {
@@ -64,7 +70,9 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Conversation: 'Messages',
   RoomSettings: 'Messages',
   Files: 'Messages',
-  Calls: 'Calls',
+  CallList: 'Calls',
+  Dialpad: 'Calls',
+  CallDetail: 'Calls',
   Meetings: 'Meetings',
   Texts: 'Texts',
   Tasks: 'Tasks',
@@ -93,3 +101,13 @@ export const tabIcons = {
   Texts: 'document-text-outline',
   Tasks: 'checkbox-outline',
 } as const;
+export type BarTab = keyof typeof tabIcons;
+
+/** The screen that each tab starts on. */
+export const firstScreenOf = {
+  Messages: 'ConversationList',
+  Calls: 'CallList',
+  Meetings: 'Meetings',
+  Texts: 'Texts',
+  Tasks: 'Tasks',
+} as const satisfies Record<BarTab, keyof HomeParams>;

@@ -5,6 +5,7 @@ import { actions } from './en/actions';
 import { admin } from './en/admin';
 import { attaching } from './en/attaching';
 import { audit } from './en/audit';
+import { calls } from './en/calls';
 import { chat } from './en/chat';
 import { common } from './en/common';
 import { composer } from './en/composer';
@@ -36,6 +37,7 @@ const en = {
   shell,
   signIn,
   conversations,
+  calls,
   chat,
   files,
   liveCall,

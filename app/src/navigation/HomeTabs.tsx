@@ -11,6 +11,7 @@ import { AlertHost } from '@/views/notifications/AlertHost';
 import { ProfileHost } from '@/views/people/ProfileHost';
 import { ShortcutHost } from '@/views/shortcuts/ShortcutHost';
 import { AccountStack } from './AccountStack';
+import { CallsStack } from './CallsStack';
 import type { TabParams } from './linking';
 import { mainRegion } from './mainRegion';
 import { MessagesStack } from './MessagesStack';
@@ -40,7 +41,7 @@ export function HomeTabs(): ReactElement {
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       >
         <Tabs.Screen name="Messages" component={MessagesStack} />
-        <Tabs.Screen name="Calls" component={EmptyTabScreen} />
+        <Tabs.Screen name="Calls" component={CallsStack} />
         <Tabs.Screen name="Meetings" component={EmptyTabScreen} />
         <Tabs.Screen name="Texts" component={EmptyTabScreen} />
         <Tabs.Screen name="Tasks" component={EmptyTabScreen} />

@@ -8,9 +8,7 @@ import {
 } from '@react-navigation/native';
 import { StackView, type StackNavigationEventMap, type StackNavigationOptions } from '@react-navigation/stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useLayout } from '@/hooks/shell/useLayout';
-import { makeStyles } from '@/theme';
+import { ListBeside } from '@/components/shell/ListBeside';
 import { ConversationListView } from '@/views/conversations/ConversationListView';
 import { conversationIdOf, messagesRouter } from './messagesRouter';
 
@@ -21,8 +19,6 @@ interface MessagesNavigatorProps {
 
 /** A stack with the list beside it when wide. Earlier conversations stay in its history, but only the last is mounted. */
 export function MessagesNavigator(props: MessagesNavigatorProps): ReactElement {
-  const styles = useStyles();
-  const { wide } = useLayout();
   const { direction } = useLocale();
   const { state, describe, descriptors, navigation, render } = useNavigationBuilder<
     StackNavigationState<ParamListBase>,
@@ -37,21 +33,8 @@ export function MessagesNavigator(props: MessagesNavigatorProps): ReactElement {
     return { ...state, routes, index: routes.length - 1 };
   }, [state]);
   return render(
-    <View style={styles.panes}>
-      {wide && (
-        <View style={styles.list}>
-          <ConversationListView selectedId={conversationIdOf(state.routes.at(-1))} />
-        </View>
-      )}
-      <View style={styles.open}>
-        <StackView {...{ direction, describe, descriptors, navigation }} state={mounted} />
-      </View>
-    </View>,
+    <ListBeside list={<ConversationListView selectedId={conversationIdOf(state.routes.at(-1))} />}>
+      <StackView {...{ direction, describe, descriptors, navigation }} state={mounted} />
+    </ListBeside>,
   );
 }
-
-const useStyles = makeStyles(({ colors, size, line }) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  list: { width: size.sideList, backgroundColor: colors.bar, borderRightWidth: line.thin, borderColor: colors.border },
-  open: { flex: 1 },
-}));

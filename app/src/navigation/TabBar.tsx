@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { TabButton } from '@/components/shell/TabButton';
-import { tabIcons } from '@/config/screens';
-import { useMessagesBadge } from '@/hooks/session/useMessagesBadge';
+import { type BarTab, firstScreenOf, tabIcons } from '@/config/screens';
+import { useTabBadges } from '@/hooks/session/useTabBadges';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { makeStyles } from '@/theme';
 import { MyAvatarButton } from '@/views/shell/MyAvatarButton';
 
-type Tab = keyof typeof tabIcons;
+const firstScreens: string[] = Object.values(firstScreenOf);
 
 /** A bar at the bottom of a phone's top-level screens, and a rail at the left when wide. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
@@ -19,19 +19,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const { wide } = useLayout();
   const goTo = useGoTo();
-  const badges: Partial<Record<Tab, number>> = { Messages: useMessagesBadge() };
+  const badges = useTabBadges();
   const current = state.routes[state.index];
   const inner = current && getFocusedRouteNameFromRoute(current);
-  if (!wide && (current?.name === 'Account' || (inner && inner !== 'ConversationList'))) return null;
+  if (!wide && (current?.name === 'Account' || (inner && !firstScreens.includes(inner)))) return null;
 
-  function open(tab: Tab): void {
+  function open(tab: BarTab): void {
     if (tab !== current?.name) navigation.navigate(tab);
-    else if (tab === 'Messages') goTo('ConversationList');
+    else goTo(firstScreenOf[tab]);
   }
 
   const tabs = (
     <View role="tablist" style={wide ? styles.column : styles.row}>
-      {(Object.keys(tabIcons) as Tab[]).map((tab) => (
+      {(Object.keys(tabIcons) as BarTab[]).map((tab) => (
         <TabButton
           key={tab}
           label={t(`titles.${tab}`)}

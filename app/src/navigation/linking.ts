@@ -1,11 +1,12 @@
 import { appScheme } from '@bpc/protocol';
 import { getStateFromPath, type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native';
-import type { AccountParams, EntryParams, MessagesParams, TabName } from '@/config/screens';
+import type { AccountParams, CallsParams, EntryParams, MessagesParams, TabName } from '@/config/screens';
 import { useDestination } from '@/stores/destinationStore';
 import { useSession } from '@/stores/sessionStore';
 
-export type TabParams = Record<Exclude<TabName, 'Messages' | 'Account'>, undefined> & {
+export type TabParams = Record<Exclude<TabName, 'Messages' | 'Calls' | 'Account'>, undefined> & {
   Messages: NavigatorScreenParams<MessagesParams>;
+  Calls: NavigatorScreenParams<CallsParams>;
   Account: NavigatorScreenParams<AccountParams>;
 };
 export type RootParams = EntryParams & { Home: NavigatorScreenParams<TabParams> };
@@ -28,7 +29,10 @@ const config: LinkingOptions<RootParams>['config'] = {
             Files: 'messages/:conversationId/files',
           },
         },
-        Calls: 'calls',
+        Calls: {
+          initialRouteName: 'CallList',
+          screens: { CallList: 'calls', Dialpad: 'calls/dial', CallDetail: 'calls/:callId' },
+        },
         Meetings: 'meetings',
         Texts: 'texts',
         Tasks: 'tasks',

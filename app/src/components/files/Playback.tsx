@@ -5,6 +5,7 @@ import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-n
 import { create } from 'zustand';
 import type { Player, Playhead } from '@/device/Player';
 import { useFileSource } from '@/hooks/files/useFileSource';
+import { useCallStore } from '@/stores/callStore';
 import { makeStyles, useTheme } from '@/theme';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
@@ -14,16 +15,19 @@ const useTurn = create<{ holder?: string }>(() => ({}));
 
 interface PlaybackProps {
   id: string;
+  /** Called each time that its sound starts. */
+  onPlay?: () => void;
   style: StyleProp<ViewStyle>;
 }
 
 /** Loads the player and plays a file. When its address expires, it carries on from the same point with a new one. */
-export function Playback({ id, style }: PlaybackProps): ReactElement {
+export function Playback({ id, onPlay, style }: PlaybackProps): ReactElement {
   const { t } = useTranslation(['files', 'common']);
   const styles = useStyles();
   const { colors } = useTheme();
   const me = useId();
   const inFront = useIsFocused();
+  const inCall = useCallStore(({ call }) => call !== undefined);
   const myTurn = useTurn(({ holder }) => holder === me);
   const { uri, failure, renew, retry } = useFileSource(id, 'path');
   const [code, setCode] = useState<{ Player: typeof Player } | 'failed'>();
@@ -51,8 +55,11 @@ export function Playback({ id, style }: PlaybackProps): ReactElement {
           key={uri}
           uri={uri}
           from={from}
-          audible={inFront && myTurn}
-          onPlay={() => useTurn.setState({ holder: me })}
+          audible={inFront && myTurn && !inCall}
+          onPlay={() => {
+            useTurn.setState({ holder: me });
+            onPlay?.();
+          }}
           onBreak={(at) => {
             setFrom(at);
             renew(at.seconds);

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { notifier } from '@/device/notifications/notifier';
 import { useAlertState } from '@/stores/alertStore';
 import { useInFront } from '../session/useInFront';
-import { useMessagesBadge } from '../session/useMessagesBadge';
+import { useTabBadges } from '../session/useTabBadges';
 import { useEngine } from '../session/useWorkspace';
 import { readPermission } from './permission';
 
@@ -10,7 +10,7 @@ import { readPermission } from './permission';
 export function useDeviceSigns(): void {
   const { alerts, link } = useEngine();
   const inFront = useInFront();
-  const badge = useMessagesBadge();
+  const badge = Object.values(useTabBadges()).reduce((sum, count) => sum + count, 0);
   useEffect(() => {
     alerts.attendance.setInFront(inFront);
     // It may have been changed in the system's settings meanwhile.

@@ -3,8 +3,8 @@ import { use, useCallback } from 'react';
 import { tabOf, type HomeParams } from '@/config/screens';
 
 type Destination = {
-  [Name in keyof HomeParams]: HomeParams[Name] extends undefined
-    ? [name: Name]
+  [Name in keyof HomeParams]: undefined extends HomeParams[Name]
+    ? [name: Name, params?: HomeParams[Name]]
     : [name: Name, params: HomeParams[Name]];
 }[keyof HomeParams];
 

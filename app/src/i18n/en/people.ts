@@ -1,5 +1,5 @@
 export const people = {
-  presence: { available: 'Available', busy: 'Busy', in_call: 'On a call', offline: 'Offline' },
+  presence: { available: 'Available', busy: 'Busy', in_call: 'In a call', offline: 'Offline' },
   presenceWithStatus: '{{presence}} · {{status}}',
   typing: {
     one: '{{first}} is typing…',
@@ -29,6 +29,7 @@ export const people = {
     email: 'Email',
     number: 'Business number',
     copy: 'Copy',
+    call: 'Call',
     message: 'Message',
     unknown: 'This person’s details are not available. Check your connection.',
   },

@@ -8,7 +8,7 @@ import { OfflineBar } from '@/views/shell/OfflineBar';
 import { TabTitleBar } from '@/views/shell/TabTitleBar';
 
 interface EmptyTabScreenProps {
-  route: { name: 'Calls' | 'Meetings' | 'Texts' | 'Tasks' };
+  route: { name: 'Meetings' | 'Texts' | 'Tasks' };
 }
 
 /** A tab that has nothing to list and nothing to do. */

@@ -1,10 +1,12 @@
 import type { Conversation } from '@bpc/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallButton } from '@/components/calls/CallButton';
 import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { useCanCall } from '@/hooks/calls/useCanCall';
 import { useChatPartner } from '@/hooks/messaging/useChatPartner';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
 import { useMemberCount } from '@/hooks/messaging/useMemberCount';
@@ -34,6 +36,7 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
   const memberCount = useMemberCount(conversation);
   const personId = useChatPartner(conversation);
   const presence = usePresenceLine(personId);
+  const canCall = useCanCall(personId);
   const pins =
     pinnedCount > 0 ? { label: t('pins.open', { count: pinnedCount }), onPress: () => setPinsOpen(true) } : undefined;
   const facts = [
@@ -56,6 +59,7 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
         {...about}
         actions={
           <>
+            {personId && canCall ? <CallButton to={personId} name={title} /> : null}
             {personId && pins ? <IconButton icon="pin-outline" {...pins} /> : null}
             <IconButton icon="search-outline" label={t('search:inConversation')} onPress={() => startSearch(id)} />
             <IconButton

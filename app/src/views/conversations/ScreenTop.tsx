@@ -8,7 +8,7 @@ interface ScreenTopProps {
   subtitle?: string;
 }
 
-/** The header of a screen that opens from Messages. */
+/** The header of a screen that opens from a tab's list. */
 export function ScreenTop(props: ScreenTopProps): ReactElement {
   return (
     <>

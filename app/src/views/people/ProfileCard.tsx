@@ -7,6 +7,8 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { ProfileDetails } from '@/components/people/ProfileDetails';
+import { useCanCall } from '@/hooks/calls/useCanCall';
+import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
 import { useCreateConversation } from '@/hooks/conversations/useCreateConversation';
 import { usePeople } from '@/hooks/session/usePeople';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
@@ -17,7 +19,7 @@ interface ProfileCardProps {
   userId: string;
 }
 
-/** A colleague's details, and the way to my chat with them. A chat that exists opens offline too. */
+/** A colleague's details, and the ways to write to them and call them. A chat that exists opens offline too. */
 export function ProfileCard({ userId }: ProfileCardProps): ReactElement {
   const { t } = useTranslation('people', { keyPrefix: 'profile' });
   const goTo = useGoTo();
@@ -37,6 +39,12 @@ export function ProfileCard({ userId }: ProfileCardProps): ReactElement {
   };
   const message = (): void =>
     chatId ? open(chatId) : create.mutate({ kind: 'direct', memberIds: [userId] }, { onSuccess: open });
+  const canCall = useCanCall(userId);
+  const placeCall = usePlaceCall();
+  const call = (): void => {
+    hideProfile();
+    placeCall(userId, person?.displayName);
+  };
   if (person && isGone(person)) {
     return (
       <Sheet visible title={person.displayName} onClose={hideProfile}>
@@ -49,6 +57,7 @@ export function ProfileCard({ userId }: ProfileCardProps): ReactElement {
       {person ? <ProfileDetails person={person} /> : <Notice message={t('unknown')} />}
       <Notice kind="error" message={create.error ? describeFailure(create.error) : undefined} />
       <Button icon="chatbubble-outline" label={t('message')} busy={create.isPending} onPress={message} />
+      {canCall && <Button variant="secondary" icon="call-outline" label={t('call')} onPress={call} />}
     </Sheet>
   );
 }

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CallTargetRow } from '@/components/calls/CallTargetRow';
+import { EmptyState } from '@/components/common/EmptyState';
+import { SideList } from '@/components/conversations/SideList';
+import { useCallTargets } from '@/hooks/calls/useCallTargets';
+import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
+
+interface CallSearchResultsProps {
+  query: string;
+}
+
+/** Whom a search has found. One tap calls. */
+export function CallSearchResults({ query }: CallSearchResultsProps): ReactElement {
+  const { t } = useTranslation('calls');
+  const placeCall = usePlaceCall();
+  return (
+    <SideList
+      data={useCallTargets(query)}
+      keyExtractor={({ to }) => to}
+      renderItem={({ item }) => (
+        <CallTargetRow
+          target={item}
+          action={t('callName', { name: item.name })}
+          onPress={() => placeCall(item.to, item.name)}
+        />
+      )}
+      ListEmptyComponent={<EmptyState icon="search-outline" message={t('search.none')} detail={t('search.hint')} />}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Keypad } from '@/components/calls/Keypad';
+import { RoundControl } from '@/components/calls/RoundControl';
+import { FormScroll } from '@/components/common/FormScroll';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { useDialpad } from '@/hooks/callList/useDialpad';
+import { makeStyles, useTheme } from '@/theme';
+
+interface DialpadViewProps {
+  /** Fills the field. Nothing is called until the person says so. */
+  number?: string;
+  autoFocus?: boolean;
+}
+
+/** Takes a number from its keys, a keyboard or the clipboard, and calls it. */
+export function DialpadView({ number = '', autoFocus }: DialpadViewProps): ReactElement {
+  const { t } = useTranslation('calls');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { text, setText, note, invalid, shown, call } = useDialpad(number);
+  return (
+    <FormScroll>
+      <View>
+        <View style={styles.entry}>
+          <TextInput
+            aria-label={t('dialpad.number')}
+            aria-invalid={invalid}
+            placeholder={t('dialpad.placeholder')}
+            placeholderTextColor={colors.faintText}
+            // The keys below are its keyboard.
+            inputMode="none"
+            autoCorrect={false}
+            autoFocus={autoFocus}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={call}
+            style={styles.input}
+          />
+          <IconButton
+            icon="backspace-outline"
+            label={t('dialpad.erase')}
+            disabled={text === ''}
+            onPress={() => setText([...text].slice(0, -1).join(''))}
+          />
+        </View>
+        <Text centered role="status" aria-live="polite" variant="small" tone={invalid ? 'danger' : 'secondary'}>
+          {note ?? '\u00A0'}
+        </Text>
+      </View>
+      <Keypad withPlus onKey={(key) => setText(text + key)} />
+      <View style={styles.call}>
+        <RoundControl kind="accept" icon="call" label={t('call')} onPress={call} />
+      </View>
+      <Text centered variant="small" tone="secondary">
+        {shown}
+      </Text>
+    </FormScroll>
+  );
+}
+
+const useStyles = makeStyles(({ colors, typography, size, space, radius }) => ({
+  entry: { flexDirection: 'row', alignItems: 'center', paddingLeft: size.touch, marginBottom: space.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.title.fontSize,
+    textAlign: 'center',
+    color: colors.text,
+    borderRadius: radius.sm,
+    outlineColor: colors.accentText,
+  },
+  call: { flexDirection: 'row', alignSelf: 'center', width: size.rail },
+}));
