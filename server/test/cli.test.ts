@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
@@ -9,7 +10,7 @@ import { systemClock } from '../src/platform/clock';
 import { tokenOf } from './accounts/signInSteps';
 import { RecordingSocket, startTestServer, TestClient, TestPerson } from './support';
 import { cleanUp } from './support/cleanUp';
-import { freshStorage } from './support/storage';
+import { freshStorage, scratchDir } from './support/storage';
 
 type Settings = Record<string, string>;
 
@@ -44,6 +45,23 @@ async function expectFailures(cases: [Settings, string, RegExp][]) {
 }
 
 describe('the command line', { timeout: 120_000 }, () => {
+  test('imports the good rows of a file once, and names the bad ones', async () => {
+    const server = await startTestServer();
+    const org = await server.createOrg();
+    const file = join(scratchDir(), 'people.csv');
+    const line = `user import --org ${org.id} ${file}`;
+    writeFileSync(file, 'name,email\nAda,ada@example.com\n');
+    expect(await results(server.settings, line)).toEqual([
+      { id: expect.any(String), email: 'ada@example.com', inviteUrl: expect.stringContaining('/app/invite/') },
+    ]);
+    writeFileSync(file, 'name,email\nAda,ada@example.com\nBo,\nCy,cy@example.com\n');
+    expect(await run(server.settings, line)).toEqual({
+      code: 1,
+      stdout: expect.stringMatching(/^cy@example.com +http\S+\n$/),
+      stderr: expect.stringContaining('Row 3 is skipped. The email is missing.'),
+    });
+  });
+
   test('runs an organisation while the server runs, and open apps hear of it', async () => {
     const server = await startTestServer();
     const cli = (line: string) => results(server.settings, line);

@@ -1,11 +1,14 @@
 import { Refusal } from '@bpc/protocol';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
+/** A list of names is too little text to tell more of them apart. */
+const encodings = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const separators = [',', ';', '\t', '|'];
 /** How many rows of titles and notes may stand above the header. */
 const headerDepth = 50;
+const headerReach = 2 ** 16;
 
 export interface TableShape<Field> {
   /** What a column holds. Its heading comes in lower case, with only its letters and digits: `emailaddress`. */
@@ -32,8 +35,9 @@ export interface Table<Field> {
 }
 
 function decodeText(bytes: Buffer): string {
-  const encoding = chardet.detect(bytes) ?? '';
-  if (!iconv.encodingExists(encoding)) throw new Refusal('invalid', 'This file cannot be read. Save it as UTF-8.');
+  // All of it, since the only accent may be in the last row.
+  const { encoding } = chardet.detect(bytes, { includeEncodings: encodings, maxBytes: bytes.length + 1 });
+  if (!encoding) throw new Refusal('invalid', 'This file is not text that can be read. Save it as CSV UTF-8.');
   return iconv.decode(bytes, encoding);
 }
 
@@ -71,7 +75,7 @@ function findHeader<Field>(
 /** Reads a CSV file as spreadsheets save it. Empty rows and repeats of the header are left out. */
 export function readTable<Field>(bytes: Buffer, shape: TableShape<Field>): Table<Field> {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
-  const { delimiter, headerRow, columns } = findHeader(text, shape);
+  const { delimiter, headerRow, columns } = findHeader(text.slice(0, headerReach), shape);
   const rows: TableRow[] = [];
   let row = 0;
   Papa.parse<string[]>(text, {

@@ -36,6 +36,12 @@ test.for(
   });
 });
 
+test.for(['utf8', 'latin1'] as const)('one accent after much English is read right in %s', (encoding) => {
+  const notes = 'Sam,sam@example.com,he is in the office on the first day of the month\n'.repeat(4000);
+  const { people } = read(Buffer.from(`name,email,note\n${notes}Iñigo,inigo@example.com`, encoding));
+  expect(people.at(-1)?.displayName).toBe('Iñigo');
+});
+
 test.for([
   ['', 'needs a header row'],
   ['Sam,sam@example.com', 'needs a header row'],

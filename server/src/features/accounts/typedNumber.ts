@@ -8,5 +8,5 @@ export function readBusinessNumber(typed: string, country: string): string {
   const fault = party?.extension
     ? 'has an extension, which a business number cannot have.'
     : 'is not a full phone number. Give its area code, and for another country + and the country code.';
-  throw new Refusal('invalid', `"${typed.slice(0, 40)}" ${fault}`);
+  throw new Refusal('invalid', `${JSON.stringify(typed.slice(0, 40))} ${fault}`);
 }

@@ -32,7 +32,7 @@ const roles = new Map<string, Role>([
 
 export type PeopleFile = Pick<PeopleImport, 'skipped' | 'ignoredColumns'> & { people: ImportedPerson[] };
 
-const quoted = (cell: string): string => `"${cell.length > 60 ? `${cell.slice(0, 60)}…` : cell}"`;
+const quoted = (cell: string): string => JSON.stringify(cell.length > 60 ? `${cell.slice(0, 60)}…` : cell);
 
 function fail(reason: string): never {
   throw new Refusal('invalid', reason);
@@ -40,6 +40,7 @@ function fail(reason: string): never {
 
 function checked(field: z.ZodType<string>, what: string, cell: string): string {
   if (!cell) fail(`The ${what} is missing.`);
+  if (/\p{Cc}/u.test(cell)) fail(`The ${what} ${quoted(cell)} has a control character.`);
   const { data, error } = field.safeParse(cell);
   return data ?? fail(`The ${what} ${quoted(cell)} cannot be used. ${error?.issues[0]?.message}`);
 }
@@ -72,7 +73,8 @@ function toImported({ row, cells, fault }: TableRow, columns: Map<Field, number>
     email: checked(emailField, 'email', cell('email').replace(/^mailto:/i, '')),
     displayName: checked(nameField, 'name', fullName),
     role:
-      roles.get(cell('role').toLowerCase()) ?? fail(`The role ${quoted(cell('role'))} is neither member nor admin.`),
+      roles.get(cell('role').normalize('NFKC').toLowerCase()) ??
+      fail(`The role ${quoted(cell('role'))} is neither member nor admin.`),
     businessNumber: damage ? fail(damage) : number ? readBusinessNumber(number, country) : null,
   };
 }
