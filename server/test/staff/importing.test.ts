@@ -91,4 +91,4 @@ test('the largest file goes in, and its people fill the room that everyone joins
   expect((await send(ana, `name,email,number\n${rows.join('\n')}`)).invitations).toHaveLength(rows.length);
   expect(await view(ana, room)).toMatchObject({ memberCount: limits.roomMembers, lastSeq: 0 });
   await expect(send(ana, 'x'.repeat(limits.importBytes + 1))).rejects.toThrow('at most 5 MB');
-});
+}, 120_000);

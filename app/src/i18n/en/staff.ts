@@ -96,6 +96,7 @@ export const staff = {
     submit_other: 'Invite {{count, number}} people',
     mailed: 'Their invitations are on the way by email.',
     notMailed: 'No email is sent. Copy the links now and pass them on: they are shown only once.',
+    localOnly: 'These links work only on the server’s own machine. Its operator needs to set PUBLIC_URL.',
     copy: 'Copy all links',
     done: 'Done',
     leaveTitle: 'Leave without copying the links?',

@@ -16,7 +16,7 @@ const asCell = (email: string): string => email.replace(/^[=+-]/, "'$&");
 
 /** The links of an import. The server keeps only their hashes, so leaving without them needs a yes. */
 export function ImportedLinks({ invitations }: ImportedLinksProps): ReactElement {
-  const { t } = useTranslation(['staff', 'account']);
+  const { t } = useTranslation('staff');
   const [copied, setCopied] = useState(false);
   const [first] = invitations;
   const mustCopy = first?.mailed === false && !copied;
@@ -31,7 +31,7 @@ export function ImportedLinks({ invitations }: ImportedLinksProps): ReactElement
     );
   return (
     <>
-      {first?.localOnly && <Notice kind="warning" message={t('account:invite.localOnlyTitle')} />}
+      {first?.localOnly && <Notice kind="warning" message={t('import.localOnly')} />}
       {first && (
         <>
           <Notice message={t(first.mailed ? 'import.mailed' : 'import.notMailed')} />
