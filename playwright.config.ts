@@ -13,6 +13,10 @@ const chromiumFlags = [
   '--host-resolver-rules=MAP *.test 127.0.0.1, MAP localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   // For the throwaway certificates of the HTTPS tests.
   '--ignore-certificate-errors',
+  // A microphone that beeps and is always allowed, and calls within this machine.
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+  '--allow-loopback-in-peer-connection',
 ];
 
 export default defineConfig({

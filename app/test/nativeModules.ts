@@ -79,3 +79,17 @@ jest.mock('expo-notifications', () => {
     addPushTokenListener: subscribe(),
   };
 });
+
+jest.mock('react-native-webrtc', () => ({ RTCPeerConnection: jest.fn(), mediaDevices: { getUserMedia: jest.fn() } }));
+jest.mock('react-native-incall-manager', () => {
+  const methods = [
+    'start',
+    'stop',
+    'setForceSpeakerphoneOn',
+    'startRingtone',
+    'stopRingtone',
+    'startRingback',
+    'stopRingback',
+  ];
+  return { __esModule: true, default: Object.fromEntries(methods.map((name) => [name, jest.fn()])) };
+});

@@ -11,6 +11,7 @@ import { AlertHost } from '@/views/notifications/AlertHost';
 import { ProfileHost } from '@/views/people/ProfileHost';
 import { ShortcutHost } from '@/views/shortcuts/ShortcutHost';
 import { AccountStack } from './AccountStack';
+import { CallFrame } from './CallFrame';
 import { CallsStack } from './CallsStack';
 import type { TabParams } from './linking';
 import { mainRegion } from './mainRegion';
@@ -34,19 +35,21 @@ export function HomeTabs(): ReactElement {
   useEffect(() => fetchParts(), []);
   return (
     <AlertHost>
-      <Tabs.Navigator
-        backBehavior="fullHistory"
-        tabBar={(props) => <TabBar {...props} />}
-        screenLayout={mainRegion}
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-      >
-        <Tabs.Screen name="Messages" component={MessagesStack} />
-        <Tabs.Screen name="Calls" component={CallsStack} />
-        <Tabs.Screen name="Meetings" component={EmptyTabScreen} />
-        <Tabs.Screen name="Texts" component={EmptyTabScreen} />
-        <Tabs.Screen name="Tasks" component={EmptyTabScreen} />
-        <Tabs.Screen name="Account" component={AccountStack} options={{ popToTopOnBlur: true }} />
-      </Tabs.Navigator>
+      <CallFrame>
+        <Tabs.Navigator
+          backBehavior="fullHistory"
+          tabBar={(props) => <TabBar {...props} />}
+          screenLayout={mainRegion}
+          screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        >
+          <Tabs.Screen name="Messages" component={MessagesStack} />
+          <Tabs.Screen name="Calls" component={CallsStack} />
+          <Tabs.Screen name="Meetings" component={EmptyTabScreen} />
+          <Tabs.Screen name="Texts" component={EmptyTabScreen} />
+          <Tabs.Screen name="Tasks" component={EmptyTabScreen} />
+          <Tabs.Screen name="Account" component={AccountStack} options={{ popToTopOnBlur: true }} />
+        </Tabs.Navigator>
+      </CallFrame>
       <MessageDialogHost Forward={ForwardSheet} />
       <ProfileHost />
       <ViewerHost />

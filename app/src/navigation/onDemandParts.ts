@@ -30,3 +30,4 @@ export { ProfileScreen } from '@/screens/settings/ProfileScreen';
 export { SecurityScreen } from '@/screens/settings/SecurityScreen';
 export { SettingsScreen } from '@/screens/settings/SettingsScreen';
 export { ForwardSheet } from '@/views/actions/ForwardSheet';
+export { CallHost } from '@/views/calls/CallHost';

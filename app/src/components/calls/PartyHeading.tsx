@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { CallerTitle } from '@/hooks/calls/useCallerTitle';
+import { makeStyles } from '@/theme';
+import { Avatar } from '../common/Avatar';
+import { Text } from '../common/Text';
+
+interface PartyHeadingProps {
+  party: CallerTitle;
+  userId?: string;
+  /** Leaves the picture out, to make room. */
+  compact?: boolean;
+  children?: ReactNode;
+}
+
+/** Who is at the other end: picture, name and number. */
+export function PartyHeading({ party, userId, compact, children }: PartyHeadingProps): ReactElement {
+  const styles = useStyles();
+  const { title, detail, name, isSpam } = party;
+  const icon = isSpam ? 'warning-outline' : name ? undefined : 'person-outline';
+  return (
+    <View style={styles.heading}>
+      {!compact && (
+        <View style={styles.picture}>
+          <Avatar name={title} userId={userId} icon={icon} size="xl" />
+        </View>
+      )}
+      <Text role="heading" variant={compact ? 'heading' : 'title'} centered numberOfLines={3}>
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="small" tone={isSpam ? 'danger' : 'secondary'} centered>
+          {detail}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  heading: { alignItems: 'center', gap: space.xs },
+  picture: { marginTop: space.lg, marginBottom: space.sm },
+}));

@@ -1,0 +1,100 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallStage } from '@/components/calls/CallStage';
+import { CallTag } from '@/components/calls/CallTag';
+import { ControlRow } from '@/components/calls/ControlRow';
+import { Keypad } from '@/components/calls/Keypad';
+import { PartyHeading } from '@/components/calls/PartyHeading';
+import { RoundControl } from '@/components/calls/RoundControl';
+import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
+import { Text } from '@/components/common/Text';
+import { useAttempt } from '@/hooks/calls/useAttempt';
+import { type Joining, useCallActions } from '@/hooks/calls/useCallActions';
+import { useOtherParty } from '@/hooks/calls/useOtherParty';
+import { usePersonName } from '@/hooks/chat/usePersonName';
+import { useOffline } from '@/hooks/session/useOffline';
+import { minimiseCall, type OwnCall } from '@/stores/callStore';
+import type { CallEngine } from '@/sync/calls/callEngine';
+import { makeStyles } from '@/theme';
+import { CallControls } from './CallControls';
+import { CallFacts } from './CallFacts';
+import { CallStatus } from './CallStatus';
+import { PartyPicker } from './PartyPicker';
+
+interface ActiveCallViewProps {
+  call: OwnCall;
+  engine: CallEngine;
+}
+
+/** The call that I am in. The keypad and the pickers take the place of the controls, and End stays. */
+export function ActiveCallView({ call, engine }: ActiveCallViewProps): ReactElement {
+  const { t } = useTranslation(['liveCall', 'common']);
+  const styles = useStyles();
+  const [panel, setPanel] = useState<Joining | 'keypad'>();
+  const { failure, attempt } = useAttempt();
+  const actions = useCallActions(call.id);
+  const party = useOtherParty(call);
+  const nameOf = usePersonName();
+  const offline = useOffline();
+  const { record } = call;
+  const warning = call.sound === 'stalled' ? t('stalled') : offline ? t('offline') : undefined;
+  const bringIn = async (how: Joining, to: string): Promise<void> => {
+    if (await attempt(actions.bringIn(how, to))) setPanel(undefined);
+  };
+  const top = (
+    <View style={styles.top}>
+      {panel ? (
+        <IconButton icon="chevron-back" label={t('common:back')} onPress={() => setPanel(undefined)} />
+      ) : (
+        <IconButton icon="chevron-down" label={t('minimise')} onPress={() => minimiseCall(true)} />
+      )}
+      <Text variant="strong" style={styles.title}>
+        {panel && t(panel)}
+      </Text>
+      {record?.simulated && <CallTag icon="flask-outline" text={t('simulated')} tone="accent" />}
+    </View>
+  );
+  const foot = (
+    <ControlRow>
+      <RoundControl kind="end" icon="call" label={t('end')} onPress={() => engine.end()} />
+    </ControlRow>
+  );
+  return (
+    <CallStage top={top} foot={foot}>
+      <PartyHeading party={party} userId={party.userId} compact={panel !== undefined}>
+        <CallStatus call={call} tone="secondary" />
+        {record?.recordedBy && (
+          <CallTag icon="radio-button-on" tone="danger" text={t('recordingBy', { name: nameOf(record.recordedBy) })} />
+        )}
+        {actions.tones ? <CallTag icon="keypad-outline" text={t('pressed', { tones: actions.tones })} /> : null}
+      </PartyHeading>
+      <Notice kind="error" message={failure ?? warning} />
+      {!panel && record && call.seated && <CallFacts record={record} />}
+      {!panel && (
+        <CallControls
+          call={call}
+          engine={engine}
+          actions={actions}
+          onAttempt={(work) => void attempt(work)}
+          onOpen={setPanel}
+        />
+      )}
+      {panel === 'keypad' && (
+        <View style={styles.low}>
+          <Keypad onKey={(key) => void attempt(actions.pressKey(key))} />
+        </View>
+      )}
+      {panel && panel !== 'keypad' && record && (
+        <PartyPicker how={panel} record={record} onPick={(to) => void bringIn(panel, to)} />
+      )}
+    </CallStage>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  top: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  title: { flex: 1 },
+  low: { marginTop: 'auto' },
+}));

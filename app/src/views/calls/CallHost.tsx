@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { CallCover } from '@/components/calls/CallCover';
+import { useCallEngine } from '@/hooks/calls/useCallEngine';
+import { useRinging } from '@/hooks/calls/useRinging';
+import { minimiseCall, useCallStore } from '@/stores/callStore';
+import { ActiveCallView } from './ActiveCallView';
+import { CallBar } from './CallBar';
+import { IncomingCallView } from './IncomingCallView';
+import { LeaveVoicemailView } from './LeaveVoicemailView';
+import { MicrophoneProblemView } from './MicrophoneProblemView';
+
+interface Shown {
+  label: string;
+  page: ReactElement;
+  /** What Back and Esc do. They never end, decline or discard anything. */
+  leave?: () => void;
+}
+
+const closeProblem = (): void => useCallStore.setState({ microphoneProblem: undefined });
+
+/** Runs calls, and shows whichever page of one matters most. Mounted once, for as long as someone is signed in. */
+export function CallHost(): ReactElement {
+  const { t } = useTranslation('liveCall');
+  const engine = useCallEngine();
+  const offer = useStore(engine.offers.store);
+  const { call, minimised, voicemail, microphoneProblem } = useCallStore();
+  useRinging(offer, call);
+
+  function choose(): Shown | undefined {
+    if (microphoneProblem) {
+      const page = <MicrophoneProblemView problem={microphoneProblem} onClose={closeProblem} />;
+      return { label: t('call'), page, leave: closeProblem };
+    }
+    if (offer) {
+      const page = <IncomingCallView record={offer} engine={engine} isBusy={call !== undefined} />;
+      return { label: t('incoming.title'), page };
+    }
+    if (call && !minimised) {
+      const page = <ActiveCallView key={call.id} call={call} engine={engine} />;
+      return { label: t('call'), page, leave: () => minimiseCall(true) };
+    }
+    if (!voicemail) return undefined;
+    const page = <LeaveVoicemailView draft={voicemail} leaving={engine.voicemail} />;
+    const leave = voicemail.phase === 'offered' ? () => engine.voicemail.leave(false) : undefined;
+    return { label: t('voicemail.title'), page, leave };
+  }
+
+  const shown = choose();
+  return (
+    <>
+      {call && minimised && <CallBar call={call} />}
+      {shown && (
+        <CallCover label={shown.label} onLeave={() => shown.leave?.()}>
+          {shown.page}
+        </CallCover>
+      )}
+    </>
+  );
+}
