@@ -31,7 +31,7 @@ export default defineConfig({
         setupFiles: 'scripts/testing/usePostgres.ts',
       }),
       project('app', 'app/src/**/*.test.ts'),
-      project('media', 'e2e/media/**/*.test.ts'),
+      project('media', 'e2e/media/**/*.test.ts', withServer),
       project('sync', 'e2e/sync/**/*.test.ts'),
     ],
   },
