@@ -10,6 +10,15 @@ function project(
   return { extends: true, test: { name, include: [include], ...test } };
 }
 
+const eachFile = 'server/test/support/eachFile.ts';
+// Loading the server costs more than most files' tests, so the files that one worker runs share their modules.
+const withServer = { isolate: false, setupFiles: [eachFile] };
+const onPostgres = {
+  ...withServer,
+  globalSetup: 'scripts/testing/postgres.ts',
+  setupFiles: ['scripts/testing/usePostgres.ts', eachFile],
+};
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
   test: {
@@ -20,19 +29,13 @@ export default defineConfig({
     expect: { poll: { timeout: 10_000, interval: 20 } },
     projects: [
       project('protocol', 'protocol/**/*.test.ts'),
-      project('sqlite', 'server/**/*.test.ts'),
-      project('postgres', 'server/**/*.test.ts', {
-        globalSetup: 'scripts/testing/postgres.ts',
-        setupFiles: 'scripts/testing/usePostgres.ts',
-      }),
-      project('faults', 'e2e/faults/**/*.test.ts'),
-      project('cluster', 'e2e/cluster/**/*.test.ts', {
-        globalSetup: 'scripts/testing/postgres.ts',
-        setupFiles: 'scripts/testing/usePostgres.ts',
-      }),
+      project('sqlite', 'server/**/*.test.ts', withServer),
+      project('postgres', 'server/**/*.test.ts', onPostgres),
+      project('faults', 'e2e/faults/**/*.test.ts', withServer),
+      project('cluster', 'e2e/cluster/**/*.test.ts', onPostgres),
       project('app', 'app/src/**/*.test.ts'),
       project('media', 'e2e/media/**/*.test.ts', withServer),
-      project('sync', 'e2e/sync/**/*.test.ts'),
+      project('sync', 'e2e/sync/**/*.test.ts', withServer),
     ],
   },
 });

@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { routes } from '@bpc/protocol';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { root, run as runProgram } from '../../scripts/commands';
 import { systemClock } from '../src/platform/clock';
 import { tokenOf } from './accounts/signInSteps';
 import { RecordingSocket, startTestServer, TestClient, TestPerson } from './support';
@@ -14,10 +15,11 @@ import { freshStorage, scratchDir } from './support/storage';
 
 type Settings = Record<string, string>;
 
+// The bundle starts several times faster than the source.
+beforeAll(() => runProgram('npm', ['run', '--silent', 'build', '--', 'server']));
+
 function launch(env: Settings, args: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', join(import.meta.dirname, '../src/main.ts'), ...args], {
-    env,
-  });
+  const child = spawn(process.execPath, [join(root, 'dist/server/main.mjs'), ...args], { env });
   cleanUp(() => child.kill('SIGKILL'));
   return child;
 }

@@ -1,30 +1,16 @@
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { clientEvents, errorStatus, type Refusal, type Route } from '@bpc/protocol';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { type RecordingSocket, startTestServer, type TestClient, TestClock, type TestServer } from '../support';
 import { nameOf, type Row, type Stranger } from './table';
 import { createWorld, type World } from './world';
 
 const table = Object.values(import.meta.glob<Row[]>('./rows/*.ts', { eager: true, import: 'rows' })).flat();
-const registered = new Set<string>();
-let server: TestServer;
-let tableNames: string[];
-
-beforeAll(async () => {
-  subscribe('fastify.initialization', (message) => {
-    (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', ({ method, url }) => {
-      // Fastify answers HEAD with the GET route's own hooks and handler.
-      for (const verb of [method].flat()) registered.add(`${verb === 'HEAD' ? 'GET' : verb} ${url}`);
-    });
-  });
-  server = await startTestServer({ clock: new TestClock() });
-  tableNames = (await server.running.platform.database.sql.introspection.getTables()).map(({ name }) => name);
-});
 
 /** Every row of every table. */
-async function storedRows() {
+async function storedRows(server: TestServer, tableNames: string[]) {
   const { database, jobs } = server.running.platform;
   await jobs.settle();
   const read = async (name: string) => {
@@ -50,12 +36,22 @@ async function heardBy(socket: RecordingSocket) {
 
 const leaked = (secrets: string[], data: unknown) => secrets.filter((secret) => JSON.stringify(data).includes(secret));
 
-test('the table has every route and socket event, and nothing else', () => {
+test('the table has every route and socket event, and nothing else', async () => {
+  const registered = new Set<string>();
+  const record = (message: unknown) => {
+    (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', ({ method, url }) => {
+      // Fastify answers HEAD with the GET route's own hooks and handler.
+      for (const verb of [method].flat()) registered.add(`${verb === 'HEAD' ? 'GET' : verb} ${url}`);
+    });
+  };
+  subscribe('fastify.initialization', record);
+  onTestFinished(() => void unsubscribe('fastify.initialization', record));
+  await startTestServer();
   const served = [...registered, ...Object.keys(clientEvents).map((event) => `event ${event}`)];
   expect([...new Set(table.map(nameOf))].sort()).toEqual(served.sort());
 });
 
-test.for(table.map((row) => [nameOf(row), row] as const))('%s gives strangers nothing', async ([, row]) => {
+async function tryAsStrangers(row: Row, server: TestServer, tableNames: string[]) {
   const world = await createWorld(server);
   const insiders = [await world.owner.connect(), await world.member.connect()];
   const strangers = await Promise.all(
@@ -67,10 +63,10 @@ test.for(table.map((row) => [nameOf(row), row] as const))('%s gives strangers no
     })),
   );
 
-  let before = await storedRows();
+  let before = await storedRows(server, tableNames);
   for (const { name, client, secrets, verdict } of strangers.filter(({ verdict }) => verdict !== 'entitled')) {
     const { status, body } = await attempt(row, world, client);
-    const after = await storedRows();
+    const after = await storedRows(server, tableNames);
     const changed = [...before, ...after].filter((stored) => before.has(stored) !== after.has(stored));
     before = after;
     if (verdict === 'refused') {
@@ -87,4 +83,23 @@ test.for(table.map((row) => [nameOf(row), row] as const))('%s gives strangers no
   for (const { name, secrets, socket } of strangers) {
     if (socket) expect(leaked(secrets, await heardBy(socket)), name).toEqual([]);
   }
+}
+
+// Each attempt reads the whole database, so only a few rows leave their worlds in any one.
+const rowsPerServer = 12;
+const batches = Array.from({ length: Math.ceil(table.length / rowsPerServer) }, (_, index) =>
+  table.slice(index * rowsPerServer, (index + 1) * rowsPerServer).map((row) => [nameOf(row), row] as const),
+);
+
+describe.for(batches.map((rows) => ({ rows })))('batch %#', ({ rows }) => {
+  let server: TestServer;
+  let tableNames: string[];
+
+  beforeAll(async () => {
+    server = await startTestServer({ clock: new TestClock() });
+    tableNames = (await server.running.platform.database.sql.introspection.getTables()).map(({ name }) => name);
+    return server.stop;
+  });
+
+  test.for(rows)('%s gives strangers nothing', ([, row]) => tryAsStrangers(row, server, tableNames));
 });

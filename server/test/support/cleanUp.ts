@@ -1,9 +1,10 @@
-import { afterAll, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 
 const atEndOfFile: (() => unknown)[] = [];
-afterAll(async () => {
+
+export async function finishFile() {
   for (const step of atEndOfFile.splice(0).reverse()) await step();
-});
+}
 
 /** Runs `step` when the current test ends, or from `beforeAll` when the file does. Later steps run first. */
 export function cleanUp(step: () => unknown) {
