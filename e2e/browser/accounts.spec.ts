@@ -125,7 +125,7 @@ test('a name that could not be saved stays in its form @phone', async ({ person 
 });
 
 test('a reset link sets a new password, also while signed in @wide', async ({ person, server }) => {
-  const { page, email } = await person('Ana Silva');
+  const { page, email } = await person('Ana Silva', { blank: true });
   const { resetUrl } = await server.cli<{ resetUrl: string }>('user', 'reset', email);
   await page.goto(resetUrl);
   await expect(page.locator('form:has([type=password]) [autocomplete=username]')).toHaveValue(email);

@@ -1,13 +1,14 @@
 import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
-import { expectAccessible } from '../support/accessibility';
+import { expectAccessible, expectAccessibleToast } from '../support/accessibility';
 import { roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
 import { actionsOn, expectFingerSized, holdFingerOn } from '../support/messageActions';
+import { holdToasts } from '../support/toasts';
 
 test('two people react, see who did, and find the thread', async ({ person, hasTouch }) => {
-  const ana = await person('Ana Silva');
-  const ben = await person('Ben Okafor');
+  const ana = await person('Ana Silva', { blank: true });
+  const ben = await person('Ben Okafor', { blank: true });
   const room = await roomOf(ana, ben);
   const root = await room.post(ben, 'Van 2 is back');
   const [hers, his] = [actionsOn(ana.page, hasTouch), actionsOn(ben.page, hasTouch)];
@@ -51,7 +52,7 @@ test('a deletion takes the text out of quotes, forwards and previews @wide', asy
   colleague,
   hasTouch,
 }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const cy = await person('Cy Tran');
   const room = await roomOf(ana, ben);
@@ -90,8 +91,8 @@ test('pins, saves, reminds, copies and marks unread, as far as the room allows @
   person,
   hasTouch,
 }) => {
-  const ana = await person('Ana Silva');
-  const ben = await person('Ben Okafor');
+  const ana = await person('Ana Silva', { blank: true });
+  const ben = await person('Ben Okafor', { blank: true });
   const room = await roomOf(ben, ana);
   const { id } = await room.post(ben, 'Keys are inside');
   const [hers, his] = [actionsOn(ana.page, hasTouch), actionsOn(ben.page, hasTouch)];
@@ -127,8 +128,8 @@ test('pins, saves, reminds, copies and marks unread, as far as the room allows @
 });
 
 test('changes made offline wait, and a refused one says why @wide', async ({ person, hasTouch }) => {
-  const ana = await person('Ana Silva');
-  const ben = await person('Ben Okafor');
+  const ana = await person('Ana Silva', { blank: true });
+  const ben = await person('Ben Okafor', { blank: true });
   const room = await roomOf(ben, ana);
   await room.post(ana, 'Leaving at 8');
   await room.post(ana, 'Wrong room');
@@ -158,8 +159,10 @@ test('changes made offline wait, and a refused one says why @wide', async ({ per
   await expect(hers.clocks).toHaveCount(3);
   for (const { id } of [doomed, withdrawn]) await ben.api(routes.deleteMessage, { params: { id } });
 
+  await holdToasts(ana.page);
   await ana.goOnline();
   await expect(ana.page.getByText(/^This message (was|has been) deleted/)).toBeVisible();
+  await expectAccessibleToast(ana.page);
   await expect(his.row('Leaving at 9')).toContainText('(edited)');
   await expect(his.line('Message deleted')).toHaveCount(3);
   await expect(his.row('Coffee?').getByRole('button', { name: '✅ 1: Ana Silva' })).toBeVisible();
@@ -170,7 +173,7 @@ test('changes made offline wait, and a refused one says why @wide', async ({ per
 });
 
 test('a refused edit goes through on Retry @wide', async ({ person }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const room = await roomOf(ana);
   await room.post(ana, 'Leaving at 8');
   const chat = actionsOn(ana.page, false);
@@ -190,7 +193,7 @@ test('a refused edit goes through on Retry @wide', async ({ person }) => {
 });
 
 test('the keyboard reaches every message and acts on it @wide', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   await room.postNotes(ben, 40);
@@ -247,7 +250,7 @@ test('the keyboard reaches every message and acts on it @wide', async ({ person,
 });
 
 test('links stay whole, ask when masked, and open messages in the app', async ({ person, colleague, hasTouch }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   const other = await roomOf(ben, ana);

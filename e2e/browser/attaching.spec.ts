@@ -35,7 +35,7 @@ async function sentIn({ id }: { id: string }, { api }: Parameters<typeof roomOf>
 }
 
 test('files are chosen, dropped and pasted, and go out under their own names', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   const root = await room.post(ben, 'Send me the papers');
@@ -85,7 +85,7 @@ test('a slow file and its text stay with their chat, and queued files outlast a 
   person,
   colleague,
 }) => {
-  const me = await person('Cleo Marsh');
+  const me = await person('Cleo Marsh', { blank: true });
   const [ana, ben] = [await colleague('Ana Silva'), await colleague('Ben Okafor')];
   const [withAna] = await Promise.all(
     [ana, ben].map(async (other) => {

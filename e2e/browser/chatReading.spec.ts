@@ -17,7 +17,7 @@ test('older history loads without a jump, and news does not pull me from it', as
   const room = await roomOf(account, ben);
   await room.postNotes(ben, 80);
   await account.api(routes.markAllRead);
-  const ana = await team.anotherDevice(account);
+  const ana = await team.anotherDevice(account, { blank: true });
   const chat = chatOn(ana.page);
   let releaseOlder = () => {};
   const released = new Promise<void>((resolve) => (releaseOlder = resolve));
@@ -55,7 +55,7 @@ test('a room opens at its first unread message, and only what I see is read @pho
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(account, ben);
   await room.postNotes(ben, 95);
-  const ana = await team.anotherDevice(account);
+  const ana = await team.anotherDevice(account, { blank: true });
   const chat = chatOn(ana.page);
   await ana.page.goto(room.path);
   await expect(chat.line('New')).toBeInViewport();
@@ -90,7 +90,7 @@ test('a hidden tab reads nothing, and reading clears the badge on my other devic
   team,
   colleague,
 }) => {
-  const ana = await team.person('Ana Silva');
+  const ana = await team.person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   const other = await team.anotherDevice(ana);

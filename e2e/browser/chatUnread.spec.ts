@@ -5,7 +5,7 @@ import { test } from '../support/fixtures';
 import { actionsOn } from '../support/messageActions';
 
 test('what I read on another device is not new after a cold start @wide', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   const chat = chatOn(ana.page);
@@ -27,7 +27,7 @@ test('what I read on another device is not new after a cold start @wide', async 
 });
 
 test('a message that I mark unread stays so until I come back or send', async ({ person, colleague, isMobile }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   await room.postNotes(ben, 3);

@@ -5,7 +5,7 @@ import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
 
 test('Enter sends, Shift+Enter breaks the line, and an IME keeps its Enter @wide', async ({ person }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const room = await roomOf(ana);
   const { input, sendButton } = chatOn(ana.page);
   const { keyboard } = ana.page;
@@ -22,16 +22,16 @@ test('Enter sends, Shift+Enter breaks the line, and an IME keeps its Enter @wide
   await keyboard.press('Shift+Enter');
   await keyboard.type('below');
   await expect(input).toHaveValue('日本\nbelow');
-  expect(await height()).toBeGreaterThan(oneLine);
+  await expect.poll(height).toBeGreaterThan(oneLine);
 
   await keyboard.type('\n\none\ntwo\n\nthree');
   await expect.poll(() => room.bodies()).toEqual(['日本\nbelow', 'one', 'two']);
   await expect(input).toHaveValue('three');
-  expect(await height()).toBe(oneLine);
+  await expect.poll(height).toBe(oneLine);
 });
 
 test('a touch screen breaks lines with Enter, and too much text is kept @phone', async ({ person }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const room = await roomOf(ana);
   const { input, sendButton } = chatOn(ana.page);
   await ana.page.goto(room.path);
@@ -49,7 +49,7 @@ test('a touch screen breaks lines with Enter, and too much text is kept @phone',
 });
 
 test('formatting shows, and hostile text stays text @wide', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   const { history, line } = chatOn(ana.page);

@@ -36,7 +36,7 @@ async function expectUpright(picture: Locator) {
 }
 
 test('pictures hold their space, stand upright, and open in the viewer', async ({ person, colleague, hasTouch }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   const { page } = ana;
@@ -157,7 +157,7 @@ test('a video and a sound play by ranges, and outlast their links', async ({ per
 });
 
 test('files download under their own names, and gather in a live list', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   const { page } = ana;

@@ -13,7 +13,7 @@ test('links and pins open old messages among their neighbours @wide', async ({ t
   const code = await room.post(ben, 'The gate code is 4711');
   for (let number = 1; number <= 90; number++) await room.post(ben, `Later ${number}`);
   await account.api(routes.markAllRead);
-  const { page } = await team.anotherDevice(account);
+  const { page } = await team.anotherDevice(account, { blank: true });
   const chat = chatOn(page);
   await page.goto(`${room.path}?message=${code.id}`);
   await expect(chat.line(code.body)).toBeInViewport();
@@ -44,7 +44,7 @@ test('a link to a reply in an open room offers to join, then opens the thread th
   person,
   colleague,
 }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ben);
   await ben.api(routes.updateRoom, { params: room.params, body: { open: true } });
@@ -64,7 +64,7 @@ test('a link to a reply in an open room offers to join, then opens the thread th
 });
 
 test('a link to what is missing, private or elsewhere says so @wide', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const [room, other, closed] = [await roomOf(ana, ben), await roomOf(ana, ben), await roomOf(ben)];
   await room.post(ben, 'Morning');

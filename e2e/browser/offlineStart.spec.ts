@@ -5,6 +5,7 @@ import { expect, type Page } from '@playwright/test';
 import { filesAt } from '../../scripts/build/files';
 import { root } from '../../scripts/commands';
 import { fullChromium, pathOf } from '../../scripts/testing/programs';
+import { storedIn } from '../support/browsers';
 import { chatOn, roomOf } from '../support/chat';
 import { button } from '../support/entry';
 import { test } from '../support/fixtures';
@@ -24,7 +25,7 @@ test('the app is installable, and starts at any address while the server is down
   newTeam,
 }) => {
   const server = await privateServer();
-  const ana = await newTeam(server).person('Ana Silva');
+  const ana = await newTeam(server).person('Ana Silva', { blank: true });
   const { page } = ana;
   const chat = chatOn(page);
   const room = await roomOf(ana);
@@ -54,6 +55,7 @@ test('the app is installable, and starts at any address while the server is down
     document.hasFocus = () => false;
     dispatchEvent(new Event('blur'));
   });
+  await expect.poll(storedIn(ana.context)).toContain('Before the outage');
   await server.stop();
   await devtools.send('Network.clearBrowserCache');
   await page.reload();
@@ -74,7 +76,7 @@ test.describe('before the service worker is ready', () => {
   test.use({ serviceWorkers: 'block' });
 
   test('messages work without the code that loads later, and other screens offer another try', async ({ team }) => {
-    const ana = await team.person('Ana Silva');
+    const ana = await team.person('Ana Silva', { blank: true });
     const { page } = ana;
     const room = await roomOf(ana);
     await page.route('**/onDemandParts-*', (route) => route.abort());

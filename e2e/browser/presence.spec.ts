@@ -3,10 +3,11 @@ import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
+import { untilLive } from '../support/network';
 import { button, listRow } from '../support/rooms';
 
 test('a profile card follows presence across two devices, and leads to a chat @wide', async ({ person, team }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await person('Ben Okafor');
   await ben.api(routes.updateMe, { body: { timeZone: 'Asia/Kolkata' } });
   const room = await roomOf(ana, ben);
@@ -63,14 +64,13 @@ test('typing shows to the others until the message comes, or the typing stops @w
   for (const { page } of [ana, ben]) {
     await page.goto(room.path);
     await chatOn(page).line('Who drives?').waitFor();
+    // A signal is lost on anyone who is still connecting.
+    await untilLive(page);
   }
   const bens = chatOn(ben.page);
   const typing = ana.page.getByText('Ben is typing…');
-  // A signal is lost on anyone who is still connecting.
-  await expect(async () => {
-    await bens.input.pressSequentially('I');
-    await expect(typing).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await bens.input.pressSequentially('I');
+  await expect(typing).toBeVisible();
   await expect(ben.page.getByText('is typing')).toBeHidden();
   await bens.send('I do');
   await chatOn(ana.page).line('I do').waitFor();
@@ -84,8 +84,8 @@ test('typing shows to the others until the message comes, or the typing stops @w
 });
 
 test('"Seen by" names the readers, and switches off both ways @phone', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
-  const ben = await person('Ben Okafor');
+  const ana = await person('Ana Silva', { blank: true });
+  const ben = await person('Ben Okafor', { blank: true });
   const others = [await colleague('Mei Lin'), await colleague('Sam Reyes')];
   const room = await roomOf(ana, ben, ...others);
   await room.post(ben, 'Van 2 is back');

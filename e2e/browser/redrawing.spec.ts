@@ -5,7 +5,7 @@ import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
 
 test('typing renders no message row, and a burst arrives whole @wide', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   await room.post(ben, `**Urgent** for <@${ana.id}> in <#${room.id}>`);

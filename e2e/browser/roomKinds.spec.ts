@@ -12,7 +12,7 @@ test('a room that is opened can be found and joined, and any member adds people 
   colleague,
 }) => {
   const ana = await person('Ana Silva');
-  const ben = await person('Ben Okafor');
+  const ben = await person('Ben Okafor', { blank: true });
   const mei = await colleague('Mei Lin');
   await createRoom(ana, 'Payroll');
   const room = await roomOf(ana);
@@ -51,7 +51,7 @@ test('a room that is opened can be found and joined, and any member adds people 
 });
 
 test('new people land in an announcement room, whose voice passes with its ownership @wide', async ({ person }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const { page } = ana;
   await page.goto('/app/messages/new-room');
   await page.getByLabel('Room name').fill('News');
@@ -83,7 +83,7 @@ test('new people land in an announcement room, whose voice passes with its owner
 });
 
 test('creating a room again after a lost reply makes one room @wide', async ({ person }) => {
-  const { page, api } = await person('Ana Silva');
+  const { page, api } = await person('Ana Silva', { blank: true });
   await page.goto('/app/messages/new-room');
   await page.getByLabel('Room name').fill('Dispatch');
   await page.route(`**${routes.createConversation.path}`, async (route) => {

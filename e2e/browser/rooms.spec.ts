@@ -149,7 +149,7 @@ test('an edit outlasts a failed save, a change from elsewhere and a stray tap', 
 });
 
 test('the picker draws few of 10,000 people, and finds any of them @wide', async ({ person }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const { page } = ana;
   const [me] = (await ana.api(routes.listPeople, { query: {} })).items;
   const crowd = Array.from({ length: 10_000 }, (_, number) => ({

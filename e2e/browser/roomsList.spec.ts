@@ -1,6 +1,7 @@
 import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
+import { storedIn } from '../support/browsers';
 import { test } from '../support/fixtures';
 import { button, createRoom, listRow, post } from '../support/rooms';
 
@@ -96,8 +97,7 @@ test('a start with no server shows the cached list under the Offline bar @wide',
   await post(ben, await createRoom(ben, 'Dispatch', ana), 'Van 2 is back');
   const { page, context } = ana;
   await expect(listRow(page, 'Dispatch')).toContainText('Ben: Van 2 is back');
-  const stored = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
-  await expect.poll(stored).toMatch(/^(?=.*Van 2 is back)(?=.*Ben Okafor)/);
+  await expect.poll(storedIn(context)).toMatch(/^(?=.*Van 2 is back)(?=.*Ben Okafor)/);
 
   // Only the app's own files still load, as they do on a phone.
   await page.route(

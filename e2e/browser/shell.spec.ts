@@ -76,7 +76,7 @@ test('the theme follows the system, and a choice applies at once and lasts', asy
 });
 
 test('Back retraces conversations, of which only one is mounted', async ({ person, isMobile }) => {
-  const { page, api } = await person('Ana Silva');
+  const { page, api } = await person('Ana Silva', { blank: true });
   const room = (name: string) => api(routes.createConversation, { body: { kind: 'room', name, memberIds: [] } });
   const [dispatch, workshop] = [await room('Dispatch'), await room('Workshop')];
   await page.goto(`/app/messages/${dispatch.id}`);
@@ -92,7 +92,7 @@ test('Back retraces conversations, of which only one is mounted', async ({ perso
 });
 
 test('signing out with an unsent message asks first @wide', async ({ person }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const { page } = ana;
   const room = await ana.api(routes.createConversation, { body: { kind: 'room', name: 'Dispatch', memberIds: [] } });
   await page.goto(`/app/messages/${room.id}`);

@@ -5,8 +5,8 @@ import { chatOn, roomOf, threadOn } from '../support/chat';
 import { test } from '../support/fixtures';
 
 test('two people talk in a thread, and follow or unfollow it @phone', async ({ person }) => {
-  const ana = await person('Ana Silva');
-  const ben = await person('Ben Okafor');
+  const ana = await person('Ana Silva', { blank: true });
+  const ben = await person('Ben Okafor', { blank: true });
   const room = await roomOf(ana, ben);
   await ana.api(routes.updateRoom, { params: room.params, body: { announcement: true } });
   const root = await room.post(ana, 'The office is closed on Friday');
@@ -52,7 +52,7 @@ test('Back and Esc close a thread, and the room keeps its place', async ({ team,
   await room.postNotes(ben, 45);
   await account.api(routes.markAllRead);
   await room.reply(ben, root, 'I do');
-  const { page } = await team.anotherDevice(account);
+  const { page } = await team.anotherDevice(account, { blank: true });
   const [chat, thread] = [chatOn(page), threadOn(page)];
   await page.goto(room.path);
   await expect(chat.line('Note 45')).toBeInViewport();
@@ -73,12 +73,12 @@ test('Back and Esc close a thread, and the room keeps its place', async ({ team,
   await page.keyboard.press('Escape');
   await expect(thread.pane).toBeHidden();
   await expect(page).toHaveURL(room.path);
-  expect(await top()).toBe(before);
+  await expect.poll(top).toBe(before);
   if (!isMobile) await expect(chat.input).toBeFocused();
 });
 
 test('a room under a thread is not being read @phone', async ({ person, colleague }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const ben = await colleague('Ben Okafor');
   const room = await roomOf(ana, ben);
   const root = await room.post(ana, 'Who has the van?');
@@ -103,7 +103,7 @@ test('unread replies to old messages can be found and cleared @phone', async ({ 
   await room.postNotes(ben, 55);
   await account.api(routes.markAllRead);
   for (const root of roots) await room.reply(ben, root, `About ${root.body}`);
-  const ana = await team.anotherDevice(account);
+  const ana = await team.anotherDevice(account, { blank: true });
   const thread = threadOn(ana.page);
   await ana.page.goto(room.path);
   await ana.page.getByRole('button', { name: '3 new replies in 3 threads' }).click();

@@ -6,8 +6,8 @@ import { test } from '../support/fixtures';
 import { actionsOn } from '../support/messageActions';
 
 test('a picked name mentions that person alone, also after a rename', async ({ person, colleague, hasTouch }) => {
-  const ana = await person('Ana Silva');
-  const samLee = await person('Sam Lee');
+  const ana = await person('Ana Silva', { blank: true });
+  const samLee = await person('Sam Lee', { blank: true });
   const room = await roomOf(ana, await colleague('Sam'), samLee);
   await colleague('Sam Abbott');
   const { page } = ana;
@@ -49,8 +49,8 @@ test('a picked name mentions that person alone, also after a rename', async ({ p
 });
 
 test('keys format, undo brings a mention back, and code mentions nobody @wide', async ({ person }) => {
-  const ana = await person('Ana Silva');
-  const ben = await person('Ben Okafor');
+  const ana = await person('Ana Silva', { blank: true });
+  const ben = await person('Ben Okafor', { blank: true });
   const room = await roomOf(ana, ben);
   const { input } = chatOn(ana.page);
   const { keyboard } = ana.page;
@@ -78,10 +78,10 @@ test('keys format, undo brings a mention back, and code mentions nobody @wide', 
 });
 
 test('the toolbar formats, and the draft follows me with its mention @phone', async ({ person, colleague, team }) => {
-  const ana = await person('Ana Silva');
+  const ana = await person('Ana Silva', { blank: true });
   const mei = await colleague('Mei Lin');
   const room = await roomOf(ana);
-  const other = await team.anotherDevice(ana);
+  const other = await team.anotherDevice(ana, { blank: true });
   const { page } = ana;
   const { input } = chatOn(page);
   const button = (name: string) => page.getByRole('button', { name, exact: true });
@@ -118,8 +118,8 @@ test('the toolbar formats, and the draft follows me with its mention @phone', as
 });
 
 test('editing keeps the draft, waits offline, and deletes when emptied @wide', async ({ person }) => {
-  const ana = await person('Ana Silva');
-  const ben = await person('Ben Okafor');
+  const ana = await person('Ana Silva', { blank: true });
+  const ben = await person('Ben Okafor', { blank: true });
   const room = await roomOf(ana, ben);
   const { page } = ana;
   const { input, line } = chatOn(page);
@@ -159,8 +159,8 @@ test('editing keeps the draft, waits offline, and deletes when emptied @wide', a
 });
 
 test('a quote waits while I am elsewhere, and a reply can go to the room too @phone', async ({ person, hasTouch }) => {
-  const ana = await person('Ana Silva');
-  const ben = await person('Ben Okafor');
+  const ana = await person('Ana Silva', { blank: true });
+  const ben = await person('Ben Okafor', { blank: true });
   const room = await roomOf(ana, ben);
   const { page } = ana;
   const [hers, thread, his] = [actionsOn(page, hasTouch), threadOn(page), chatOn(ben.page)];
