@@ -39,13 +39,17 @@ export default defineConfig({
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',
   },
-  // A test runs at both sizes, unless it is tagged with one.
+  // A test runs at both sizes, unless it is tagged with one. A quick run leaves the untagged to the phone.
   projects: [
     {
       name: 'phone',
       grepInvert: /@wide/,
       use: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
     },
-    { name: 'wide', grepInvert: /@phone/, use: { viewport: { width: 1440, height: 860 } } },
+    {
+      name: 'wide',
+      ...(process.env.QUICK_RUN ? { grep: /@wide/ } : { grepInvert: /@phone/ }),
+      use: { viewport: { width: 1440, height: 860 } },
+    },
   ],
 });

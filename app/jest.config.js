@@ -24,4 +24,7 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], maxWorkers: 2, testTimeout: 120_000 };
+// Each platform compiles everything anew, so a quick run takes one.
+const platforms = process.env.QUICK_RUN ? ['ios'] : ['ios', 'android'];
+
+module.exports = { projects: platforms.map(project), maxWorkers: 2, testTimeout: 120_000 };

@@ -1,4 +1,4 @@
-// `npm test` runs every part but the drills. `npm test -- PART ARGS…` runs one, and hands ARGS to its test runner.
+// `npm test` is a quick run, except in CI. `npm test -- PART ARGS…` runs all of one part, and hands ARGS to its test runner.
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { root, run, succeeds } from '../commands';
@@ -7,19 +7,23 @@ import { type Counts, type Suite, suites } from './suites';
 
 const reportsDir = join(root, 'test-results');
 
-async function runSuite(name: string, suite: Suite, extraArgs: string[]): Promise<Counts> {
+async function runSuite(name: string, suite: Suite, extraArgs: string[], quick: boolean): Promise<Counts> {
   if (suite.usesBuild) await run('npm', ['run', '--silent', 'build']);
   const reportFile = join(reportsDir, `${name}.json`);
   rmSync(reportFile, { force: true });
   const { path, args, cwd, env } = suite.command(reportFile);
-  const succeeded = await succeeds(path, [...args, ...extraArgs], { cwd, env: { ...process.env, ...env } });
+  const succeeded = await succeeds(path, [...args, ...extraArgs], {
+    cwd,
+    env: { ...process.env, ...env, QUICK_RUN: quick ? 'true' : '' },
+  });
   const counts = existsSync(reportFile) ? suite.count(readFileSync(reportFile, 'utf8')) : { passed: 0, failed: 0 };
   // A runner can fail with no failed test, as when a file does not load.
   return succeeded ? counts : { ...counts, failed: Math.max(counts.failed, 1) };
 }
 
 const [only, ...extraArgs] = process.argv.slice(2);
-const chosen = Object.entries(suites).filter(([name, { drill }]) => (only ? name === only : !drill || process.env.CI));
+const thorough = !!only || !!process.env.CI;
+const chosen = Object.entries(suites).filter(([name, { drill }]) => (only ? name === only : thorough || !drill));
 if (chosen.length === 0) {
   console.error(`There is no part called "${only}". Choose from: ${Object.keys(suites).join(', ')}.`);
   process.exit(2);
@@ -33,13 +37,12 @@ for (const [name, suite] of chosen) {
   const missing: string[] = [];
   for (const program of suite.needs ?? []) if (!(await provide(program))) missing.push(program.title);
   if (missing.length > 0) {
-    const required = !!process.env.CI || !!only;
-    if (required) total.failed += 1;
-    summary.push(`${name.padEnd(10)}${required ? 'FAILED' : 'SKIPPED'}: install ${missing.join(' and ')} to run it`);
+    if (thorough) total.failed += 1;
+    summary.push(`${name.padEnd(10)}${thorough ? 'FAILED' : 'SKIPPED'}: install ${missing.join(' and ')} to run it`);
     continue;
   }
   const startedAt = Date.now();
-  const { passed, failed, retried = [] } = await runSuite(name, suite, extraArgs);
+  const { passed, failed, retried = [] } = await runSuite(name, suite, extraArgs, !thorough);
   total.passed += passed;
   total.failed += failed;
   const seconds = Math.round((Date.now() - startedAt) / 1000);
