@@ -2,6 +2,7 @@ import { routes } from '@bpc/protocol';
 import { describe, expect, test } from 'vitest';
 import { hour, minute } from '../../src/platform/clock';
 import { readConfig } from '../../src/platform/config';
+import { fileForm } from '../files/upload';
 import { startTestServer, type TestServer } from '../support';
 import { startMailingServer } from '../support/mailing';
 import { imposeSso, join, password, submitPassword, tokenOf } from './signInSteps';
@@ -74,10 +75,16 @@ describe('an invitation', () => {
     expect(await delivered()).toEqual([]);
   });
 
-  test('in a large batch goes out at a steady pace, each once', async () => {
+  test('from an import goes out at a steady pace, each once', async () => {
     const { server, clock, delivered } = await startMailingServer();
-    const org = await server.createOrg();
-    for (let i = 0; i < 12; i++) await server.addPerson(org, `Person ${i}`);
+    const ada = await server.addPerson(await server.createOrg(), 'Ada', { role: 'admin' });
+    await delivered();
+    clock.advance(minute);
+    const rows = Array.from({ length: 12 }, (_, i) => `Driver ${i},driver${i}@example.com`);
+    await ada.call(routes.importPeople, {
+      query: {},
+      body: fileForm('people.csv', ['name,email', ...rows].join('\n')),
+    });
     const first = await delivered();
     clock.advance(minute);
     const rest = await delivered();

@@ -2,6 +2,7 @@ import { fillPath, limits, routes } from '@bpc/protocol';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { minute } from '../../src/platform/clock';
+import { fileForm } from '../files/upload';
 import { startTestServer, type TestPerson, type TestServer } from '../support';
 import { startMailingServer } from '../support/mailing';
 import { join, password, submitPassword, tokenOf } from './signInSteps';
@@ -103,11 +104,8 @@ test("an administrator signs a colleague's device out, which ends its socket and
 });
 
 describe('my profile', () => {
-  function setPhoto(person: TestPerson, bytes: Buffer | string) {
-    const body = new FormData();
-    body.append('file', new Blob([bytes as string], { type: 'image/jpeg' }), 'me.jpg');
-    return person.attempt(routes.setPhoto, { body });
-  }
+  const setPhoto = (person: TestPerson, bytes: Buffer | string) =>
+    person.attempt(routes.setPhoto, { body: fileForm('me.jpg', bytes) });
   const holidayPhoto = () =>
     sharp({ create: { width: 900, height: 300, channels: 3, background: 'teal' } })
       .withExif({ IFD0: { Artist: 'Ana' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
@@ -125,7 +123,7 @@ describe('my profile', () => {
     expect((await ana.call(routes.listTimeZones)).items).toContain('Asia/Tokyo');
   });
 
-  test('has a square, bare photo that only colleagues get, and whose bytes go with it', async () => {
+  test('has a square, bare photo that only colleagues get, and whose bytes go with it or me', async () => {
     const server = await startTestServer();
     const { ana, ada } = await office(server);
     const foreigner = await server.addPerson(await server.createOrg(), 'Zoe', { role: 'admin' });
@@ -143,9 +141,11 @@ describe('my profile', () => {
 
     const next = (await setPhoto(ana, await holidayPhoto())).body.user.photoId;
     expect((await ana.call(routes.removePhoto)).user.photoId).toBeNull();
+    const last = (await setPhoto(ana, await holidayPhoto())).body.user.photoId;
+    await ada.call(routes.deletePerson, { params: ana, body: {} });
     const { jobs, files } = server.running.platform;
     await jobs.settle();
-    for (const id of [photoId, next]) await expect(files.read(id)).rejects.toThrow();
+    for (const id of [photoId, next, last]) await expect(files.read(id)).rejects.toThrow();
   });
 
   test('keeps its photo when the next is no picture, cut short or too large', async () => {

@@ -1,9 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { fetchPhoto } from '@/api/photo';
-import { useApi } from '@/hooks/session/useWorkspace';
+import { usePhoto } from '@/hooks/people/usePhoto';
 
 interface PersonPhotoProps {
   userId: string;
@@ -12,15 +10,9 @@ interface PersonPhotoProps {
   children: ReactNode;
 }
 
-/** Fills its parent with a person's photo, which is fetched once however many avatars show it. */
+/** Fills its parent with a person's photo. */
 export function PersonPhoto({ userId, photoId, children }: PersonPhotoProps): ReactElement {
-  const api = useApi();
-  const { data: uri } = useQuery({
-    queryKey: ['photo', photoId],
-    queryFn: () => fetchPhoto(api, userId, photoId),
-    // A reconnection fetches everything again but this, whose bytes never change.
-    staleTime: 'static',
-  });
+  const uri = usePhoto(userId, photoId);
   if (!uri) return <>{children}</>;
   return (
     <Image
