@@ -73,7 +73,7 @@ test('first run over HTTPS: set up, invite a colleague, sign out and in', async 
   await expect(page.getByLabel('Work email')).toBeVisible();
   await expectAccessible(page);
   await signIn(page, { ...ada, password: 'not her password' });
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByText('That email and password do not match.')).toBeVisible();
   await page.getByLabel('Password', { exact: true }).fill(ada.password);
   await button(page, 'Sign in').click();
   await expect(heading(page, 'Messages')).toBeVisible();
