@@ -31,6 +31,12 @@ function trackMedia() {
   };
 }
 
+/** Without the permission, Chromium hides its addresses behind `.local` names, which the tests do not resolve. */
+const withMicrophone = (browser?: BrowserContextOptions) => ({
+  blank: true,
+  browser: { permissions: ['microphone'], ...browser },
+});
+
 async function watched<Someone extends { page: Page }>(someone: Someone, path: string) {
   await someone.page.context().addInitScript(trackMedia);
   await someone.page.goto(path);
@@ -44,11 +50,11 @@ interface CallerOptions {
 
 /** A person whose browser has a microphone, and whose media the test can see. */
 export async function caller(team: Team, name: string, { path = '/app/', browser }: CallerOptions = {}) {
-  return watched(await team.person(name, { blank: true, browser }), path);
+  return watched(await team.person(name, withMicrophone(browser)), path);
 }
 
 export async function callersOtherDevice(team: Team, someone: Parameters<Team['anotherDevice']>[0]) {
-  return watched(await team.anotherDevice(someone, { blank: true }), '/app/');
+  return watched(await team.anotherDevice(someone, withMicrophone()), '/app/');
 }
 
 export const callScreen = (page: Page) => page.getByRole('dialog', { name: 'Call', exact: true });

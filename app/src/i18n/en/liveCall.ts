@@ -35,9 +35,9 @@ export const liveCall = {
   end: 'End call',
   pick: {
     field: 'Name or number',
-    transfer: 'Transfer to {{number}}',
-    add: 'Add {{number}}',
-    none: 'No colleague matches. Try another spelling, or type a number.',
+    transfer: 'Transfer to {{name}}',
+    add: 'Add {{name}}',
+    none: 'Nobody else matches. Try another spelling, or a whole number.',
   },
   incoming: {
     title: 'Incoming call',
