@@ -63,6 +63,8 @@ export interface ServerEvents {
   /** One of my lists is worth fetching again. */
   'personal:changed': { list: PersonalList };
   'reminder:due': Message;
+  /** The list of integrations is worth fetching again. */
+  'integrations:changed': null;
   'push:changed': PushServices;
   typing: { conversationId: string; threadId: string | null; userId: string };
   presence: Presence[];

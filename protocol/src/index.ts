@@ -14,6 +14,7 @@ export * from './accounts/staff';
 export * from './errors';
 export * from './events';
 export * from './fields';
+export * from './integrations/models';
 export * from './limits';
 export * from './media/recording';
 export * from './media/links';

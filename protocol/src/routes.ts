@@ -7,6 +7,7 @@ import { securityRoutes } from './accounts/security';
 import { ssoRoutes } from './accounts/singleSignOn';
 import { callRoutes } from './calls/routes';
 import { staffRoutes } from './accounts/staff';
+import { integrationRoutes } from './integrations/routes';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
 import { conversationRoutes } from './messaging/conversationRoutes';
 import { messageRoutes } from './messaging/messageRoutes';
@@ -28,6 +29,7 @@ export const routes = {
   ...ssoRoutes,
   ...passkeyRoutes,
   ...searchRoutes,
+  ...integrationRoutes,
   ...pushRoutes,
   ...personalRoutes,
   ...presenceRoutes,

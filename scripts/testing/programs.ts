@@ -36,6 +36,12 @@ export const redis: Program = {
   find: () => findExecutable(['redis-server']),
 };
 
+export const radicale: Program = {
+  title: 'Radicale',
+  debianPackages: ['radicale'],
+  find: () => findExecutable(['radicale']),
+};
+
 export const ffmpeg: Program = { title: 'ffmpeg', debianPackages: ['ffmpeg'], find: () => findExecutable(['ffmpeg']) };
 
 export const flite: Program = { title: 'Flite', debianPackages: ['flite'], find: () => findExecutable(['flite']) };

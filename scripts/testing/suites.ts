@@ -1,6 +1,6 @@
 import type { JSONReport, JSONReportSuite } from '@playwright/test/reporter';
 import { appDir, root, tool } from '../commands';
-import { chromium, ffmpeg, flite, pocketsphinx, postgres, type Program, redis, seaweedFs } from './programs';
+import { chromium, ffmpeg, flite, pocketsphinx, postgres, type Program, radicale, redis, seaweedFs } from './programs';
 
 export interface Counts {
   passed: number;
@@ -65,7 +65,7 @@ export const suites: Record<string, Suite> = {
     count: countJestReport,
   },
   browser: {
-    needs: [chromium],
+    needs: [chromium, radicale],
     usesBuild: true,
     command: (reportFile) => ({
       path: tool('playwright'),

@@ -2,6 +2,7 @@ import { type Accounts, createAccounts, serveAccounts } from './features/account
 import { type Calls, createCalls, serveCalls } from './features/calls';
 import { SimulatedCarrier } from './features/carrier';
 import { type Contacts, createContacts } from './features/contacts';
+import { createIntegrations, type Integrations, serveIntegrations } from './features/integrations';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
 import { createNotifications, type Notifications, serveNotifications } from './features/notifications';
 import { createPersonal, type Personal, servePersonal } from './features/personal';
@@ -19,6 +20,7 @@ export interface Features {
   presence: PresenceFeature;
   recordings: Recordings;
   contacts: Contacts;
+  integrations: Integrations;
   carrier: SimulatedCarrier;
   calls: Calls;
   search: Search;
@@ -33,11 +35,13 @@ export function createFeatures(platform: Platform): Features {
   const presence = createPresence(platform, accounts, messaging);
   const recordings = new Recordings(platform, messaging);
   const contacts = createContacts(accounts);
+  const integrations = createIntegrations(platform, accounts);
   const carrier = new SimulatedCarrier(platform);
   const calls = createCalls(platform, { accounts, presence, contacts, carrier, recordings });
   const core = { accounts, messaging, personal, presence, recordings, contacts, carrier, calls };
   return {
     ...core,
+    integrations,
     search: new Search(platform, accounts, messaging),
     notifications: createNotifications(platform, core),
   };
@@ -49,6 +53,7 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   servePersonal(features.personal, api);
   servePresence(features.presence, api, sockets);
   serveCalls(features.calls, api, sockets);
+  serveIntegrations(features.integrations, api);
   serveSearch(features.search, api);
   serveNotifications(features.notifications, features.messaging, api);
 }

@@ -24,6 +24,7 @@ export type AccountParams = {
   Profile: undefined;
   Security: undefined;
   Devices: undefined;
+  Integrations: undefined;
   Notifications: undefined;
   Users: undefined;
   InvitePeople: undefined;
@@ -80,6 +81,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Profile: 'Account',
   Security: 'Account',
   Devices: 'Account',
+  Integrations: 'Account',
   Notifications: 'Account',
   Users: 'Account',
   InvitePeople: 'Account',

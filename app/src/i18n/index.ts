@@ -12,6 +12,7 @@ import { composer } from './en/composer';
 import { conversations } from './en/conversations';
 import { files } from './en/files';
 import { inbox } from './en/inbox';
+import { integrations } from './en/integrations';
 import { liveCall } from './en/liveCall';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
@@ -40,6 +41,7 @@ const en = {
   calls,
   chat,
   files,
+  integrations,
   liveCall,
   notifications,
   people,

@@ -19,6 +19,7 @@ const UsersScreen = onDemand('UsersScreen');
 const ProfileScreen = onDemand('ProfileScreen');
 const SecurityScreen = onDemand('SecurityScreen');
 const DevicesScreen = onDemand('DevicesScreen');
+const IntegrationsScreen = onDemand('IntegrationsScreen');
 const SignInSettingsScreen = onDemand('SignInSettingsScreen');
 const SettingsScreen = onDemand('SettingsScreen');
 
@@ -30,6 +31,7 @@ export function AccountStack(): ReactElement {
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="Integrations" component={IntegrationsScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="ImportPeople" component={ImportPeopleScreen} />
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />

@@ -43,6 +43,7 @@ const config: LinkingOptions<RootParams>['config'] = {
             Profile: 'settings/profile',
             Security: 'settings/security',
             Devices: 'settings/devices',
+            Integrations: 'settings/integrations',
             Notifications: 'settings/notifications',
             Users: 'admin/users',
             InvitePeople: 'admin/users/invite',

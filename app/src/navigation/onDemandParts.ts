@@ -23,6 +23,7 @@ export { NewConversationScreen } from '@/screens/conversations/NewConversationSc
 export { NewRoomScreen } from '@/screens/conversations/NewRoomScreen';
 export { RoomSettingsScreen } from '@/screens/conversations/RoomSettingsScreen';
 export { FilesScreen } from '@/screens/files/FilesScreen';
+export { IntegrationsScreen } from '@/screens/integrations/IntegrationsScreen';
 export { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 export { ScheduledScreen } from '@/screens/scheduled/ScheduledScreen';
 export { DevicesScreen } from '@/screens/settings/DevicesScreen';

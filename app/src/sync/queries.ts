@@ -60,11 +60,11 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   link.on('push:changed', (services) => client.setQueryData(keyOf(routes.getPushServices), services));
   link.on('user:updated', (person) => applyPerson(client, person));
   link.on('conversation:updated', ({ id }) => refetch(keyOf(routes.listMembers, { params: { id } })));
-  link.on('personal:changed', ({ list }) => {
-    const queryKey = keyOf(personalLists[list]);
-    // Without the cancelling, a first answer that is on its way would be taken as current.
+  // Without the cancelling, a first answer that is on its way would be taken as current.
+  const refetchAfresh = (queryKey: QueryKey): void =>
     void client.cancelQueries({ queryKey }).then(() => refetch(queryKey));
-  });
+  link.on('personal:changed', ({ list }) => refetchAfresh(keyOf(personalLists[list])));
+  link.on('integrations:changed', () => refetchAfresh(keyOf(routes.listIntegrations)));
   for (const event of ['call:incoming', 'call:state', 'calls:changed'] as const) {
     link.on(event, () => void client.cancelQueries(aboutCalls).then(() => client.invalidateQueries(aboutCalls)));
   }

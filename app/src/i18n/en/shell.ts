@@ -32,6 +32,7 @@ export const shell = {
     Admin: 'Admin',
     SignInSettings: 'Sign-in',
     AdminPlan: 'Plan and country',
+    Integrations: 'Integrations',
     AllowList: 'Allowed integrations',
     AuditLog: 'Audit log',
     SignIn: 'Sign in',

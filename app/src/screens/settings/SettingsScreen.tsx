@@ -17,6 +17,7 @@ import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { showShortcutSheet } from '@/stores/shortcutSheetStore';
 import { setThemeChoice, useThemeChoice } from '@/stores/themeStore';
+import { AdminLink } from '@/views/admin/AdminLink';
 import { AvailabilitySection } from '@/views/presence/AvailabilitySection';
 import { PrivacySection } from '@/views/settings/PrivacySection';
 import { ProfileRow } from '@/views/settings/ProfileRow';
@@ -26,7 +27,7 @@ const themeIcons = { system: 'contrast-outline', light: 'sunny-outline', dark: '
 
 /** My profile and availability, my account, privacy, the theme, my organisation, and signing out. */
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'admin', 'shell', 'inbox', 'notifications', 'settings']);
+  const { t } = useTranslation(['account', 'admin', 'shell', 'inbox', 'integrations', 'notifications', 'settings']);
   const { wide } = useLayout();
   const goTo = useGoTo();
   const goBack = useGoBack();
@@ -85,6 +86,9 @@ export function SettingsScreen(): ReactElement {
               label={me.organisation.name}
               detail={t('settings.plan', { plan: t(`setUp.plans.${me.organisation.plan}`) })}
             />
+            {me.features.includes('integrations') && (
+              <AdminLink to="Integrations" icon="extension-puzzle-outline" detail={t('integrations:summary')} />
+            )}
             {me.user.role === 'admin' && (
               <SettingRow
                 chevron

@@ -1,0 +1,11 @@
+import type { Integration, Provider } from '@bpc/protocol';
+import type { ComponentType } from 'react';
+
+export interface ProviderRowProps {
+  provider: Provider;
+  /** This provider's entries in `GET /integrations`. */
+  connections: Integration[];
+}
+
+/** What draws each provider's rows on the Integrations screen, where the plan and the allow-list permit it. */
+export const providerRows: Partial<Record<Provider, ComponentType<ProviderRowProps>>> = {};
