@@ -19,10 +19,11 @@ export async function findRoomMentions(
     .innerJoin('roomMentions', 'roomMentions.conversationId', 'mine.conversationId')
     .select(['id', 'messageId', 'at'])
     .whereRef('mine.joinSeq', '<=', 'lastSeq')
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('roomMentionSkips as skip')
+    .where((row) =>
+      row.not(
+        row.exists(
+          row
+            .selectFrom('roomMentionSkips as skip')
             .select('skip.id')
             .whereRef('skip.id', '=', 'roomMentions.id')
             .where('skip.userId', '=', userId),
