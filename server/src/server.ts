@@ -12,13 +12,7 @@ import { serveWebApp } from './platform/http/webApp';
 import { openPlatform, type Platform } from './platform/platform';
 import { defineRelay } from './platform/realtime/relay';
 import { Sockets } from './platform/realtime/sockets';
-import {
-  askToReconnect,
-  createSocketServer,
-  deliverThrough,
-  dropStalledClients,
-  joinWrites,
-} from './platform/realtime/transport';
+import { askToReconnect, createSocketServer, deliverThrough, dropStalledClients } from './platform/realtime/transport';
 
 export interface RunningServer {
   platform: Platform;
@@ -54,7 +48,6 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
     await serveFeatures(features, platform, new Api(fastify, platform, authenticate), sockets);
     await serveWebApp(fastify, webAppDir);
     io.attach(fastify.server);
-    joinWrites(io);
     // After a restart every client comes back at once.
     await fastify.listen({ port: config.port, host: config.host, backlog: 4096 });
     // With PORT=0 the system picks the port, which is known only now.

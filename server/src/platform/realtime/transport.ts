@@ -15,12 +15,6 @@ export function createSocketServer(): Server {
   return io;
 }
 
-/** Events that queued up behind a write go out in one system call, which is most of what sending costs. */
-export function joinWrites({ engine }: Server): void {
-  engine.on('flush', ({ request }: Socket['conn']) => request.socket.cork());
-  engine.on('drain', ({ request }: Socket['conn']) => request.socket.uncork());
-}
-
 export function deliverThrough(io: Server): Deliver {
   return (dispatch) => {
     const sockets = io.to(dispatch.to);
