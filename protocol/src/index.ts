@@ -19,6 +19,7 @@ export * from './limits';
 export * from './media/recording';
 export * from './media/links';
 export * from './messaging/attachment';
+export * from './messaging/card';
 export * from './messaging/conversation';
 export * from './messaging/conversationRoutes';
 export * from './messaging/markup';

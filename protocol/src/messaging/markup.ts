@@ -103,3 +103,8 @@ export function plainText(body: string, label: (reference: Reference) => string)
 export function bodyLength(body: string): number {
   return [...replaceReferences(body, () => '@')].length;
 }
+
+/** The body that reads as exactly this text, on one line. */
+export function literalBody(text: string): string {
+  return onOneLine(text).replace(/[\\*_~`[\]<>]|^[-+#]|(?<=^\d+)[.)]/g, '\\$&');
+}

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { idField, positionField, textField, timestampField } from '../fields';
 import { limits } from '../limits';
 import { sharedFileSchema } from './attachment';
+import { cardSchema } from './card';
 import { bodyLength } from './markup';
 
 /** What a system line reports. The app words it; the message's sender is who did it. */
@@ -32,6 +33,7 @@ export type Reaction = z.infer<typeof reactionSchema>;
 export const messageExtrasSchema = z
   .object({
     system: systemEventSchema,
+    card: cardSchema,
     /** A reply that also shows in the room. */
     alsoToRoom: z.literal(true),
     /** The members that the body mentions. */
@@ -55,7 +57,7 @@ export const messageSchema = messageExtrasSchema.extend({
   seq: positionField,
   /** Its latest change. */
   rev: positionField,
-  kind: z.enum(['text', 'task_card', 'meeting_card', 'system']),
+  kind: z.enum(['text', 'call_card', 'task_card', 'meeting_card', 'system']),
   state: z.literal('sent'),
   body: z.string(),
   attachmentIds: z.array(idField),

@@ -8,6 +8,7 @@ import { useMyId } from '@/hooks/session/useWorkspace';
 import { makeStyles } from '@/theme';
 import { ActionableRow } from '../actions/ActionableRow';
 import { UnsentFiles } from '../attaching/UnsentFiles';
+import { MessageCard } from '../cards/MessageCard';
 import { MessageFiles } from '../files/MessageFiles';
 import { SeenBy } from '../presence/SeenBy';
 import { Column } from './Column';
@@ -30,9 +31,10 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   const styles = useStyles();
   const scope = useTimelineScope();
   const myId = useMyId();
-  const { id, conversationId, senderId, createdAt, system, body, quote, threadId, reactions, replies } = message;
+  const { id, conversationId, senderId, createdAt, system, card, body, quote, threadId, reactions, replies } = message;
   const subject = { message, scope };
-  const mine = senderId === myId;
+  // A card belongs to the room, so mine stands under my name like anyone else's.
+  const mine = senderId === myId && message.kind === 'text';
   const headed = opensGroup && !mine;
   // An edit that came too late keeps its text on screen, to be copied.
   const deleted = message.deletedAt !== null && message.unsent?.action.type !== 'edit';
@@ -57,7 +59,11 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             {headed && <SenderLine senderId={senderId} at={createdAt} />}
             {threadId && !scope.place.threadId && <ThreadOrigin rootId={threadId} />}
             {quote && !forwarded && <MessageQuote messageId={id} quote={quote} forwarded={false} />}
-            {(deleted || !isBlank(body)) && <MessageBody body={body} deleted={deleted} inBubble={mine} />}
+            {card && !deleted ? (
+              <MessageCard card={card} message={message} />
+            ) : (
+              (deleted || !isBlank(body)) && <MessageBody body={body} deleted={deleted} inBubble={mine} />
+            )}
             {message.unsent && <UnsentFiles entry={message.unsent} />}
             {message.attachments && !message.deletedAt && (
               <MessageFiles messageId={id} files={message.attachments} mine={mine} />

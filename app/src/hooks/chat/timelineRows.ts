@@ -30,7 +30,7 @@ const rowsNearEnd = 10;
 function continues(previous: ShownMessage, message: ShownMessage): boolean {
   return (
     previous.senderId === message.senderId &&
-    previous.kind !== 'system' &&
+    previous.kind === message.kind &&
     message.kind !== 'system' &&
     Date.parse(message.createdAt) - Date.parse(previous.createdAt) < groupGapMs
   );
@@ -43,7 +43,7 @@ export function buildRows(
   const firstUnread = messages.find(
     ({ seq, senderId, kind, deletedAt }) => seq > newAfter && senderId !== myId && kind !== 'system' && !deletedAt,
   );
-  const lastOwn = messages.slice(-rowsNearEnd).findLast(({ senderId, kind }) => senderId === myId && kind !== 'system');
+  const lastOwn = messages.slice(-rowsNearEnd).findLast(({ senderId, kind }) => senderId === myId && kind === 'text');
   const rows = messages.map((message, index) => {
     const previous = messages[index - 1];
     const previousAt = previous?.createdAt ?? rootAt;

@@ -1,5 +1,7 @@
 import {
+  type Card,
   findMentions,
+  literalBody,
   mayPostInRoom,
   type Mentions,
   type Message,
@@ -20,6 +22,8 @@ import { findByClientIds, findMessages } from './store';
 
 export interface Post extends SendMessage {
   senderId: string;
+  /** Only a feature can give one: no request has this field. The body then says the same in plain text. */
+  card?: Card;
 }
 
 /** What a batch needs to know, fetched in a few queries however many posts it has. */
@@ -79,7 +83,7 @@ function accept(
   post: Post,
   mentions: Mentions,
 ): Message {
-  const { conversationId, senderId, clientId, body, threadId = null, quoteId } = post;
+  const { conversationId, senderId, clientId, body, threadId = null, quoteId, card } = post;
   const first = posted.get(repeatKey(post));
   if (first?.conversationId === conversationId) return first;
   if (!isMember(conversationId, senderId)) throw notFound('conversation');
@@ -102,8 +106,9 @@ function accept(
   const draft = {
     senderId,
     clientId,
-    kind: 'text' as const,
-    body,
+    kind: card?.type ?? ('text' as const),
+    card,
+    body: card ? literalBody(body) : body,
     threadId,
     ...mentionExtras(mentions, (userId) => isMember(conversationId, userId)),
     alsoToRoom: (root && post.alsoToRoom) || undefined,
@@ -125,7 +130,7 @@ export async function judgeBatch(
   ledger: Ledger,
   posts: Post[],
 ): Promise<{ outcomes: (Message | Refusal)[]; threads: ThreadUpdates }> {
-  const mentions = posts.map(({ body }) => findMentions(body));
+  const mentions = posts.map(({ body, card }) => findMentions(card ? '' : body));
   const facts = await gatherFacts(ledger, posts, mentions);
   const outcomes = posts.map((post, index) => {
     try {

@@ -1,4 +1,14 @@
-import { findMentions, limits, mayPostInRoom, type Message, Refusal, withReaction } from '@bpc/protocol';
+import {
+  type Card,
+  findMentions,
+  limits,
+  literalBody,
+  mayPostInRoom,
+  type Message,
+  Refusal,
+  withReaction,
+} from '@bpc/protocol';
+import type { Transaction } from '../../../platform/database/database';
 import { membersAmong, requireReadable, requireUnarchived } from '../access';
 import { toInfo } from '../conversations/store';
 import type { Ledger, Ledgers } from '../ledger';
@@ -22,6 +32,7 @@ export class Revisions {
     return this.change(userId, messageId, async (ledger, message, { id }) => {
       if (message.senderId !== userId) throw new Refusal('forbidden', 'You can edit only your own messages.');
       requireLive(message);
+      if (message.card) throw new Refusal('invalid', 'A card cannot be edited as text.');
       requireContent({ ...message, body });
       if (body === message.body) return message;
       const mentions = findMentions(body);
@@ -79,6 +90,23 @@ export class Revisions {
       }
       ledger.amend(conversation, { pinnedCount });
       return ledger.revise(message, { pin: on ? { userId, at: ledger.now } : undefined });
+    });
+  }
+
+  /**
+   * For the feature that posted a card. `change` gets the card as it is under the lock, and returns nothing to leave it.
+   * A deleted card stays deleted. One in an archived room still changes, so that it never says what is no longer true.
+   */
+  reviseCard(
+    tx: Transaction,
+    messageId: string,
+    change: (card: Card) => { card: Card; body: string } | undefined,
+  ): Promise<void> {
+    return this.ledgers.within(tx, async (ledger) => {
+      await ledger.lock((await findMessages(tx, [messageId])).map(({ conversationId }) => conversationId));
+      const [message] = await findMessages(tx, [messageId]);
+      const changes = message?.card && change(message.card);
+      if (changes) ledger.revise(message, { card: changes.card, body: literalBody(changes.body) });
     });
   }
 

@@ -1,0 +1,21 @@
+import { type Card, type Message, plainText } from '@bpc/protocol';
+import type { ComponentType, ReactElement } from 'react';
+import { useReferenceLabel } from '@/hooks/messaging/useReferenceLabel';
+import { CardFrame } from './CardFrame';
+
+interface MessageCardProps<Kind extends Card = Card> {
+  card: Kind;
+  message: Omit<Message, 'state'>;
+}
+
+type Registry = { [Kind in Card as Kind['type']]?: ComponentType<MessageCardProps<Kind>> };
+
+const registry: Registry = {};
+
+/** Draws a card with the component for its type. A type that has none shows as the message's text. */
+export function MessageCard({ card, message }: MessageCardProps): ReactElement {
+  const label = useReferenceLabel();
+  const Drawn = registry[card.type] as ComponentType<MessageCardProps> | undefined;
+  if (Drawn) return <Drawn card={card} message={message} />;
+  return <CardFrame icon="albums-outline" title={plainText(message.body, label)} />;
+}

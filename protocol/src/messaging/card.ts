@@ -1,0 +1,24 @@
+import * as z from 'zod';
+import { idField, timestampField } from '../fields';
+
+/** A customer's missed call, or a note about a call with them. The message's sender is whose call it was. */
+const callCardSchema = z.object({
+  type: z.literal('call_card'),
+  name: z.string(),
+  company: z.string().nullable(),
+  number: z.string(),
+  at: timestampField,
+  simulated: z.boolean(),
+  /** Null for a missed call. */
+  note: z.string().nullable(),
+  calledBack: z.object({ userId: idField, at: timestampField }).nullable(),
+});
+export type CallCard = z.infer<typeof callCardSchema>;
+
+const taskCardSchema = z.object({ type: z.literal('task_card'), taskId: idField });
+
+const meetingCardSchema = z.object({ type: z.literal('meeting_card'), meetingId: idField });
+
+/** What a feature shows in a conversation, and keeps up to date. Its type is also the message's kind. */
+export const cardSchema = z.discriminatedUnion('type', [callCardSchema, taskCardSchema, meetingCardSchema]);
+export type Card = z.infer<typeof cardSchema>;
