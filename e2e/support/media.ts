@@ -11,10 +11,10 @@ export function photo(width: number, height: number, orientation = 1) {
     .toBuffer();
 }
 
-/** A WAV of a quiet tone: mono, 8 bits, 48 kHz. */
-export function tone(seconds: number) {
+/** A WAV that repeats one wave, by default a quiet one: mono, 8 bits, 48 kHz. */
+export function tone(seconds: number, wave = [126, 128, 130, 128]) {
   const rate = 48_000;
-  const wav = Buffer.alloc(44 + seconds * rate, Buffer.from([126, 128, 130, 128]));
+  const wav = Buffer.alloc(44 + seconds * rate, Buffer.from(wave));
   wav.write('RIFF    WAVEfmt ');
   wav.write('data', 36);
   const words = { 4: wav.length - 8, 16: 16, 20: 0x10001, 24: rate, 28: rate, 32: 0x80001, 40: wav.length - 44 };
