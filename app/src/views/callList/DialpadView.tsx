@@ -15,6 +15,9 @@ interface DialpadViewProps {
   autoFocus?: boolean;
 }
 
+/** The characters that fit a small phone at full size. */
+const largeUpTo = 12;
+
 /** Takes a number from its keys, a keyboard or the clipboard, and calls it. */
 export function DialpadView({ number = '', autoFocus }: DialpadViewProps): ReactElement {
   const { t } = useTranslation('calls');
@@ -37,7 +40,7 @@ export function DialpadView({ number = '', autoFocus }: DialpadViewProps): React
             value={text}
             onChangeText={setText}
             onSubmitEditing={call}
-            style={styles.input}
+            style={[styles.input, text.length > largeUpTo && styles.long]}
           />
           <IconButton
             icon="backspace-outline"
@@ -74,5 +77,6 @@ const useStyles = makeStyles(({ colors, typography, size, space, radius }) => ({
     borderRadius: radius.sm,
     outlineColor: colors.accentText,
   },
+  long: { fontSize: typography.heading.fontSize },
   call: { flexDirection: 'row', alignSelf: 'center', width: size.rail },
 }));
