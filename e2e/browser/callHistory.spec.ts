@@ -60,7 +60,7 @@ test('missed calls count on every device until seen, page, stay offline and call
   await expect(placed).toBeVisible();
 
   const search = page.getByRole('searchbox', { name: 'Name or number' });
-  for (const query of ['okafro', `${exchange}0148`, '0148']) {
+  for (const query of ['okafro', `${exchange}0148`, `${exchange}01`]) {
     await search.fill(query);
     await expect(row(page, /^Call /)).toHaveText([/Ben Okafor/]);
   }
