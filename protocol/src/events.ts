@@ -81,6 +81,8 @@ export interface ServerEvents {
   'call:tones': { id: string; tones: string };
   /** My history and its counts are worth fetching again. */
   'calls:changed': null;
+  /** Contacts, the spam list and the names on numbers are worth fetching again. */
+  'contacts:changed': null;
 }
 
 export type ServerEvent = keyof ServerEvents;

@@ -30,6 +30,12 @@ export const limits = {
   ringSeconds: 45,
   voicemailSeconds: 120,
   recordingSeconds: 4 * 60 * 60,
+  contactTextLength: 200,
+  contactNumbers: 20,
+  /** A search for contacts stops gathering here, and says so. */
+  contactHits: 1000,
+  typedNumberLength: 100,
+  numberLabelLength: 40,
   statusLength: 100,
   watchedPeople: 200,
   searchLength: 500,

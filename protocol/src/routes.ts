@@ -6,6 +6,7 @@ import { accountRoutes } from './accounts/routes';
 import { securityRoutes } from './accounts/security';
 import { ssoRoutes } from './accounts/singleSignOn';
 import { callRoutes } from './calls/routes';
+import { contactRoutes } from './contacts/routes';
 import { staffRoutes } from './accounts/staff';
 import { integrationRoutes } from './integrations/routes';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
@@ -34,4 +35,5 @@ export const routes = {
   ...personalRoutes,
   ...presenceRoutes,
   ...callRoutes,
+  ...contactRoutes,
 } as const;

@@ -1,7 +1,7 @@
 import { type Accounts, createAccounts, serveAccounts } from './features/accounts';
 import { type Calls, createCalls, serveCalls } from './features/calls';
 import { SimulatedCarrier } from './features/carrier';
-import { type Contacts, createContacts } from './features/contacts';
+import { type Contacts, createContacts, serveContacts } from './features/contacts';
 import { createIntegrations, type Integrations, serveIntegrations } from './features/integrations';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
 import { createNotifications, type Notifications, serveNotifications } from './features/notifications';
@@ -34,7 +34,7 @@ export function createFeatures(platform: Platform): Features {
   const personal = createPersonal(platform, accounts, messaging);
   const presence = createPresence(platform, accounts, messaging);
   const recordings = new Recordings(platform, messaging);
-  const contacts = createContacts(accounts);
+  const contacts = createContacts(platform, accounts);
   const integrations = createIntegrations(platform, accounts);
   const carrier = new SimulatedCarrier(platform);
   const calls = createCalls(platform, { accounts, presence, contacts, carrier, recordings });
@@ -52,6 +52,7 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveMessaging(features.messaging, api, sockets);
   servePersonal(features.personal, api);
   servePresence(features.presence, api, sockets);
+  serveContacts(features.contacts, platform, api);
   serveCalls(features.calls, api, sockets);
   serveIntegrations(features.integrations, api);
   serveSearch(features.search, api);

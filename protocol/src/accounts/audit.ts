@@ -24,6 +24,9 @@ export const auditActionSchema = z.enum([
   'mainNumber.assigned',
   'mainNumber.unassigned',
 
+  'spam.added',
+  'spam.removed',
+
   'user.promoted',
   'user.demoted',
   'user.number',

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { parseParty } from './parse';
 
 export * from './parse';
+export * from './searching';
 
 /** A full number with its country code, normalised to E.164. */
 export const businessNumberField = z.string().transform((text, context) => {

@@ -24,6 +24,12 @@ export function twinOf(number: string): string | undefined {
   return rule && number.replace(...rule);
 }
 
+/** The number itself, and then its twin if it has one. */
+export function spellingsOf(number: string): string[] {
+  const twin = twinOf(number);
+  return twin ? [number, twin] : [number];
+}
+
 /** The one reader of numbers as people type them. Without a country it takes only those that carry a country code. */
 export function parseParty(typed: string, country?: string): Party | undefined {
   // Address books wrap numbers in invisible direction marks, and spreadsheets put an apostrophe first.

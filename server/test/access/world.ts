@@ -40,6 +40,11 @@ export async function createWorld(server: TestServer) {
   const file = await upload(owner, `${unique('File')}.txt`, contents);
   await owner.call(routes.postMessage, { params: room, body: { attachmentIds: [file.id] } });
 
+  const contact = await owner.call(routes.createContact, {
+    body: { name: unique('Customer'), numbers: [{ number: '+12025550177' }] },
+  });
+  const spam = await owner.call(routes.addSpam, { body: { number: '+12025550188', note: unique('Note') } });
+
   const placed = await owner.call(routes.placeCall, { body: { to: member.id } });
   await member.call(routes.acceptCall, { params: placed });
   const call = await owner.call(routes.getCall, { params: placed });
@@ -58,6 +63,7 @@ export async function createWorld(server: TestServer) {
     owner.deviceId,
   ];
   const orgSecrets = [...roomSecrets, org.id, org.name, owner.id, owner.email, member.id, openRoom.id, openRoom.name!];
+  orgSecrets.push(contact.id, contact.name, spam.note);
   const strangers = {
     signedOut: { client: server.anonymous, secrets: orgSecrets },
     colleague: { client: await server.addPerson(org, 'Colleague'), secrets: roomSecrets },
@@ -67,5 +73,19 @@ export async function createWorld(server: TestServer) {
       secrets: orgSecrets,
     },
   };
-  return { owner, member, newcomer, spareDevice, room, openRoom, message, scheduled, file, call, strangers };
+  return {
+    owner,
+    member,
+    newcomer,
+    spareDevice,
+    room,
+    openRoom,
+    message,
+    scheduled,
+    file,
+    call,
+    contact,
+    spam,
+    strangers,
+  };
 }

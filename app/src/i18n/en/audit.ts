@@ -29,6 +29,9 @@ export const audit = {
     'mainNumber.assigned': '{{actor}} chose {{subject}} to answer the main number.',
     'mainNumber.unassigned': '{{actor}} left the main number with nobody to answer it.',
 
+    'spam.added': '{{actor}} put {{name}} on the spam list.',
+    'spam.removed': '{{actor}} took {{name}} off the spam list.',
+
     'user.promoted': '{{actor}} made {{subject}} an administrator.',
     'user.demoted': '{{actor}} made {{subject}} a member.',
     'user.number': '{{actor}} changed the number of {{subject}} from {{from}} to {{to}}.',

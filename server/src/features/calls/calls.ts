@@ -9,6 +9,7 @@ import { Controls } from './controls';
 import { followDepartures } from './departures';
 import { Dialling } from './dialling';
 import { History } from './history';
+import { keepNamesFresh } from './naming';
 import { Records } from './records';
 import { isPresent } from './rules';
 import { Seats } from './seats';
@@ -51,6 +52,7 @@ export function createCalls(platform: Platform, features: Needs): Calls {
   const switchboard = new Switchboard(platform, features, records);
   followDepartures(platform, features, switchboard);
   showInPresence(platform, presence, switchboard);
+  keepNamesFresh(features.contacts, switchboard);
   return {
     changed: switchboard.changed,
     dialling: new Dialling(platform, features, switchboard),

@@ -1,4 +1,12 @@
-import { type CallRecord, idField, isEmergencyNumber, type PlaceCall, Refusal, type Party } from '@bpc/protocol';
+import {
+  type CallRecord,
+  idField,
+  isEmergencyNumber,
+  notANumber,
+  type PlaceCall,
+  Refusal,
+  type Party,
+} from '@bpc/protocol';
 import { parseParty, parseSender } from '@bpc/protocol/numbers';
 import { v4 as randomId, v7 as orderedId } from 'uuid';
 import type { Caller } from '../../platform/caller';
@@ -124,7 +132,7 @@ export class Dialling {
       throw new Refusal('invalid', "This app cannot call emergency or service numbers. Use a phone's own dialler.");
     }
     const party = parseParty(to, (await organisations.find(tx, orgId)).country);
-    if (!party) throw new Refusal('invalid', 'This is not a phone number. Check its digits, or add the country code.');
+    if (!party) throw new Refusal('invalid', notANumber);
     const line = await lines.whoAnswers(tx, party.number);
     return line?.orgId === orgId && line.userId ? { userId: line.userId, number: party.number } : party;
   }

@@ -67,6 +67,19 @@ export function liveLegs(db: Handle, userIds: string[]): Promise<Leg[]> {
     .execute();
 }
 
+/** An organisation's live legs that lead to an outside number. */
+export function liveOutsideLegs({ sql }: Handle, orgId: string): Promise<Pick<Leg, 'callId' | 'remoteNumber'>[]> {
+  return sql
+    .selectFrom('callLegs')
+    .innerJoin('calls', 'calls.id', 'callId')
+    .select(['callId', 'remoteNumber'])
+    .where('orgId', '=', orgId)
+    .where('endedAt', 'is', null)
+    .where('remoteUserId', 'is', null)
+    .where('remoteNumber', 'is not', null)
+    .execute();
+}
+
 export function legsOnDevices(db: Handle, deviceIds: string[]): Promise<Leg[]> {
   return db.sql
     .selectFrom('callLegs')

@@ -84,6 +84,16 @@ export class Switchboard {
     await this.announce(tx, call, told, earlier);
   }
 
+  /** Sends a live call's records again under a higher `rev`, because a name on them may have changed. */
+  async retell(tx: Transaction, callId: string): Promise<void> {
+    const call = await lockCall(tx, callId);
+    if (!call) return;
+    call.rev += 1;
+    await saveCall(tx, call, []);
+    const told = call.legs.filter(isOwn).filter(isLiveCall);
+    await this.announce(tx, call, told, new Map(call.legs.map((leg) => [leg.id, leg])));
+  }
+
   private async tellCarrier(tx: Transaction, lines: Leg[], earlier: Map<string, Leg>): Promise<void> {
     const { carrier } = this.features;
     // A transfer between outside parties leaves nobody here in the call, so the new line is closed from the start.

@@ -1,10 +1,4 @@
-import type { Accounts } from '../accounts';
-import { Lookup } from './lookup';
-
-export interface Contacts {
-  lookup: Lookup;
-}
-
-export function createContacts(accounts: Accounts): Contacts {
-  return { lookup: new Lookup(accounts) };
-}
+export { type Contacts, createContacts } from './contacts';
+export type { ContactEntry } from './directory';
+export { serveContacts } from './routes';
+export type { ContactSource } from './rows';

@@ -13,6 +13,7 @@ import { createSignInTables } from './0010-sign-in';
 import { createResetTables } from './0012-resets';
 import { createRecordingTables } from './0013-recordings';
 import { createCallTables } from './0014-calls';
+import { createContactTables } from './0015-contacts';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -29,6 +30,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0012-resets': createResetTables,
   '0013-recordings': createRecordingTables,
   '0014-calls': createCallTables,
+  '0015-contacts': createContactTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {
