@@ -137,3 +137,15 @@ export async function dial(page: Page, to: string | { name: string }) {
   await page.getByRole('searchbox', { name: 'Name or number' }).fill(typeof to === 'string' ? to : to.name);
   await page.getByRole('button', { name: typeof to === 'string' ? /^Call .*\d/ : `Call ${to.name}` }).click();
 }
+
+/** The page's next offer of a link never reaches the server. */
+export const loseNextOffer = (page: Page) =>
+  page.evaluate(() => {
+    for (const socket of window.openedSockets!.keys()) {
+      const send = socket.send.bind(socket);
+      socket.send = (data) => {
+        if (typeof data === 'string' && data.includes('"type":"offer"')) socket.send = send;
+        else send(data);
+      };
+    }
+  });
