@@ -61,7 +61,9 @@ jest.mock('expo-notifications', () => {
   const subscribe = () => jest.fn(() => ({ remove: () => {} }));
   const resolving = (value?: unknown) => jest.fn(async () => value);
   return {
-    AndroidImportance: { HIGH: 6 },
+    AndroidImportance: { HIGH: 6, MAX: 7 },
+    AndroidAudioUsage: { NOTIFICATION_RINGTONE: 6 },
+    setNotificationCategoryAsync: resolving(),
     scheduleNotificationAsync: async (request: { identifier: string }) => tray.set(request.identifier, { request }),
     getPresentedNotificationsAsync: async () => [...tray.values()],
     dismissNotificationAsync: async (identifier: string) => tray.delete(identifier),

@@ -1,20 +1,37 @@
 import type { AlertNote } from '@bpc/protocol';
+import type { Tap } from '../src/utils/alertDevice';
 import { writeMessageLink } from '../src/utils/messageLinks';
 
-async function open({ clients, location }: ServiceWorkerGlobalScope, { message }: AlertNote): Promise<unknown> {
-  const home = `${location.origin}/app/`;
-  // The most recently used comes first.
-  const pages = await clients.matchAll({ type: 'window', includeUncontrolled: true });
-  const page = pages.find(({ url }) => url.startsWith(home));
-  if (!page) return clients.openWindow(message ? writeMessageLink(location.origin, message) : home);
-  page.postMessage({ tapped: message });
-  return page.focus();
-}
+/** Longer than the app takes to start, and too short for a later visit to answer a call by surprise. */
+const handOverMs = 20_000;
 
-/** Opens a tapped notification's message, in a tab that has the app if there is one. */
+/** Passes a tap to a tab that has the app, or opens one. */
 export function followTaps(worker: ServiceWorkerGlobalScope): void {
+  const { clients, location } = worker;
+  const home = `${location.origin}/app/`;
+  // Kept here and not put in the address, so that no link can answer a call.
+  let waiting: { tapped: Tap; until: number } | undefined;
+
+  async function follow(tapped: Tap): Promise<unknown> {
+    // The most recently used comes first.
+    const pages = await clients.matchAll({ type: 'window', includeUncontrolled: true });
+    const page = pages.find(({ url }) => url.startsWith(home));
+    if (page) {
+      page.postMessage({ tapped });
+      return tapped.action === 'decline' || page.focus();
+    }
+    const { message, path = '/app/' } = tapped.note;
+    if (tapped.action) waiting = { tapped, until: Date.now() + handOverMs };
+    return clients.openWindow(message ? writeMessageLink(location.origin, message) : location.origin + path);
+  }
+
   worker.addEventListener('notificationclick', (event) => {
     event.notification.close();
-    event.waitUntil(open(worker, event.notification.data as AlertNote));
+    event.waitUntil(follow({ note: event.notification.data as AlertNote, action: event.action }));
+  });
+  worker.addEventListener('message', ({ data, source }) => {
+    if (data !== 'listening') return;
+    if (waiting && Date.now() < waiting.until) source?.postMessage({ tapped: waiting.tapped });
+    waiting = undefined;
   });
 }

@@ -8,6 +8,7 @@ import type { LinkSignal } from './media/links';
 import type { ConversationInfo, Standing } from './messaging/conversation';
 import { readMarkSchema } from './messaging/conversationRoutes';
 import { type Message, type NewMessage, sendMessageSchema } from './messaging/message';
+import type { Notice } from './notifications/notice';
 import type { PushServices } from './notifications/push';
 import type { PersonalList, SyncedDraft } from './personal/models';
 import { type Presence, presenceEvents } from './presence/presence';
@@ -65,6 +66,7 @@ export interface ServerEvents {
   'reminder:due': Message;
   /** The list of integrations is worth fetching again. */
   'integrations:changed': null;
+  notice: Notice;
   'push:changed': PushServices;
   typing: { conversationId: string; threadId: string | null; userId: string };
   presence: Presence[];

@@ -28,6 +28,7 @@ export * from './messaging/markup';
 export * from './messaging/message';
 export * from './messaging/messageRoutes';
 export * from './notifications/attention';
+export * from './notifications/notice';
 export * from './notifications/push';
 export * from './numbers/party';
 export * from './personal/models';

@@ -56,5 +56,5 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveCalls(features.calls, api, sockets);
   serveIntegrations(features.integrations, api);
   serveSearch(features.search, api);
-  serveNotifications(features.notifications, features.messaging, api);
+  serveNotifications(features.notifications, api);
 }

@@ -3,7 +3,14 @@ import type { AlertNote, PushServices, PushTarget } from '@bpc/protocol';
 /** `needsInstall` is a phone's browser that notifies only for pages on the Home Screen. */
 export type NotifyPermission = 'granted' | 'denied' | 'unasked' | 'needsInstall' | 'unavailable';
 
-export type TappedMessage = NonNullable<AlertNote['message']>;
+/** The buttons of a ringing call's notification. */
+export const ringActions = ['accept', 'decline'] as const;
+
+export interface Tap {
+  note: AlertNote;
+  /** One of `ringActions`, or anything else for the notification itself. */
+  action: string;
+}
 
 /** The notifications that the phone or the browser shows outside the app. */
 export interface Notifier {
@@ -18,7 +25,7 @@ export interface Notifier {
   show(note: AlertNote): Promise<void>;
   dismiss(isOver: (note: AlertNote) => boolean): Promise<void>;
   /** Hears of each tap, and of the one that started the app. */
-  onTap(listener: (message: TappedMessage) => void): () => void;
+  onTap(listener: (tap: Tap) => void): () => void;
   setBadge(count: number): void;
   chime(): void;
 }

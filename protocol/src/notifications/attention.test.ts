@@ -38,6 +38,12 @@ test.for<[string, object, string]>([
     { type: 'reminder', activeElsewhere: true, preferences: { alertFor: 'nothing' } },
     'alert',
   ],
+  ['a call, whatever else', { type: 'call', activeElsewhere: true, preferences: { alertFor: 'nothing' } }, 'ring'],
+  ['a call that was answered', { type: 'callOver' }, 'silent'],
+  ['a missed call', { type: 'missedCall', preferences: { alertFor: 'direct' } }, 'alert'],
+  ['a missed call while I am active elsewhere', { type: 'missedCall', activeElsewhere: true }, 'silent'],
+  ['a voicemail', { type: 'voicemail' }, 'alert'],
+  ['a voicemail, if I want nothing', { type: 'voicemail', preferences: { alertFor: 'nothing' } }, 'silent'],
 ])('%s', ([, given, expected]) => {
   const { message, preferences, ...rest } = given as { message?: object; preferences?: object };
   const person = { id: 'me', preferences: { ...defaultPreferences, ...preferences } };

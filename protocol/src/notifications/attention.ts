@@ -2,7 +2,7 @@ import type { Preferences } from '../accounts/models';
 import type { Notify } from '../messaging/conversation';
 import { type Message, showsInRoom } from '../messaging/message';
 
-export type Attention = 'alert' | 'silent';
+export type Attention = 'ring' | 'alert' | 'silent';
 
 export type AttentionEvent =
   | {
@@ -16,7 +16,9 @@ export type AttentionEvent =
       /** Whether they follow the message's thread. */
       following: boolean;
     }
-  | { type: 'reminder' };
+  | { type: 'reminder' }
+  /** `callOver` is a call that has stopped ringing, and was not missed. */
+  | { type: 'call' | 'callOver' | 'missedCall' | 'voicemail' };
 
 /** How things stand on the device that would alert. */
 export interface Moment {
@@ -44,13 +46,17 @@ function matters(userId: string, preferences: Preferences, event: MessageEvent):
   return (following && alertThreads) || (showsInRoom(message) && (direct || alertFor === 'all'));
 }
 
-/** The one rule for whether something may interrupt a person: for toasts, sounds and push alike. */
+/** The one rule for whether something may interrupt a person: for ringing, toasts, sounds and push alike. */
 export function attention(
   { id, preferences }: { id: string; preferences: Preferences },
   { looking, activeElsewhere }: Moment,
   event: AttentionEvent,
 ): Attention {
   if (event.type === 'reminder') return 'alert';
+  // Every device rings, since any of them may be the one to answer on.
+  if (event.type === 'call') return 'ring';
+  if (event.type === 'callOver') return 'silent';
   if (looking || (activeElsewhere && preferences.quietElsewhere)) return 'silent';
-  return matters(id, preferences, event) ? 'alert' : 'silent';
+  const isWanted = event.type === 'message' ? matters(id, preferences, event) : preferences.alertFor !== 'nothing';
+  return isWanted ? 'alert' : 'silent';
 }

@@ -12,16 +12,31 @@ export type PushNote =
       sound: boolean;
       /** The number for the app's icon. */
       badge: number;
-      /** The message that a tap opens. A test has none. */
+      /** The message that a tap opens. */
       message?: Pick<Message, 'id' | 'conversationId' | 'threadId' | 'seq'>;
+      /** For anything but a message: the page of the app that a tap opens, and the notice's id. */
+      path?: string;
+      noticeId?: string;
+      callId?: string;
+      /** For a ringing call, how much longer it rings. */
+      ringSeconds?: number;
     }
-  /** The alert's messages have been read elsewhere. Browsers allow no silent push, so only phones get this. */
-  | { type: 'clear'; tag: string; badge: number };
+  /** The alert is over. A browser allows no silent push, so it gets this only with `parting` words to show briefly. */
+  | { type: 'clear'; tag: string; badge: number; callId?: string; parting?: string };
 
 export type AlertNote = Extract<PushNote, { type: 'alert' }>;
 
-/** The Android channel that alerts for messages use. */
+/** The Android channel of everything but a ringing call. */
 export const messageChannel = 'messages';
+/** The Android channel of a ringing call, and the category that gives it Accept and Decline on both phones. */
+export const callChannel = 'calls';
+
+export const testTag = 'test';
+
+export const isRing = (note: PushNote): note is AlertNote & { ringSeconds: number } =>
+  note.type === 'alert' && note.ringSeconds !== undefined;
+
+export const channelOf = (note: PushNote): string => (isRing(note) ? callChannel : messageChannel);
 
 const key = (bytes: number): z.ZodString =>
   z.string().regex(new RegExp(`^[\\w-]{${Math.ceil((bytes * 4) / 3)}}=*$`), 'This is not a Web Push key.');

@@ -22,12 +22,24 @@ export interface Reply {
   headers?: Record<string, string>;
 }
 
+interface Delivery {
+  urgent: boolean;
+  lifeSeconds: number;
+  collapseKey?: unknown;
+  category?: string;
+  channel?: string;
+}
+
 export interface Gateway {
   settings: Record<string, string>;
   target: PushTarget;
   /** The notes that it took. */
   notes: PushNote[];
   requests: number;
+  /** How each note was to be delivered, in the gateway's own terms. */
+  deliveries: Delivery[];
+  /** Runs while a request is in the gateway's hands, before it takes the note. */
+  meanwhile?: () => Promise<unknown>;
   /** Answers to give, in turn, before it takes notes again. */
   faults: Reply[];
 }
@@ -48,7 +60,9 @@ async function serve(server: Server, answer: (request: Request, body: Buffer) =>
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
-function take(gateway: Gateway, note: PushNote, success: Reply) {
+async function take(gateway: Gateway, note: PushNote, delivery: Delivery, success: Reply) {
+  await gateway.meanwhile?.();
+  gateway.deliveries.push(delivery);
   gateway.requests += 1;
   const fault = gateway.faults.shift();
   if (!fault) gateway.notes.push(note);
@@ -77,7 +91,13 @@ export async function apnsGateway(clock: Clock) {
       note.type === 'alert' ? ['alert', '10', note.title] : ['background', '5', { 'content-available': 1 }],
     );
     expect(bytes.length <= 4096 && headers['apns-collapse-id']!.length <= 64).toBe(true);
-    return take(gateway, note, { status: 200 });
+    const delivery = {
+      urgent: headers['apns-priority'] === '10',
+      lifeSeconds: Number(headers['apns-expiration']) - Math.floor(clock.now().getTime() / 1000),
+      collapseKey: headers['apns-collapse-id'],
+      category: aps.category,
+    };
+    return take(gateway, note, delivery, { status: 200 });
   });
   const APNS_KEY_FILE = keyFile(privateKey.export({ type: 'pkcs8', format: 'pem' }).toString());
   const settings = {
@@ -87,7 +107,14 @@ export async function apnsGateway(clock: Clock) {
     APNS_TOPIC: 'org.example.chat',
     APNS_URL: url,
   };
-  const gateway: Gateway = { settings, target: { service: 'apns', token }, notes: [], requests: 0, faults: [] };
+  const gateway: Gateway = {
+    settings,
+    target: { service: 'apns', token },
+    notes: [],
+    deliveries: [],
+    requests: 0,
+    faults: [],
+  };
   return gateway;
 }
 
@@ -113,12 +140,27 @@ export async function fcmGateway(clock: Clock) {
       token,
     ]);
     expect(Object.values(message.data).every((value) => typeof value === 'string') && bytes.length <= 4096).toBe(true);
-    return take(gateway, JSON.parse(message.data.body), { status: 200, body: { name: 'projects/acme/messages/1' } });
+    const { android, data } = message;
+    const delivery = {
+      urgent: android.priority === 'HIGH',
+      lifeSeconds: parseInt(android.ttl),
+      collapseKey: android.collapse_key,
+      category: data.categoryId,
+      channel: data.channelId,
+    };
+    return take(gateway, JSON.parse(data.body), delivery, { status: 200, body: { name: 'projects/acme/messages/1' } });
   });
   const private_key = googleKeys.privateKey.export({ type: 'pkcs8', format: 'pem' });
   const account = { project_id: 'acme', client_email: 'chat@example.com', private_key, token_uri: `${url}/token` };
   const settings = { FCM_KEY_FILE: keyFile(JSON.stringify(account)), FCM_URL: url };
-  const gateway: Gateway = { settings, target: { service: 'fcm', token }, notes: [], requests: 0, faults: [] };
+  const gateway: Gateway = {
+    settings,
+    target: { service: 'fcm', token },
+    notes: [],
+    deliveries: [],
+    requests: 0,
+    faults: [],
+  };
   return gateway;
 }
 
@@ -138,9 +180,21 @@ export async function webGateway() {
       true,
     ]);
     const plain = ece.decrypt(bytes, { version: 'aes128gcm', privateKey: browser, authSecret: keys.auth });
-    return take(gateway, JSON.parse(plain.toString()), { status: 201 });
+    const delivery = {
+      urgent: headers.urgency === 'high',
+      lifeSeconds: Number(headers.ttl),
+      collapseKey: headers.topic,
+    };
+    return take(gateway, JSON.parse(plain.toString()), delivery, { status: 201 });
   });
   const target = { service: 'web', endpoint: `${url}/subscription`, keys } as const;
-  const gateway: Gateway = { settings: { OUTBOUND_ALLOW: '127.0.0.1' }, target, notes: [], requests: 0, faults: [] };
+  const gateway: Gateway = {
+    settings: { OUTBOUND_ALLOW: '127.0.0.1' },
+    target,
+    notes: [],
+    deliveries: [],
+    requests: 0,
+    faults: [],
+  };
   return gateway;
 }

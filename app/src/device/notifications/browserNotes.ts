@@ -1,17 +1,26 @@
 // Shared by the page and the service worker.
 import type { AlertNote } from '@bpc/protocol';
+import { ringButtons } from '../../i18n/en/ringButtons';
+import { ringActions } from '../../utils/alertDevice';
 
 /** Chromium can lose track of a notification if the list is read while it is being shown. */
 const lock = 'notifications';
 
+const subjectOf = (note?: AlertNote): string | undefined => note?.message?.id ?? note?.noticeId;
+
+const ringOptions = {
+  requireInteraction: true,
+  actions: ringActions.map((action) => ({ action, title: ringButtons[action] })),
+};
+
 export async function showInBrowser(registration: ServiceWorkerRegistration, note: AlertNote): Promise<void> {
-  const { tag, title, body, sound, message } = note;
+  const { tag, title, body, sound, ringSeconds } = note;
   await navigator.locks.request(lock, async () => {
     const [earlier] = await registration.getNotifications({ tag });
-    // The page and a push can both show one message. The second takes the first's place without a sound.
-    const renotify = !message || (earlier?.data as AlertNote | undefined)?.message?.id !== message.id;
+    // The page and a push can both show one alert. The second takes the first's place without a sound.
+    const renotify = !subjectOf(note) || subjectOf(earlier?.data as AlertNote | undefined) !== subjectOf(note);
     const options = { tag, body, renotify, silent: !sound, icon: '/app/icon-192.png', data: note };
-    await registration.showNotification(title, options);
+    await registration.showNotification(title, ringSeconds ? { ...options, ...ringOptions } : options);
   });
 }
 

@@ -22,12 +22,35 @@ test('a silent push clears its own alert and corrects the icon', async () => {
 
 test('the tap that started the app opens its message', () => {
   system.getLastNotificationResponse.mockReturnValueOnce({
+    actionIdentifier: 'default',
     notification: { request: { content: { data: note } } },
   } as never);
   const open = jest.fn();
   notifier.onTap(open);
-  expect(open.mock.calls).toEqual([[message]]);
+  expect(open.mock.calls).toEqual([[{ note, action: 'default' }]]);
   expect(system.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('a ring has Accept and Decline, and one that comes after its call ended gives way', async () => {
+  const ring = { ...note, message: undefined, tag: 'call-1', callId: '1', ringSeconds: 45 };
+  const shown = async () =>
+    (await Notifications.getPresentedNotificationsAsync()).find(({ request }) => request.identifier === ring.tag)
+      ?.request;
+  const push = (pushed: object) =>
+    jest.mocked(defineTask).mock.calls[0]![1]({ data: { data: { dataString: JSON.stringify(pushed) } } } as never);
+  await notifier.permission();
+  expect(system.setNotificationCategoryAsync.mock.calls[0]).toMatchObject([
+    'calls',
+    [{ identifier: 'accept' }, { identifier: 'decline' }],
+  ]);
+  await notifier.show(ring);
+  expect(await shown()).toMatchObject({
+    content: { categoryIdentifier: 'calls' },
+    trigger: Platform.OS === 'android' ? { channelId: 'calls' } : null,
+  });
+  await push({ ...ring, title: 'Missed call', ringSeconds: undefined });
+  await push(ring);
+  expect((await shown())?.content).toMatchObject({ title: 'Missed call', sound: false });
 });
 
 test('a refusal that the system will not ask about again is a denial', async () => {

@@ -1,12 +1,14 @@
-import { type AlertNote, messageChannel, type PushNote } from '@bpc/protocol';
+import { type AlertNote, callChannel, channelOf, isRing, messageChannel, type PushNote, testTag } from '@bpc/protocol';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
-import type { Notifier } from '@/utils/alertDevice';
+import { type Notifier, ringActions } from '@/utils/alertDevice';
+import { LateRings } from '@/utils/lateRings';
 
 const clearingTask = 'clear-read-alerts';
 const chimeId = 'chime';
+const lateRings = new LateRings();
 
 function alertIn({ request }: Notifications.Notification): AlertNote | undefined {
   const note = request.content.data as PushNote | undefined;
@@ -14,16 +16,34 @@ function alertIn({ request }: Notifications.Notification): AlertNote | undefined
 }
 
 /** Android offers to allow notifications only once the app has a channel. */
-async function openChannel(): Promise<void> {
+async function openChannels(): Promise<void> {
+  // Both buttons open the app, which holds the session.
+  await Notifications.setNotificationCategoryAsync(
+    callChannel,
+    ringActions.map((identifier) => ({
+      identifier,
+      buttonTitle: t(`notifications:ringButtons.${identifier}`),
+      options: { opensAppToForeground: true, isDestructive: identifier === 'decline' },
+    })),
+  );
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(messageChannel, {
     name: t('notifications:channel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
+  await Notifications.setNotificationChannelAsync(callChannel, {
+    name: t('notifications:callChannel'),
+    importance: Notifications.AndroidImportance.MAX,
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.NOTIFICATION_RINGTONE },
+  });
 }
 
-async function present(identifier: string, content: Notifications.NotificationContentInput): Promise<void> {
-  const trigger = Platform.OS === 'android' ? { channelId: messageChannel } : null;
+async function present(
+  identifier: string,
+  content: Notifications.NotificationContentInput,
+  channelId = messageChannel,
+): Promise<void> {
+  const trigger = Platform.OS === 'android' ? { channelId } : null;
   await Notifications.scheduleNotificationAsync({ identifier, content, trigger });
 }
 
@@ -33,13 +53,17 @@ export const notifier: Notifier = {
   mergesWithPush: false,
   openSettings: () => void Linking.openSettings(),
   async permission() {
-    await openChannel();
+    await openChannels();
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted) return 'granted';
     return canAskAgain ? 'unasked' : 'denied';
   },
   askPermission: () => Notifications.requestPermissionsAsync(),
-  show: (note) => present(note.tag, { title: note.title, body: note.body, sound: note.sound, data: note }),
+  show(note) {
+    const { tag, title, body, sound } = note;
+    const buttons = isRing(note) && { categoryIdentifier: callChannel };
+    return present(tag, { title, body, sound, data: note, ...buttons }, channelOf(note));
+  },
   async dismiss(isOver) {
     for (const shown of await Notifications.getPresentedNotificationsAsync()) {
       const note = alertIn(shown);
@@ -48,9 +72,9 @@ export const notifier: Notifier = {
   },
   onTap(listener) {
     const follow = (response: Notifications.NotificationResponse | null): void => {
-      const message = response && alertIn(response.notification)?.message;
+      const note = response && alertIn(response.notification);
       Notifications.clearLastNotificationResponse();
-      if (message) listener(message);
+      if (note) listener({ note, action: response.actionIdentifier });
     };
     follow(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(follow);
@@ -64,8 +88,7 @@ export const notifier: Notifier = {
 // In front the app shows its own toasts, so the system shows only a test.
 Notifications.setNotificationHandler({
   handleNotification(notification) {
-    const note = alertIn(notification);
-    const isTest = note !== undefined && !note.message;
+    const isTest = alertIn(notification)?.tag === testTag;
     return Promise.resolve({
       shouldShowBanner: isTest,
       shouldShowList: isTest,
@@ -78,9 +101,11 @@ Notifications.setNotificationHandler({
 // Defined as the bundle loads, since a push can start the app with no screen.
 defineTask<Notifications.NotificationTaskPayload>(clearingTask, async ({ data: payload }) => {
   if ('actionIdentifier' in payload || !payload.data.dataString) return;
-  const { type, tag, badge } = JSON.parse(payload.data.dataString) as PushNote;
-  if (type === 'clear') await notifier.dismiss((note) => note.tag === tag);
-  await Notifications.setBadgeCountAsync(badge);
+  const arrived = JSON.parse(payload.data.dataString) as PushNote;
+  const note = lateRings.correct(arrived);
+  if (note.type === 'clear') await notifier.dismiss(({ tag }) => tag === note.tag);
+  else if (note !== arrived) await notifier.show({ ...note, sound: false });
+  await Notifications.setBadgeCountAsync(note.badge);
 });
 // Without background tasks, alerts are still cleared when the app next opens.
 Notifications.registerTaskAsync(clearingTask).catch(() => {});

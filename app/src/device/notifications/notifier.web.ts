@@ -1,4 +1,4 @@
-import type { Notifier, TappedMessage } from '@/utils/alertDevice';
+import type { Notifier, Tap } from '@/utils/alertDevice';
 import { playChime } from './browserChime';
 import { dismissInBrowser, setBrowserBadge, showInBrowser } from './browserNotes';
 import { workerRegistration } from '../serviceWorker';
@@ -23,8 +23,10 @@ export const notifier: Notifier = {
   },
   onTap(listener) {
     if (!('serviceWorker' in navigator)) return () => {};
-    const hear = ({ data }: MessageEvent<{ tapped?: TappedMessage }>): void => data.tapped && listener(data.tapped);
+    const hear = ({ data }: MessageEvent<{ tapped?: Tap }>): void => data.tapped && listener(data.tapped);
     navigator.serviceWorker.addEventListener('message', hear);
+    // The worker keeps a tap that opened this page until it is asked.
+    void workerRegistration().then((registration) => registration?.active?.postMessage('listening'));
     return () => navigator.serviceWorker.removeEventListener('message', hear);
   },
   setBadge: (count) => void setBrowserBadge(count),

@@ -13,6 +13,8 @@ export function useDeviceSigns(): void {
   const badge = Object.values(useTabBadges()).reduce((sum, count) => sum + count, 0);
   useEffect(() => {
     alerts.attendance.setInFront(inFront);
+    // In front, calls show on their own screen and in their tab's count.
+    if (inFront) notifier.dismiss(({ callId }) => callId !== undefined).catch(() => {});
     // It may have been changed in the system's settings meanwhile.
     void readPermission();
     return () => alerts.attendance.setInFront(false);

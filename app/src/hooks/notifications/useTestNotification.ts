@@ -1,4 +1,4 @@
-import { routes } from '@bpc/protocol';
+import { routes, testTag } from '@bpc/protocol';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { notifyFailure } from '@/api/describeFailure';
@@ -15,7 +15,7 @@ export function useTestNotification(): { send: () => void; busy: boolean } {
     async mutationFn() {
       const { push, badge } = useAlertState.getState();
       if (push === 'on') await api.call(routes.testPush);
-      else await notifier.show({ type: 'alert', tag: 'test', title: t('title'), body: t('body'), sound: true, badge });
+      else await notifier.show({ type: 'alert', tag: testTag, title: t('title'), body: t('body'), sound: true, badge });
     },
     onSuccess: () => notify(t('sent')),
     onError: notifyFailure,

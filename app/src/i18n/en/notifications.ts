@@ -1,7 +1,11 @@
+import { ringButtons } from './ringButtons';
+
 export const notifications = {
   title: 'Notifications',
   summary: 'What alerts you, and how',
   channel: 'Messages',
+  callChannel: 'Incoming calls',
+  ringButtons,
   countedTitle: '({{badge}}) {{title}}',
   turnOn: 'Turn on',
   openSettings: 'Open settings',
@@ -52,7 +56,7 @@ export const notifications = {
     title: 'Alert me for',
     all: { label: 'All messages', detail: 'Unless a room’s own setting says less' },
     direct: { label: 'Direct messages and mentions', detail: 'Only what is meant for you' },
-    nothing: { label: 'Nothing', detail: 'Your own reminders still alert' },
+    nothing: { label: 'Nothing', detail: 'Calls still ring, and your own reminders still alert' },
   },
   switches: {
     alertThreads: { label: 'Replies', detail: 'In threads that you follow' },

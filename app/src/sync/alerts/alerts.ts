@@ -7,12 +7,12 @@ import {
   mentionsPerson,
   type Moment,
   type NewMessage,
-  type Preferences,
 } from '@bpc/protocol';
 import { Chore } from '@/utils/chore';
 import type { Tabs } from '@/utils/tabs';
 import { Attendance } from './attendance';
-import { type Dismiss, dismissWhenRead, hasBeenRead } from './readAlerts';
+import { followNotices, type NoticeOutlet } from './notices';
+import { dismissWhenRead, hasBeenRead } from './readAlerts';
 import type { AlertSources } from './sources';
 import { Turns } from './turns';
 
@@ -30,12 +30,8 @@ export interface Alert extends Cause {
 }
 
 /** Whatever shows alerts to the person. */
-export interface AlertOutlet {
-  preferences(): Preferences | undefined;
-  /** How long an app in the background holds back, so that a tab in front goes first. */
-  graceMs: number;
+export interface AlertOutlet extends NoticeOutlet {
   show(alert: Alert, inFront: boolean): void;
-  dismiss: Dismiss;
 }
 
 const away: Moment = { looking: false, activeElsewhere: false };
@@ -71,6 +67,7 @@ export class Alerts {
           cause.message = { ...cause.message, ...messages.find(({ id }) => id === cause.message.id) };
       }),
       ...this.considerMissed(),
+      ...followNotices(this.engine, { attendance: this.attendance, turns: this.turns }, outlet),
       ...dismissWhenRead(this.engine, outlet.dismiss),
     ];
     return () => {

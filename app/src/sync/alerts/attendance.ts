@@ -41,12 +41,16 @@ export class Attendance {
     return () => void this.onScreen.delete(shown);
   }
 
+  get activeElsewhere(): boolean {
+    return this.elsewhere && !this.active;
+  }
+
   momentFor(message: Message): Moment {
     const shows = ({ conversationId, threadId }: Place): boolean =>
       conversationId === message.conversationId && (threadId ? threadId === message.threadId : showsInRoom(message));
     return {
       looking: this.inFront && [...this.onScreen].some(shows),
-      activeElsewhere: this.elsewhere && !this.active,
+      activeElsewhere: this.activeElsewhere,
     };
   }
 

@@ -4,7 +4,7 @@ import type { AlertSources } from './sources';
 type Subject = Pick<AlertNote, 'tag' | 'message'>;
 
 /** Takes down the alerts on show that pass a test. */
-export type Dismiss = (isOver: (alert: Subject) => boolean) => void;
+export type Dismiss = (isOver: (alert: AlertNote) => boolean) => void;
 
 /** Whether the message behind an alert has been read. A reminder, whose tag is its message, never has. */
 export function hasBeenRead({ tag, message }: Subject, conversation: Conversation): boolean {

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Cache } from '../cache';
+import type { LiveCalls } from '../calls/liveCalls';
 import type { ConversationBook } from '../conversations/conversationBook';
 import type { Link } from '../link';
 
@@ -9,5 +10,6 @@ export interface AlertSources {
   cache: Cache;
   link: Link;
   conversations: ConversationBook;
+  calls: LiveCalls;
   catchingUp: StoreApi<boolean>;
 }

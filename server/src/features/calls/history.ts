@@ -5,6 +5,9 @@ import { notFound } from '../../platform/refusals';
 import type { Records } from './records';
 import { countLegs, findLeg, liveLegs, markSeen, pageOfLegs } from './store';
 
+const unseen = { seen: 0 } as const;
+const unheard = { voicemail: 'new' } as const;
+
 /** A person's own calls, past and live. */
 export class History {
   constructor(
@@ -34,9 +37,19 @@ export class History {
   summary(userId: string): Promise<CallSummary> {
     return this.platform.database.snapshot(async (db) => ({
       live: await this.records.load(db, await liveLegs(db, [userId])),
-      unseenMissed: await countLegs(db, { userId, seen: 0 }),
-      unheardVoicemail: await countLegs(db, { userId, voicemail: 'new' }),
+      unseenMissed: (await countLegs(db, [userId], unseen))[0]?.count ?? 0,
+      unheardVoicemail: (await countLegs(db, [userId], unheard))[0]?.count ?? 0,
     }));
+  }
+
+  /** What the Calls tab counts for each person. */
+  async badges(userIds: string[]): Promise<Map<string, number>> {
+    const badges = new Map<string, number>();
+    for (const match of [unseen, unheard]) {
+      for (const { userId, count } of await countLegs(this.platform.database, userIds, match))
+        badges.set(userId, (badges.get(userId) ?? 0) + count);
+    }
+    return badges;
   }
 
   async markSeen(userId: string, upTo: string): Promise<void> {

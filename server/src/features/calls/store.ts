@@ -102,12 +102,20 @@ export function pageOfLegs(
   return legs.orderBy('id', 'desc').limit(limit).execute();
 }
 
-export async function countLegs({ sql }: Handle, match: Partial<Leg>): Promise<number> {
-  const counted = sql
+/** How many legs of each of these people match. */
+export function countLegs(
+  db: Handle,
+  userIds: string[],
+  match: Partial<Leg>,
+): Promise<{ userId: string; count: number }[]> {
+  return db.sql
     .selectFrom('callLegs')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where((leg) => leg.and(match));
-  return (await counted.executeTakeFirstOrThrow()).count;
+    .select(({ fn }) => ['userId', fn.countAll<number>().as('count')])
+    .where(among(db, 'userId', userIds))
+    .where((leg) => leg.and(match))
+    .groupBy('userId')
+    .$narrowType<{ userId: string }>()
+    .execute();
 }
 
 export async function markSeen({ sql }: Handle, userId: string, upTo: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { Transaction } from '../../platform/database/database';
 import type { JobKind } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import type { Messaging, ReadStep } from '../messaging';
+import type { Badges } from './badges';
 import { deleteShownAlerts, findShownAlerts, findTargets } from './store';
 import type { ShownAlertRow } from './tables';
 import type { Targets } from './targets';
@@ -20,8 +21,9 @@ export class Clearing {
 
   constructor(
     private readonly platform: Platform,
-    private readonly messaging: Messaging,
+    messaging: Messaging,
     private readonly targets: Targets,
+    private readonly badges: Badges,
   ) {
     this.job = platform.jobs.define('push-clear', (cleared: Cleared) => this.send(cleared));
     messaging.signals.read.listen((tx, steps) => this.follow(tx, steps));
@@ -45,7 +47,7 @@ export class Clearing {
     const phones = (await findTargets(this.platform.database, 'userId', [userId])).filter(
       ({ service }) => service !== 'web',
     );
-    const badge = (await this.messaging.listing.badges([userId])).get(userId) ?? 0;
+    const badge = await this.badges.ofOne(userId);
     await Promise.all(phones.map((phone) => this.targets.send(phone, { type: 'clear', tag, badge })));
   }
 }

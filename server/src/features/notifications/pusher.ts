@@ -1,5 +1,5 @@
 import type { PushNote } from '@bpc/protocol';
-import { minute, second, timestamp } from '../../platform/clock';
+import { second, timestamp } from '../../platform/clock';
 import type { Handle, Transaction } from '../../platform/database/database';
 import type { JobKind } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
@@ -7,7 +7,9 @@ import type { Accounts } from '../accounts';
 import type { Messaging } from '../messaging';
 import type { Personal } from '../personal';
 import type { Alert, Audience, Cause } from './audience';
+import type { Badges } from './badges';
 import { gainsMention, mentionsOf } from './mentionEdits';
+import { retryTime } from './retries';
 import { anyTargets, putShownAlerts } from './store';
 import type { Targets } from './targets';
 import { wordAlert } from './wording';
@@ -22,7 +24,6 @@ interface PushJob {
 /** Long enough for a message that is on someone's screen to be marked read. */
 const graceMs = 2 * second;
 const devicesPerJob = 100;
-const maxAttempts = 6;
 
 /** Push, as durable jobs: one for a whole commit batch, and then one for each retry. */
 export class Pusher {
@@ -33,6 +34,7 @@ export class Pusher {
     private readonly features: { accounts: Accounts; messaging: Messaging; personal: Personal },
     private readonly audience: Audience,
     private readonly targets: Targets,
+    private readonly badges: Badges,
   ) {
     this.job = platform.jobs.define('push', (job: PushJob) => this.run(job));
     features.messaging.signals.written.listen((tx, { added, revised }) =>
@@ -71,12 +73,8 @@ export class Pusher {
     if (shown.length > 0) await database.write((tx) => putShownAlerts(tx, shown));
     await Promise.all(
       notes.map(async ([{ target, cause }, note]) => {
-        const outcome = await this.targets.send(target, note);
-        if (outcome.result !== 'retry' || attempt >= maxAttempts) return;
-        const at = timestamp(
-          clock,
-          Math.min(60 * minute, Math.max(outcome.afterMs ?? 0, 10 * second * 3 ** (attempt - 1))),
-        );
+        const at = retryTime(clock, note, await this.targets.send(target, note), attempt);
+        if (!at) return;
         const again = { causes: [cause], deviceIds: [target.deviceId], attempt: attempt + 1 };
         // Keyed, so that an outage leaves one push for each device and conversation, not one for each message.
         await database.write((tx) => this.job.schedule(tx, again, { at, key: target.deviceId + note.tag }));
@@ -95,7 +93,7 @@ export class Pusher {
       db,
       messages.map(({ conversationId }) => conversationId),
     );
-    const badges = await messaging.listing.badges(alerts.map(({ target }) => target.userId));
+    const badges = await this.badges.of(alerts.map(({ target }) => target.userId));
     return alerts.map((alert) => {
       const { id, conversationId, threadId, seq } = alert.message;
       const room = conversations.find((conversation) => conversation.id === conversationId)?.name ?? null;

@@ -1,4 +1,4 @@
-import { type PushNote, type PushServices, type PushTarget, Refusal } from '@bpc/protocol';
+import { type PushNote, type PushServices, type PushTarget, Refusal, testTag } from '@bpc/protocol';
 import type { Caller } from '../../platform/caller';
 import type { Platform } from '../../platform/platform';
 import type { PushGateways } from '../../platform/push/gateways';
@@ -71,7 +71,7 @@ export class Targets {
     const [row] = await findTargets(this.platform.database, 'deviceId', [deviceId]);
     const note = {
       type: 'alert',
-      tag: 'test',
+      tag: testTag,
       title: 'Notifications work',
       body: 'This is a test.',
       sound: true,

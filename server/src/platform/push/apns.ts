@@ -3,12 +3,12 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { type ClientHttp2Session, connect, type IncomingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
-import type { PushNote } from '@bpc/protocol';
+import { callChannel, isRing, type PushNote } from '@bpc/protocol';
 import { SignJWT } from 'jose';
 import { type Clock, minute, second } from '../clock';
 import type { ApnsSettings } from '../config';
 import { Credential } from './credential';
-import { answerTimeoutMs, outcomeOf, pushLifeSeconds, type PushOutcome, type PushSender } from './sender';
+import { answerTimeoutMs, lifeSecondsOf, outcomeOf, type PushOutcome, type PushSender } from './sender';
 
 /** Apple refuses a token older than an hour, and one that is renewed more often than every 20 minutes. */
 const tokenLifeMs = 40 * minute;
@@ -20,6 +20,7 @@ function toPayload(note: PushNote): object {
           alert: { title: note.title, body: note.body },
           badge: note.badge,
           sound: note.sound ? 'default' : undefined,
+          category: isRing(note) ? callChannel : undefined,
           'thread-id': note.tag,
         }
       : { 'content-available': 1 };
@@ -55,7 +56,7 @@ export class Apns implements PushSender<'apns'> {
       'apns-topic': this.settings.topic,
       'apns-push-type': isAlert ? 'alert' : 'background',
       'apns-priority': isAlert ? 10 : 5,
-      'apns-expiration': Math.floor(this.clock.now().getTime() / second) + pushLifeSeconds,
+      'apns-expiration': Math.floor(this.clock.now().getTime() / second) + lifeSecondsOf(note),
       'apns-collapse-id': note.tag,
     };
     const session = this.connection();

@@ -1,12 +1,12 @@
 import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { messageChannel, parseInput, type PushNote } from '@bpc/protocol';
+import { callChannel, channelOf, isRing, parseInput, type PushNote } from '@bpc/protocol';
 import { SignJWT } from 'jose';
 import * as z from 'zod';
 import { type Clock, hour, minute } from '../clock';
 import type { FcmSettings } from '../config';
 import { Credential } from './credential';
-import { answerTimeoutMs, outcomeOf, pushLifeSeconds, type PushOutcome, type PushSender } from './sender';
+import { answerTimeoutMs, lifeSecondsOf, outcomeOf, type PushOutcome, type PushSender } from './sender';
 
 const serviceAccountSchema = z.object({
   project_id: z.string(),
@@ -22,9 +22,9 @@ interface FcmError {
 /** Data alone, under the keys from which expo-notifications draws a notification. With no title, it draws none. */
 function toData(note: PushNote): Record<string, string> {
   const body = JSON.stringify(note);
-  return note.type === 'alert'
-    ? { title: note.title, message: note.body, tag: note.tag, channelId: messageChannel, body }
-    : { body };
+  if (note.type !== 'alert') return { body };
+  const actions = isRing(note) && { categoryId: callChannel };
+  return { title: note.title, message: note.body, tag: note.tag, channelId: channelOf(note), ...actions, body };
 }
 
 /** Google's push gateway, by its HTTP v1 interface and a service account. */
@@ -42,7 +42,12 @@ export class Fcm implements PushSender<'fcm'> {
   }
 
   async send({ token }: { token: string }, note: PushNote): Promise<PushOutcome> {
-    const android = { priority: note.type === 'alert' ? 'HIGH' : 'NORMAL', ttl: `${pushLifeSeconds}s` };
+    const android = {
+      priority: note.type === 'alert' || note.callId ? 'HIGH' : 'NORMAL',
+      ttl: `${lifeSecondsOf(note)}s`,
+      // A call's end takes the place of a ring that is still waiting. Google keeps only four keys, so messages use none.
+      collapse_key: note.callId,
+    };
     const response = await fetch(`${this.settings.url}/v1/projects/${this.account.project_id}/messages:send`, {
       method: 'POST',
       headers: { authorization: `Bearer ${await this.credential.get()}`, 'content-type': 'application/json' },

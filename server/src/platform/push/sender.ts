@@ -1,4 +1,4 @@
-import type { PushNote, PushTarget } from '@bpc/protocol';
+import { isRing, type PushNote, type PushTarget } from '@bpc/protocol';
 import { second } from '../clock';
 
 export type PushOutcome =
@@ -14,7 +14,7 @@ export interface PushSender<Service extends PushTarget['service']> {
 
 export const answerTimeoutMs = 10 * second;
 /** How long a gateway holds a push for a device that is off. */
-export const pushLifeSeconds = 24 * 60 * 60;
+export const lifeSecondsOf = (note: PushNote): number => (isRing(note) ? note.ringSeconds : 24 * 60 * 60);
 
 /** What a status means at all three gateways, once each has picked out its own special cases. */
 export function outcomeOf(status: number, reason: string, retryAfter?: unknown): PushOutcome {

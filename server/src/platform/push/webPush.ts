@@ -2,7 +2,7 @@ import { createECDH } from 'node:crypto';
 import type { PushNote, PushTarget } from '@bpc/protocol';
 import type { Config } from '../config';
 import type { Identity } from '../identity';
-import { outcomeOf, pushLifeSeconds, type PushOutcome, type PushSender } from './sender';
+import { lifeSecondsOf, outcomeOf, type PushOutcome, type PushSender } from './sender';
 
 /** Browsers' own push services. The note is encrypted for the browser, so the service cannot read it. */
 export class WebPush implements PushSender<'web'> {
@@ -29,7 +29,9 @@ export class WebPush implements PushSender<'web'> {
     const { publicKey, privateKey, config } = this;
     const { headers, body } = generateRequestDetails(target, JSON.stringify(note), {
       vapidDetails: { subject: config.publicUrl.replace(/^http:/, 'https:'), publicKey, privateKey },
-      TTL: pushLifeSeconds,
+      TTL: lifeSecondsOf(note),
+      // A call's end takes the place of a ring that is still waiting. A topic has at most 32 characters.
+      topic: note.callId?.replaceAll('-', ''),
       urgency: 'high',
     });
     const answer = await guardedRequest(config.outboundAllow, target.endpoint, { method: 'POST', headers, data: body });
