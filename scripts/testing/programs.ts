@@ -42,6 +42,12 @@ export const radicale: Program = {
   find: () => findExecutable(['radicale']),
 };
 
+export const coturn: Program = {
+  title: 'coturn',
+  debianPackages: ['coturn'],
+  find: () => findExecutable(['turnserver']),
+};
+
 export const ffmpeg: Program = { title: 'ffmpeg', debianPackages: ['ffmpeg'], find: () => findExecutable(['ffmpeg']) };
 
 export const flite: Program = { title: 'Flite', debianPackages: ['flite'], find: () => findExecutable(['flite']) };

@@ -1,6 +1,17 @@
 import type { JSONReport, JSONReportSuite } from '@playwright/test/reporter';
 import { appDir, root, tool } from '../commands';
-import { chromium, ffmpeg, flite, pocketsphinx, postgres, type Program, radicale, redis, seaweedFs } from './programs';
+import {
+  chromium,
+  coturn,
+  ffmpeg,
+  flite,
+  pocketsphinx,
+  postgres,
+  type Program,
+  radicale,
+  redis,
+  seaweedFs,
+} from './programs';
 
 export interface Counts {
   passed: number;
@@ -65,7 +76,7 @@ export const suites: Record<string, Suite> = {
     count: countJestReport,
   },
   browser: {
-    needs: [chromium, radicale],
+    needs: [chromium, coturn, radicale],
     usesBuild: true,
     command: (reportFile) => ({
       path: tool('playwright'),

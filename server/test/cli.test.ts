@@ -92,6 +92,14 @@ describe('the command line', { timeout: 120_000 }, () => {
     const [{ resetUrl }] = await cli('user reset ada@example.com');
     expect(await describeLink(resetUrl)).toMatchObject({ purpose: 'reset' });
 
+    const adasApp = await ada.connect();
+    const [{ callId }] = await cli('carrier ring --from +12025550143 --to +12025550100 --hang-up-after 1');
+    expect(await adasApp.next('call:incoming', ({ id }) => id === callId)).toMatchObject({
+      remoteNumber: '+12025550143',
+      simulated: true,
+    });
+    await adasApp.next('call:state', ({ id, state }) => id === callId && state === 'missed');
+
     const [changed] = await cli(`org set ${org.id} --plan premium --status past_due`);
     expect(changed).toMatchObject({ name: 'Acme', plan: 'premium', subscriptionStatus: 'past_due', country: 'US' });
     expect(await socket.next('organisation:updated')).toEqual(changed);
@@ -105,6 +113,7 @@ describe('the command line', { timeout: 120_000 }, () => {
       [server.settings, 'org create --name A --plan gold --country US', /^plan: Choose basic/],
       [server.settings, `org set ${ana.id} --plan basic`, /organisation does not exist/],
       [server.settings, `user add --org ${org.id} --email ANA@example.com --name A`, /already has an account/],
+      [server.settings, 'carrier ring --from +12025550143 --to +12025550199', /Nobody here answers/],
       [server.settings, 'token ana@example.com zoe@example.com', /Nobody has the email zoe@example.com/],
     ]);
     expect((await ana.call(routes.listDevices)).items).toHaveLength(1);
