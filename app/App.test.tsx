@@ -4,6 +4,9 @@ import { type IncomingMessage, request } from 'node:http';
 import { routes } from '@bpc/protocol';
 import { configure, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { mediaDevices } from 'react-native-webrtc';
 import { Transport } from '@/api/transport';
 import { useSpokenActions } from '@/device/messageRows';
 import { session } from '@/sync/session';
@@ -45,7 +48,7 @@ async function submitPasswordPage(address: string) {
 const isTouchable = (part: typeof screen.root | null): boolean =>
   !part || (part.props.pointerEvents !== 'none' && isTouchable(part.parent));
 
-test('sign in, create a room, talk, and send what was written offline', async () => {
+test('sign in, create a room, talk, be called, and send what was written offline', async () => {
   const org = await server.cli('org', 'create', '--name', 'Northgate Joinery', '--plan', 'premium', '--country', 'US');
   await join(org.id!, 'Ana Silva', 'ana@example.com');
   const bensToken = await join(org.id!, 'Ben Okafor', 'ben@example.com');
@@ -99,6 +102,21 @@ test('sign in, create a room, talk, and send what was written offline', async ()
   const spoken = (await screen.findAllByLabelText('Message actions')).at(-1)!;
   fireEvent(spoken, 'accessibilityAction', { nativeEvent: { actionName: 'pin' } });
   await screen.findByText('Pinned by you');
+
+  const to = session.store.getState().workspace!.account.userId;
+  await transport.send(routes.placeCall, { body: { to } }, bensToken);
+  jest.mocked(mediaDevices.getUserMedia).mockRejectedValue({ name: 'SecurityError' });
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await press('Accept');
+  await screen.findByText('Allow microphone in Settings');
+  await press('Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+  await press('Close');
+  expect(InCallManager.startRingtone).toHaveBeenCalled();
+  await press('Decline');
+  await waitFor(async () =>
+    expect((await transport.send(routes.summariseCalls, undefined, bensToken)).live).toEqual([]),
+  );
 
   await server.stop();
   await screen.findByText('Offline');
