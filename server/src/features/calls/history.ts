@@ -3,7 +3,7 @@ import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
 import { notFound } from '../../platform/refusals';
 import type { Records } from './records';
-import { countLegs, findLeg, liveLegs, markSeen, pageOfLegs } from './store';
+import { findLeg, liveLegs, markSeen, ownersOfLegs, pageOfLegs } from './store';
 
 const unseen = { seen: 0 } as const;
 const unheard = { voicemail: 'new' } as const;
@@ -37,8 +37,8 @@ export class History {
   summary(userId: string): Promise<CallSummary> {
     return this.platform.database.snapshot(async (db) => ({
       live: await this.records.load(db, await liveLegs(db, [userId])),
-      unseenMissed: (await countLegs(db, [userId], unseen))[0]?.count ?? 0,
-      unheardVoicemail: (await countLegs(db, [userId], unheard))[0]?.count ?? 0,
+      unseenMissed: (await ownersOfLegs(db, [userId], unseen)).length,
+      unheardVoicemail: (await ownersOfLegs(db, [userId], unheard)).length,
     }));
   }
 
@@ -46,8 +46,8 @@ export class History {
   async badges(userIds: string[]): Promise<Map<string, number>> {
     const badges = new Map<string, number>();
     for (const match of [unseen, unheard]) {
-      for (const { userId, count } of await countLegs(this.platform.database, userIds, match))
-        badges.set(userId, (badges.get(userId) ?? 0) + count);
+      for (const userId of await ownersOfLegs(this.platform.database, userIds, match))
+        badges.set(userId, (badges.get(userId) ?? 0) + 1);
     }
     return badges;
   }

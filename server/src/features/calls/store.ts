@@ -102,20 +102,14 @@ export function pageOfLegs(
   return legs.orderBy('id', 'desc').limit(limit).execute();
 }
 
-/** How many legs of each of these people match. */
-export function countLegs(
-  db: Handle,
-  userIds: string[],
-  match: Partial<Leg>,
-): Promise<{ userId: string; count: number }[]> {
-  return db.sql
+/** The person of each leg that matches. With `group by`, SQLite would read a whole history to count its voicemail. */
+export async function ownersOfLegs(db: Handle, userIds: string[], match: Partial<Leg>): Promise<string[]> {
+  const legs = db.sql
     .selectFrom('callLegs')
-    .select(({ fn }) => ['userId', fn.countAll<number>().as('count')])
+    .select('userId')
     .where(among(db, 'userId', userIds))
-    .where((leg) => leg.and(match))
-    .groupBy('userId')
-    .$narrowType<{ userId: string }>()
-    .execute();
+    .where((leg) => leg.and(match));
+  return (await legs.execute()).flatMap(({ userId }) => userId ?? []);
 }
 
 export async function markSeen({ sql }: Handle, userId: string, upTo: string): Promise<void> {
