@@ -85,6 +85,8 @@ export interface ServerEvents {
   'calls:changed': null;
   /** Contacts, the spam list and the names on numbers are worth fetching again. */
   'contacts:changed': null;
+  /** How much of the file that this device is importing has been saved, from 0 to 1. */
+  'contacts:importing': { part: number };
 }
 
 export type ServerEvent = keyof ServerEvents;

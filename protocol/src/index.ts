@@ -10,6 +10,7 @@ export * from './accounts/singleSignOn';
 export * from './calls/models';
 export * from './calls/routes';
 export * from './contacts/callerId';
+export * from './contacts/importing';
 export * from './contacts/models';
 export * from './contacts/routes';
 export * from './accounts/staff';

@@ -32,6 +32,11 @@ export const limits = {
   recordingSeconds: 4 * 60 * 60,
   contactTextLength: 200,
   contactNumbers: 20,
+  contactFileBytes: 50 * 2 ** 20,
+  importedContacts: 200_000,
+  importedColumns: 1000,
+  /** An import's report lists this many rows of each kind, and counts the rest. */
+  reportedRows: 10_000,
   /** A search for contacts stops gathering here, and says so. */
   contactHits: 1000,
   typedNumberLength: 100,

@@ -6,6 +6,7 @@ import { accountRoutes } from './accounts/routes';
 import { securityRoutes } from './accounts/security';
 import { ssoRoutes } from './accounts/singleSignOn';
 import { callRoutes } from './calls/routes';
+import { contactFileRoutes } from './contacts/importing';
 import { contactRoutes } from './contacts/routes';
 import { staffRoutes } from './accounts/staff';
 import { integrationRoutes } from './integrations/routes';
@@ -36,4 +37,5 @@ export const routes = {
   ...presenceRoutes,
   ...callRoutes,
   ...contactRoutes,
+  ...contactFileRoutes,
 } as const;

@@ -1,7 +1,7 @@
 import { type Accounts, createAccounts, serveAccounts } from './features/accounts';
 import { type Calls, createCalls, serveCalls } from './features/calls';
 import { SimulatedCarrier } from './features/carrier';
-import { type Contacts, createContacts, serveContacts } from './features/contacts';
+import { type Contacts, createContacts, serveContactFiles, serveContacts } from './features/contacts';
 import { createIntegrations, type Integrations, serveIntegrations } from './features/integrations';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
 import { createNotifications, type Notifications, serveNotifications } from './features/notifications';
@@ -53,6 +53,7 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   servePersonal(features.personal, api);
   servePresence(features.presence, api, sockets);
   serveContacts(features.contacts, platform, api);
+  serveContactFiles(features.contacts, platform, api);
   serveCalls(features.calls, api, sockets);
   serveIntegrations(features.integrations, api);
   serveSearch(features.search, api);

@@ -5,10 +5,14 @@ import Papa from 'papaparse';
 
 /** A list of names is too little text to tell more of them apart. */
 const encodings = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
-const separators = [',', ';', '\t', '|'];
+export const separators = [',', ';', '\t', '|'];
 /** How many rows of titles and notes may stand above the header. */
 const headerDepth = 50;
 const headerReach = 2 ** 16;
+const detectionReach = 2 ** 18;
+const rowsAtOnce = 200;
+/** A spreadsheet may save every row that it has, however many are empty. */
+const sheetRows = 2 ** 20 + 1;
 
 export interface TableShape<Field> {
   /** What a column holds. Its heading comes in lower case, with only its letters and digits: `emailaddress`. */
@@ -34,14 +38,26 @@ export interface Table<Field> {
   rows: TableRow[];
 }
 
-function decodeText(bytes: Buffer): string {
-  // All of it, since the only accent may be in the last row.
-  const { encoding } = chardet.detect(bytes, { includeEncodings: encodings, maxBytes: bytes.length + 1 });
+export interface Layout<Field> extends Pick<Table<Field>, 'columns'> {
+  delimiter: string;
+  /** From 1, or 0 for a file with no header. */
+  headerRow: number;
+}
+
+export function decodeText(bytes: Buffer): string {
+  // From near the first accent, which may be in the last row. All of a large file would take seconds.
+  const start = Math.max(0, bytes.toString('latin1').search(/[\x80-\xff]/) - 1000) & ~1;
+  const { encoding } = chardet.detect(bytes.subarray(start, start + 2 * detectionReach), {
+    includeEncodings: encodings,
+    maxBytes: detectionReach,
+  });
   if (!encoding) throw new Refusal('invalid', 'This file is not text that can be read. Save it as CSV UTF-8.');
   return iconv.decode(bytes, encoding);
 }
 
-function plainHeading(heading: string): string {
+export const withPlainLines = (text: string): string => text.replaceAll('\uFEFF', '').replace(/\r\n?/g, '\n');
+
+export function plainHeading(heading: string): string {
   return heading
     .normalize('NFKD')
     .toLowerCase()
@@ -56,12 +72,13 @@ export function spreadsheetDamage(cell: string): string | undefined {
 }
 
 /** The separator is whichever one makes a header, since titles and `sep=` lines mislead a guess by counting. */
-function findHeader<Field>(
+export function findHeader<Field>(
   text: string,
-  shape: TableShape<Field>,
-): { delimiter: string; headerRow: number; columns: Table<Field>['columns'] } {
+  shape: Pick<TableShape<Field>, 'fieldOf' | 'isHeader'>,
+): Layout<Field> | undefined {
+  const top = text.slice(0, headerReach);
   for (const delimiter of separators) {
-    const { data } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: headerDepth, fastMode: false });
+    const { data } = Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: headerDepth, fastMode: false });
     for (const [index, cells] of data.entries()) {
       const columns = cells.map((cell) => ({ heading: cell.trim(), field: shape.fieldOf(plainHeading(cell)) }));
       if (shape.isHeader(columns.flatMap(({ field }) => field ?? []))) {
@@ -69,32 +86,49 @@ function findHeader<Field>(
       }
     }
   }
-  throw new Refusal('invalid', `The file must be saved as CSV, and needs a header row with ${shape.needs}.`);
+  return undefined;
 }
 
-/** Reads a CSV file as spreadsheets save it. Empty rows and repeats of the header are left out. */
+/** Parses only as far as it is asked, so that a caller can pause within a long file. */
+function* parsedRows(text: string, delimiter: string): Generator<Papa.ParseStepResult<string[]>> {
+  for (let rest = text; rest;) {
+    const results: Papa.ParseStepResult<string[]>[] = [];
+    Papa.parse<string[]>(rest, {
+      delimiter,
+      newline: '\n',
+      fastMode: false,
+      step: (result, parser) => void (results.push(result) === rowsAtOnce && parser.abort()),
+    });
+    yield* results;
+    rest = rest.slice(results[rowsAtOnce - 1]?.meta.cursor ?? rest.length);
+  }
+}
+
+/** Takes text with plain lines. Empty rows and repeats of the header are left out. */
+export function* tableRows<Field>(text: string, layout: Layout<Field>, maxRows: number): Generator<TableRow> {
+  const { delimiter, headerRow, columns } = layout;
+  const tooLong = `A file holds at most ${maxRows.toLocaleString('en')} rows. Split it.`;
+  let [row, count] = [0, 0];
+  for (const { data, errors } of parsedRows(text, delimiter)) {
+    if (++row > sheetRows) throw new Refusal('too_large', tooLong);
+    if (row <= headerRow) continue;
+    // It swallows the rows after it, so no part of the file can be trusted.
+    if (errors.length > 0) throw new Refusal('invalid', `Row ${row} has a quotation mark that is out of place.`);
+    const cells = data.map((cell) => cell.trim());
+    if (!cells.some(Boolean) || columns.every(({ heading }, index) => heading === cells[index])) continue;
+    if (++count > maxRows) throw new Refusal('too_large', tooLong);
+    const fault = cells.slice(columns.length).some(Boolean)
+      ? `It has more cells than the header. Put quotation marks around a value that contains "${delimiter}".`
+      : undefined;
+    yield { row, cells, fault };
+  }
+}
+
+/** Reads a CSV file as spreadsheets save it. */
 export function readTable<Field>(bytes: Buffer, shape: TableShape<Field>): Table<Field> {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
-  const { delimiter, headerRow, columns } = findHeader(text.slice(0, headerReach), shape);
-  const rows: TableRow[] = [];
-  let row = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    fastMode: false,
-    step({ data, errors }) {
-      if (++row <= headerRow) return;
-      // It swallows the rows after it, so no part of the file can be trusted.
-      if (errors.length > 0) throw new Refusal('invalid', `Row ${row} has a quotation mark that is out of place.`);
-      const cells = data.map((cell) => cell.trim());
-      if (!cells.some(Boolean) || columns.every(({ heading }, index) => heading === cells[index])) return;
-      const fault = cells.slice(columns.length).some(Boolean)
-        ? `It has more cells than the header. Put quotation marks around a value that contains "${delimiter}".`
-        : undefined;
-      if (rows.push({ row, cells, fault }) > shape.maxRows) {
-        throw new Refusal('too_large', `A file holds at most ${shape.maxRows.toLocaleString('en')} rows. Split it.`);
-      }
-    },
-  });
-  return { columns, rows };
+  const text = withPlainLines(decodeText(bytes));
+  const layout = findHeader(text, shape);
+  if (!layout)
+    throw new Refusal('invalid', `The file must be saved as CSV, and needs a header row with ${shape.needs}.`);
+  return { columns: layout.columns, rows: [...tableRows(text, layout, shape.maxRows)] };
 }

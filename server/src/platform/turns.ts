@@ -1,8 +1,8 @@
 /** Runs the work for each key in the order in which it came. PostgreSQL's pool would otherwise let it overtake. */
 export class Turns {
-  private readonly last = new Map<string, Promise<void>>();
+  private readonly last = new Map<string, Promise<unknown>>();
 
-  take(key: string, work: () => Promise<void>): Promise<void> {
+  take<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
     const turn = (this.last.get(key) ?? Promise.resolve()).then(work, work).finally(() => {
       if (this.last.get(key) === turn) this.last.delete(key);
     });

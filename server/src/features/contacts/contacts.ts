@@ -2,6 +2,8 @@ import type { Platform } from '../../platform/platform';
 import type { Signal } from '../../platform/signal';
 import type { Accounts } from '../accounts';
 import { Directory } from './directory';
+import { ContactExporter } from './files/exporter';
+import { ContactImporter } from './files/importer';
 import { Lookup } from './lookup';
 import { createRenamedSignal, type Renaming } from './renaming';
 import { ContactSearch } from './search';
@@ -15,6 +17,8 @@ export interface Contacts {
   search: ContactSearch;
   work: WorkContacts;
   spam: SpamList;
+  importer: ContactImporter;
+  exporter: ContactExporter;
 }
 
 export function createContacts(platform: Platform, accounts: Accounts): Contacts {
@@ -26,6 +30,8 @@ export function createContacts(platform: Platform, accounts: Accounts): Contacts
     lookup: new Lookup(platform, accounts),
     search: new ContactSearch(accounts),
     work: new WorkContacts(platform, accounts, directory),
+    importer: new ContactImporter(platform, accounts, directory),
+    exporter: new ContactExporter(platform, accounts),
     spam: new SpamList(platform, accounts, renamed),
   };
 }

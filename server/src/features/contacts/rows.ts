@@ -26,6 +26,8 @@ function line(text: string | null | undefined, maxLength: number = limits.contac
   return cut?.replace(/[\p{Cc}\p{Cs}]+/gu, ' ').trim() || null;
 }
 
+export const sortKeyStart = (nameWords: string[]): string => `${line(nameWords.join(' '), sortKeyLength) ?? ''}  `;
+
 function tidyNumbers(given: GivenDetails['numbers']): ContactNumber[] {
   const numbers = new Map<string, ContactNumber>();
   for (const { number, extension, label } of given) {
@@ -55,7 +57,7 @@ export function toRow(
     provider: source?.provider ?? 'work',
     url: /^https?:\/\//i.test(given.url ?? '') ? line(given.url, maxUrlLength) : null,
     numbers: JSON.stringify(numbers),
-    sortKey: `${line(nameWords.join(' '), sortKeyLength) ?? ''}  ${id}`,
+    sortKey: sortKeyStart(nameWords) + id,
     terms: [...new Set([...nameWords, ...joined, ...otherWords])].join(' '),
   };
 }

@@ -8,6 +8,7 @@ import {
   type Role,
 } from '@bpc/protocol';
 import type * as z from 'zod';
+import { fullNameFrom, quoted, tidyCell } from '../../../platform/cells';
 import { readTable, spreadsheetDamage, type Table, type TableRow } from '../../../platform/table';
 import { readBusinessNumber } from '../typedNumber';
 
@@ -32,8 +33,6 @@ const roles = new Map<string, Role>([
 
 export type PeopleFile = Pick<PeopleImport, 'skipped' | 'ignoredColumns'> & { people: ImportedPerson[] };
 
-const quoted = (cell: string): string => JSON.stringify(cell.length > 60 ? `${cell.slice(0, 60)}…` : cell);
-
 function fail(reason: string): never {
   throw new Refusal('invalid', reason);
 }
@@ -56,16 +55,9 @@ function chooseColumns({ columns }: Table<number>): Map<Field, number> {
 
 function toImported({ row, cells, fault }: TableRow, columns: Map<Field, number>, country: string): ImportedPerson {
   if (fault) fail(fault);
-  const cell = (field: Field): string =>
-    (cells[columns.get(field) ?? -1] ?? '')
-      .normalize()
-      .replace(/[\u200B\uFEFF]/g, '')
-      .replace(/\s+/g, ' ')
-      .trim();
-  const [name, firstName, lastName] = [cell('name'), cell('firstName'), cell('lastName')];
-  // "Name" beside only "Surname" or only "First name" is the other half.
-  const isHalf = columns.has('firstName') !== columns.has('lastName') && !name.includes(firstName || lastName);
-  const fullName = name && !isHalf ? name : `${firstName || name} ${lastName || (firstName && name)}`.trim();
+  const cell = (field: Field): string => tidyCell(cells[columns.get(field) ?? -1]);
+  const part = (field: Field): string | undefined => (columns.has(field) ? cell(field) : undefined);
+  const fullName = fullNameFrom(cell('name'), part('firstName'), part('lastName'));
   const number = cell('number');
   const damage = spreadsheetDamage(number);
   return {

@@ -4,11 +4,13 @@ import iconv from 'iconv-lite';
 /** What one card says, as it says it: any text may be empty, and numbers are not yet normalised. */
 export interface VCard {
   uid: string;
+  /** The program that wrote it. */
+  producer: string;
   name: string;
   company: string;
   title: string;
   email: string;
-  /** `label` is the card's own name for the number, or its types: `work fax`. */
+  /** `label` is the card's own name for the number, or its types: `Work fax`. */
   phones: { value: string; label: string }[];
   /** False when the text ends inside the card, so that its last value may be cut short. */
   whole: boolean;
@@ -21,7 +23,20 @@ interface Property {
   value: string;
 }
 
-const wanted = new Set(['BEGIN', 'END', 'AGENT', 'UID', 'FN', 'N', 'ORG', 'TITLE', 'EMAIL', 'TEL', 'X-ABLABEL']);
+const wanted = new Set([
+  'BEGIN',
+  'END',
+  'AGENT',
+  'UID',
+  'PRODID',
+  'FN',
+  'N',
+  'ORG',
+  'TITLE',
+  'EMAIL',
+  'TEL',
+  'X-ABLABEL',
+]);
 const labelTypes = /^(cell|mobile|iphone|home|work|fax|pager|main|car)$/;
 const headReach = 1000;
 const valueReach = 8000;
@@ -29,8 +44,7 @@ const valueReach = 8000;
 function decodeQuotedPrintable(value: string, parameters: string): string {
   const declared = /charset="?([\w-]+)/i.exec(parameters)?.[1] ?? '';
   const charset = iconv.encodingExists(declared) ? declared : 'utf-8';
-  const bytes = iconv
-    .encode(value.replace(/=[\r\n]+/g, ''), charset)
+  const bytes = Buffer.from(iconv.encode(value.replace(/=[\r\n]+/g, ''), charset))
     .toString('latin1')
     .replace(/[\r\n]+[ \t]?/g, '')
     .replace(/=([\da-f]{2})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
@@ -74,6 +88,11 @@ function nameFromParts(value: string): string {
   return [given, middle, family].filter(Boolean).join(' ');
 }
 
+function labelFrom(types: string[]): string {
+  const words = [...new Set(types.map((type) => type.replace(/cell|iphone/, 'mobile')))].join(' ');
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 function toCard(properties: Property[], whole: boolean): VCard {
   const first = (wantedName: string): string =>
     properties.find(({ name, value }) => name === wantedName && value.trim())?.value ?? '';
@@ -84,10 +103,11 @@ function toCard(properties: Property[], whole: boolean): VCard {
       const types = (parameters.toLowerCase().match(/[a-z]+/g) ?? []).filter((word) => labelTypes.test(word));
       // Apple wraps the labels that it translates: _$!<Other>!$_
       const label = unescaped(group && labels.get(group)).replace(/^_\$!<(.*)>!\$_$/, '$1');
-      return { value: unescaped(value).replace(/^tel:/i, ''), label: label || [...new Set(types)].join(' ') };
+      return { value: unescaped(value).replace(/^tel:/i, ''), label: label || labelFrom(types) };
     });
   return {
     uid: unescaped(first('UID')),
+    producer: first('PRODID'),
     name: unescaped(first('FN')) || nameFromParts(first('N')),
     company: unescaped(partsOf(first('ORG'))[0]),
     title: unescaped(first('TITLE')),

@@ -1,0 +1,164 @@
+import { isDeepStrictEqual } from 'node:util';
+import { type ColumnRole, type ContactImport, limits, Refusal } from '@bpc/protocol';
+import { formatNumber, spellingsOf } from '@bpc/protocol/numbers';
+import type { Caller } from '../../../platform/caller';
+import type { Transaction } from '../../../platform/database/database';
+import type { Platform } from '../../../platform/platform';
+import { channels } from '../../../platform/realtime/realtime';
+import { Turns } from '../../../platform/turns';
+import type { Accounts } from '../../accounts';
+import type { Directory, PutOutcome } from '../directory';
+import { numbersOf, sortKeyStart, wordsOf } from '../rows';
+import { findByExternalId, findByNumber, findRows, lockSource } from '../store';
+import type { ContactRow } from '../tables';
+import { type ContactFile, readContactFile } from './contactFile';
+import { type Details, tooManyNumbers } from './entry';
+import { filledIn, fingerprintOf, Matcher, type Target, withinLimit } from './matching';
+import { eachBatch, eachInSlices } from './slices';
+import { findByName } from './store';
+
+interface Options {
+  preview: boolean;
+  columns?: ColumnRole[];
+}
+
+interface Plan {
+  /** The contacts to add or to fill in. */
+  targets: Target[];
+  unchanged: number;
+}
+
+const exampleCount = 20;
+const progressSteps = 50;
+
+function detailsOf(row: ContactRow): Details {
+  const { name, company, title, email } = row;
+  return { name, company, title, email, numbers: numbersOf(row) };
+}
+
+/** Brings the contacts of a file into the work contacts. */
+export class ContactImporter {
+  private readonly turns = new Turns();
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly accounts: Accounts,
+    private readonly directory: Directory,
+  ) {}
+
+  async run({ orgId, deviceId }: Caller, bytes: Buffer, { preview, columns }: Options): Promise<ContactImport> {
+    const { database, realtime } = this.platform;
+    const { country } = await this.accounts.organisations.find(database, orgId);
+    const file = await readContactFile(bytes, country, columns);
+    if (!file.understood && !preview) {
+      throw new Refusal('invalid', 'Say which columns hold the name and the number, or head them "Name" and "Phone".');
+    }
+    if (preview) return this.report(file, await this.plan(orgId, file));
+
+    // In turn, so that each import plans against all that the one before it added.
+    return this.turns.take(orgId, async () => {
+      const plan = await this.plan(orgId, file);
+      const counts = { added: 0, updated: 0 };
+      let told = -1;
+      await eachBatch(plan.targets, async (targets, partDone) => {
+        const part = Math.floor(partDone * progressSteps) / progressSteps;
+        if (part > told) realtime.emit(channels.device(deviceId), 'contacts:importing', { part });
+        told = part;
+        const { added, updated } = await database.write((tx) => this.save(tx, orgId, targets));
+        counts.added += added;
+        counts.updated += updated;
+      });
+      return { ...this.report(file, plan), ...counts };
+    });
+  }
+
+  private async plan(orgId: string, { entries, leftOut }: ContactFile): Promise<Plan> {
+    const { database } = this.platform;
+    const matcher = new Matcher();
+    const plan: Plan = { targets: [], unchanged: 0 };
+    // Each is read once, however many rows share a number or a name.
+    const seen = new Set<string>();
+    const isNew = (key: string): boolean => !seen.has(key) && Boolean(seen.add(key));
+
+    await eachBatch(entries, async (batch) => {
+      const rows = batch.map((entry) => ({ ...entry, fingerprint: fingerprintOf(entry.details) }));
+      const numbers = rows.flatMap(({ details }) => details.numbers.flatMap(({ number }) => spellingsOf(number)));
+      const names = rows.flatMap(({ details: { name, email, numbers } }) =>
+        email || numbers.length === 0 ? sortKeyStart(wordsOf(name)) : [],
+      );
+      const held = [
+        ...(await findByExternalId(
+          database,
+          orgId,
+          '',
+          rows.map(({ fingerprint }) => fingerprint),
+        )),
+        ...(await findByNumber(database, orgId, numbers.filter(isNew))),
+        ...(await findByName(database, orgId, names.filter(isNew))),
+      ];
+      await eachInSlices(held, (row) => {
+        if (row.sourceId !== '' || !isNew(row.id)) return;
+        const details = detailsOf(row);
+        matcher.remember({ id: row.id, externalId: row.externalId, details, changed: false }, fingerprintOf(details));
+      });
+
+      for (const { row, details, fingerprint } of rows) {
+        if (matcher.knows(fingerprint)) {
+          plan.unchanged++;
+          continue;
+        }
+        const match = matcher.find(details);
+        const target = match ?? { externalId: fingerprint, details, changed: false };
+        const merged = match ? filledIn(match.details, details) : details;
+        if (merged.numbers.length > limits.contactNumbers)
+          leftOut.push({ row, reason: `${merged.name}: ${tooManyNumbers}` });
+        if (match && isDeepStrictEqual(match.details, withinLimit(merged))) {
+          plan.unchanged++;
+          continue;
+        }
+        if (!target.changed) plan.targets.push(target);
+        matcher.remember(Object.assign(target, { details: withinLimit(merged), changed: true }), fingerprint);
+      }
+    });
+    return plan;
+  }
+
+  /** Reads the contacts again under the lock, since a colleague or another server may have been at them. */
+  private async save(tx: Transaction, orgId: string, targets: Target[]): Promise<PutOutcome> {
+    await lockSource(tx, orgId, '');
+    const current = new Map<string | null, ContactRow>();
+    for (const row of await findRows(
+      tx,
+      orgId,
+      targets.flatMap(({ id }) => id ?? []),
+    ))
+      current.set(row.id, row);
+    const fingerprints = targets.flatMap(({ id, externalId }) => (id ? [] : (externalId ?? [])));
+    for (const row of await findByExternalId(tx, orgId, '', fingerprints)) current.set(row.externalId, row);
+    const entries = targets.map(({ id, externalId, details }) => {
+      const row = current.get(id ?? externalId);
+      return row ? { ...filledIn(detailsOf(row), details), id: row.id, url: row.url } : { ...details, externalId };
+    });
+    return this.directory.put(tx, orgId, null, entries);
+  }
+
+  private report({ format, columns, skipped, leftOut }: ContactFile, { targets, unchanged }: Plan): ContactImport {
+    const added = targets.filter(({ id }) => !id);
+    return {
+      added: added.length,
+      updated: targets.length - added.length,
+      skipped: skipped.slice(0, limits.reportedRows),
+      leftOut: leftOut.slice(0, limits.reportedRows),
+      skippedCount: skipped.length,
+      leftOutCount: leftOut.length,
+      unchanged,
+      format,
+      columns,
+      examples: added.slice(0, exampleCount).map(({ details: { name, company, numbers } }) => ({
+        name,
+        company,
+        numbers: numbers.map(({ number, extension }) => formatNumber(number) + (extension ? ` ext. ${extension}` : '')),
+      })),
+    };
+  }
+}
