@@ -17,6 +17,11 @@ export type CallsParams = {
   CallList: undefined;
   Dialpad: { number?: string } | undefined;
   CallDetail: { callId: string };
+  Contacts: undefined;
+  Contact: { contactId: string };
+  NewContact: { number?: string } | undefined;
+  EditContact: { contactId: string; number?: string };
+  SaveNumber: { number: string };
 };
 
 export type AccountParams = {
@@ -36,6 +41,7 @@ export type AccountParams = {
   AdminPlan: undefined;
   AllowList: undefined;
   AuditLog: undefined;
+  SpamList: undefined;
 };
 
 type SingleScreenTabs = Record<'Meetings' | 'Texts' | 'Tasks', undefined>;
@@ -74,6 +80,11 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   CallList: 'Calls',
   Dialpad: 'Calls',
   CallDetail: 'Calls',
+  Contacts: 'Calls',
+  Contact: 'Calls',
+  NewContact: 'Calls',
+  EditContact: 'Calls',
+  SaveNumber: 'Calls',
   Meetings: 'Meetings',
   Texts: 'Texts',
   Tasks: 'Tasks',
@@ -93,6 +104,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   AdminPlan: 'Account',
   AllowList: 'Account',
   AuditLog: 'Account',
+  SpamList: 'Account',
 };
 
 /** The tabs in the bar, in order. */

@@ -9,6 +9,7 @@ import { calls } from './en/calls';
 import { chat } from './en/chat';
 import { common } from './en/common';
 import { composer } from './en/composer';
+import { contacts } from './en/contacts';
 import { conversations } from './en/conversations';
 import { files } from './en/files';
 import { inbox } from './en/inbox';
@@ -37,6 +38,7 @@ const en = {
   account,
   shell,
   signIn,
+  contacts,
   conversations,
   calls,
   chat,

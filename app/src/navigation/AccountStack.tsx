@@ -10,6 +10,7 @@ const AdminScreen = onDemand('AdminScreen');
 const PlanScreen = onDemand('PlanScreen');
 const AllowListScreen = onDemand('AllowListScreen');
 const AuditLogScreen = onDemand('AuditLogScreen');
+const SpamListScreen = onDemand('SpamListScreen');
 const NotificationsScreen = onDemand('NotificationsScreen');
 const ImportPeopleScreen = onDemand('ImportPeopleScreen');
 const InvitePeopleScreen = onDemand('InvitePeopleScreen');
@@ -43,6 +44,7 @@ export function AccountStack(): ReactElement {
       <Stack.Screen name="AdminPlan" component={PlanScreen} />
       <Stack.Screen name="AllowList" component={AllowListScreen} />
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+      <Stack.Screen name="SpamList" component={SpamListScreen} />
     </Stack.Navigator>
   );
 }

@@ -12,6 +12,11 @@ const CallListView = onDemand('CallListView', Page);
 const CallListScreen = onDemand('CallListScreen');
 const DialpadScreen = onDemand('DialpadScreen');
 const CallDetailScreen = onDemand('CallDetailScreen');
+const ContactsScreen = onDemand('ContactsScreen');
+const ContactScreen = onDemand('ContactScreen');
+const NewContactScreen = onDemand('NewContactScreen');
+const EditContactScreen = onDemand('EditContactScreen');
+const SaveNumberScreen = onDemand('SaveNumberScreen');
 
 /** The screens of the Calls tab, with the history beside them when wide. */
 export function CallsStack(): ReactElement {
@@ -27,6 +32,11 @@ export function CallsStack(): ReactElement {
       <Stack.Screen name="CallList" component={CallListScreen} />
       <Stack.Screen name="Dialpad" component={DialpadScreen} />
       <Stack.Screen name="CallDetail" component={CallDetailScreen} />
+      <Stack.Screen name="Contacts" component={ContactsScreen} />
+      <Stack.Screen name="Contact" component={ContactScreen} />
+      <Stack.Screen name="NewContact" component={NewContactScreen} />
+      <Stack.Screen name="EditContact" component={EditContactScreen} />
+      <Stack.Screen name="SaveNumber" component={SaveNumberScreen} />
     </Stack.Navigator>
   );
 }

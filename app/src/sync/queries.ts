@@ -23,6 +23,11 @@ const personalLists: Record<PersonalList, Route> = {
 /** Keys that start with `calls`, or with the path of a route under `/calls`. */
 const aboutCalls: QueryFilters = { predicate: ({ queryKey }) => /^\/?calls\b/.test(String(queryKey[0])) };
 
+/** Whatever shows a contact, or the name on a number. */
+const namingRequests: QueryFilters = {
+  predicate: ({ queryKey }) => /^\/?(calls|contacts|spam)\b/.test(String(queryKey[0])),
+};
+
 /** Server data other than messages. Queries marked `meta: { keep: true }` are saved for starting offline. */
 export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   const { cache, link } = engine;
@@ -65,8 +70,11 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
     void client.cancelQueries({ queryKey }).then(() => refetch(queryKey));
   link.on('personal:changed', ({ list }) => refetchAfresh(keyOf(personalLists[list])));
   link.on('integrations:changed', () => refetchAfresh(keyOf(routes.listIntegrations)));
+  const refetchAll = (filters: QueryFilters): void =>
+    void client.cancelQueries(filters).then(() => client.invalidateQueries(filters));
   for (const event of ['call:incoming', 'call:state', 'calls:changed'] as const) {
-    link.on(event, () => void client.cancelQueries(aboutCalls).then(() => client.invalidateQueries(aboutCalls)));
+    link.on(event, () => refetchAll(aboutCalls));
   }
+  link.on('contacts:changed', () => refetchAll(namingRequests));
   return client;
 }

@@ -1,6 +1,6 @@
-import { formatNumber } from '@bpc/protocol/numbers';
 import type { ReactElement } from 'react';
-import type { CallTarget } from '@/hooks/calls/useCallTargets';
+import type { CallTarget } from '@/hooks/calls/callTarget';
+import { useNumberText } from '@/hooks/contacts/useNumberText';
 import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
 import { CallerAvatar } from '../callList/CallerAvatar';
 import { Icon } from '../common/Icon';
@@ -14,12 +14,14 @@ interface CallTargetRowProps {
   onPress: () => void;
 }
 
-/** A colleague or a number that a search has found. */
-export function CallTargetRow({ target: { name, number, userId }, action, onPress }: CallTargetRowProps): ReactElement {
+/** A colleague, a contact or a number that a search has found. */
+export function CallTargetRow({ target, action, onPress }: CallTargetRowProps): ReactElement {
+  const { name, number, extension = null, about, userId } = target;
+  const numberText = useNumberText();
   const presence = usePresenceLine(userId);
-  const spaced = number && formatNumber(number);
+  const spaced = number && numberText({ number, extension });
   const isBare = spaced === name;
-  const detail = [!isBare && spaced, presence].filter(Boolean).join(' · ');
+  const detail = [!isBare && spaced, about, presence].filter(Boolean).join(' · ');
   return (
     <ListRow
       aria-label={detail ? `${action}, ${detail}` : action}

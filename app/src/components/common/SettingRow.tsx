@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface SettingRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+interface SettingRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
   label: string;
   detail?: string;
   icon?: IconName;

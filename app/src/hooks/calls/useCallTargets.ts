@@ -1,23 +1,16 @@
 import { formatNumber } from '@bpc/protocol/numbers';
 import { useMemo } from 'react';
+import { useContactTargets } from '../contacts/useContactTargets';
 import { useNameSearch } from '../conversations/useNameSearch';
 import { usePeople } from '../session/usePeople';
 import { useMyId } from '../session/useWorkspace';
+import type { CallTarget } from './callTarget';
 import { useDialled } from './useDialled';
-
-/** Someone to call, to transfer a call to or to add to one. */
-export interface CallTarget {
-  /** A colleague's id, or a number. */
-  to: string;
-  name: string;
-  number: string | null;
-  userId?: string;
-}
 
 const nameOf = ({ name }: CallTarget): string => name;
 
 /**
- * Whom a search could mean. Names forgive slips, but digits must be there as typed, since a near miss is somebody
+ * Whom a search could mean: colleagues, then contacts. Digits must be there as typed, since a near miss is somebody
  * else. A whole number that belongs to nobody here comes last, as a target of its own.
  */
 export function useCallTargets(query: string): CallTarget[] {
@@ -28,6 +21,7 @@ export function useCallTargets(query: string): CallTarget[] {
       [...people.values()]
         .filter(({ id, account }) => account === 'active' && id !== myId)
         .map(({ id, displayName, businessNumber }) => ({
+          key: id,
           to: id,
           userId: id,
           name: displayName,
@@ -38,8 +32,10 @@ export function useCallTargets(query: string): CallTarget[] {
   const named = useNameSearch<CallTarget>(known, nameOf, query);
   const dialled = useDialled(query);
   const digits = /\p{L}/u.test(query) ? '' : query.normalize('NFKC').replace(/\D/g, '');
-  if (!digits && !dialled) return named;
-  const found = known.filter(({ number }) => number === dialled || (digits && number?.includes(digits)));
+  const contacts = useContactTargets(query);
+  if (!digits && !dialled) return [...named, ...contacts];
+  const colleagues = known.filter(({ number }) => number === dialled || (digits && number?.includes(digits)));
+  const found = [...colleagues, ...contacts];
   if (!dialled || found.some(({ number }) => number === dialled)) return found;
-  return [...found, { to: dialled, name: formatNumber(dialled), number: dialled }];
+  return [...found, { key: dialled, to: dialled, name: formatNumber(dialled), number: dialled }];
 }

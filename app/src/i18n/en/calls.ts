@@ -4,7 +4,7 @@ export const calls = {
   views: { label: 'Call history', all: 'All', missed: 'Missed', voicemail: 'Voicemail', waiting: '{{count}} new' },
   empty: { all: 'No calls yet.', missed: 'No missed calls.', voicemail: 'No voicemail.' },
   emptyDetail: {
-    all: 'Search for a colleague, or dial a number.',
+    all: 'Search for a colleague or contact, or dial a number.',
     missed: 'Calls that you do not answer are listed here.',
     voicemail: 'Callers can leave a message when you do not answer.',
   },
@@ -21,7 +21,11 @@ export const calls = {
     live: 'In progress',
   },
   recorded: 'Recorded',
-  search: { field: 'Name or number', none: 'No colleague matches.', hint: 'Try another spelling, or a whole number.' },
+  search: {
+    field: 'Name or number',
+    none: 'No colleague or contact matches.',
+    hint: 'Try another spelling, or a whole number.',
+  },
   dialpad: {
     title: 'Dialpad',
     open: 'Dial',

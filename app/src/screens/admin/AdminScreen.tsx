@@ -9,7 +9,7 @@ import { WebPushSection } from '@/views/notifications/WebPushSection';
 
 /** The way to everything that an administrator runs. */
 export function AdminScreen(): ReactElement {
-  const { t } = useTranslation(['admin', 'shell', 'signIn', 'staff']);
+  const { t } = useTranslation(['admin', 'contacts', 'shell', 'signIn', 'staff']);
   return (
     <AdminPage title={t('shell:titles.Admin')}>
       <FormScroll>
@@ -21,6 +21,7 @@ export function AdminScreen(): ReactElement {
 
         <Section title={t('sections.organisation')}>
           <OrganisationLinks />
+          <AdminLink to="SpamList" icon="warning-outline" detail={t('contacts:spam.summary')} />
         </Section>
 
         <WebPushSection />

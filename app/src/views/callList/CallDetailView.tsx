@@ -19,6 +19,8 @@ import { makeStyles } from '@/theme';
 import { outcomeOf } from '@/utils/callOutcome';
 import { formatDuration } from '@/utils/duration';
 import { fullTime } from '@/utils/listTime';
+import { MarkSpamRow } from '../contacts/MarkSpamRow';
+import { SaveContactButton } from '../contacts/SaveContactButton';
 import { VoicemailCard } from './VoicemailCard';
 
 interface CallDetailViewProps {
@@ -55,6 +57,7 @@ export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
           onPress={() => placeCall(to, title)}
         />
       )}
+      <SaveContactButton remote={record} />
       <VoicemailCard record={record} />
       {recordings.map((recording, index) => (
         <SoundCard
@@ -81,6 +84,7 @@ export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
         {simulated && (
           <SettingRow icon="flask-outline" label={t('liveCall:simulated')} detail={t('detail.simulated')} />
         )}
+        <MarkSpamRow remote={record} />
       </View>
     </FormScroll>
   );

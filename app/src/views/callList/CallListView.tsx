@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { SearchField } from '@/components/common/SearchField';
 import { UnderlinedTabs } from '@/components/common/UnderlinedTabs';
 import { useCallCounts } from '@/hooks/callList/useCallCounts';
@@ -48,7 +49,10 @@ export function CallListView({ selectedId }: CallListViewProps): ReactElement {
       <TabTitleBar
         title={t('shell:titles.Calls')}
         actions={
-          <Button compact variant="inverse" icon="keypad" label={t('dialpad.open')} onPress={() => goTo('Dialpad')} />
+          <>
+            <IconButton icon="people-outline" label={t('shell:titles.Contacts')} onPress={() => goTo('Contacts')} />
+            <Button compact variant="inverse" icon="keypad" label={t('dialpad.open')} onPress={() => goTo('Dialpad')} />
+          </>
         }
       />
       <View style={styles.search}>

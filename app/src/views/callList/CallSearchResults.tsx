@@ -17,7 +17,6 @@ export function CallSearchResults({ query }: CallSearchResultsProps): ReactEleme
   return (
     <SideList
       data={useCallTargets(query)}
-      keyExtractor={({ to }) => to}
       renderItem={({ item }) => (
         <CallTargetRow
           target={item}

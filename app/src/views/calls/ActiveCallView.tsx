@@ -18,6 +18,7 @@ import { useOffline } from '@/hooks/session/useOffline';
 import { minimiseCall, type OwnCall } from '@/stores/callStore';
 import type { CallEngine } from '@/sync/calls/callEngine';
 import { makeStyles } from '@/theme';
+import { SaveContactButton } from '../contacts/SaveContactButton';
 import { CallControls } from './CallControls';
 import { CallFacts } from './CallFacts';
 import { CallStatus } from './CallStatus';
@@ -71,6 +72,7 @@ export function ActiveCallView({ call, engine }: ActiveCallViewProps): ReactElem
         {actions.tones ? <CallTag icon="keypad-outline" text={t('pressed', { tones: actions.tones })} /> : null}
       </PartyHeading>
       <Notice kind="error" message={failure ?? warning} />
+      {!panel && record && <SaveContactButton variant="link" remote={record} onLeave={() => minimiseCall(true)} />}
       {!panel && record && call.seated && <CallFacts record={record} />}
       {!panel && (
         <CallControls

@@ -17,7 +17,7 @@ interface PartyPickerProps {
 
 const shownTargets = 30;
 
-/** Finds a colleague, or takes a number, to transfer a call to or to add to it. */
+/** Finds a colleague or a contact, or takes a number, to transfer a call to or to add to it. */
 export function PartyPicker({ how, record: { participants }, onPick }: PartyPickerProps): ReactElement {
   const { t } = useTranslation('liveCall');
   const styles = useStyles();
@@ -35,7 +35,7 @@ export function PartyPicker({ how, record: { participants }, onPick }: PartyPick
       <View style={styles.rows}>
         {found.slice(0, shownTargets).map((target) => (
           <CallTargetRow
-            key={target.to}
+            key={target.key}
             target={target}
             action={t(`pick.${how}`, { name: target.name })}
             onPress={() => onPick(target.to)}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Header } from '@/components/common/Header';
 import { useGoBack } from '@/hooks/shell/useGoBack';
 import { OfflineBar } from '@/views/shell/OfflineBar';
@@ -6,6 +6,7 @@ import { OfflineBar } from '@/views/shell/OfflineBar';
 interface ScreenTopProps {
   title: string;
   subtitle?: string;
+  actions?: ReactNode;
 }
 
 /** The header of a screen that opens from a tab's list. */

@@ -1,0 +1,79 @@
+import type { Contact } from '@bpc/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { notifyFailure } from '@/api/describeFailure';
+import { Avatar } from '@/components/common/Avatar';
+import { FormScroll } from '@/components/common/FormScroll';
+import { SettingRow } from '@/components/common/SettingRow';
+import { Text } from '@/components/common/Text';
+import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
+import { useDeleteContact } from '@/hooks/contacts/useDeleteContact';
+import { useNumberText } from '@/hooks/contacts/useNumberText';
+import { makeStyles } from '@/theme';
+
+interface ContactViewProps {
+  contact: Contact;
+}
+
+const open = (url: string): void => void Linking.openURL(url).catch(notifyFailure);
+
+/** All that is known of a contact. One tap on a number calls it. */
+export function ContactView({ contact }: ContactViewProps): ReactElement {
+  const { t } = useTranslation('contacts', { keyPrefix: 'contact' });
+  const styles = useStyles();
+  const placeCall = usePlaceCall();
+  const numberText = useNumberText();
+  const deleteContact = useDeleteContact(contact);
+  const { name, title, company, email, url, numbers, sourceName } = contact;
+  const about = [title, company !== name && company].filter(Boolean).join(' · ');
+  return (
+    <FormScroll>
+      <View style={styles.who}>
+        <Avatar size="xl" name={name} />
+        <Text selectable centered role="heading" aria-level={2} variant="heading" style={styles.words}>
+          {name}
+        </Text>
+        {about ? (
+          <Text selectable centered tone="secondary" style={styles.words}>
+            {about}
+          </Text>
+        ) : null}
+      </View>
+      <View>
+        {numbers.length === 0 && <SettingRow icon="call-outline" label={t('noNumbers')} />}
+        {numbers.map((entry) => (
+          <SettingRow
+            key={numberText(entry)}
+            icon="call-outline"
+            aria-label={t('call', { name, number: numberText(entry) })}
+            label={numberText(entry)}
+            detail={entry.label ?? t('phone')}
+            onPress={() => placeCall(entry.number, name)}
+          />
+        ))}
+        {email && (
+          <SettingRow
+            icon="mail-outline"
+            label={email}
+            detail={t('email')}
+            onPress={() => open(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
+          />
+        )}
+        {url && <SettingRow role="link" icon="open-outline" label={t('openInCrm')} onPress={() => open(url)} />}
+      </View>
+      {sourceName ? (
+        <Text centered variant="small" tone="secondary">
+          {t('keptIn', { source: sourceName })}
+        </Text>
+      ) : (
+        <SettingRow danger icon="trash-outline" label={t('delete')} onPress={deleteContact} />
+      )}
+    </FormScroll>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  who: { alignItems: 'center', gap: space.xs },
+  words: { alignSelf: 'stretch' },
+}));
