@@ -74,6 +74,8 @@ export interface ServerEvents {
   'presence:elsewhere': { active: boolean };
   /** Someone has read a message of mine in this conversation. */
   'seen:changed': { conversationId: string };
+  /** Linked customers, my sharing choices and caller cards are worth fetching again. */
+  'customers:changed': null;
   'call:incoming': CallRecord;
   /** Any other news of a record of mine, live or past. */
   'call:state': CallRecord;

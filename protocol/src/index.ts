@@ -14,6 +14,7 @@ export * from './contacts/importing';
 export * from './contacts/models';
 export * from './contacts/routes';
 export * from './accounts/staff';
+export * from './customers/models';
 export * from './errors';
 export * from './events';
 export * from './fields';

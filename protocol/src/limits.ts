@@ -20,6 +20,7 @@ export const limits = {
   /** Counting stops here, so that a long absence costs no more than a short one. */
   unreadCount: 100,
   emojiPerMessage: 50,
+  customersPerRoom: 20,
   pinsPerConversation: 100,
   /** UTF-16 units. A longer draft stays on its device. */
   draftLength: 20_000,

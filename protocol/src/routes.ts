@@ -10,6 +10,7 @@ import { contactFileRoutes } from './contacts/importing';
 import { contactRoutes } from './contacts/routes';
 import { staffRoutes } from './accounts/staff';
 import { integrationRoutes } from './integrations/routes';
+import { customerRoutes } from './customers/routes';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
 import { conversationRoutes } from './messaging/conversationRoutes';
 import { messageRoutes } from './messaging/messageRoutes';
@@ -35,6 +36,7 @@ export const routes = {
   ...pushRoutes,
   ...personalRoutes,
   ...presenceRoutes,
+  ...customerRoutes,
   ...callRoutes,
   ...contactRoutes,
   ...contactFileRoutes,

@@ -3,6 +3,7 @@ import { type Calls, createCalls, serveCalls } from './features/calls';
 import { SimulatedCarrier } from './features/carrier';
 import { type Contacts, createContacts, serveContactFiles, serveContacts } from './features/contacts';
 import { createIntegrations, type Integrations, serveIntegrations } from './features/integrations';
+import { createCustomers, type Customers, serveCustomers } from './features/customers';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
 import { createNotifications, type Notifications, serveNotifications } from './features/notifications';
 import { createPersonal, type Personal, servePersonal } from './features/personal';
@@ -23,6 +24,7 @@ export interface Features {
   integrations: Integrations;
   carrier: SimulatedCarrier;
   calls: Calls;
+  customers: Customers;
   search: Search;
   notifications: Notifications;
 }
@@ -42,6 +44,7 @@ export function createFeatures(platform: Platform): Features {
   return {
     ...core,
     integrations,
+    customers: createCustomers(platform, core),
     search: new Search(platform, accounts, messaging),
     notifications: createNotifications(platform, core),
   };
@@ -56,6 +59,7 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveContactFiles(features.contacts, platform, api);
   serveCalls(features.calls, api, sockets);
   serveIntegrations(features.integrations, api);
+  serveCustomers(features.customers, api);
   serveSearch(features.search, api);
   serveNotifications(features.notifications, api);
 }

@@ -37,6 +37,8 @@ export const callRecordSchema = remoteSchema.extend({
   userId: idField,
   direction: z.enum(['inbound', 'outbound']),
   label: callerLabelSchema,
+  /** The contact that I chose from several with this number, whose name the call goes by. */
+  contactId: idField.optional(),
   /** The business number that was called, or that the call shows. */
   localNumber: z.string().nullable(),
   /** The colleague through whom the call reached me. */

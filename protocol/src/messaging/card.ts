@@ -7,6 +7,7 @@ const callCardSchema = z.object({
   name: z.string(),
   company: z.string().nullable(),
   number: z.string(),
+  shownNumber: z.string(),
   at: timestampField,
   simulated: z.boolean(),
   /** Null for a missed call. */

@@ -8,7 +8,18 @@ import { bodyLength } from './markup';
 
 /** What a system line reports. The app words it; the message's sender is who did it. */
 export const systemEventSchema = z.object({
-  type: z.enum(['joined', 'added', 'left', 'removed', 'renamed', 'archived', 'unarchived', 'owner_changed']),
+  type: z.enum([
+    'joined',
+    'added',
+    'left',
+    'removed',
+    'renamed',
+    'archived',
+    'unarchived',
+    'owner_changed',
+    'customer_linked',
+    'customer_unlinked',
+  ]),
   userIds: z.array(idField).optional(),
   name: z.string().optional(),
 });

@@ -45,12 +45,15 @@ export async function createWorld(server: TestServer) {
   });
   const spam = await owner.call(routes.addSpam, { body: { number: '+12025550188', note: unique('Note') } });
 
+  const customerLink = await owner.call(routes.linkCustomer, { params: room, body: { contactId: contact.id } });
+
   const placed = await owner.call(routes.placeCall, { body: { to: member.id } });
   await member.call(routes.acceptCall, { params: placed });
   const call = await owner.call(routes.getCall, { params: placed });
 
   const roomSecrets = [
     call.id,
+    customerLink.id,
     file.id,
     file.fileName,
     contents,
@@ -85,6 +88,7 @@ export async function createWorld(server: TestServer) {
     file,
     call,
     contact,
+    customerLink,
     spam,
     strangers,
   };

@@ -42,6 +42,8 @@ export const chat = {
     renamed: '{{actor}} renamed the room to “{{name}}”',
     archived: '{{actor}} archived the room',
     unarchived: '{{actor}} reopened the room',
+    customer_linked: '{{actor}} linked the room to {{name}}',
+    customer_unlinked: '{{actor}} unlinked {{name}} from the room',
     owner_changed: 'The room is now owned by {{people}}',
   },
   message: {

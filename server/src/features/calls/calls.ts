@@ -1,3 +1,4 @@
+import type { CallRecord } from '@bpc/protocol';
 import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
 import type { Carrier } from '../carrier';
@@ -25,6 +26,8 @@ export interface Calls {
   recording: CallRecording;
   voicemails: Voicemails;
   history: History;
+  /** Has a person's own record of a call go by a contact's name. */
+  nameAfter(userId: string, recordId: string, contactId: string | null): Promise<CallRecord>;
 }
 
 interface Needs {
@@ -61,5 +64,7 @@ export function createCalls(platform: Platform, features: Needs): Calls {
     recording: new CallRecording(platform, recordings, switchboard),
     voicemails: new Voicemails(platform, features, switchboard, records),
     history: new History(platform, records),
+    nameAfter: (userId, recordId, contactId) =>
+      switchboard.edit(userId, recordId, (_, leg) => void Object.assign(leg, { contactId })),
   };
 }

@@ -1,9 +1,10 @@
 import { type CallQuery, type CallRecord, type CallSummary, limits, type List } from '@bpc/protocol';
+import type { Handle } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
 import { notFound } from '../../platform/refusals';
 import type { Records } from './records';
-import { findLeg, liveLegs, markSeen, ownersOfLegs, pageOfLegs } from './store';
+import { findLeg, lastLegWith, liveLegs, markSeen, ownersOfLegs, pageOfLegs } from './store';
 
 const unseen = { seen: 0 } as const;
 const unheard = { voicemail: 'new' } as const;
@@ -27,11 +28,24 @@ export class History {
 
   get(userId: string, recordId: string): Promise<CallRecord> {
     return this.platform.database.snapshot(async (db) => {
-      const leg = await findLeg(db, { userId, recordId });
-      const [record] = await this.records.load(db, leg ? [leg] : []);
+      const record = await this.find(db, userId, recordId);
       if (!record) throw notFound('call');
       return record;
     });
+  }
+
+  async find(db: Handle, userId: string, recordId: string): Promise<CallRecord | undefined> {
+    const leg = await findLeg(db, { userId, recordId });
+    return (await this.records.load(db, leg ? [leg] : []))[0];
+  }
+
+  /** The same person's last call with any of these numbers, before this one. */
+  lastBefore(
+    db: Handle,
+    { userId, position }: CallRecord,
+    numbers: string[],
+  ): Promise<Pick<CallRecord, 'direction' | 'state' | 'startedAt'> | undefined> {
+    return lastLegWith(db, userId, numbers, position);
   }
 
   summary(userId: string): Promise<CallSummary> {

@@ -63,6 +63,9 @@ export class Records {
       parts[0].call.orgId,
       parts.flatMap(({ call, leg }) => [leg, ...othersOf(call, leg).map(asRemote)]),
     );
+    const chosenIds = parts.flatMap(({ leg }) => leg.contactId ?? []);
+    const chosen =
+      chosenIds.length > 0 ? await this.features.contacts.directory.find(db, parts[0].call.orgId, chosenIds) : [];
     const made = await findRecordings(
       db,
       'legId',
@@ -75,7 +78,12 @@ export class Records {
 
     return parts.map(({ call, leg }) => {
       const { recordId: id, userId, direction, localNumber, state, reason, startedAt, answeredAt, endedAt } = leg;
-      const remote = named(leg);
+      const contact = chosen.find(({ id }) => id === leg.contactId);
+      const asChosen = (party: CallRemote): CallRemote =>
+        contact && party.remoteNumber === leg.remoteNumber
+          ? { ...party, caller: { ...party.caller, name: contact.name } }
+          : party;
+      const remote = asChosen(named(leg));
       const voicemail = leg.voicemail !== 'leaving' && recordings.get(leg.voicemailId ?? '');
       const talkedMs = Date.parse(endedAt ?? timestamp(this.platform.clock)) - Date.parse(answeredAt ?? '');
       return {
@@ -83,6 +91,7 @@ export class Records {
         rev: call.rev,
         position: leg.id,
         label: remote.caller.label,
+        contactId: contact?.id,
         via: leg.via && leg.viaUserId ? { how: leg.via, userId: leg.viaUserId } : null,
         simulated: call.simulated === 1,
         durationSec: answeredAt ? Math.max(0, Math.ceil(talkedMs / second)) : 0,
@@ -92,7 +101,7 @@ export class Records {
           userId,
           linksOf(call, leg).map(({ peer: _, ...link }) => link),
         ),
-        participants: othersOf(call, leg).map((other) => ({ ...named(asRemote(other)), state: other.state })),
+        participants: othersOf(call, leg).map((other) => ({ ...asChosen(named(asRemote(other))), state: other.state })),
         moving: leg.moveUntil !== null,
         recordedBy: (isLiveCall(leg) && call.legs.find((other) => other.id === call.recordingLegId)?.userId) || null,
         recordings: made.flatMap(({ recordingId, legId }) => (legId === leg.id && recordings.get(recordingId)) || []),

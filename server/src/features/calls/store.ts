@@ -112,6 +112,18 @@ export async function ownersOfLegs(db: Handle, userIds: string[], match: Partial
   return (await legs.execute()).flatMap(({ userId }) => userId ?? []);
 }
 
+export function lastLegWith(db: Handle, userId: string, numbers: string[], before: string): Promise<Leg | undefined> {
+  return db.sql
+    .selectFrom('callLegs')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where(among(db, 'remoteNumber', numbers))
+    .where('id', '<', before)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
 export async function markSeen({ sql }: Handle, userId: string, upTo: string): Promise<void> {
   const unseen = sql.updateTable('callLegs').where('userId', '=', userId).where('seen', '=', 0);
   await unseen.where('id', '<=', upTo).set({ seen: 1 }).execute();

@@ -26,6 +26,8 @@ export interface Leg {
   remoteKind: PartyKind;
   remoteNumber: string | null;
   remoteUserId: string | null;
+  /** The contact that its person chose from several with the number. */
+  contactId?: string | null;
   localNumber: string | null;
   via: NonNullable<CallRecord['via']>['how'] | null;
   viaUserId: string | null;

@@ -1,14 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { limits, type NewRoom, Refusal, type RoomChanges } from '@bpc/protocol';
+import {
+  type ConversationInfo,
+  limits,
+  type NewRoom,
+  Refusal,
+  type RoomChanges,
+  type SystemEvent,
+} from '@bpc/protocol';
 import { v5 as nameBasedUuid } from 'uuid';
 import type { Caller } from '../../../platform/caller';
+import type { Transaction } from '../../../platform/database/database';
 import { flag } from '../../../platform/database/schema';
 import type { Accounts } from '../../accounts';
 import { membersAmong, requireOwner, requireUnarchived } from '../access';
 import type { Ledgers } from '../ledger';
 import type { ConversationRow } from '../tables';
 import type { Members } from './members';
-import { insertConversation } from './store';
+import { insertConversation, toInfo } from './store';
 
 const blank = {
   directKey: null,
@@ -67,6 +75,21 @@ export class Rooms {
       throw new Refusal('limit_reached', `A direct chat holds at most ${limits.directMembers} people. Create a room.`);
     }
     return this.create(caller, userIds, { id: randomUUID(), kind: 'direct', directKey: userIds.join() });
+  }
+
+  /**
+   * Runs another feature's work for a member, under the conversation's lock, so that they cannot leave halfway.
+   * `tell` adds a system line. Work that does so must post nothing else.
+   */
+  holding<Result>(
+    userId: string,
+    id: string,
+    work: (tx: Transaction, room: ConversationInfo, tell: (event: SystemEvent) => void) => Promise<Result>,
+  ): Promise<Result> {
+    return this.ledgers.write(async (ledger) => {
+      const room = await ledger.lockAsMember(id, userId);
+      return work(ledger.tx, toInfo(room), (event) => ledger.note(room, userId, event));
+    });
   }
 
   update(caller: Caller, id: string, changes: RoomChanges): Promise<void> {

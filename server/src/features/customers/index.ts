@@ -1,0 +1,2 @@
+export { createCustomers, type Customers } from './customers';
+export { serveCustomers } from './routes';
