@@ -35,6 +35,7 @@ export default defineConfig({
       project('cluster', 'e2e/cluster/**/*.test.ts', onPostgres),
       project('app', 'app/src/**/*.test.ts'),
       project('media', 'e2e/media/**/*.test.ts', withServer),
+      project('carddav', 'e2e/carddav/**/*.test.ts', withServer),
       project('sync', 'e2e/sync/**/*.test.ts', withServer),
     ],
   },

@@ -37,7 +37,7 @@ export function createFeatures(platform: Platform): Features {
   const presence = createPresence(platform, accounts, messaging);
   const recordings = new Recordings(platform, messaging);
   const contacts = createContacts(platform, accounts);
-  const integrations = createIntegrations(platform, accounts);
+  const integrations = createIntegrations(platform, accounts, contacts);
   const carrier = new SimulatedCarrier(platform);
   const calls = createCalls(platform, { accounts, presence, contacts, carrier, recordings });
   const core = { accounts, messaging, personal, presence, recordings, contacts, carrier, calls };

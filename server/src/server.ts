@@ -67,6 +67,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
       stopWatching();
       await sockets.drain();
       askToReconnect(io);
+      features.integrations.connectors.stop();
       await fastify.close();
       io.engine.close();
       await Promise.all([platform.jobs.stop(), stopHousekeeping(), features.recordings.close()]);

@@ -30,6 +30,8 @@ export type AccountParams = {
   Security: undefined;
   Devices: undefined;
   Integrations: undefined;
+  ConnectCrm: { provider: string; integrationId?: string };
+  Crm: { integrationId: string };
   Notifications: undefined;
   Users: undefined;
   InvitePeople: undefined;
@@ -93,6 +95,8 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Security: 'Account',
   Devices: 'Account',
   Integrations: 'Account',
+  ConnectCrm: 'Account',
+  Crm: 'Account',
   Notifications: 'Account',
   Users: 'Account',
   InvitePeople: 'Account',

@@ -20,6 +20,8 @@ const UsersScreen = onDemand('UsersScreen');
 const ProfileScreen = onDemand('ProfileScreen');
 const SecurityScreen = onDemand('SecurityScreen');
 const DevicesScreen = onDemand('DevicesScreen');
+const ConnectCrmScreen = onDemand('ConnectCrmScreen');
+const CrmScreen = onDemand('CrmScreen');
 const IntegrationsScreen = onDemand('IntegrationsScreen');
 const SignInSettingsScreen = onDemand('SignInSettingsScreen');
 const SettingsScreen = onDemand('SettingsScreen');
@@ -32,6 +34,8 @@ export function AccountStack(): ReactElement {
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="ConnectCrm" component={ConnectCrmScreen} />
+      <Stack.Screen name="Crm" component={CrmScreen} />
       <Stack.Screen name="Integrations" component={IntegrationsScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="ImportPeople" component={ImportPeopleScreen} />

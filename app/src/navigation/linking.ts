@@ -53,6 +53,8 @@ const config: LinkingOptions<RootParams>['config'] = {
             Security: 'settings/security',
             Devices: 'settings/devices',
             Integrations: 'settings/integrations',
+            ConnectCrm: 'settings/integrations/connect/:provider',
+            Crm: 'settings/integrations/crm/:integrationId',
             Notifications: 'settings/notifications',
             Users: 'admin/users',
             InvitePeople: 'admin/users/invite',

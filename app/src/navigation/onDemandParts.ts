@@ -29,6 +29,8 @@ export { NewConversationScreen } from '@/screens/conversations/NewConversationSc
 export { NewRoomScreen } from '@/screens/conversations/NewRoomScreen';
 export { RoomSettingsScreen } from '@/screens/conversations/RoomSettingsScreen';
 export { FilesScreen } from '@/screens/files/FilesScreen';
+export { ConnectCrmScreen } from '@/screens/integrations/ConnectCrmScreen';
+export { CrmScreen } from '@/screens/integrations/CrmScreen';
 export { IntegrationsScreen } from '@/screens/integrations/IntegrationsScreen';
 export { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 export { ScheduledScreen } from '@/screens/scheduled/ScheduledScreen';

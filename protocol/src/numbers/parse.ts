@@ -60,6 +60,11 @@ export function parseSender(given: string, country?: string): Party {
   return parseParty(text, country) ?? { kind: 'name', number: [...text].slice(0, limits.nameLength).join('') };
 }
 
+/** A full number without its country code, or the 0 that some countries dial first. */
+export function nationalDigits(number: string): string {
+  return parsePhoneNumberFromString(number)?.nationalNumber ?? number;
+}
+
 /** A full number, spaced for reading. Anything else is returned as it is. */
 export function formatNumber(number: string): string {
   return parsePhoneNumberFromString(number, { extract: false })?.formatInternational() ?? number;

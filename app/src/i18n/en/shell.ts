@@ -37,6 +37,8 @@ export const shell = {
     Admin: 'Admin',
     SignInSettings: 'Sign-in',
     AdminPlan: 'Plan and country',
+    ConnectCrm: 'Connect a CRM',
+    Crm: 'CRM',
     Integrations: 'Integrations',
     AllowList: 'Allowed integrations',
     AuditLog: 'Audit log',

@@ -1,5 +1,6 @@
 import type { Integration, Provider } from '@bpc/protocol';
 import type { ComponentType } from 'react';
+import { CrmRows } from './CrmRows';
 
 export interface ProviderRowProps {
   provider: Provider;
@@ -8,4 +9,8 @@ export interface ProviderRowProps {
 }
 
 /** What draws each provider's rows on the Integrations screen, where the plan and the allow-list permit it. */
-export const providerRows: Partial<Record<Provider, ComponentType<ProviderRowProps>>> = {};
+export const providerRows: Partial<Record<Provider, ComponentType<ProviderRowProps>>> = {
+  carddav: CrmRows,
+  espocrm: CrmRows,
+  http: CrmRows,
+};

@@ -97,15 +97,8 @@ export class Directory {
     return this.remove(tx, orgId, ids);
   }
 
-  /** Removes a source's records, except those with these external ids. */
-  async removeMissing(tx: Transaction, orgId: string, sourceId: string, kept: Iterable<string>): Promise<number> {
-    await lockSource(tx, orgId, sourceId);
-    const keep = new Set<string | null>(kept);
-    const ids = (await keysOfSource(tx, orgId, sourceId)).flatMap((row) => (keep.has(row.externalId) ? [] : row.id));
-    return this.remove(tx, orgId, ids);
-  }
-
-  removeSource(tx: Transaction, orgId: string, sourceId: string): Promise<number> {
-    return this.removeMissing(tx, orgId, sourceId, []);
+  /** A page of the ids that a source's records have there, in order. */
+  async externalIds(db: Handle, orgId: string, sourceId: string, after: string, limit: number): Promise<string[]> {
+    return (await keysOfSource(db, orgId, sourceId, after, limit)).flatMap(({ externalId }) => externalId ?? []);
   }
 }

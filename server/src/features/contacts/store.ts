@@ -34,9 +34,11 @@ export function keysOfSource(
   { sql }: Handle,
   orgId: string,
   sourceId: string,
-): Promise<Pick<ContactRow, 'id' | 'externalId'>[]> {
-  const keys = sql.selectFrom('contacts').select(['id', 'externalId']);
-  return keys.where('orgId', '=', orgId).where('sourceId', '=', sourceId).execute();
+  after: string,
+  limit: number,
+): Promise<Pick<ContactRow, 'externalId'>[]> {
+  const keys = sql.selectFrom('contacts').select('externalId').where('externalId', '>', after);
+  return keys.where('orgId', '=', orgId).where('sourceId', '=', sourceId).orderBy('externalId').limit(limit).execute();
 }
 
 export const findByNumber = builtOnce((db, orgId: string, numbers: string[]) =>

@@ -15,6 +15,7 @@ import { createRecordingTables } from './0013-recordings';
 import { createCallTables } from './0014-calls';
 import { createContactTables } from './0015-contacts';
 import { createCustomerTables } from './0017-customers';
+import { createCrmTables } from './0016-crms';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -33,6 +34,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0014-calls': createCallTables,
   '0015-contacts': createContactTables,
   '0017-customers': createCustomerTables,
+  '0016-crms': createCrmTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {
