@@ -14,8 +14,8 @@ import { createResetTables } from './0012-resets';
 import { createRecordingTables } from './0013-recordings';
 import { createCallTables } from './0014-calls';
 import { createContactTables } from './0015-contacts';
-import { createCustomerTables } from './0017-customers';
 import { createCrmTables } from './0016-crms';
+import { createCustomerTables } from './0017-customers';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -33,8 +33,8 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0013-recordings': createRecordingTables,
   '0014-calls': createCallTables,
   '0015-contacts': createContactTables,
-  '0017-customers': createCustomerTables,
   '0016-crms': createCrmTables,
+  '0017-customers': createCustomerTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {
