@@ -11,6 +11,7 @@ import { common } from './en/common';
 import { composer } from './en/composer';
 import { contacts } from './en/contacts';
 import { conversations } from './en/conversations';
+import { customers } from './en/customers';
 import { files } from './en/files';
 import { inbox } from './en/inbox';
 import { integrations } from './en/integrations';
@@ -42,6 +43,7 @@ const en = {
   conversations,
   calls,
   chat,
+  customers,
   files,
   integrations,
   liveCall,

@@ -2,7 +2,8 @@ import type { CallRecord } from '@bpc/protocol';
 import { create } from 'zustand';
 
 /** What the rest of the app asks of the call engine, whose code may still be on its way. */
-export type CallRequest = { to: string; shownName?: string } | { acceptId: string };
+export type CallRequest =
+  { to: string; shownName?: string; onPlaced?: (callId: string) => void } | { acceptId: string };
 
 /** Why there is no microphone to be had. */
 export type MicrophoneProblem = 'denied' | 'insecure' | 'unavailable';

@@ -7,6 +7,7 @@ import { type KeyValueStore, scoped } from '@/utils/keyValueStore';
 import type { Tabs } from '@/utils/tabs';
 import { Alerts } from './alerts/alerts';
 import { Cache } from './cache';
+import { CallNotes } from './calls/callNotes';
 import { LiveCalls } from './calls/liveCalls';
 import { ConversationBook } from './conversations/conversationBook';
 import { ReadMarks } from './conversations/readMarks';
@@ -50,6 +51,7 @@ export class SyncEngine {
   readonly edits: UnsentRecords<MessageEditing>;
   readonly alerts: Alerts;
   readonly calls: LiveCalls;
+  readonly callNotes: CallNotes;
   /** True from connecting until what was missed meanwhile is in. */
   readonly catchingUp = createStore<boolean>(() => false);
   private epoch?: string;
@@ -73,6 +75,7 @@ export class SyncEngine {
     this.drafts = new Drafts(unsentWork('drafts'), api);
     this.edits = unsentWork('edits');
     this.calls = new LiveCalls(api, this.link, (work) => this.inBackground(work));
+    this.callNotes = new CallNotes(unsentWork('callNotes'), api);
     this.alerts = new Alerts(this, tabs);
     this.listen();
   }
@@ -88,6 +91,7 @@ export class SyncEngine {
       this.trays.records.open(),
       this.uploads.open(),
       this.edits.open(),
+      this.callNotes.records.open(),
     ]);
     this.trays.start();
     this.link.start();
@@ -103,6 +107,7 @@ export class SyncEngine {
     this.trays.records.close();
     this.uploads.close();
     this.edits.close();
+    this.callNotes.close();
     await this.cache.close();
   }
 
@@ -149,6 +154,7 @@ export class SyncEngine {
 
   private async catchUp(refreshList: () => Promise<unknown>): Promise<void> {
     this.outbox.wake();
+    void this.callNotes.flush();
     await Promise.all([refreshList(), this.readMarks.flush()]);
     await this.histories.follow(this.conversations.store.getState());
     this.link.provenHealthy();

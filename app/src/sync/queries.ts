@@ -8,6 +8,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { keyOf } from '@/api/queryKeys';
+import { followCustomers } from './customers';
 import type { SyncEngine } from './engine';
 import { followHeldMessages } from './heldMessages';
 import { followOrganisation } from './organisation';
@@ -57,6 +58,7 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   });
 
   followHeldMessages(client, engine);
+  followCustomers(client, engine);
   followOrganisation(client, link);
 
   const refetch = (queryKey?: QueryKey): void => void client.invalidateQueries({ queryKey });

@@ -8,13 +8,15 @@ import { Text } from '../common/Text';
 interface PartyHeadingProps {
   party: CallerTitle;
   userId?: string;
+  /** Their title and company, and where those come from. */
+  about?: { position?: string; source?: string };
   /** Leaves the picture out, to make room. */
   compact?: boolean;
   children?: ReactNode;
 }
 
 /** Who is at the other end: picture, name and number. */
-export function PartyHeading({ party, userId, compact, children }: PartyHeadingProps): ReactElement {
+export function PartyHeading({ party, userId, about, compact, children }: PartyHeadingProps): ReactElement {
   const styles = useStyles();
   const { title, detail, name, isSpam } = party;
   const icon = isSpam ? 'warning-outline' : name ? undefined : 'person-outline';
@@ -28,9 +30,10 @@ export function PartyHeading({ party, userId, compact, children }: PartyHeadingP
       <Text role="heading" variant={compact ? 'heading' : 'title'} centered numberOfLines={3}>
         {title}
       </Text>
+      {about?.position && !compact ? <Text centered>{about.position}</Text> : null}
       {detail ? (
         <Text variant="small" tone={isSpam ? 'danger' : 'secondary'} centered>
-          {detail}
+          {[detail, about?.source].filter(Boolean).join(' · ')}
         </Text>
       ) : null}
       {children}

@@ -1,6 +1,7 @@
 import { type Card, type Message, plainText } from '@bpc/protocol';
 import type { ComponentType, ReactElement } from 'react';
 import { useReferenceLabel } from '@/hooks/messaging/useReferenceLabel';
+import { CallCardView } from './CallCardView';
 import { CardFrame } from './CardFrame';
 
 interface MessageCardProps<Kind extends Card = Card> {
@@ -10,7 +11,7 @@ interface MessageCardProps<Kind extends Card = Card> {
 
 type Registry = { [Kind in Card as Kind['type']]?: ComponentType<MessageCardProps<Kind>> };
 
-const registry: Registry = {};
+const registry: Registry = { call_card: CallCardView };
 
 /** Draws a card with the component for its type. A type that has none shows as the message's text. */
 export function MessageCard({ card, message }: MessageCardProps): ReactElement {

@@ -3,5 +3,7 @@ import { useEngine } from './useWorkspace';
 
 /** How many messages and changes signing out would lose. */
 export function useUnsentCount(): number {
-  return useStore(useEngine().outbox.records.store, (entries) => entries.size);
+  const { outbox, callNotes } = useEngine();
+  const entries = useStore(outbox.records.store, ({ size }) => size);
+  return entries + useStore(callNotes.records.store, ({ size }) => size);
 }

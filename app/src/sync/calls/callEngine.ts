@@ -109,10 +109,12 @@ export class CallEngine {
     requestCall(undefined);
     if (this.seat) return;
     if ('acceptId' in request) return this.accept(request.acceptId);
-    const { to, shownName = to } = request;
-    void this.sit({ id: randomUUID, shownName }, ({ id, callId }) =>
-      this.api.call(routes.placeCall, { body: { to, id: callId, seat: id } }),
-    );
+    const { to, shownName = to, onPlaced } = request;
+    void this.sit({ id: randomUUID, shownName }, async ({ id, callId }) => {
+      const record = await this.api.call(routes.placeCall, { body: { to, id: callId, seat: id } });
+      onPlaced?.(record.id);
+      return record;
+    });
   }
 
   /** Shows the call at once. The microphone comes before the server, so that nobody is rung by a mute caller. */

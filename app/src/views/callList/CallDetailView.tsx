@@ -14,6 +14,7 @@ import { useCallBack } from '@/hooks/callList/useCallBack';
 import { useSoundActions } from '@/hooks/callList/useSoundActions';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
 import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
+import { useCallerCard } from '@/hooks/customers/useCallerCard';
 import { usePeople } from '@/hooks/session/usePeople';
 import { makeStyles } from '@/theme';
 import { outcomeOf } from '@/utils/callOutcome';
@@ -21,6 +22,9 @@ import { formatDuration } from '@/utils/duration';
 import { fullTime } from '@/utils/listTime';
 import { MarkSpamRow } from '../contacts/MarkSpamRow';
 import { SaveContactButton } from '../contacts/SaveContactButton';
+import { CallerCardView } from '../customers/CallerCardView';
+import { CallNoteView } from '../customers/CallNoteView';
+import { CallSharing } from '../customers/CallSharing';
 import { VoicemailCard } from './VoicemailCard';
 
 interface CallDetailViewProps {
@@ -33,6 +37,7 @@ export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
   const styles = useStyles();
   const placeCall = usePlaceCall();
   const { title, detail, name, isSpam } = useCallerTitle()(record);
+  const { position, source } = useCallerCard(record);
   const to = useCallBack(record);
   const { deleteRecording } = useSoundActions(record.id);
   const { direction, startedAt, answeredAt, durationSec, localNumber, via, simulated, recordings } = record;
@@ -44,9 +49,10 @@ export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
         <Text selectable centered role="heading" aria-level={2} variant="heading">
           {title}
         </Text>
+        {position ? <Text centered>{position}</Text> : null}
         {detail ? (
           <Text selectable centered tone={isSpam ? 'danger' : 'secondary'}>
-            {detail}
+            {[detail, source].filter(Boolean).join(' · ')}
           </Text>
         ) : null}
       </View>
@@ -68,6 +74,8 @@ export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
           onDelete={() => deleteRecording(recording.id)}
         />
       ))}
+      <CallerCardView record={record} />
+      <CallNoteView record={record} />
       <View>
         <SettingRow
           leading={<DirectionIcon record={record} size="md" />}
@@ -85,6 +93,7 @@ export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
           <SettingRow icon="flask-outline" label={t('liveCall:simulated')} detail={t('detail.simulated')} />
         )}
         <MarkSpamRow remote={record} />
+        <CallSharing record={record} />
       </View>
     </FormScroll>
   );

@@ -14,11 +14,14 @@ import { useAttempt } from '@/hooks/calls/useAttempt';
 import { type Joining, useCallActions } from '@/hooks/calls/useCallActions';
 import { useOtherParty } from '@/hooks/calls/useOtherParty';
 import { usePersonName } from '@/hooks/chat/usePersonName';
+import { useCallerCard } from '@/hooks/customers/useCallerCard';
 import { useOffline } from '@/hooks/session/useOffline';
 import { minimiseCall, type OwnCall } from '@/stores/callStore';
 import type { CallEngine } from '@/sync/calls/callEngine';
 import { makeStyles } from '@/theme';
 import { SaveContactButton } from '../contacts/SaveContactButton';
+import { CallerCardView } from '../customers/CallerCardView';
+import { CallNoteView } from '../customers/CallNoteView';
 import { CallControls } from './CallControls';
 import { CallFacts } from './CallFacts';
 import { CallStatus } from './CallStatus';
@@ -40,6 +43,8 @@ export function ActiveCallView({ call, engine }: ActiveCallViewProps): ReactElem
   const nameOf = usePersonName();
   const offline = useOffline();
   const { record } = call;
+  // After a transfer, the card's caller may no longer be the one on the line.
+  const about = useCallerCard(party.name === record?.caller.name ? record : undefined);
   const warning = call.sound === 'stalled' ? t('stalled') : offline ? t('offline') : undefined;
   const bringIn = async (how: Joining, to: string): Promise<void> => {
     if (await attempt(actions.bringIn(how, to))) setPanel(undefined);
@@ -64,7 +69,7 @@ export function ActiveCallView({ call, engine }: ActiveCallViewProps): ReactElem
   );
   return (
     <CallStage top={top} foot={foot}>
-      <PartyHeading party={party} userId={party.userId} compact={panel !== undefined}>
+      <PartyHeading party={party} about={about} userId={party.userId} compact={panel !== undefined}>
         <CallStatus call={call} tone="secondary" />
         {record?.recordedBy && (
           <CallTag icon="radio-button-on" tone="danger" text={t('recordingBy', { name: nameOf(record.recordedBy) })} />
@@ -83,6 +88,8 @@ export function ActiveCallView({ call, engine }: ActiveCallViewProps): ReactElem
           onOpen={setPanel}
         />
       )}
+      {!panel && record && <CallNoteView record={record} />}
+      {!panel && record && <CallerCardView record={record} />}
       {panel === 'keypad' && (
         <View style={styles.low}>
           <Keypad onKey={(key) => void attempt(actions.pressKey(key))} />

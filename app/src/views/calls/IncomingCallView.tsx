@@ -10,8 +10,10 @@ import { RoundControl } from '@/components/calls/RoundControl';
 import { Notice } from '@/components/common/Notice';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
 import { usePersonName } from '@/hooks/chat/usePersonName';
+import { useCallerCard } from '@/hooks/customers/useCallerCard';
 import { useOffline } from '@/hooks/session/useOffline';
 import type { CallEngine } from '@/sync/calls/callEngine';
+import { CallerCardView } from '../customers/CallerCardView';
 
 interface IncomingCallViewProps {
   record: CallRecord;
@@ -24,6 +26,7 @@ interface IncomingCallViewProps {
 export function IncomingCallView({ record, engine, isBusy }: IncomingCallViewProps): ReactElement {
   const { t } = useTranslation('liveCall');
   const party = useCallerTitle()(record);
+  const about = useCallerCard(record);
   const nameOf = usePersonName();
   const offline = useOffline();
   const { id, moving, via, localNumber, remoteUserId } = record;
@@ -49,13 +52,14 @@ export function IncomingCallView({ record, engine, isBusy }: IncomingCallViewPro
   );
   return (
     <CallStage top={<CallTag icon="briefcase-outline" text={moving ? t('incoming.moveTitle') : line} />} foot={foot}>
-      <PartyHeading party={party} userId={remoteUserId ?? undefined}>
+      <PartyHeading party={party} about={about} userId={remoteUserId ?? undefined}>
         {via && !moving && (
           <CallTag icon="arrow-redo-outline" text={t(`incoming.${via.how}`, { name: nameOf(via.userId) })} />
         )}
         {record.recordedBy && <CallTag icon="radio-button-on" text={t('recording')} tone="danger" />}
         {record.simulated && <CallTag icon="flask-outline" text={t('simulated')} tone="accent" />}
       </PartyHeading>
+      <CallerCardView ringing record={record} />
       <Notice kind="error" message={offline ? t('noConnection') : undefined} />
     </CallStage>
   );

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { useCanCall } from '@/hooks/calls/useCanCall';
+import { useRoomCustomers } from '@/hooks/customers/useRoomCustomers';
 import { useChatPartner } from '@/hooks/messaging/useChatPartner';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
 import { useMemberCount } from '@/hooks/messaging/useMemberCount';
@@ -16,6 +17,7 @@ import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { usePageTitle } from '@/hooks/shell/usePageTitle';
 import { showProfile } from '@/stores/profileStore';
+import { CustomerCallButton } from '../customers/CustomerCallButton';
 import { PinnedMessages } from './PinnedMessages';
 
 interface ConversationHeaderProps {
@@ -37,10 +39,12 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
   const personId = useChatPartner(conversation);
   const presence = usePresenceLine(personId);
   const canCall = useCanCall(personId);
+  const customers = useRoomCustomers(conversation).data?.items ?? [];
   const pins =
     pinnedCount > 0 ? { label: t('pins.open', { count: pinnedCount }), onPress: () => setPinsOpen(true) } : undefined;
   const facts = [
     archived && t('archived'),
+    customers.map(({ name }) => name).join(', '),
     t('members', { count: memberCount }),
     pins && t('pins.count', { count: pinnedCount }),
   ];
@@ -60,6 +64,7 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
         actions={
           <>
             {personId && canCall ? <CallButton to={personId} name={title} /> : null}
+            <CustomerCallButton customers={customers} />
             {personId && pins ? <IconButton icon="pin-outline" {...pins} /> : null}
             <IconButton icon="search-outline" label={t('search:inConversation')} onPress={() => startSearch(id)} />
             <IconButton

@@ -7,6 +7,7 @@ import { AboveKeyboard } from '@/device/keyboard';
 import type { Target } from '@/hooks/chat/useMessageLink';
 import { makeStyles } from '@/theme';
 import { ComposerDock } from '../composer/ComposerDock';
+import { SharingOffer } from '../customers/SharingOffer';
 import { OfflineBar } from '../shell/OfflineBar';
 import { UnreadReplies } from '../threads/UnreadReplies';
 import { ConversationHeader } from './ConversationHeader';
@@ -36,6 +37,7 @@ export function ConversationView(props: ConversationViewProps): ReactElement {
     <AboveKeyboard style={styles.pane}>
       <ConversationHeader conversation={conversation} onBack={onBack} />
       {!covered && <OfflineBar besideList />}
+      <SharingOffer room={conversation} />
       <UnreadReplies conversation={conversation} openThreadId={openThreadId} />
       {waiting ? (
         <LoadingState />

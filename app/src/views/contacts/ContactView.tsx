@@ -11,6 +11,7 @@ import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
 import { useDeleteContact } from '@/hooks/contacts/useDeleteContact';
 import { useNumberText } from '@/hooks/contacts/useNumberText';
 import { makeStyles } from '@/theme';
+import { ContactRooms } from '../customers/ContactRooms';
 
 interface ContactViewProps {
   contact: Contact;
@@ -62,6 +63,7 @@ export function ContactView({ contact }: ContactViewProps): ReactElement {
         )}
         {url && <SettingRow role="link" icon="open-outline" label={t('openInCrm')} onPress={() => open(url)} />}
       </View>
+      <ContactRooms contact={contact} />
       {sourceName ? (
         <Text centered variant="small" tone="secondary">
           {t('keptIn', { source: sourceName })}

@@ -9,6 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { CustomersSection } from '../customers/CustomersSection';
 import { FilesLink } from '../files/FilesLink';
 import { DetailsSection } from './DetailsSection';
 import { ExitSection } from './ExitSection';
@@ -44,6 +45,7 @@ export function RoomSettingsView({ conversationId }: RoomSettingsViewProps): Rea
         <FavouriteRow conversation={conversation} />
       </View>
       <NotifySection conversation={conversation} />
+      <CustomersSection room={conversation} />
       <MembersSection conversation={conversation} editable={editable} />
       {editable && <KindSection room={conversation} />}
       {kind === 'room' && <ExitSection room={conversation} />}
