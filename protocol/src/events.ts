@@ -4,6 +4,7 @@ import type { Organisation } from './accounts/organisation';
 import type { CallRecord } from './calls/models';
 import { callEvents } from './calls/routes';
 import type { Problem } from './errors';
+import type { MyDuty } from './hours/models';
 import type { LinkSignal } from './media/links';
 import type { ConversationInfo, Standing } from './messaging/conversation';
 import { readMarkSchema } from './messaging/conversationRoutes';
@@ -70,6 +71,8 @@ export interface ServerEvents {
   'push:changed': PushServices;
   typing: { conversationId: string; threadId: string | null; userId: string };
   presence: Presence[];
+  /** I went on or off duty, or something that decides it changed. */
+  'duty:updated': MyDuty;
   /** Whether I am using another device, and not this one. It starts false on each connection. */
   'presence:elsewhere': { active: boolean };
   /** Someone has read a message of mine in this conversation. */

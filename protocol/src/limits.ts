@@ -42,6 +42,13 @@ export const limits = {
   contactHits: 1000,
   typedNumberLength: 100,
   numberLabelLength: 40,
+  shifts: 42,
+  daysOff: 100,
+  autoReplyLength: 300,
+  /** Of each kind: people, rooms and contacts. */
+  alwaysThrough: 100,
+  /** For each sender and recipient, in any 24 hours. */
+  urgentPerDay: 3,
   statusLength: 100,
   watchedPeople: 200,
   searchLength: 500,

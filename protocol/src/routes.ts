@@ -9,6 +9,7 @@ import { callRoutes } from './calls/routes';
 import { contactFileRoutes } from './contacts/importing';
 import { contactRoutes } from './contacts/routes';
 import { staffRoutes } from './accounts/staff';
+import { hoursRoutes } from './hours/routes';
 import { integrationRoutes } from './integrations/routes';
 import { customerRoutes } from './customers/routes';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
@@ -36,6 +37,7 @@ export const routes = {
   ...pushRoutes,
   ...personalRoutes,
   ...presenceRoutes,
+  ...hoursRoutes,
   ...customerRoutes,
   ...callRoutes,
   ...contactRoutes,

@@ -2,6 +2,7 @@ import { type Accounts, createAccounts, serveAccounts } from './features/account
 import { type Calls, createCalls, serveCalls } from './features/calls';
 import { SimulatedCarrier } from './features/carrier';
 import { type Contacts, createContacts, serveContactFiles, serveContacts } from './features/contacts';
+import { createHours, type Hours, serveHours } from './features/hours';
 import { createIntegrations, type Integrations, serveIntegrations } from './features/integrations';
 import { createCustomers, type Customers, serveCustomers } from './features/customers';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
@@ -16,6 +17,7 @@ import type { Sockets } from './platform/realtime/sockets';
 
 export interface Features {
   accounts: Accounts;
+  hours: Hours;
   messaging: Messaging;
   personal: Personal;
   presence: PresenceFeature;
@@ -32,15 +34,16 @@ export interface Features {
 /** Builds the features in the order in which they depend on each other, for the server and for commands. */
 export function createFeatures(platform: Platform): Features {
   const accounts = createAccounts(platform);
+  const hours = createHours(platform, accounts);
   const messaging = createMessaging(platform, accounts);
   const personal = createPersonal(platform, accounts, messaging);
-  const presence = createPresence(platform, accounts, messaging);
+  const presence = createPresence(platform, accounts, messaging, hours);
   const recordings = new Recordings(platform, messaging);
   const contacts = createContacts(platform, accounts);
   const integrations = createIntegrations(platform, accounts, contacts);
   const carrier = new SimulatedCarrier(platform);
   const calls = createCalls(platform, { accounts, presence, contacts, carrier, recordings });
-  const core = { accounts, messaging, personal, presence, recordings, contacts, carrier, calls };
+  const core = { accounts, hours, messaging, personal, presence, recordings, contacts, carrier, calls };
   return {
     ...core,
     integrations,
@@ -52,6 +55,7 @@ export function createFeatures(platform: Platform): Features {
 
 export async function serveFeatures(features: Features, platform: Platform, api: Api, sockets: Sockets): Promise<void> {
   await serveAccounts(features.accounts, platform, api);
+  serveHours(features, platform, api);
   serveMessaging(features.messaging, api, sockets);
   servePersonal(features.personal, api);
   servePresence(features.presence, api, sockets);

@@ -9,6 +9,7 @@ export const auditActionSchema = z.enum([
   'organisation.plan',
   'organisation.country',
   'organisation.timeZone',
+  'organisation.hours',
   'subscription.changed',
   'subscription.lapsed',
   'integration.allowed',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { emailField, idParams, lineField, listOf, nameField, positionParam, textField, timeZoneField } from '../fields';
+import { usualHoursSchema } from '../hours/models';
 import { limits } from '../limits';
 import type { Route } from '../route';
 import { countryField } from './countries';
@@ -124,6 +125,7 @@ export const accountRoutes = {
     body: z.object({
       token: secretField,
       organisation: newOrganisationSchema,
+      usualHours: usualHoursSchema.optional(),
       displayName: nameField,
       email: emailField,
       password: passwordField,

@@ -5,8 +5,12 @@ import type { Route } from '../route';
 
 export const presenceSchema = z.object({
   userId: idField,
-  /** Offline with no device connected; otherwise in a call, busy by choice, or available. */
-  presence: z.enum(['available', 'busy', 'in_call', 'offline']),
+  /** Off duty hides all else. On duty: offline with no device connected; otherwise in a call, busy or available. */
+  presence: z.enum(['available', 'busy', 'in_call', 'offline', 'off_duty']),
+  onDuty: z.boolean(),
+  /** While off duty: when they are back, if that is known, and the colleague who takes their calls now. */
+  backAt: z.string().nullable(),
+  coverUserId: idField.nullable(),
   status: z.object({ text: z.string(), expiresAt: z.string().nullable() }).nullable(),
 });
 export type Presence = z.infer<typeof presenceSchema>;

@@ -14,7 +14,7 @@ export function PresenceDot({ presence, size }: PresenceDotProps): ReactElement 
   const { t } = useTranslation('people');
   const styles = useStyles();
   const side = useTheme().size.presenceDot[size];
-  const look = presence === 'in_call' ? 'busy' : presence;
+  const look = presence === 'in_call' ? 'busy' : presence === 'off_duty' ? 'offline' : presence;
   return (
     <View role="img" aria-label={t(`presence.${presence}`)} style={[styles.rim, { width: side, height: side }]}>
       <View style={[styles.dot, styles[look]]}>{look === 'busy' && <View style={styles.bar} />}</View>

@@ -14,6 +14,7 @@ export const audit = {
     'organisation.plan': '{{actor}} changed the plan from {{from}} to {{to}}.',
     'organisation.country': '{{actor}} changed the country from {{from}} to {{to}}.',
     'organisation.timeZone': '{{actor}} changed the time zone from {{from}} to {{to}}.',
+    'organisation.hours': '{{actor}} changed the usual hours or holidays.',
     'subscription.changed': '{{actor}} changed the subscription from {{from}} to {{to}}.',
     'subscription.lapsed': 'The subscription was cancelled, because a payment stayed overdue.',
     'integration.allowed': '{{actor}} allowed the integration “{{name}}”.',

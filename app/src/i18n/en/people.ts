@@ -1,5 +1,5 @@
 export const people = {
-  presence: { available: 'Available', busy: 'Busy', in_call: 'In a call', offline: 'Offline' },
+  presence: { available: 'Available', busy: 'Busy', in_call: 'In a call', offline: 'Offline', off_duty: 'Off duty' },
   presenceWithStatus: '{{presence}} · {{status}}',
   typing: {
     one: '{{first}} is typing…',

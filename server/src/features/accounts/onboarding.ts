@@ -1,7 +1,8 @@
-import { type accountRoutes, Refusal, type RouteAnswer, type RouteRequest } from '@bpc/protocol';
+import { type accountRoutes, Refusal, type RouteAnswer, type RouteRequest, type UsualHours } from '@bpc/protocol';
 import { timestamp } from '../../platform/clock';
 import type { Platform } from '../../platform/platform';
 import { hashSecret } from '../../platform/secrets';
+import { Signal } from '../../platform/signal';
 import { issueLink, linkExpired, spendLink } from './links';
 import type { Organisations } from './organisations';
 import { hashPassword } from './passwords';
@@ -18,6 +19,9 @@ type Routes = typeof accountRoutes;
 
 /** The ways in that start from a link: first set-up, invitations and password resets. */
 export class Onboarding {
+  /** Emitted in the transaction that sets up the first organisation, before it has anyone in it. */
+  readonly founded = new Signal<{ orgId: string; usualHours?: UsualHours }>();
+
   constructor(
     private readonly platform: Platform,
     private readonly organisations: Organisations,
@@ -44,7 +48,7 @@ export class Onboarding {
   }
 
   async setUp(details: RouteRequest<Routes['setUp']>['body']): Promise<Session> {
-    const { token, organisation, displayName, email, password, device } = details;
+    const { token, organisation, usualHours, displayName, email, password, device } = details;
     const link = await this.requireLink(token);
     if (link.purpose !== 'setup') throw linkExpired();
     const passwordHash = await hashPassword(password);
@@ -52,6 +56,7 @@ export class Onboarding {
       await spendLink(tx, link);
       if (await anyOrganisationExists(tx)) throw linkExpired();
       const { id: orgId } = await this.organisations.createIn(tx, organisation);
+      await this.founded.emit(tx, { orgId, usualHours });
       const { id } = await this.people.add(tx, orgId, { email, displayName, role: 'admin' });
       return this.sessions.openIn(tx, await updateUser(tx, id, { passwordHash }), device);
     });

@@ -28,6 +28,7 @@ import {
   usersByEmail,
   usersOf,
   type UserState,
+  zonesOf,
 } from './store/users';
 import type { UserRow } from './tables';
 import { toMe, toPerson, toPreferences } from './views';
@@ -59,6 +60,8 @@ export class People {
   readonly removed = new Signal<Removal>();
   /** Emitted in the transaction that reactivates a user. */
   readonly returned = new Signal<{ userId: string; orgId: string }>();
+  /** Emitted in the transaction that gives users a time zone, at their first sign-in or later. */
+  readonly zoned = new Signal<string[]>();
 
   constructor(private readonly platform: Platform) {}
 
@@ -97,6 +100,15 @@ export class People {
 
   async names(db: Handle, userIds: string[]): Promise<Map<string, string>> {
     return new Map((await usersAmong(db, userIds)).map(({ id, displayName }) => [id, displayName]));
+  }
+
+  zones(db: Handle, userIds: string[]): Promise<{ id: string; orgId: string; timeZone: string }[]> {
+    return zonesOf(db, userIds);
+  }
+
+  /** Those who have signed in, and are not gone. */
+  async activeIn(db: Handle, orgId: string): Promise<string[]> {
+    return (await usersOf(db, orgId, 0)).flatMap(({ id, account }) => (account === 'active' ? id : []));
   }
 
   /** The accounts of these emails, in the same order. */
@@ -146,6 +158,7 @@ export class People {
   async change(tx: Transaction, userId: string, changes: Partial<UserRow>): Promise<UserRow> {
     const user = await updateUser(tx, userId, changes);
     await this.announce(tx, [user]);
+    if (changes.timeZone) await this.zoned.emit(tx, [userId]);
     return user;
   }
 
@@ -154,7 +167,12 @@ export class People {
     if ((await statesOf(tx, userIds, 'update')).some(isGone)) {
       throw new Refusal('forbidden', 'This account has been deactivated. Ask your administrator.');
     }
-    await this.announce(tx, await activateUsers(tx, userIds, timeZone));
+    const users = await activateUsers(tx, userIds, timeZone);
+    await this.announce(tx, users);
+    await this.zoned.emit(
+      tx,
+      users.map(({ id }) => id),
+    );
   }
 
   private async announce(tx: Transaction, users: UserRow[]): Promise<void> {

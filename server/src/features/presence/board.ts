@@ -7,6 +7,7 @@ import type { Platform } from '../../platform/platform';
 import type { Connection } from '../../platform/realtime/connection';
 import { Turns } from '../../platform/turns';
 import type { Accounts } from '../accounts';
+import type { Hours } from '../hours';
 import { DeviceUse } from './deviceUse';
 import { findStatuses, putStatus } from './store';
 
@@ -27,12 +28,14 @@ export class PresenceBoard {
   constructor(
     private readonly platform: Platform,
     private readonly accounts: Accounts,
+    private readonly hours: Hours,
   ) {
     this.use = new DeviceUse(platform, (userId) => this.publishSoon(userId));
-    this.expiry = platform.jobs.define('status-expiry', (userId: string) => this.publish([userId]));
+    this.expiry = platform.jobs.define('status-expiry', (userId: string) => this.announce([userId]));
+    hours.changed.listen((tx, userIds) => tx.afterCommit(() => this.announce(userIds)));
     accounts.people.removed.listen(async (tx, { userId }) => {
       await putStatus(tx, userId, { busy: 0, text: '', expiresAt: null });
-      tx.afterCommit(() => this.publish([userId]));
+      tx.afterCommit(() => this.announce([userId]));
     });
   }
 
@@ -69,7 +72,10 @@ export class PresenceBoard {
   }
 
   setBusy(userId: string, busy: boolean): Promise<void> {
-    return this.change(userId, (tx) => putStatus(tx, userId, { busy: flag(busy) }));
+    return this.change(userId, async (tx) => {
+      await putStatus(tx, userId, { busy: flag(busy) });
+      tx.afterCommit(() => this.publish([userId]));
+    });
   }
 
   setStatus(userId: string, text: string, expiresAt: string | null): Promise<void> {
@@ -79,6 +85,7 @@ export class PresenceBoard {
         await this.expiry.schedule(tx, userId, { at: expiresAt, key: userId });
       }
       await putStatus(tx, userId, { text, expiresAt });
+      tx.afterCommit(() => this.announce([userId]));
     });
   }
 
@@ -93,12 +100,7 @@ export class PresenceBoard {
   }
 
   private change(userId: string, store: (tx: Transaction) => Promise<void>): Promise<void> {
-    return this.turns.take(userId, () =>
-      this.platform.database.write(async (tx) => {
-        await store(tx);
-        tx.afterCommit(() => this.publish([userId]));
-      }),
-    );
+    return this.turns.take(userId, () => this.platform.database.write(store));
   }
 
   private publishSoon(userId: string): void {
@@ -114,22 +116,38 @@ export class PresenceBoard {
     this.publish(userIds).catch((err: unknown) => this.platform.log.error({ err }, 'could not publish presence'));
   }
 
+  /** For what people do. Even an unchanged presence would show that someone off duty had picked up their phone. */
   async publish(userIds: string[]): Promise<void> {
-    for (const presence of await this.read(userIds)) {
-      this.platform.realtime.emit(watchersOf(presence.userId), 'presence', [presence]);
-    }
+    this.emit((await this.read(userIds)).filter(({ onDuty }) => onDuty));
+  }
+
+  private async announce(userIds: string[]): Promise<void> {
+    this.emit(await this.read(userIds));
+  }
+
+  private emit(presences: Presence[]): void {
+    for (const presence of presences) this.platform.realtime.emit(watchersOf(presence.userId), 'presence', [presence]);
   }
 
   private async read(userIds: string[]): Promise<Presence[]> {
-    const now = timestamp(this.platform.clock);
-    const rows = new Map((await findStatuses(this.platform.database, userIds)).map((row) => [row.userId, row]));
+    if (userIds.length === 0) return [];
+    const { database, clock } = this.platform;
+    const now = timestamp(clock);
+    const rows = new Map((await findStatuses(database, userIds)).map((row) => [row.userId, row]));
     const inCall = new Set(await this.inCall?.(userIds));
+    const duties = await this.hours.rota.of(database, userIds);
+    const covers = await this.hours.rota.covers(database, duties);
     return userIds.map((userId) => {
+      const { onDuty = true, changesAt = null } = duties.get(userId) ?? {};
       const { busy, text = '', expiresAt = null } = rows.get(userId) ?? {};
       const whenConnected = inCall.has(userId) ? 'in_call' : busy ? 'busy' : 'available';
+      const whenOnDuty = this.use.roster.isConnected(userId) ? whenConnected : 'offline';
       return {
         userId,
-        presence: this.use.roster.isConnected(userId) ? whenConnected : 'offline',
+        presence: onDuty ? whenOnDuty : 'off_duty',
+        onDuty,
+        backAt: onDuty ? null : changesAt,
+        coverUserId: covers.get(userId) ?? null,
         status: text && !(expiresAt && expiresAt <= now) ? { text, expiresAt } : null,
       };
     });

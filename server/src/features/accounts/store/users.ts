@@ -58,6 +58,15 @@ export function usersAmong(db: Handle, ids: string[]): Promise<Pick<UserRow, 'id
     .execute();
 }
 
+/** Someone who has never signed in is taken to be in their organisation's zone. */
+export const zonesOf = builtOnce((db, ids: string[]) =>
+  db.sql
+    .selectFrom('users')
+    .innerJoin('organisations', 'organisations.id', 'users.orgId')
+    .select(({ fn }) => ['users.id', 'orgId', fn.coalesce('users.timeZone', 'organisations.timeZone').as('timeZone')])
+    .where(among(db, 'users.id', ids)),
+);
+
 export type UserState = Pick<UserRow, 'id' | 'orgId' | 'displayName' | 'account'>;
 
 const selectStates = (db: Handle, ids: string[]): SelectQueryBuilder<Tables, 'users', UserState> =>

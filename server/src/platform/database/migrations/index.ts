@@ -16,6 +16,7 @@ import { createCallTables } from './0014-calls';
 import { createContactTables } from './0015-contacts';
 import { createCrmTables } from './0016-crms';
 import { createCustomerTables } from './0017-customers';
+import { createHoursTables } from './0020-hours';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -35,6 +36,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0015-contacts': createContactTables,
   '0016-crms': createCrmTables,
   '0017-customers': createCustomerTables,
+  '0020-hours': createHoursTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {

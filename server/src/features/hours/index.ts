@@ -1,0 +1,2 @@
+export { createHours, type Hours } from './hours';
+export { serveHours } from './routes';
