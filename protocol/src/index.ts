@@ -7,6 +7,7 @@ export * from './accounts/plans';
 export * from './accounts/routes';
 export * from './accounts/security';
 export * from './accounts/singleSignOn';
+export * from './automation/models';
 export * from './calls/models';
 export * from './calls/routes';
 export * from './contacts/callerId';

@@ -1,5 +1,8 @@
 /** Every stated limit. The server refuses what is past one, and the app's forms read the same values. */
 export const limits = {
+  /** For one room, or for the organisation itself. */
+  webhooks: 10,
+  apiTokens: 20,
   nameLength: 80,
   descriptionLength: 500,
   passkeys: 20,

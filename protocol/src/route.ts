@@ -12,6 +12,8 @@ export interface Route {
   feature?: Feature;
   /** Answers even when the organisation has no active plan. */
   withoutPlan?: true;
+  /** It makes a credential or changes how someone signs in, so an API token is refused, as on every `admin` route. */
+  inPerson?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -5,6 +5,7 @@ import { profileRoutes } from './accounts/profile';
 import { accountRoutes } from './accounts/routes';
 import { securityRoutes } from './accounts/security';
 import { ssoRoutes } from './accounts/singleSignOn';
+import { automationRoutes } from './automation/routes';
 import { callRoutes } from './calls/routes';
 import { contactFileRoutes } from './contacts/importing';
 import { contactRoutes } from './contacts/routes';
@@ -31,6 +32,7 @@ export const routes = {
   ...organisationRoutes,
   ...auditRoutes,
   ...ssoRoutes,
+  ...automationRoutes,
   ...passkeyRoutes,
   ...searchRoutes,
   ...integrationRoutes,

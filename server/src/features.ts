@@ -1,4 +1,5 @@
 import { type Accounts, createAccounts, serveAccounts } from './features/accounts';
+import { type Automation, createAutomation, serveAutomation } from './features/automation';
 import { type Calls, createCalls, serveCalls } from './features/calls';
 import { SimulatedCarrier } from './features/carrier';
 import { type Contacts, createContacts, serveContactFiles, serveContacts } from './features/contacts';
@@ -29,6 +30,7 @@ export interface Features {
   customers: Customers;
   search: Search;
   notifications: Notifications;
+  automation: Automation;
 }
 
 /** Builds the features in the order in which they depend on each other, for the server and for commands. */
@@ -50,6 +52,7 @@ export function createFeatures(platform: Platform): Features {
     customers: createCustomers(platform, core),
     search: new Search(platform, accounts, messaging),
     notifications: createNotifications(platform, core),
+    automation: createAutomation(platform, { ...core, integrations }),
   };
 }
 
@@ -66,4 +69,5 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveCustomers(features.customers, api);
   serveSearch(features.search, api);
   serveNotifications(features.notifications, api);
+  await serveAutomation(features.automation, platform, api);
 }

@@ -41,7 +41,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
     defineRelay(platform.jobs, (dispatch) => platform.realtime.send(dispatch));
     platform.bus.onDoubt(() => askToReconnect(io));
     const features = createFeatures(platform);
-    const { authenticate } = features.accounts;
+    const { authenticate } = features.automation.tokens;
     const fastify = createHttpServer(platform);
     await addMetrics({ fastify, platform, features }, io);
     const sockets = new Sockets(io, platform, authenticate);
@@ -58,6 +58,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
     const stopHousekeeping = keepHouse(clock, platform.log, [
       () => sweepScratch(config.dataDir),
       () => features.recordings.sweep(),
+      () => features.automation.courier.sweep(),
       () => features.accounts.sessions.sweep(),
       () => features.accounts.onboarding.sweep(),
       () => features.accounts.resets.sweep(),

@@ -15,7 +15,8 @@ export type MessagesParams = {
 
 export type CallsParams = {
   CallList: undefined;
-  Dialpad: { number?: string } | undefined;
+  /** `tel` is a whole `tel:` link, as a browser hands it over. */
+  Dialpad: { number?: string; tel?: string } | undefined;
   CallDetail: { callId: string };
   Contacts: undefined;
   Contact: { contactId: string };
@@ -29,6 +30,8 @@ export type AccountParams = {
   Profile: undefined;
   Security: undefined;
   Devices: undefined;
+  Webhooks: undefined;
+  ApiTokens: undefined;
   Integrations: undefined;
   ConnectCrm: { provider: string; integrationId?: string };
   Crm: { integrationId: string };
@@ -94,6 +97,8 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Profile: 'Account',
   Security: 'Account',
   Devices: 'Account',
+  Webhooks: 'Account',
+  ApiTokens: 'Account',
   Integrations: 'Account',
   ConnectCrm: 'Account',
   Crm: 'Account',

@@ -5,6 +5,7 @@ import { actions } from './en/actions';
 import { admin } from './en/admin';
 import { attaching } from './en/attaching';
 import { audit } from './en/audit';
+import { automation } from './en/automation';
 import { calls } from './en/calls';
 import { chat } from './en/chat';
 import { common } from './en/common';
@@ -31,6 +32,7 @@ const en = {
   admin,
   attaching,
   audit,
+  automation,
   threads,
   staff,
   common,

@@ -19,6 +19,8 @@ const PersonScreen = onDemand('PersonScreen');
 const UsersScreen = onDemand('UsersScreen');
 const ProfileScreen = onDemand('ProfileScreen');
 const SecurityScreen = onDemand('SecurityScreen');
+const WebhooksScreen = onDemand('WebhooksScreen');
+const ApiTokensScreen = onDemand('ApiTokensScreen');
 const DevicesScreen = onDemand('DevicesScreen');
 const ConnectCrmScreen = onDemand('ConnectCrmScreen');
 const CrmScreen = onDemand('CrmScreen');
@@ -33,6 +35,8 @@ export function AccountStack(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
+      <Stack.Screen name="Webhooks" component={WebhooksScreen} />
+      <Stack.Screen name="ApiTokens" component={ApiTokensScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="ConnectCrm" component={ConnectCrmScreen} />
       <Stack.Screen name="Crm" component={CrmScreen} />

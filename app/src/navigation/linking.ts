@@ -52,6 +52,8 @@ const config: LinkingOptions<RootParams>['config'] = {
             Profile: 'settings/profile',
             Security: 'settings/security',
             Devices: 'settings/devices',
+            Webhooks: 'settings/webhooks',
+            ApiTokens: 'settings/api-tokens',
             Integrations: 'settings/integrations',
             ConnectCrm: 'settings/integrations/connect/:provider',
             Crm: 'settings/integrations/crm/:integrationId',

@@ -15,6 +15,8 @@ export { AllowListScreen } from '@/screens/admin/AllowListScreen';
 export { AuditLogScreen } from '@/screens/admin/AuditLogScreen';
 export { PlanScreen } from '@/screens/admin/PlanScreen';
 export { SpamListScreen } from '@/screens/admin/SpamListScreen';
+export { ApiTokensScreen } from '@/screens/automation/ApiTokensScreen';
+export { WebhooksScreen } from '@/screens/automation/WebhooksScreen';
 export { CallDetailScreen } from '@/screens/calls/CallDetailScreen';
 export { CallListScreen } from '@/screens/calls/CallListScreen';
 export { DialpadScreen } from '@/screens/calls/DialpadScreen';

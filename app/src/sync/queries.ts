@@ -66,7 +66,10 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   link.on('me:updated', (me) => client.setQueryData<Me>(keyOf(routes.getMe), me));
   link.on('push:changed', (services) => client.setQueryData(keyOf(routes.getPushServices), services));
   link.on('user:updated', (person) => applyPerson(client, person));
-  link.on('conversation:updated', ({ id }) => refetch(keyOf(routes.listMembers, { params: { id } })));
+  link.on('conversation:updated', ({ id }) => {
+    for (const route of [routes.listMembers, routes.listRoomWebhooks]) refetch(keyOf(route, { params: { id } }));
+  });
+  link.on('integrations:changed', () => refetch(keyOf(routes.listWebhooks)));
   // Without the cancelling, a first answer that is on its way would be taken as current.
   const refetchAfresh = (queryKey: QueryKey): void =>
     void client.cancelQueries({ queryKey }).then(() => refetch(queryKey));

@@ -43,6 +43,13 @@ export const auditActionSchema = z.enum([
   'device.signedOut',
 
   'token.issued',
+  'apiToken.created',
+  'apiToken.revoked',
+  'webhook.added',
+  'webhook.removed',
+  'webhook.dropped',
+  'app.added',
+  'app.removed',
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;
 

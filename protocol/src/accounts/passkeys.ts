@@ -43,10 +43,17 @@ export const passkeyRoutes = {
     summary: 'My passkeys, and whether they can be used here',
     response: listOf(passkeySchema).extend({ available: z.boolean() }),
   },
-  removePasskey: { method: 'DELETE', path: '/passkeys/:id', summary: 'Remove one of my passkeys', params: idParams },
+  removePasskey: {
+    method: 'DELETE',
+    path: '/passkeys/:id',
+    inPerson: true,
+    summary: 'Remove one of my passkeys',
+    params: idParams,
+  },
   issuePasskeyTicket: {
     method: 'POST',
     path: '/passkeys/tickets',
+    inPerson: true,
     summary: 'Get leave to add one passkey. Forbidden without my password, unless I have just signed in',
     body: z.object({
       name: lineField(limits.nameLength).default(''),

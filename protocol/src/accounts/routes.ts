@@ -181,6 +181,7 @@ export const accountRoutes = {
   removeDevice: {
     method: 'DELETE',
     path: '/devices/:id',
+    inPerson: true,
     summary: "Sign out one of my devices, or as an administrator a colleague's",
     params: idParams,
   },

@@ -40,6 +40,7 @@ export const securityRoutes = {
   changePassword: {
     method: 'POST',
     path: '/me/password',
+    inPerson: true,
     summary: 'Change my password, and end my other sessions',
     body: passwordChangeSchema,
   },

@@ -17,6 +17,11 @@ export const systemEventSchema = z.object({
     'archived',
     'unarchived',
     'owner_changed',
+    'webhook_added',
+    'webhook_removed',
+    'webhook_dropped',
+    'app_added',
+    'app_removed',
     'customer_linked',
     'customer_unlinked',
   ]),
@@ -30,6 +35,7 @@ export const quoteSchema = z.object({
   id: idField,
   conversationId: idField,
   senderId: idField,
+  appName: z.string().optional(),
   body: z.string(),
   createdAt: timestampField,
   deleted: z.boolean(),
@@ -45,6 +51,8 @@ export const messageExtrasSchema = z
   .object({
     system: systemEventSchema,
     card: cardSchema,
+    /** The name of the incoming webhook that posted it. `senderId` is then the webhook's id, and no person's. */
+    appName: z.string(),
     /** A reply that also shows in the room. */
     alsoToRoom: z.literal(true),
     /** The members that the body mentions. */

@@ -78,6 +78,7 @@ export const pushRoutes = {
   setPushTarget: {
     method: 'PUT',
     path: '/push/target',
+    inPerson: true,
     summary: 'Say where to push for this device',
     body: pushTargetSchema,
   },

@@ -47,11 +47,17 @@ export async function createWorld(server: TestServer) {
 
   const customerLink = await owner.call(routes.linkCustomer, { params: room, body: { contactId: contact.id } });
 
+  const webhook = await owner.call(routes.createRoomWebhook, {
+    params: room,
+    body: { direction: 'incoming', name: unique('App') },
+  });
+
   const placed = await owner.call(routes.placeCall, { body: { to: member.id } });
   await member.call(routes.acceptCall, { params: placed });
   const call = await owner.call(routes.getCall, { params: placed });
 
   const roomSecrets = [
+    webhook.id,
     call.id,
     customerLink.id,
     file.id,
@@ -83,6 +89,7 @@ export async function createWorld(server: TestServer) {
     spareDevice,
     room,
     openRoom,
+    webhook,
     message,
     scheduled,
     file,

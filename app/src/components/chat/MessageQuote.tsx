@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useConversationFact } from '@/hooks/actions/useConversationFact';
 import { useOpenMessage } from '@/hooks/chat/useOpenMessage';
-import { usePersonName } from '@/hooks/chat/usePersonName';
+import { useSenderName } from '@/hooks/chat/usePersonName';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
 import { makeStyles } from '@/theme';
 import { RowButton } from '../actions/RowButton';
@@ -26,7 +26,7 @@ export function MessageQuote({ messageId, quote, forwarded }: MessageQuoteProps)
   const { t } = useTranslation('actions');
   const styles = useStyles();
   const openMessage = useOpenMessage();
-  const author = usePersonName()(quote.senderId);
+  const author = useSenderName()(quote);
   const source = useConversationFact(quote.conversationId, useConversationTitle());
   if (!forwarded) {
     return (

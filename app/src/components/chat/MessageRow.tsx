@@ -56,7 +56,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             headed={headed}
             tint={scope.highlightedId === id ? 'highlight' : mention}
           >
-            {headed && <SenderLine senderId={senderId} at={createdAt} />}
+            {headed && <SenderLine senderId={senderId} appName={message.appName} at={createdAt} />}
             {threadId && !scope.place.threadId && <ThreadOrigin rootId={threadId} />}
             {quote && !forwarded && <MessageQuote messageId={id} quote={quote} forwarded={false} />}
             {card && !deleted ? (

@@ -2,7 +2,7 @@ import type { Message } from '@bpc/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePersonName } from '@/hooks/chat/usePersonName';
+import { useSenderName } from '@/hooks/chat/usePersonName';
 import { useToday } from '@/hooks/conversations/useToday';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
@@ -13,6 +13,7 @@ import { Avatar } from '../common/Avatar';
 import { Dot } from '../common/Dot';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { appIcon } from './AppSender';
 
 interface MessageSummaryProps {
   message: Message;
@@ -45,7 +46,8 @@ export function MessageSummary(props: MessageSummaryProps): ReactElement {
   const { message, personId = message.senderId, at = message.createdAt, where, unread, trailing, footer } = props;
   const { t } = useTranslation('inbox', { keyPrefix: 'summary' });
   const styles = useStyles();
-  const name = usePersonName()(personId);
+  const sender = personId === message.senderId ? message : { senderId: personId };
+  const name = useSenderName()(sender);
   const time = listTime(at, useToday());
   const gist = useMessageGist()(message);
   const titleOf = useConversationTitle();
@@ -63,7 +65,12 @@ export function MessageSummary(props: MessageSummaryProps): ReactElement {
           aria-current={props.current}
           style={[styles.row, props.current && styles.current]}
         >
-          <Avatar userId={personId} name={name} size="md" />
+          <Avatar
+            userId={personId}
+            name={name}
+            size="md"
+            icon={personId === message.senderId && message.appName ? appIcon : undefined}
+          />
           <View style={styles.grow}>
             <View style={styles.line}>
               <Text variant="label" weight={unread ? 'bold' : 'medium'} numberOfLines={1} style={styles.grow}>

@@ -2,7 +2,7 @@ import { plainText, type Quote } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePersonName } from '@/hooks/chat/usePersonName';
+import { useSenderName } from '@/hooks/chat/usePersonName';
 import { useReferenceLabel } from '@/hooks/messaging/useReferenceLabel';
 import { makeStyles } from '@/theme';
 import { describeFiles } from '@/utils/fileKinds';
@@ -10,17 +10,17 @@ import { Text } from '../common/Text';
 import { FileBadge } from '../files/FileBadge';
 
 interface QuoteBlockProps {
-  quote: Pick<Quote, 'senderId' | 'body' | 'attachments'> & { deleted?: boolean };
+  quote: Pick<Quote, 'senderId' | 'appName' | 'body' | 'attachments'> & { deleted?: boolean };
   lines?: number;
 }
 
 /** Who wrote a message and how it begins, beside a rule. */
 export function QuoteBlock({ quote, lines = 2 }: QuoteBlockProps): ReactElement {
-  const { senderId, body, deleted, attachments } = quote;
+  const { body, deleted, attachments } = quote;
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const label = useReferenceLabel();
-  const name = usePersonName()(senderId);
+  const name = useSenderName()(quote);
   return (
     <View style={styles.quote}>
       {!deleted && attachments?.[0] && <FileBadge file={attachments[0]} />}

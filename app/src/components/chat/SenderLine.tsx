@@ -7,25 +7,31 @@ import { makeStyles } from '@/theme';
 import { RowButton } from '../actions/RowButton';
 import { Avatar } from '../common/Avatar';
 import { Text } from '../common/Text';
+import { AppSender } from './AppSender';
 import { SentTime } from './SentTime';
 
 interface SenderLineProps {
   senderId: string;
+  appName?: string;
   at: string;
 }
 
-/** Who wrote the messages below, and when. The name opens their card. */
-export function SenderLine({ senderId, at }: SenderLineProps): ReactElement {
+/** Who wrote the messages below, and when. A person's name opens their card. */
+export function SenderLine({ senderId, appName, at }: SenderLineProps): ReactElement {
   const styles = useStyles();
   const name = usePersonName()(senderId);
   return (
     <View style={styles.line}>
-      <RowButton onPress={() => showProfile(senderId)} style={styles.name}>
-        <Avatar userId={senderId} name={name} size="sm" />
-        <Text variant="label" numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
-      </RowButton>
+      {appName ? (
+        <AppSender name={appName} />
+      ) : (
+        <RowButton onPress={() => showProfile(senderId)} style={styles.name}>
+          <Avatar userId={senderId} name={name} size="sm" />
+          <Text variant="label" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+        </RowButton>
+      )}
       {/* A view does not shrink, so a long name gives way and the time stays on one line. */}
       <View>
         <SentTime at={at} />

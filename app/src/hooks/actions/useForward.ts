@@ -53,6 +53,7 @@ export function forwardedPart({
   id,
   conversationId,
   senderId,
+  appName,
   body,
   createdAt,
   deletedAt,
@@ -61,7 +62,7 @@ export function forwardedPart({
 }: ShownMessage): Quote {
   return quote && isBlank(body) && !attachments
     ? quote
-    : { id, conversationId, senderId, body, attachments, createdAt, deleted: deletedAt !== null };
+    : { id, conversationId, senderId, appName, body, attachments, createdAt, deleted: deletedAt !== null };
 }
 
 export function useForward(message: ShownMessage): (target: ForwardTarget, note: string) => Promise<void> {

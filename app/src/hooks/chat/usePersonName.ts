@@ -1,3 +1,4 @@
+import type { Message } from '@bpc/protocol';
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '../session/usePeople';
 
@@ -6,4 +7,11 @@ export function usePersonName(): (id: string) => string {
   const { t } = useTranslation('chat');
   const people = usePeople();
   return (id) => people.get(id)?.displayName ?? t('someone');
+}
+
+/** Names a message's sender in plain text. An app is marked, so that it cannot pass for a colleague. */
+export function useSenderName(): (message: Pick<Message, 'senderId' | 'appName'>) => string {
+  const { t } = useTranslation('chat');
+  const nameOf = usePersonName();
+  return ({ senderId, appName }) => (appName ? t('app.named', { name: appName }) : nameOf(senderId));
 }

@@ -4,7 +4,7 @@ import { changeMode, type ComposerMode, modeOf } from '@/stores/composerStore';
 import { confirm } from '@/stores/confirmStore';
 import { type Place, placeKey } from '@/sync/drafts';
 
-type Subject = Pick<Message, 'id' | 'conversationId' | 'senderId' | 'body' | 'createdAt' | 'attachments'>;
+type Subject = Pick<Message, 'id' | 'conversationId' | 'senderId' | 'appName' | 'body' | 'createdAt' | 'attachments'>;
 
 interface ComposerIntent {
   edit: (place: Place, message: Subject) => void;
@@ -24,8 +24,10 @@ async function summon(place: Place, change: ComposerMode): Promise<void> {
 const intent: ComposerIntent = {
   edit: (place, { id, body, attachments }) =>
     void summon(place, { edit: { messageId: id, original: body, body, hasFiles: attachments !== undefined } }),
-  quote: (place, { id, conversationId, senderId, body, createdAt, attachments }) =>
-    void summon(place, { quote: { id, conversationId, senderId, body, createdAt, attachments, deleted: false } }),
+  quote: (place, { id, conversationId, senderId, appName, body, createdAt, attachments }) =>
+    void summon(place, {
+      quote: { id, conversationId, senderId, appName, body, createdAt, attachments, deleted: false },
+    }),
 };
 
 /** Asks a place's composer to edit or quote a message. */

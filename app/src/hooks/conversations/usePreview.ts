@@ -37,7 +37,7 @@ export function usePreview(id: string, conversation: Conversation | undefined, o
     const text = gistOf(lastMessage);
     if (lastMessage.deletedAt) return text;
     if (lastMessage.senderId === myId) return t('preview.mine', { text });
-    const name = people.get(lastMessage.senderId)?.displayName.split(' ')[0];
+    const name = lastMessage.appName ?? people.get(lastMessage.senderId)?.displayName.split(' ')[0];
     return name && (kind === 'room' || memberCount > 2) ? t('preview.theirs', { name, text }) : text;
   };
   return { text: conversation ? latestOf(conversation) : '', hiddenDraft: unsent && !open };

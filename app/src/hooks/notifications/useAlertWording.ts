@@ -2,7 +2,7 @@ import { filesOf } from '@bpc/protocol';
 import { useTranslation } from 'react-i18next';
 import type { Alert } from '@/sync/alerts/alerts';
 import { useMessageGist } from '../messaging/useMessageGist';
-import { usePeople } from '../session/usePeople';
+import { useSenderName } from '../chat/usePersonName';
 
 const longestQuote = 120;
 
@@ -23,11 +23,11 @@ function kindOf({ reminder, mention, message }: Alert): 'reminder' | 'mention' |
 
 export function useAlertWording(): (alert: Alert) => AlertWords {
   const { t } = useTranslation('notifications', { keyPrefix: 'alert' });
-  const people = usePeople();
+  const senderOf = useSenderName();
   const gistOf = useMessageGist();
   return (alert) => {
     const { message, conversation, reminder } = alert;
-    const sender = people.get(message.senderId)?.displayName ?? t('someone');
+    const sender = senderOf(message);
     const origin = conversation.name ? t('origin', { sender, room: conversation.name }) : sender;
     const summary = t(`kinds.${kindOf(alert)}`);
     const letters = [...(gistOf(message) || (filesOf(message)[0]?.fileName ?? summary))];

@@ -10,6 +10,7 @@ interface RequestOptions {
   keep?: boolean;
   staleTime?: number;
   gcTime?: number;
+  refetchInterval?: number;
 }
 
 /** A route's answer, cached under `keyOf(route, input)` and fetched again after each reconnection. */

@@ -48,5 +48,12 @@ export const audit = {
     'device.signedOut': '{{actor}} signed {{subject}} out on “{{name}}”.',
 
     'token.issued': '{{actor}} issued an access token for {{subject}}.',
+    'apiToken.created': '{{actor}} made the API token “{{name}}”.',
+    'apiToken.revoked': '{{actor}} revoked the API token “{{name}}” of {{subject}}.',
+    'webhook.added': '{{actor}} added the outgoing webhook “{{name}}”, which sends to {{to}}.',
+    'webhook.removed': '{{actor}} removed the outgoing webhook “{{name}}”.',
+    'webhook.dropped': 'The outgoing webhook “{{name}}” was removed, because {{actor}} left its room.',
+    'app.added': '{{actor}} added the incoming webhook “{{name}}”.',
+    'app.removed': '{{actor}} removed the incoming webhook “{{name}}”.',
   } satisfies Record<AuditAction, string>,
 } as const;

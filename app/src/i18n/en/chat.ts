@@ -34,6 +34,7 @@ export const chat = {
     direct: 'This is the start of your chat with {{title}}.',
     self: 'This is your own space, for notes and links.',
   },
+  app: { mark: 'App', named: '{{name}} (app)' },
   system: {
     joined: '{{actor}} joined',
     added: '{{actor}} added {{people}}',
@@ -45,6 +46,11 @@ export const chat = {
     customer_linked: '{{actor}} linked the room to {{name}}',
     customer_unlinked: '{{actor}} unlinked {{name}} from the room',
     owner_changed: 'The room is now owned by {{people}}',
+    webhook_added: '{{actor}} added the webhook “{{name}}”. New messages here are also sent to it',
+    webhook_removed: '{{actor}} removed the webhook “{{name}}”. Messages are no longer sent to it',
+    webhook_dropped: 'The webhook “{{name}}” was removed, because the person who added it has left',
+    app_added: '{{actor}} added the app “{{name}}”, which can post here',
+    app_removed: '{{actor}} removed the app “{{name}}”',
   },
   message: {
     deleted: 'Message deleted',

@@ -14,7 +14,6 @@ export const notifications = {
   also: 'Also alert me for',
   how: 'How',
   alert: {
-    someone: 'Someone',
     origin: '{{sender}} in {{room}}',
     reminder: 'Reminder: {{text}}',
     kinds: {

@@ -28,6 +28,8 @@ export const shell = {
     Profile: 'Profile',
     Security: 'Security',
     Devices: 'Devices',
+    Webhooks: 'Outgoing webhooks',
+    ApiTokens: 'API tokens',
     Notifications: 'Notifications',
     Users: 'Users',
     InvitePeople: 'Invite people',

@@ -1,6 +1,9 @@
 import type { Integration, Provider } from '@bpc/protocol';
 import type { ComponentType } from 'react';
 import { CrmRows } from './CrmRows';
+import { IncomingRow } from '../automation/IncomingRow';
+import { PhoneLinksRow } from '../automation/PhoneLinksRow';
+import { ScreenLinkRow } from '../automation/ScreenLinkRow';
 
 export interface ProviderRowProps {
   provider: Provider;
@@ -13,4 +16,8 @@ export const providerRows: Partial<Record<Provider, ComponentType<ProviderRowPro
   carddav: CrmRows,
   espocrm: CrmRows,
   http: CrmRows,
+  webhook_out: ScreenLinkRow,
+  webhook_in: IncomingRow,
+  api_token: ScreenLinkRow,
+  tel: PhoneLinksRow,
 };

@@ -10,6 +10,7 @@ import { useConversation } from '@/hooks/messaging/useConversation';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { CustomersSection } from '../customers/CustomersSection';
+import { RoomWebhooks } from '../automation/RoomWebhooks';
 import { FilesLink } from '../files/FilesLink';
 import { DetailsSection } from './DetailsSection';
 import { ExitSection } from './ExitSection';
@@ -48,6 +49,7 @@ export function RoomSettingsView({ conversationId }: RoomSettingsViewProps): Rea
       <CustomersSection room={conversation} />
       <MembersSection conversation={conversation} editable={editable} />
       {editable && <KindSection room={conversation} />}
+      {kind === 'room' && <RoomWebhooks room={conversation} />}
       {kind === 'room' && <ExitSection room={conversation} />}
     </FormScroll>
   );

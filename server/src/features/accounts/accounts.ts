@@ -1,5 +1,6 @@
 import type { Authenticate } from '../../platform/caller';
 import type { Platform } from '../../platform/platform';
+import { ApiTokens } from './apiTokens';
 import { Devices } from './devices';
 import { Importer } from './importing/importer';
 import * as lines from './lines';
@@ -29,6 +30,7 @@ export interface Accounts {
   photos: Photos;
   sessions: Sessions;
   devices: Devices;
+  apiTokens: ApiTokens;
   resets: Resets;
   signIn: SignIn;
   passkeys: Passkeys;
@@ -58,6 +60,7 @@ export function createAccounts(platform: Platform): Accounts {
     photos: new Photos(platform, profiles, people),
     sessions,
     devices: new Devices(platform, sessions),
+    apiTokens: new ApiTokens(platform, sessions),
     resets,
     signIn,
     passkeys: new Passkeys(platform, people, signIn),

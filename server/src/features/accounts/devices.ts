@@ -35,10 +35,11 @@ export class Devices {
       const device = await deviceById(tx, deviceId);
       if (!device || device.endedAs || !mayManage(caller, device.userId, device.orgId)) throw notFound('device');
       await this.sessions.end(tx, [deviceId], 'revoked');
-      if (device.userId === caller.userId) return;
+      if (device.userId === caller.userId && !device.isToken) return;
       const { orgId, userId: subjectId, name, platform } = device;
       const details = { name: name || platform };
-      await audit(tx, clock, [{ orgId, actorId: caller.userId, action: 'device.signedOut', subjectId, details }]);
+      const action = device.isToken ? 'apiToken.revoked' : 'device.signedOut';
+      await audit(tx, clock, [{ orgId, actorId: caller.userId, action, subjectId, details }]);
     });
   }
 }

@@ -1,4 +1,12 @@
-import { type DevicePlatform, entitlementsOf, hasActivePlan, type NewDevice, Refusal, type Route } from '@bpc/protocol';
+import {
+  type AccessClaims,
+  type DevicePlatform,
+  entitlementsOf,
+  hasActivePlan,
+  type NewDevice,
+  Refusal,
+  type Route,
+} from '@bpc/protocol';
 import { v7 as uuid } from 'uuid';
 import type { Caller } from '../../platform/caller';
 import { day, minute, second, timestamp } from '../../platform/clock';
@@ -64,9 +72,17 @@ export class Sessions {
   }
 
   async authenticate(accessToken: string | undefined, route?: Pick<Route, 'withoutPlan'>): Promise<Caller> {
-    const { database, clock, log } = this.platform;
     const claims = accessToken && (await this.accessTokens.read(accessToken));
     if (!claims) throw sessionEnded();
+    return this.admit(claims, route);
+  }
+
+  /** For a device that has proved itself: its session must still stand, and the plan be active. */
+  async admit(
+    claims: Pick<AccessClaims, 'sub' | 'org' | 'dev'> & { exp?: number },
+    route?: Pick<Route, 'withoutPlan'>,
+  ): Promise<Caller> {
+    const { database, clock, log } = this.platform;
     const [state] = await findSessionState(database, claims.dev);
     if (!state || state.endedAs) throw sessionEnded(state?.endedAs);
     const isPaid = hasActivePlan(state, clock.now());
@@ -77,7 +93,7 @@ export class Sessions {
         log.warn({ err }, 'could not record when a device was seen'),
       );
     }
-    const tokenExpiresAt = new Date(claims.exp * second);
+    const tokenExpiresAt = claims.exp ? new Date(claims.exp * second) : null;
     const features = isPaid ? entitlementsOf(state).features : [];
     return { userId: claims.sub, orgId: claims.org, deviceId: claims.dev, role: state.role, features, tokenExpiresAt };
   }
@@ -161,7 +177,15 @@ export class Sessions {
     { platform, name, timeZone }: NewDevice,
   ): Promise<(Session & { email: string })[]> {
     const now = timestamp(this.platform.clock);
-    const shared = { platform, name, generation: 0, endedAs: null, createdAt: now, lastSeenAt: now };
+    const shared = {
+      platform,
+      name,
+      generation: 0,
+      isToken: 0 as const,
+      endedAs: null,
+      createdAt: now,
+      lastSeenAt: now,
+    };
     const openings = users.map((user) => {
       const secret = newSecret();
       return { user, secret, device: { id: uuid(), userId: user.id, refreshHash: hashSecret(secret), ...shared } };

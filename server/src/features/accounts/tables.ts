@@ -8,6 +8,7 @@ import type {
   ThemeChoice,
   User,
 } from '@bpc/protocol';
+import type { Flag } from '../../platform/database/schema';
 
 export interface OrganisationRow {
   id: string;
@@ -65,8 +66,10 @@ export interface DeviceRow {
   name: string;
   /** The hash of the secret that all of this device's refresh tokens share. */
   refreshHash: string;
-  /** The number of the newest refresh token that has been used. */
+  /** The number of the newest refresh token that has been used. For an API token, 1 once it has been used. */
   generation: number;
+  /** An API token, whose own hash is `refreshHash`. */
+  isToken: Flag;
   endedAs: SessionEnd | null;
   createdAt: string;
   lastSeenAt: string;

@@ -3,12 +3,15 @@ import { parseParty } from '@bpc/protocol/numbers';
 import type { Handle, Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import { notFound } from '../../platform/refusals';
+import { Signal } from '../../platform/signal';
 import type { Accounts } from '../accounts';
 import type { Directory } from './directory';
 import { lockSource } from './store';
 
 /** The contacts that people keep by hand. Anyone in the organisation may change them. */
 export class WorkContacts {
+  readonly edited = new Signal<{ how: 'created' | 'updated' | 'deleted'; contact: Contact }>();
+
   constructor(
     private readonly platform: Platform,
     private readonly accounts: Accounts,
@@ -36,8 +39,9 @@ export class WorkContacts {
 
   remove(orgId: string, id: string): Promise<void> {
     return this.platform.database.write(async (tx) => {
-      await this.lock(tx, orgId, id);
+      const contact = await this.lock(tx, orgId, id);
       await this.directory.remove(tx, orgId, [id]);
+      await this.edited.emit(tx, { how: 'deleted', contact });
     });
   }
 
@@ -58,6 +62,8 @@ export class WorkContacts {
       return { number: party.number, extension: extension || party.extension, label };
     });
     const { ids } = await this.directory.put(tx, orgId, null, [{ ...form, numbers, id: before?.id, url: before?.url }]);
-    return this.get(tx, orgId, ids[0] ?? '');
+    const contact = await this.get(tx, orgId, ids[0] ?? '');
+    await this.edited.emit(tx, { how: before ? 'updated' : 'created', contact });
+    return contact;
   }
 }

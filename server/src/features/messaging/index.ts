@@ -6,7 +6,15 @@ import { serveMessages } from './messages/routes';
 import type { Messaging } from './messaging';
 import { serveReading } from './unread/routes';
 
-export { conversationChannel, membersAmong, readableAmong, requireMember, requireReadable } from './access';
+export {
+  conversationChannel,
+  membersAmong,
+  readableAmong,
+  requireMember,
+  requireReadable,
+  requireUnarchived,
+  requireOwner,
+} from './access';
 export { createMessaging, type Messaging } from './messaging';
 export type { ReadStep, Revision } from './signals';
 

@@ -125,6 +125,9 @@ export class Ledger {
       for (const [id, messages] of updates) realtime.emit(conversationChannel(id), 'message:updated', messages);
     });
     if (added.length + revised.length > 0) await signals.written.emit(tx, { added, revised });
+    const isRelayed = ({ conversationId }: Message): boolean => this.conversation(conversationId).relayed === 1;
+    const relayed = { added: added.filter(isRelayed), revised: revised.filter(({ after }) => isRelayed(after)) };
+    if (relayed.added.length + relayed.revised.length > 0) await signals.relayed.emit(tx, relayed);
   }
 }
 

@@ -19,6 +19,7 @@ import { Reading } from './unread/reading';
 
 export interface Messaging {
   signals: MessagingSignals;
+  ledgers: Ledgers;
   listing: Listing;
   rooms: Rooms;
   members: Members;
@@ -48,6 +49,7 @@ export function createMessaging(platform: Platform, accounts: Accounts): Messagi
     uploads: new Uploads(platform, holds),
     downloads: new Downloads(platform, accounts),
     signals,
+    ledgers,
     lookups,
     members,
     reading,

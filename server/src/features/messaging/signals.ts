@@ -10,6 +10,8 @@ export interface Revision {
 export class MessagingSignals {
   /** Once for a transaction's messages, after their rows are written. */
   readonly written = new Signal<{ added: NewMessage[]; revised: Revision[] }>();
+  /** The same, for only those in `relayed` conversations, so that others cost nothing. */
+  readonly relayed = new Signal<{ added: NewMessage[]; revised: Revision[] }>();
   readonly memberLeft = new Signal<{ conversationId: string; userId: string }>();
   /** A read mark moved forward over the places after `fromSeq`, through `toSeq`. */
   readonly read = new Signal<ReadStep[]>();

@@ -14,6 +14,8 @@ export interface ConversationRow {
   open: Flag;
   autoJoin: Flag;
   announcement: Flag;
+  /** Its messages are passed on to a system outside. */
+  relayed: Flag;
   memberCount: number;
   pinnedCount: number;
   version: number;

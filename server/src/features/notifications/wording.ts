@@ -29,7 +29,7 @@ function kindOf({ cause, message, target }: Alert): string {
 /** A message's words leave the server only for someone who has asked for previews. */
 export function wordAlert(alert: Alert, names: Names): { title: string; body: string } {
   const { cause, message, preferences } = alert;
-  const sender = names.people.get(message.senderId) ?? 'Someone';
+  const sender = message.appName ? `${message.appName} (app)` : (names.people.get(message.senderId) ?? 'Someone');
   const origin = names.room ? `${sender} in ${names.room}` : sender;
   return {
     title: cause.reminderOf ? `Reminder: ${origin}` : origin,

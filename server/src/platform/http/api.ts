@@ -27,8 +27,8 @@ export class Api {
     this.addressLimit = platform.rateLimit({ name: 'public', uses: 1000, seconds: 10 });
   }
 
-  on<R extends Route>(route: R, handle: (call: Call<R>) => Promise<RouteAnswer<R>>): void {
-    this.fastify.route({
+  on<R extends Route>(route: R, handle: (call: Call<R>) => Promise<RouteAnswer<R>>, scope = this.fastify): void {
+    scope.route({
       method: route.method,
       url: route.path,
       // Before the body is read, so that a stranger cannot make the server take one in.

@@ -53,6 +53,7 @@ export class Connection {
   }
 
   private closeOnExpiry(): () => void {
+    if (!this.caller.tokenExpiresAt) return () => {};
     const lifeMs = this.caller.tokenExpiresAt.getTime() - this.clock.now().getTime();
     return this.clock.after(lifeMs, () => this.socket.disconnect(true));
   }

@@ -39,9 +39,21 @@ export function liveDevicesOf({ sql }: Handle, userId: string, seenSince = ''): 
     .selectAll()
     .where('userId', '=', userId)
     .where('endedAs', 'is', null)
-    .where('lastSeenAt', '>', seenSince)
+    .where((row) => row('lastSeenAt', '>', seenSince).or('isToken', '=', 1))
     .orderBy('lastSeenAt', 'desc')
     .execute();
+}
+
+export async function tokenIdsIn({ sql }: Handle, orgId: string): Promise<string[]> {
+  const rows = await sql
+    .selectFrom('devices')
+    .innerJoin('users', 'users.id', 'devices.userId')
+    .select('devices.id')
+    .where('orgId', '=', orgId)
+    .where('isToken', '=', 1)
+    .where('endedAs', 'is', null)
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 /** Ended ones too. */
@@ -89,6 +101,7 @@ export async function idleDeviceIds({ sql }: Handle, since: string): Promise<str
     .selectFrom('devices')
     .select('id')
     .where('endedAs', 'is', null)
+    .where('isToken', '=', 0)
     .where('lastSeenAt', '<=', since)
     .execute();
   return rows.map(({ id }) => id);

@@ -29,6 +29,7 @@ const blank = {
   announcement: 0,
   memberCount: 0,
   pinnedCount: 0,
+  relayed: 0,
   version: 0,
   rev: 0,
   lastSeq: 0,

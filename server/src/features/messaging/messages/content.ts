@@ -14,8 +14,8 @@ export function mentionExtras(
 }
 
 export function quoteOf(source: Message): Quote {
-  const { id, conversationId, senderId, body, createdAt, deletedAt, quote, attachments } = source;
+  const { id, conversationId, senderId, appName, body, createdAt, deletedAt, quote, attachments } = source;
   // A bare forward says nothing itself, so it passes on what it holds.
   if (quote && isBlank(body) && !attachments) return quote;
-  return { id, conversationId, senderId, body, attachments, createdAt, deleted: deletedAt !== null };
+  return { id, conversationId, senderId, appName, body, attachments, createdAt, deleted: deletedAt !== null };
 }

@@ -24,6 +24,8 @@ export interface Post extends SendMessage {
   senderId: string;
   /** Only a feature can give one: no request has this field. The body then says the same in plain text. */
   card?: Card;
+  /** Nor this. It marks a post by one of the room's incoming webhooks, which is no member and needs no leave. */
+  appName?: string;
 }
 
 /** What a batch needs to know, fetched in a few queries however many posts it has. */
@@ -83,10 +85,10 @@ function accept(
   post: Post,
   mentions: Mentions,
 ): Message {
-  const { conversationId, senderId, clientId, body, threadId = null, quoteId, card } = post;
+  const { conversationId, senderId, clientId, body, threadId = null, quoteId, card, appName } = post;
   const first = posted.get(repeatKey(post));
   if (first?.conversationId === conversationId) return first;
-  if (!isMember(conversationId, senderId)) throw notFound('conversation');
+  if (!appName && !isMember(conversationId, senderId)) throw notFound('conversation');
   if (first) throw new Refusal('conflict', 'This clientId already names a message in another conversation.');
   const conversation = ledger.conversation(conversationId);
   requireUnarchived(conversation);
@@ -108,6 +110,7 @@ function accept(
     clientId,
     kind: card?.type ?? ('text' as const),
     card,
+    appName,
     body: card ? literalBody(body) : body,
     threadId,
     ...mentionExtras(mentions, (userId) => isMember(conversationId, userId)),
@@ -116,7 +119,7 @@ function accept(
     quote: source && quoteOf(source),
   };
   requireContent(draft);
-  if (conversation.announcement && showsInRoom(draft) && !mayPostInRoom(toInfo(conversation), senderId)) {
+  if (conversation.announcement && !appName && showsInRoom(draft) && !mayPostInRoom(toInfo(conversation), senderId)) {
     throw new Refusal('forbidden', 'Only the owner posts in an announcement room. You can reply in a thread.');
   }
   const message = ledger.append(conversation, draft);

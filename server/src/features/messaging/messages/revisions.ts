@@ -60,7 +60,7 @@ export class Revisions {
       const kept = { id, conversationId, senderId, clientId, seq, kind, threadId, createdAt, alsoToRoom, replies };
       const erased = Object.fromEntries(Object.keys(message).map((key) => [key, undefined]));
       const emptied = { state: 'sent' as const, body: '', attachmentIds: [], editedAt: null, deletedAt: ledger.now };
-      return ledger.revise(message, { ...erased, ...kept, ...emptied });
+      return ledger.revise(message, { ...erased, ...kept, appName: message.appName, ...emptied });
     });
   }
 
@@ -135,8 +135,8 @@ export class Revisions {
     }
     for (const copy of copies) {
       if (!copy.quote) continue;
-      const { id, conversationId, senderId, createdAt } = copy.quote;
-      ledger.revise(copy, { quote: { id, conversationId, senderId, createdAt, body: '', deleted: true } });
+      const { id, conversationId, senderId, appName, createdAt } = copy.quote;
+      ledger.revise(copy, { quote: { id, conversationId, senderId, appName, createdAt, body: '', deleted: true } });
     }
   }
 }

@@ -119,7 +119,7 @@ export class Activity {
     if (before.body !== after.body) return this.followEdit(tx, before, after);
     const [had, has] = [reactionsByOthers(before), reactionsByOthers(after)];
     if (had > 0 && has === 0) this.announce(tx, await deleteActivity(tx, idOf('reaction', after), [after.senderId]));
-    return has > had ? this.rows('reaction', after, [after.senderId]) : [];
+    return has > had && !after.appName ? this.rows('reaction', after, [after.senderId]) : [];
   }
 
   /** Someone who is mentioned both before and after keeps their item as it is, or stays without if they dismissed it. */

@@ -16,6 +16,7 @@ import { createCallTables } from './0014-calls';
 import { createContactTables } from './0015-contacts';
 import { createCrmTables } from './0016-crms';
 import { createCustomerTables } from './0017-customers';
+import { createAutomationTables } from './0019-automation';
 import { createHoursTables } from './0020-hours';
 
 /** Applied in name order. A released migration never changes: add another. */
@@ -36,6 +37,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0015-contacts': createContactTables,
   '0016-crms': createCrmTables,
   '0017-customers': createCustomerTables,
+  '0019-automation': createAutomationTables,
   '0020-hours': createHoursTables,
 };
 

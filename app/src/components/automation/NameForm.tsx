@@ -1,0 +1,31 @@
+import { namedSchema } from '@bpc/protocol';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSubmit } from '@/hooks/shell/useSubmit';
+import { Button } from '../common/Button';
+import { FormField } from '../common/FormField';
+import { Notice } from '../common/Notice';
+
+interface NameFormProps {
+  hint: string;
+  action: string;
+  onSave: (name: string) => Promise<void>;
+}
+
+const resolver = zodResolver(namedSchema);
+
+/** For what needs only a name: a token, or an incoming webhook. */
+export function NameForm({ hint, action, onSave }: NameFormProps): ReactElement {
+  const { t } = useTranslation('automation');
+  const form = useForm({ resolver, defaultValues: { name: '' } });
+  const { submit, busy, failure } = useSubmit(form, ({ name }) => onSave(name));
+  return (
+    <>
+      <FormField autoFocus control={form.control} name="name" label={t('name')} hint={hint} onSubmitEditing={submit} />
+      <Notice kind="error" message={failure} />
+      <Button label={action} busy={busy} onPress={submit} />
+    </>
+  );
+}

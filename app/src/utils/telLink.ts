@@ -1,0 +1,8 @@
+/** The number in a `tel:` link (RFC 3966), without its extension or other parameters. */
+export function numberOfTelLink(link: string): string {
+  // Unlike `decodeURIComponent`, this takes a stray percent sign. A plus is no space here.
+  const decoded = new URLSearchParams(`link=${link.replaceAll('+', '%2B')}`).get('link') ?? '';
+  const [number = ''] = decoded.replace(/^tel:\/*/i, '').split(/[;,?/]/);
+  const context = number.includes('+') ? '' : (/;phone-context=(\+[\d.-]+)/i.exec(decoded)?.[1] ?? '');
+  return (context + number).trim();
+}

@@ -1,0 +1,47 @@
+import type { Platform } from '../../platform/platform';
+import type { Accounts } from '../accounts';
+import type { Calls } from '../calls';
+import type { Contacts } from '../contacts';
+import type { Integrations } from '../integrations';
+import type { Messaging } from '../messaging';
+import { Inlet } from './incoming/inlet';
+import { Courier } from './outgoing/courier';
+import { Events } from './outgoing/events';
+import { followCalls, followContacts, followMessages } from './outgoing/sources';
+import { Tokens } from './tokens';
+import { Webhooks } from './webhooks';
+
+interface Sources {
+  accounts: Accounts;
+  messaging: Messaging;
+  contacts: Contacts;
+  integrations: Integrations;
+  calls: Calls;
+}
+
+export interface Automation {
+  webhooks: Webhooks;
+  courier: Courier;
+  inlet: Inlet;
+  tokens: Tokens;
+}
+
+export function createAutomation(platform: Platform, features: Sources): Automation {
+  const { accounts, messaging, contacts, integrations, calls } = features;
+  const courier = new Courier(platform, integrations);
+  const events = new Events(integrations, courier);
+  followCalls(events, calls);
+  followContacts(events, contacts);
+  followMessages(events, accounts, messaging);
+
+  const webhooks = new Webhooks(platform, features, courier);
+  integrations.catalogue.register(async (db, caller) => {
+    const shared = caller.role === 'admin' ? await webhooks.list(db, caller, null) : [];
+    const own = await accounts.apiTokens.list(db, caller.userId);
+    return [
+      ...shared.map(({ id, name }) => ({ id, name, provider: 'webhook_out' as const })),
+      ...own.map(({ id, name }) => ({ id, name, provider: 'api_token' as const })),
+    ];
+  });
+  return { webhooks, courier, inlet: new Inlet(platform, features), tokens: new Tokens(platform, features) };
+}

@@ -1,0 +1,2 @@
+export { type Automation, createAutomation } from './automation';
+export { serveAutomation } from './routes';
