@@ -19,6 +19,7 @@ export type CallsParams = {
   Dialpad: { number?: string; tel?: string } | undefined;
   CallDetail: { callId: string };
   Contacts: undefined;
+  ImportContacts: undefined;
   Contact: { contactId: string };
   NewContact: { number?: string } | undefined;
   EditContact: { contactId: string; number?: string };
@@ -86,6 +87,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Dialpad: 'Calls',
   CallDetail: 'Calls',
   Contacts: 'Calls',
+  ImportContacts: 'Calls',
   Contact: 'Calls',
   NewContact: 'Calls',
   EditContact: 'Calls',

@@ -2,10 +2,13 @@ import type { SharedFile } from '@bpc/protocol';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+/** A file whose size is unknown is made on request, so it is fetched each time. */
+export type SavedFile = Pick<SharedFile, 'id' | 'fileName' | 'mime'> & { sizeBytes?: number };
+
 const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
 
 /** Fetches a file into the app's own cache, and offers it in the share sheet, which can save or open it. */
-export async function saveFile(url: string, file: SharedFile, onProgress: (part: number) => void): Promise<void> {
+export async function saveFile(url: string, file: SavedFile, onProgress?: (part: number) => void): Promise<void> {
   // A folder each, so that a file keeps its name beside another of the same name.
   const folder = new Directory(downloads(), file.id);
   folder.create({ intermediates: true, idempotent: true });
@@ -14,7 +17,7 @@ export async function saveFile(url: string, file: SharedFile, onProgress: (part:
     try {
       await File.downloadFileAsync(url, target, {
         idempotent: true,
-        onProgress: ({ bytesWritten }) => onProgress(bytesWritten / Math.max(file.sizeBytes, 1)),
+        onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten / (file.sizeBytes || 1)),
       });
     } catch (error) {
       folder.delete();

@@ -10,6 +10,7 @@ import { calls } from './en/calls';
 import { chat } from './en/chat';
 import { common } from './en/common';
 import { composer } from './en/composer';
+import { contactFiles } from './en/contactFiles';
 import { contacts } from './en/contacts';
 import { conversations } from './en/conversations';
 import { customers } from './en/customers';
@@ -42,6 +43,7 @@ const en = {
   shell,
   signIn,
   contacts,
+  contactFiles,
   conversations,
   calls,
   chat,

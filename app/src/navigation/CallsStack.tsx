@@ -16,6 +16,7 @@ const ContactsScreen = onDemand('ContactsScreen');
 const ContactScreen = onDemand('ContactScreen');
 const NewContactScreen = onDemand('NewContactScreen');
 const EditContactScreen = onDemand('EditContactScreen');
+const ImportContactsScreen = onDemand('ImportContactsScreen');
 const SaveNumberScreen = onDemand('SaveNumberScreen');
 
 /** The screens of the Calls tab, with the history beside them when wide. */
@@ -36,6 +37,7 @@ export function CallsStack(): ReactElement {
       <Stack.Screen name="Contact" component={ContactScreen} />
       <Stack.Screen name="NewContact" component={NewContactScreen} />
       <Stack.Screen name="EditContact" component={EditContactScreen} />
+      <Stack.Screen name="ImportContacts" component={ImportContactsScreen} />
       <Stack.Screen name="SaveNumber" component={SaveNumberScreen} />
     </Stack.Navigator>
   );

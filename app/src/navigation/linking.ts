@@ -37,6 +37,7 @@ const config: LinkingOptions<RootParams>['config'] = {
             CallDetail: 'calls/:callId',
             Contacts: 'contacts',
             NewContact: 'contacts/new',
+            ImportContacts: 'contacts/import',
             SaveNumber: 'contacts/save/:number',
             Contact: 'contacts/:contactId',
             EditContact: 'contacts/:contactId/edit',

@@ -24,6 +24,7 @@ export { CallListView } from '@/views/callList/CallListView';
 export { ContactScreen } from '@/screens/contacts/ContactScreen';
 export { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 export { EditContactScreen } from '@/screens/contacts/EditContactScreen';
+export { ImportContactsScreen } from '@/screens/contacts/ImportContactsScreen';
 export { NewContactScreen } from '@/screens/contacts/NewContactScreen';
 export { SaveNumberScreen } from '@/screens/contacts/SaveNumberScreen';
 export { DirectoryScreen } from '@/screens/conversations/DirectoryScreen';

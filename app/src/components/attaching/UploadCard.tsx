@@ -8,6 +8,7 @@ import { useEngine } from '@/hooks/session/useWorkspace';
 import type { KeptFile } from '@/sync/files/keptFile';
 import { makeStyles } from '@/theme';
 import { formatFileSize } from '@/utils/fileSize';
+import { ProgressBar } from '../common/ProgressBar';
 import { FileCard } from '../files/FileCard';
 
 interface UploadCardProps {
@@ -43,24 +44,14 @@ export function UploadCard({ file, trailing, style }: UploadCardProps): ReactEle
         style={style}
       />
       {!finished && state === 'uploading' && (
-        <View role="progressbar" aria-label={t('progress', { name })} aria-valuenow={percent} style={styles.track}>
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar label={t('progress', { name })} percent={percent} style={styles.track} />
       )}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
+const useStyles = makeStyles(({ size, space, radius }) => ({
   frame: { maxWidth: '100%' },
   thumbnail: { width: size.pill, height: size.pill, marginHorizontal: space.xs, borderRadius: radius.sm },
-  track: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
-    bottom: space.xs,
-    height: line.thick,
-    backgroundColor: colors.border,
-  },
-  done: { height: line.thick, backgroundColor: colors.accentText },
+  track: { position: 'absolute', left: space.md, right: space.md, bottom: space.xs },
 }));

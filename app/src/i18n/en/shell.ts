@@ -20,6 +20,7 @@ export const shell = {
     Contact: 'Contact',
     NewContact: 'New contact',
     EditContact: 'Edit contact',
+    ImportContacts: 'Import contacts',
     SaveNumber: 'Save contact',
     Meetings: 'Meetings',
     Texts: 'Texts/Fax',

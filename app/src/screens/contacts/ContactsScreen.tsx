@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
 import { Page } from '@/components/common/Page';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { ContactFilesMenu } from '@/views/contacts/ContactFilesMenu';
 import { ContactListView } from '@/views/contacts/ContactListView';
 import { ScreenTop } from '@/views/conversations/ScreenTop';
 
@@ -13,7 +14,15 @@ export function ContactsScreen(): ReactElement {
   const add = { label: t('list.add'), onPress: () => goTo('NewContact') };
   return (
     <Page>
-      <ScreenTop title={t('shell:titles.Contacts')} actions={<IconButton icon="person-add-outline" {...add} />} />
+      <ScreenTop
+        title={t('shell:titles.Contacts')}
+        actions={
+          <>
+            <ContactFilesMenu />
+            <IconButton icon="person-add-outline" {...add} />
+          </>
+        }
+      />
       <ContactListView emptyAction={add} onPick={({ id }) => goTo('Contact', { contactId: id })} />
     </Page>
   );

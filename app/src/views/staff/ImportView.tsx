@@ -22,12 +22,12 @@ export function ImportView(): ReactElement {
           <ImportedLinks invitations={outcome.result.invitations} />
         ) : (
           <>
-            {count > 0 && <Button label={t('submit', { count })} busy={busy === 'inviting'} onPress={submit} />}
+            {count > 0 && <Button label={t('submit', { count })} busy={busy === 'importing'} onPress={submit} />}
             <Button
               variant={count > 0 ? 'secondary' : 'primary'}
               label={t(outcome ? 'chooseAnother' : 'choose')}
               busy={busy === 'reading'}
-              disabled={busy === 'inviting'}
+              disabled={busy === 'importing'}
               onPress={choose}
             />
           </>

@@ -27,7 +27,7 @@ const otherSeparators = /[;,/|\n]| or /;
 const placeholder = /^(|[-–—]+|#?n\/a|null|none|\(no value\))$/i;
 
 function text(cell: string, maxLength: number = limits.contactTextLength): string | null {
-  return tidyCell(cell.slice(0, maxLength).replace(/\p{Cc}/gu, ' ')) || null;
+  return tidyCell(cell.slice(0, maxLength).replace(/[\p{Cc}\p{Cs}]/gu, ' ')) || null;
 }
 
 function readNumber(typed: string, country: string, takesShort: boolean): Omit<ContactNumber, 'label'> | undefined {

@@ -8,12 +8,12 @@ import { channels } from '../../../platform/realtime/realtime';
 import { Turns } from '../../../platform/turns';
 import type { Accounts } from '../../accounts';
 import type { Directory, PutOutcome } from '../directory';
-import { numbersOf, sortKeyStart, wordsOf } from '../rows';
+import { numbersOf, sortKeyStart } from '../rows';
 import { findByExternalId, findByNumber, findRows, lockSource } from '../store';
 import type { ContactRow } from '../tables';
 import { type ContactFile, readContactFile } from './contactFile';
 import { type Details, tooManyNumbers } from './entry';
-import { filledIn, fingerprintOf, Matcher, type Target, withinLimit } from './matching';
+import { filledIn, marksOf, Matcher, type Target, withinLimit } from './matching';
 import { eachBatch, eachInSlices } from './slices';
 import { findByName } from './store';
 
@@ -30,10 +30,20 @@ interface Plan {
 
 const exampleCount = 20;
 const progressSteps = 50;
+const sortedRun = 10_000;
 
 function detailsOf(row: ContactRow): Details {
   const { name, company, title, email } = row;
   return { name, company, title, email, numbers: numbersOf(row) };
+}
+
+/** Neighbours share pages of the indexes, so each commit writes far fewer. Sorting all at once would hold up chat. */
+async function roughlyByName(targets: Target[]): Promise<Target[]> {
+  const runs = Array.from({ length: Math.ceil(targets.length / sortedRun) }, (_, run) =>
+    targets.slice(run * sortedRun, (run + 1) * sortedRun),
+  );
+  await eachInSlices(runs, (run) => run.sort((a, b) => ((a.externalId ?? '') < (b.externalId ?? '') ? -1 : 1)));
+  return runs.flat();
 }
 
 /** Brings the contacts of a file into the work contacts. */
@@ -60,7 +70,7 @@ export class ContactImporter {
       const plan = await this.plan(orgId, file);
       const counts = { added: 0, updated: 0 };
       let told = -1;
-      await eachBatch(plan.targets, async (targets, partDone) => {
+      await eachBatch(await roughlyByName(plan.targets), async (targets, partDone) => {
         const part = Math.floor(partDone * progressSteps) / progressSteps;
         if (part > told) realtime.emit(channels.device(deviceId), 'contacts:importing', { part });
         told = part;
@@ -81,34 +91,30 @@ export class ContactImporter {
     const isNew = (key: string): boolean => !seen.has(key) && Boolean(seen.add(key));
 
     await eachBatch(entries, async (batch) => {
-      const rows = batch.map((entry) => ({ ...entry, fingerprint: fingerprintOf(entry.details) }));
+      const rows = batch.map((entry) => ({ ...entry, marks: marksOf(entry.details) }));
       const numbers = rows.flatMap(({ details }) => details.numbers.flatMap(({ number }) => spellingsOf(number)));
-      const names = rows.flatMap(({ details: { name, email, numbers } }) =>
-        email || numbers.length === 0 ? sortKeyStart(wordsOf(name)) : [],
+      const names = rows.flatMap(({ details: { email, numbers }, marks }) =>
+        email || numbers.length === 0 ? sortKeyStart(marks.words) : [],
       );
+      const fingerprints = rows.map(({ marks }) => marks.fingerprint);
       const held = [
-        ...(await findByExternalId(
-          database,
-          orgId,
-          '',
-          rows.map(({ fingerprint }) => fingerprint),
-        )),
+        ...(await findByExternalId(database, orgId, '', fingerprints)),
         ...(await findByNumber(database, orgId, numbers.filter(isNew))),
         ...(await findByName(database, orgId, names.filter(isNew))),
       ];
       await eachInSlices(held, (row) => {
         if (row.sourceId !== '' || !isNew(row.id)) return;
         const details = detailsOf(row);
-        matcher.remember({ id: row.id, externalId: row.externalId, details, changed: false }, fingerprintOf(details));
+        matcher.remember({ id: row.id, externalId: row.externalId, details, changed: false }, marksOf(details));
       });
 
-      for (const { row, details, fingerprint } of rows) {
-        if (matcher.knows(fingerprint)) {
+      for (const { row, details, marks } of rows) {
+        if (matcher.knows(marks)) {
           plan.unchanged++;
           continue;
         }
-        const match = matcher.find(details);
-        const target = match ?? { externalId: fingerprint, details, changed: false };
+        const match = matcher.find(details, marks);
+        const target = match ?? { externalId: marks.fingerprint, details, changed: false };
         const merged = match ? filledIn(match.details, details) : details;
         if (merged.numbers.length > limits.contactNumbers)
           leftOut.push({ row, reason: `${merged.name}: ${tooManyNumbers}` });
@@ -117,7 +123,7 @@ export class ContactImporter {
           continue;
         }
         if (!target.changed) plan.targets.push(target);
-        matcher.remember(Object.assign(target, { details: withinLimit(merged), changed: true }), fingerprint);
+        matcher.remember(Object.assign(target, { details: withinLimit(merged), changed: true }), marks);
       }
     });
     return plan;

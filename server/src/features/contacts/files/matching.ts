@@ -13,13 +13,27 @@ export interface Target {
   changed: boolean;
 }
 
-/** "Lee, Sam" is "sam lee". */
-const nameKey = (name: string): string => wordsOf(name).sort().join(' ') || name;
+/** What the matcher knows a row or a contact by. */
+export interface Marks {
+  /** The words of its name. */
+  words: string[];
+  /** The same for "Lee, Sam" and "sam lee". */
+  name: string;
+  /** The same only for the same details. It begins with the name, so that it sorts as the list of contacts does. */
+  fingerprint: string;
+}
+
 const lineOf = (number: string): string => [...spellingsOf(number)].sort()[0] ?? number;
 
-export function fingerprintOf({ name, company, title, email, numbers }: Details): string {
+export function marksOf({ name, company, title, email, numbers }: Details): Marks {
+  const words = wordsOf(name);
   const said = [name, company, title, email, numbers.map(({ number, extension }) => [number, extension])];
-  return createHash('sha256').update(JSON.stringify(said)).digest('base64url').slice(0, 22);
+  const digest = createHash('sha256').update(JSON.stringify(said)).digest('base64url').slice(0, 16);
+  const start = words
+    .join(' ')
+    .slice(0, 16)
+    .replace(/\p{Cs}/u, '');
+  return { words, name: [...words].sort().join(' ') || name, fingerprint: `${start} ${digest}` };
 }
 
 /** Adds numbers and fills blanks, and replaces nothing. It may come to more numbers than a contact can have. */
@@ -61,9 +75,8 @@ export class Matcher {
   private readonly byKey = new Map<string, Target>();
 
   /** Call it again when the target has gained something. */
-  remember(target: Target, fingerprint: string): void {
+  remember(target: Target, { name, fingerprint }: Marks): void {
     const { company, email, numbers } = target.details;
-    const name = nameKey(target.details.name);
     this.byFingerprint.set(fingerprint, target);
     if (target.externalId) this.byFingerprint.set(target.externalId, target);
     const keys = numbers.flatMap(({ number, extension }) => [lineOf(number), `${lineOf(number)}x${extension ?? ''}`]);
@@ -72,12 +85,11 @@ export class Matcher {
   }
 
   /** Whether this very row is here, or was imported once and has been edited by hand since. */
-  knows(fingerprint: string): boolean {
+  knows({ fingerprint }: Marks): boolean {
     return this.byFingerprint.has(fingerprint);
   }
 
-  find({ name: given, company, email, numbers }: Details): Target | undefined {
-    const name = nameKey(given);
+  find({ company, email, numbers }: Details, { name }: Marks): Target | undefined {
     const holder = (key: string): Target | undefined => this.byKey.get(`${name}\n${key}`);
     const byNumber = ({ number, extension }: ContactNumber): Target | undefined => {
       const line = lineOf(number);
