@@ -5,11 +5,11 @@ import type { Switchboard } from './switchboard';
 
 /** A new call sets the live sources looking, and a name that arrives during a call reaches those who are in it. */
 export function keepNamesFresh({ lookup, renamed }: Contacts, switchboard: Switchboard): void {
-  switchboard.changed.listen((tx, changes) => {
+  switchboard.changed.listen(async (tx, changes) => {
     for (const { orgId, record, before } of changes) {
       const { remoteKind, remoteNumber, remoteUserId } = record;
       if (before || remoteUserId || remoteKind !== 'number' || !remoteNumber) continue;
-      tx.afterCommit(() => void lookup.askLiveSources(orgId, remoteNumber));
+      await lookup.askSoon(tx, orgId, remoteNumber);
     }
   });
 

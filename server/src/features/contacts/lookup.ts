@@ -1,7 +1,8 @@
 import { type CallerId, canDial, type ContactMatch, type LookupAnswer, unknownCaller } from '@bpc/protocol';
 import { parseSender, spellingsOf } from '@bpc/protocol/numbers';
 import { second } from '../../platform/clock';
-import type { Handle } from '../../platform/database/database';
+import type { Handle, Transaction } from '../../platform/database/database';
+import type { JobKind } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
 import { toContact } from './rows';
@@ -32,17 +33,28 @@ function nameFrom(matches: ContactMatch[]): string | null {
 /** Puts names to numbers. */
 export class Lookup {
   private readonly liveSources: LiveSource[] = [];
+  private readonly askJob: JobKind<{ orgId: string; number: string }>;
 
   constructor(
     private readonly platform: Platform,
     private readonly accounts: Accounts,
-  ) {}
+  ) {
+    // It does not wait, so that a hanging CRM holds up no other job.
+    this.askJob = platform.jobs.define('ask-live-sources', async ({ orgId, number }) => {
+      void this.askLiveSources(orgId, number);
+    });
+  }
 
   addLiveSource(source: LiveSource): void {
     this.liveSources.push(source);
   }
 
-  /** Never fails. Calls run it as they begin to ring, and do not wait. */
+  /** Sets the live sources looking. It is a job, since a command that rings a number is gone before they answer. */
+  async askSoon(tx: Transaction, orgId: string, number: string): Promise<void> {
+    if (this.liveSources.length > 0) await this.askJob.schedule(tx, { orgId, number }, { key: orgId + number });
+  }
+
+  /** Never fails. */
   async askLiveSources(orgId: string, number: string): Promise<void> {
     const outcomes = await Promise.allSettled(this.liveSources.map(async (ask) => ask(orgId, number)));
     for (const outcome of outcomes) {
