@@ -32,7 +32,7 @@ export const contacts = {
     title: 'Job title',
     email: 'Email',
     number: 'Number {{position}}',
-    numberHint: 'Add an extension as x12.',
+    numberHint: 'Put an extension after x, # or a comma.',
     label: 'Label {{position}}',
     labelExample: 'Mobile',
     removeNumber: 'Remove number {{position}}',
