@@ -5,7 +5,7 @@ import { expectAccessible } from '../support/accessibility';
 import { caller, incomingCall, press } from '../support/calls';
 import { test } from '../support/fixtures';
 
-test('an address book names a caller, also once its server is down @phone', async ({ privateServer, newTeam }) => {
+test('an address book names a call and its card, also in an outage @phone', async ({ privateServer, newTeam }) => {
   const [from, to] = ['+12025550143', '+12025550100'];
   const server = await privateServer({ settings: { OUTBOUND_ALLOW: '127.0.0.1' } });
   const ana = await caller(newTeam(server), 'Ana Silva', { path: '/app/settings' });
@@ -19,6 +19,7 @@ test('an address book names a caller, also once its server is down @phone', asyn
     await expect(incomingCall(page)).toBeHidden();
   }
   await ana.api(routes.updatePerson, { params: ana, body: { businessNumber: to } });
+  const room = await ana.api(routes.createConversation, { body: { kind: 'room', name: 'Fit-out', memberIds: [] } });
 
   const radicale = await startRadicale();
   try {
@@ -36,6 +37,10 @@ test('an address book names a caller, also once its server is down @phone', asyn
     await field('Try a number').fill('202 555 0143');
     await button('Look up').click();
     await expect(page.getByText('Harbour Bakery')).toBeVisible();
+
+    const [dana] = (await ana.api(routes.lookUpNumber, { query: { number: from } })).matches;
+    const link = await ana.api(routes.linkCustomer, { params: room, body: { contactId: dana!.id } });
+    await ana.api(routes.shareCalls, { params: link, body: { on: true } });
     await ringAndDecline();
   } finally {
     await radicale.stop();
@@ -50,4 +55,7 @@ test('an address book names a caller, also once its server is down @phone', asyn
   await press(page, 'Disconnect');
   await expect(button('Connect CardDAV')).toBeVisible();
   expect((await ana.api(routes.lookUpNumber, { query: { number: from } })).name).toBeNull();
+
+  await page.goto(`/app/messages/${room.id}`);
+  await expect(page.getByText('Missed call from Dana Whitfield', { exact: true })).toHaveCount(2);
 });

@@ -7,6 +7,7 @@ import type * as z from 'zod';
 import { addressInput, newPasswordInput } from '@/components/account/fieldProps';
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
+import { FormFoot } from '@/components/common/FormFoot';
 import { FormScroll } from '@/components/common/FormScroll';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
@@ -48,21 +49,25 @@ export function CrmForm({ provider, saved, onDone }: CrmFormProps): ReactElement
     if (doneId) onDone(doneId);
   }, [doneId, onDone]);
   return (
-    <FormScroll>
-      <Text tone="secondary">{t(saved ? 'again' : `intro.${provider}`)}</Text>
-      {fields.map((field) => (
-        <FormField
-          key={field}
-          {...inputFor(field)}
-          control={form.control}
-          name={field}
-          label={t(`labels.${field}`)}
-          hint={t(field === 'url' ? `addressHints.${provider}` : `hints.${field}`)}
-          onSubmitEditing={submit}
-        />
-      ))}
-      <Notice kind="error" message={failure} />
-      <Button label={t(saved ? 'save' : 'connect')} busy={busy} onPress={submit} />
-    </FormScroll>
+    <>
+      <FormScroll>
+        <Text tone="secondary">{t(saved ? 'again' : `intro.${provider}`)}</Text>
+        {fields.map((field) => (
+          <FormField
+            key={field}
+            {...inputFor(field)}
+            control={form.control}
+            name={field}
+            label={t(`labels.${field}`)}
+            hint={t(field === 'url' ? `addressHints.${provider}` : `hints.${field}`)}
+            onSubmitEditing={submit}
+          />
+        ))}
+      </FormScroll>
+      <FormFoot>
+        <Notice kind="error" message={failure} />
+        <Button label={t(saved ? 'save' : 'connect')} busy={busy} onPress={submit} />
+      </FormFoot>
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Integration, Provider } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import type { IconName } from '@/components/common/Icon';
 import { SettingRow } from '@/components/common/SettingRow';
@@ -10,6 +11,7 @@ import { isCrm } from '@/hooks/integrations/useCrm';
 import { useCrmStatus } from '@/hooks/integrations/useCrmStatus';
 import { useMe } from '@/hooks/session/useMe';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { makeStyles } from '@/theme';
 
 const icons: Partial<Record<Provider, IconName>> = {
   carddav: 'book-outline',
@@ -25,6 +27,7 @@ interface CrmRowsProps {
 /** One kind of CRM, and under it each that is connected. Members can only read them. */
 export function CrmRows({ provider, connections }: CrmRowsProps): ReactElement {
   const { t } = useTranslation(['integrations', 'plans']);
+  const styles = useStyles();
   const goTo = useGoTo();
   const statusOf = useCrmStatus();
   const isAdmin = useMe()?.user.role === 'admin';
@@ -62,7 +65,11 @@ export function CrmRows({ provider, connections }: CrmRowsProps): ReactElement {
           <SettingRow
             key={integration.id}
             chevron={isAdmin}
-            leading={<CrmStateIcon state={state} />}
+            leading={
+              <View style={styles.indented}>
+                <CrmStateIcon state={state} />
+              </View>
+            }
             label={integration.name}
             detail={state === 'working' ? facts : label}
             onPress={isAdmin ? () => goTo('Crm', { integrationId: integration.id }) : undefined}
@@ -72,3 +79,5 @@ export function CrmRows({ provider, connections }: CrmRowsProps): ReactElement {
     </>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({ indented: { marginStart: space.xxl } }));
