@@ -8,7 +8,7 @@ import type { MyDuty } from './hours/models';
 import type { LinkSignal } from './media/links';
 import type { ConversationInfo, Standing } from './messaging/conversation';
 import { readMarkSchema } from './messaging/conversationRoutes';
-import { type Message, type NewMessage, sendMessageSchema } from './messaging/message';
+import { type Addressing, type Message, type NewMessage, sendMessageSchema } from './messaging/message';
 import type { Notice } from './notifications/notice';
 import type { PushServices } from './notifications/push';
 import type { PersonalList, SyncedDraft } from './personal/models';
@@ -36,10 +36,10 @@ export interface MessageAck {
   seq: number;
 }
 
-/** An edit that mentions someone new, with whom the message mentioned before. */
+/** A change that mentions someone new or breaks through for them, with whom the message called on before. */
 export interface MentionEdit {
   message: NewMessage;
-  before: Pick<Message, 'mentionIds' | 'mentionsRoom'>;
+  before: Addressing;
 }
 
 /** What the server sends, by event name. */

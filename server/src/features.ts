@@ -37,14 +37,14 @@ export interface Features {
 export function createFeatures(platform: Platform): Features {
   const accounts = createAccounts(platform);
   const hours = createHours(platform, accounts);
-  const messaging = createMessaging(platform, accounts);
+  const messaging = createMessaging(platform, accounts, hours);
   const personal = createPersonal(platform, accounts, messaging);
   const presence = createPresence(platform, accounts, messaging, hours);
   const recordings = new Recordings(platform, messaging);
   const contacts = createContacts(platform, accounts);
   const integrations = createIntegrations(platform, accounts, contacts);
   const carrier = new SimulatedCarrier(platform);
-  const calls = createCalls(platform, { accounts, presence, contacts, carrier, recordings });
+  const calls = createCalls(platform, { accounts, hours, presence, contacts, carrier, recordings });
   const core = { accounts, hours, messaging, personal, presence, recordings, contacts, carrier, calls };
   return {
     ...core,

@@ -18,6 +18,7 @@ import { Histories } from './history/histories';
 import { Link } from './link';
 import { createDelivery } from './outbox/delivery';
 import { Outbox } from './outbox/outbox';
+import { OwnDuty } from './ownDuty';
 import { PresenceWatch } from './presence/presenceWatch';
 import { Typists } from './presence/typists';
 import { UnsentRecords } from './unsentRecords';
@@ -40,6 +41,7 @@ export class SyncEngine {
   readonly link: Link;
   readonly conversations: ConversationBook;
   readonly presence: PresenceWatch;
+  readonly duty: OwnDuty;
   readonly typists: Typists;
   readonly readMarks: ReadMarks;
   readonly histories: Histories;
@@ -64,6 +66,7 @@ export class SyncEngine {
     this.cache = new Cache(scoped(storage, 'cache'));
     this.link = new Link(api);
     this.presence = new PresenceWatch(this.link, userId);
+    this.duty = new OwnDuty(api, this.cache, this.link);
     this.typists = new Typists(this.link, userId);
     this.conversations = new ConversationBook(api, this.cache, userId, (work) => this.inBackground(work));
     this.readMarks = new ReadMarks(api, this.link, this.conversations);
@@ -86,6 +89,7 @@ export class SyncEngine {
       this.cache.store.get<string>('epoch'),
       this.conversations.open(),
       this.histories.open(),
+      this.duty.open(),
       this.outbox.records.open(),
       this.drafts.records.open(),
       this.trays.records.open(),
@@ -101,6 +105,7 @@ export class SyncEngine {
   async stop(): Promise<void> {
     clearInterval(this.checkTimer);
     this.link.stop();
+    this.duty.stop();
     this.outbox.endPauses();
     this.outbox.records.close();
     this.drafts.close();
@@ -142,9 +147,9 @@ export class SyncEngine {
       this.outbox.endPauses();
       this.catchingUp.setState(true);
       this.inBackground(
-        this.catchUp(() => Promise.all([conversations.refresh(), this.drafts.reconcile()])).finally(() =>
-          this.catchingUp.setState(false),
-        ),
+        this.catchUp(() =>
+          Promise.all([conversations.refresh(), this.drafts.reconcile(), this.duty.refresh()]),
+        ).finally(() => this.catchingUp.setState(false)),
       );
     });
     conversations.store.subscribe((state) => {

@@ -12,7 +12,15 @@ export const liveCallStates: readonly CallState[] = ['dialing', 'ringing', 'acti
 export const isLiveCall = ({ state }: { state: CallState }): boolean => liveCallStates.includes(state);
 
 /** Why a call ended, when nobody simply hung up. */
-export const endReasonSchema = z.enum(['no_answer', 'declined', 'busy', 'unreachable', 'transferred', 'lost']);
+export const endReasonSchema = z.enum([
+  'no_answer',
+  'declined',
+  'busy',
+  'unreachable',
+  'transferred',
+  'lost',
+  'off_duty',
+]);
 export type EndReason = z.infer<typeof endReasonSchema>;
 
 const remoteSchema = z.object({
@@ -41,8 +49,12 @@ export const callRecordSchema = remoteSchema.extend({
   contactId: idField.optional(),
   /** The business number that was called, or that the call shows. */
   localNumber: z.string().nullable(),
-  /** The colleague through whom the call reached me. */
-  via: z.object({ how: z.enum(['transfer', 'added']), userId: idField }).nullable(),
+  /** The colleague through whom the call reached me. With `cover`, it is their call, and they are off duty. */
+  via: z.object({ how: z.enum(['transfer', 'added', 'cover']), userId: idField }).nullable(),
+  /** For someone who was off duty, and for their caller: the colleague who was rung instead. */
+  cover: z.object({ userId: idField, answered: z.boolean() }).nullable(),
+  /** Why it rang for someone who was off duty. Their caller is only ever told `urgent`. */
+  through: z.enum(['urgent', 'always']).nullable(),
   state: callStateSchema,
   reason: endReasonSchema.nullable(),
   /** True when an outside party is on the stand-in carrier, so that nobody real was reached. */

@@ -4,7 +4,13 @@ import { linkSignalSchema, mediaPlanSchema } from '../media/links';
 import type { Route } from '../route';
 import { callRecordSchema, callSummarySchema } from './models';
 
-const target = z.object({ to: lineField(100).min(1, 'Give a number or a user id.') });
+const target = z.object({
+  to: lineField(100).min(1, 'Give a number or a user id.'),
+  /** Rings a colleague who is off duty, if I have an urgent use left. Otherwise the call goes its usual way. */
+  anyway: z.boolean().optional(),
+});
+export type CallTarget = z.infer<typeof target>;
+
 const switched = z.object({ on: z.boolean() });
 
 export const placeCallSchema = target.extend({

@@ -58,6 +58,9 @@ export const messageExtrasSchema = z
     /** The members that the body mentions. */
     mentionIds: z.array(idField),
     mentionsRoom: z.literal(true),
+    urgent: z.literal(true),
+    /** Those who were off duty, and for whom it broke through. */
+    urgentFor: z.array(idField),
     attachments: z.array(sharedFileSchema),
     quote: quoteSchema,
     reactions: z.array(reactionSchema),
@@ -104,6 +107,17 @@ export function mentionsPerson(message: MessageExtras, userId: string): boolean 
   return message.mentionsRoom === true || (message.mentionIds?.includes(userId) ?? false);
 }
 
+/** Whom a message calls on. */
+export type Addressing = Pick<Message, 'mentionIds' | 'mentionsRoom' | 'urgentFor'>;
+
+/** Only what is for particular people can be urgent, so nobody wakes a whole room. */
+export function canBeUrgent(
+  { senderId, mentionIds }: Pick<Message, 'senderId' | 'mentionIds'>,
+  direct: boolean,
+): boolean {
+  return direct || (mentionIds?.some((id) => id !== senderId) ?? false);
+}
+
 export const bodyField = textField.refine(
   (body) => body.length <= limits.messageLength || bodyLength(body) <= limits.messageLength,
   `A message holds at most ${limits.messageLength.toLocaleString('en')} characters.`,
@@ -128,6 +142,8 @@ export const messageContentSchema = z.object({
   alsoToRoom: z.boolean().optional(),
   /** A message to quote or, from another conversation, to forward. */
   quoteId: idField.optional(),
+  /** Ignored unless the message is in a direct chat, or mentions someone. */
+  urgent: z.boolean().optional(),
 });
 
 export const sendMessageSchema = messageContentSchema.extend({ conversationId: idField, clientId: clientIdField });

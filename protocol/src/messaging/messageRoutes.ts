@@ -90,6 +90,12 @@ export const messageRoutes = {
   },
   pinMessage: { method: 'PUT', path: '/messages/:id/pin', summary: 'Pin a message', ...onMessage },
   unpinMessage: { method: 'DELETE', path: '/messages/:id/pin', summary: 'Unpin a message', ...onMessage },
+  markUrgent: {
+    method: 'PUT',
+    path: '/messages/:id/urgent',
+    summary: 'Mark a message of mine urgent. Its urgentFor says for whom it broke through',
+    ...onMessage,
+  },
   markUnread: {
     method: 'POST',
     path: '/messages/:id/unread',

@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
 import { defaultPreferences } from '../accounts/models';
+import { nobodyThrough } from '../hours/models';
 import type { Message } from '../messaging/message';
 import { attention } from './attention';
 
 const me = { mentionIds: ['me'] };
 const everyone = { mentionsRoom: true };
+const urgent = { urgentFor: ['me'] };
+const off = { onDuty: false };
 const reply = { threadId: 'root' };
 
 test.for<[string, object, string]>([
@@ -44,9 +47,27 @@ test.for<[string, object, string]>([
   ['a missed call while I am active elsewhere', { type: 'missedCall', activeElsewhere: true }, 'silent'],
   ['a voicemail', { type: 'voicemail' }, 'alert'],
   ['a voicemail, if I want nothing', { type: 'voicemail', preferences: { alertFor: 'nothing' } }, 'silent'],
+  ['a mention off duty', { duty: off, message: me }, 'silent'],
+  ['a call then', { duty: off, type: 'call' }, 'silent'],
+  ['a call that was let through', { duty: off, type: 'call', through: true }, 'ring'],
+  ['my reminder then', { duty: off, type: 'reminder' }, 'alert'],
+  ['a message that broke through for me', { duty: off, notify: 'mentions', message: urgent }, 'alert'],
+  ['one that did so for someone else', { duty: off, message: { ...me, urgentFor: ['ben'] } }, 'silent'],
+  ['one that is marked later', { duty: off, before: me, message: { ...me, ...urgent } }, 'alert'],
+  ['a mention added to it after that', { duty: off, before: urgent, message: { ...me, ...urgent } }, 'silent'],
+  ['an urgent one in a room that is off', { duty: off, notify: 'off', message: urgent }, 'silent'],
+  [
+    'someone who always gets through',
+    { duty: { ...off, alwaysThrough: { ...nobodyThrough, people: ['ana'] } } },
+    'alert',
+  ],
 ])('%s', ([, given, expected]) => {
-  const { message, preferences, ...rest } = given as { message?: object; preferences?: object };
-  const person = { id: 'me', preferences: { ...defaultPreferences, ...preferences } };
+  const { message, preferences, duty, ...rest } = given as { message?: object; preferences?: object; duty?: object };
+  const person = {
+    id: 'me',
+    preferences: { ...defaultPreferences, ...preferences },
+    duty: { onDuty: true, alwaysThrough: nobodyThrough, ...duty },
+  };
   const usual = {
     type: 'message',
     notify: 'all',

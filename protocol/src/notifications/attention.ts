@@ -1,6 +1,7 @@
 import type { Preferences } from '../accounts/models';
+import type { MyDuty } from '../hours/models';
 import type { Notify } from '../messaging/conversation';
-import { type Message, showsInRoom } from '../messaging/message';
+import { type Addressing, type Message, showsInRoom } from '../messaging/message';
 
 export type Attention = 'ring' | 'alert' | 'silent';
 
@@ -9,7 +10,7 @@ export type AttentionEvent =
       type: 'message';
       message: Message;
       /** For an edit, the message as it was. */
-      before?: Pick<Message, 'mentionIds' | 'mentionsRoom'>;
+      before?: Addressing;
       /** The person's setting for the conversation. */
       notify: Notify;
       direct: boolean;
@@ -17,8 +18,19 @@ export type AttentionEvent =
       following: boolean;
     }
   | { type: 'reminder' }
-  /** `callOver` is a call that has stopped ringing, and was not missed. */
-  | { type: 'call' | 'callOver' | 'missedCall' | 'voicemail' };
+  | {
+      /** `callOver` is a call that has stopped ringing, and was not missed. */
+      type: 'call' | 'callOver' | 'missedCall' | 'voicemail';
+      /** The server has let it through to someone off duty: it is urgent, or from someone who always gets through. */
+      through?: boolean;
+    };
+
+/** The person who might be interrupted. */
+export interface Listener {
+  id: string;
+  preferences: Preferences;
+  duty: Pick<MyDuty, 'onDuty' | 'alwaysThrough'>;
+}
 
 /** How things stand on the device that would alert. */
 export interface Moment {
@@ -34,11 +46,25 @@ function callsOn(userId: string, { alertRoomMentions }: Preferences, mentions: M
   return (mentions?.mentionIds?.includes(userId) ?? false) || (mentions?.mentionsRoom === true && alertRoomMentions);
 }
 
+function breaksThrough(userId: string, { message, before }: MessageEvent): boolean {
+  return message.urgentFor?.includes(userId) === true && !before?.urgentFor?.includes(userId);
+}
+
+function reachesOffDuty({ id, duty }: Listener, event: Exclude<AttentionEvent, { type: 'reminder' }>): boolean {
+  if (event.type !== 'message') return event.through === true;
+  const { people, rooms } = duty.alwaysThrough;
+  return (
+    breaksThrough(id, event) || people.includes(event.message.senderId) || rooms.includes(event.message.conversationId)
+  );
+}
+
 function matters(userId: string, preferences: Preferences, event: MessageEvent): boolean {
   const { message, before, notify, direct, following } = event;
   const { alertFor, alertThreads } = preferences;
   if (message.senderId === userId || message.kind === 'system' || message.deletedAt) return false;
-  if (notify === 'off' || alertFor === 'nothing' || !(showsInRoom(message) || following)) return false;
+  if (notify === 'off' || alertFor === 'nothing') return false;
+  if (breaksThrough(userId, event)) return true;
+  if (!(showsInRoom(message) || following)) return false;
   const mentioned = callsOn(userId, preferences, message);
   if (before) return mentioned && !callsOn(userId, preferences, before);
   // A room set to mentions counts nothing else in its badge, so it alerts for nothing else.
@@ -47,12 +73,10 @@ function matters(userId: string, preferences: Preferences, event: MessageEvent):
 }
 
 /** The one rule for whether something may interrupt a person: for ringing, toasts, sounds and push alike. */
-export function attention(
-  { id, preferences }: { id: string; preferences: Preferences },
-  { looking, activeElsewhere }: Moment,
-  event: AttentionEvent,
-): Attention {
+export function attention(listener: Listener, { looking, activeElsewhere }: Moment, event: AttentionEvent): Attention {
+  const { id, preferences, duty } = listener;
   if (event.type === 'reminder') return 'alert';
+  if (!duty.onDuty && !reachesOffDuty(listener, event)) return 'silent';
   // Every device rings, since any of them may be the one to answer on.
   if (event.type === 'call') return 'ring';
   if (event.type === 'callOver') return 'silent';

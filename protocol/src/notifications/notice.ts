@@ -16,7 +16,7 @@ export interface Notice extends Pick<AlertNote, 'tag' | 'title' | 'body' | 'call
 }
 
 /** A notice as it shows outside the app. */
-export function noteOf(notice: Notice, { showPreviews, sound }: Preferences, badge: number): AlertNote {
+export function noteOf(notice: Notice, { showPreviews, sound }: Preferences, badge?: number): AlertNote {
   const { id: noticeId, tag, path, callId, ringSeconds } = notice;
   const { title, body } = { ...notice, ...(showPreviews && notice.preview) };
   const details = { noticeId, path, callId, ringSeconds };

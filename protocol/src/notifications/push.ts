@@ -10,8 +10,8 @@ export type PushNote =
       title: string;
       body: string;
       sound: boolean;
-      /** The number for the app's icon. */
-      badge: number;
+      /** The number for the app's icon. Off duty there is none, and the icon stays as it is. */
+      badge?: number;
       /** The message that a tap opens. */
       message?: Pick<Message, 'id' | 'conversationId' | 'threadId' | 'seq'>;
       /** For anything but a message: the page of the app that a tap opens, and the notice's id. */
@@ -22,7 +22,7 @@ export type PushNote =
       ringSeconds?: number;
     }
   /** The alert is over. A browser allows no silent push, so it gets this only with `parting` words to show briefly. */
-  | { type: 'clear'; tag: string; badge: number; callId?: string; parting?: string };
+  | { type: 'clear'; tag: string; badge?: number; callId?: string; parting?: string };
 
 export type AlertNote = Extract<PushNote, { type: 'alert' }>;
 

@@ -26,6 +26,7 @@ export async function createWorld(server: TestServer) {
     owner.call(routes.postMessage, { params: { id: room.id }, body: { body: unique('Text'), threadId } });
   const message = await post();
   const reply = await post(message.id);
+  const mention = await owner.call(routes.postMessage, { params: room, body: { body: `<@${member.id}>` } });
   await owner.call(routes.pinMessage, { params: { id: message.id } });
   await owner.call(routes.addReaction, { params: { id: message.id, emoji: '👍' } });
   await member.call(routes.postMessage, { params: room, body: { body: unique('Text'), threadId: message.id } });
@@ -91,6 +92,7 @@ export async function createWorld(server: TestServer) {
     openRoom,
     webhook,
     message,
+    mention,
     scheduled,
     file,
     call,

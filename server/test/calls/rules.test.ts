@@ -27,6 +27,9 @@ const newLeg = (party: string, more = {}): rules.NewLeg => ({
   ...more,
 });
 
+/** Dee is off duty. No outside party covers, so one stands for having no cover. */
+const coverBy = (party: string) => (party.startsWith('+') ? undefined : newLeg(party));
+
 type Step = (call: Call, leg: Leg, now: Date, party: string) => void;
 const byPerson: Step[] = [
   (call, leg, now) => rules.accept(call, leg, { deviceId: 'device', seat: `seat${++made}` }, now),
@@ -36,8 +39,11 @@ const byPerson: Step[] = [
   (call, leg) => rules.startRecording(call, leg, 'recording'),
   ...(['added', 'transfer'] as const).map((via): Step => (call, leg, now, party) => {
     rules.requireTalking(leg);
-    rules.invite(call, newLeg(party, { via }), now);
-    if (via === 'transfer') rules.leave(call, leg, now, 'transferred');
+    rules.invite(call, newLeg(party, { via }), now, via === 'transfer' ? leg : undefined);
+  }),
+  ...(['added', 'transfer'] as const).map((via): Step => (call, leg, now, party) => {
+    rules.requireTalking(leg);
+    rules.divert(call, newLeg('dee', { via }), coverBy(party), now, via === 'transfer' ? leg : undefined);
   }),
 ];
 const byCarrier = (['ringing', 'answered', 'ringing', 'answered', 'busy', 'failed', 'hung_up'] as const).map(
@@ -54,6 +60,8 @@ function check(before: Call, call: Call) {
   expect(live.length).not.toBe(1);
   for (const leg of call.legs) {
     if (leg.state === 'missed') expect(leg).toMatchObject({ direction: 'inbound', answeredAt: null });
+    if (leg.userId === 'dee') expect(leg).toMatchObject({ state: 'missed', reason: 'off_duty' });
+    if (leg.forLegId) expect(call.legs.map(({ voicemailLegId }) => voicemailLegId)).not.toContain(leg.id);
     expect(leg.endedAt === null).toBe(isLiveCall(leg));
     for (const { peer, id, offers, sends } of linksOf(call, leg)) {
       if (peer) expect(linksOf(call, peer).find((link) => link.id === id)).toMatchObject({ offers: !offers, sends });
@@ -68,44 +76,50 @@ test('no order of events reaches a state that is not allowed, or leaves a call l
   const pair = fc.tuple(party, party).filter(([a, b]) => a !== b && !(a.startsWith('+') && b.startsWith('+')));
   const reached = new Set<string>();
   fc.assert(
-    fc.property(pair, fc.array(event, { maxLength: 30, size: 'max' }), ([caller, callee], events) => {
-      let now = new Date(0);
-      let call: Call = {
-        id: 'call',
-        orgId: '',
-        rev: 0,
-        simulated: 0,
-        recordingId: null,
-        recordingLegId: null,
-        legs: [],
-      };
-      rules.start(call, newLeg(caller, caller.startsWith('+') ? {} : { seat: 'first' }), now);
-      rules.invite(call, newLeg(callee), now);
-      const apply = (change: (next: Call) => void) => {
-        const next = structuredClone(call);
-        try {
-          change(next);
-        } catch (error) {
-          if (error instanceof Refusal) return;
-          throw error;
+    fc.property(
+      pair,
+      fc.boolean(),
+      fc.array(event, { maxLength: 30, size: 'max' }),
+      ([caller, callee], isForDee, events) => {
+        let now = new Date(0);
+        let call: Call = {
+          id: 'call',
+          orgId: '',
+          rev: 0,
+          simulated: 0,
+          recordingId: null,
+          recordingLegId: null,
+          legs: [],
+        };
+        rules.start(call, newLeg(caller, caller.startsWith('+') ? {} : { seat: 'first' }), now);
+        if (isForDee) rules.divert(call, newLeg('dee'), coverBy(callee), now);
+        else rules.invite(call, newLeg(callee), now);
+        const apply = (change: (next: Call) => void) => {
+          const next = structuredClone(call);
+          try {
+            change(next);
+          } catch (error) {
+            if (error instanceof Refusal) return;
+            throw error;
+          }
+          check(call, next);
+          call = next;
+          for (const { state } of call.legs) reached.add(state);
+        };
+        for (const { who, what, party, seconds } of events) {
+          now = new Date(now.getTime() + seconds * 1000);
+          apply((next) => {
+            const leg = next.legs[who % next.legs.length];
+            const steps = leg.userId ? byPerson : byCarrier;
+            steps[what % steps.length](next, leg, now, party);
+          });
+          apply((next) => rules.expire(next, now));
         }
-        check(call, next);
-        call = next;
-        for (const { state } of call.legs) reached.add(state);
-      };
-      for (const { who, what, party, seconds } of events) {
-        now = new Date(now.getTime() + seconds * 1000);
-        apply((next) => {
-          const leg = next.legs[who % next.legs.length];
-          const steps = leg.userId ? byPerson : byCarrier;
-          steps[what % steps.length](next, leg, now, party);
-        });
-        apply((next) => rules.expire(next, now));
-      }
-      apply((next) => rules.expire(next, new Date(now.getTime() + 60_000)));
-      expect(call.legs.filter(isLiveCall)).toEqual([]);
-      expect(rules.nextDeadline(call)).toBeUndefined();
-    }),
+        apply((next) => rules.expire(next, new Date(now.getTime() + 60_000)));
+        expect(call.legs.filter(isLiveCall)).toEqual([]);
+        expect(rules.nextDeadline(call)).toBeUndefined();
+      },
+    ),
     { seed: 7, numRuns: 400 },
   );
   expect([...reached].sort()).toEqual(Object.keys(allowed).sort());

@@ -32,7 +32,7 @@ export async function dismissInBrowser(
   for (const notification of shown) if (isOver(notification.data as AlertNote)) notification.close();
 }
 
-/** Only an installed page has an icon to put a number on. */
-export async function setBrowserBadge(count: number): Promise<void> {
-  if ('setAppBadge' in navigator) await navigator.setAppBadge(count).catch(() => {});
+/** Only an installed page has an icon to put a number on. With no count, it stays as it is. */
+export async function setBrowserBadge(count: number | undefined): Promise<void> {
+  if (count !== undefined && 'setAppBadge' in navigator) await navigator.setAppBadge(count).catch(() => {});
 }

@@ -105,7 +105,7 @@ defineTask<Notifications.NotificationTaskPayload>(clearingTask, async ({ data: p
   const note = lateRings.correct(arrived);
   if (note.type === 'clear') await notifier.dismiss(({ tag }) => tag === note.tag);
   else if (note !== arrived) await notifier.show({ ...note, sound: false });
-  await Notifications.setBadgeCountAsync(note.badge);
+  if (note.badge !== undefined) await Notifications.setBadgeCountAsync(note.badge);
 });
 // Without background tasks, alerts are still cleared when the app next opens.
 Notifications.registerTaskAsync(clearingTask).catch(() => {});

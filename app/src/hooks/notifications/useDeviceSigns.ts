@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { notifier } from '@/device/notifications/notifier';
 import { useAlertState } from '@/stores/alertStore';
 import { useInFront } from '../session/useInFront';
@@ -8,7 +9,8 @@ import { readPermission } from './permission';
 
 /** Keeps what alerts depend on current: whether the app is in front, the permission, and the unread count. */
 export function useDeviceSigns(): void {
-  const { alerts, link } = useEngine();
+  const { alerts, link, duty } = useEngine();
+  const onDuty = useStore(duty.store, (mine) => mine?.onDuty ?? true);
   const inFront = useInFront();
   const badge = Object.values(useTabBadges()).reduce((sum, count) => sum + count, 0);
   useEffect(() => {
@@ -20,9 +22,11 @@ export function useDeviceSigns(): void {
     return () => alerts.attendance.setInFront(false);
   }, [alerts, inFront]);
   useEffect(() => {
+    // Off duty, the icon and the tab's title change only to say that nothing waits.
+    if (!onDuty && badge > 0) return;
     useAlertState.setState({ badge });
     notifier.setBadge(badge);
-  }, [badge]);
+  }, [badge, onDuty]);
   useEffect(
     () =>
       link.on('message:new', (messages) => {

@@ -44,6 +44,7 @@ export const calls = {
     inbound: 'Number called',
     outbound: 'Number shown',
     transfer: 'Transferred by {{name}}',
+    cover: 'Covering for {{name}}',
     added: 'Added by {{name}}',
     simulated: 'No real phone was on this call.',
     callBack: 'Call back',

@@ -43,6 +43,7 @@ export const liveCall = {
     title: 'Incoming call',
     to: 'Work call to {{number}}',
     transfer: 'Transferred by {{name}}',
+    cover: 'Covering for {{name}}',
     added: '{{name}} is adding you to a call',
     accept: 'Accept',
     endAndAccept: 'End and accept',
@@ -59,6 +60,7 @@ export const liveCall = {
     busy: 'The line is busy. Try again later.',
     unreachable: 'The call failed. Check the number and try again.',
     transferred: 'Call transferred',
+    off_duty: 'They are off duty.',
     lost: 'The call was lost, because a connection dropped.',
   },
   voicemail: {

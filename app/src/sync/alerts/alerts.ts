@@ -79,7 +79,7 @@ export class Alerts {
 
   /** After a spell offline, each conversation's newest message stands for it. Opening the app alerts for nothing. */
   private considerMissed(): (() => void)[] {
-    const { link, conversations, catchingUp } = this.engine;
+    const { link, conversations, catchingUp, duty } = this.engine;
     let known: ReadonlyMap<string, Conversation> | undefined;
     return [
       link.store.subscribe((_, was) => {
@@ -87,8 +87,11 @@ export class Alerts {
       }),
       catchingUp.subscribe((busy) => {
         if (busy || !known || !link.online) return;
+        // What came while I was off duty stays quiet, however late it gets here.
+        const onSince = duty.current().onSince ?? '';
         for (const { id, lastMessage: message } of conversations.store.getState().byId.values()) {
-          if (message && message.seq > (known.get(id)?.lastSeq ?? 0)) this.consider({ message });
+          if (message && message.createdAt >= onSince && message.seq > (known.get(id)?.lastSeq ?? 0))
+            this.consider({ message });
         }
         known = undefined;
       }),
@@ -145,13 +148,16 @@ export class Alerts {
     const event: AttentionEvent = reminder
       ? { type: 'reminder' }
       : { type: 'message', message, before, notify, direct: kind === 'direct', following };
-    return preferences !== undefined && attention({ id, preferences }, moment, event) === 'alert';
+    return (
+      preferences !== undefined &&
+      attention({ id, preferences, duty: this.engine.duty.current() }, moment, event) === 'alert'
+    );
   }
 
   private takeTurn(alert: Alert, at: number | undefined): Promise<boolean> {
     const { message, before, reminder, mention, conversation } = alert;
     // A snoozed reminder falls due again with the same message.
-    const key = `${message.id}/${reminder ? alert.at : before ? message.editedAt : ''}`;
+    const key = `${message.id}/${reminder ? alert.at : before ? `${message.editedAt}${message.urgentFor?.length}` : ''}`;
     return this.turns.take({ group: groupOf(alert), key, at, mention, seq: message.seq }, conversation.readSeq);
   }
 }

@@ -15,7 +15,7 @@ export interface NoticeOutlet {
 
 /** Decides which of the server's notices interrupt the person on this device, and takes a ring down when it stops. */
 export function followNotices(
-  { userId, link, calls }: AlertSources,
+  { userId, link, calls, duty }: AlertSources,
   { attendance, turns }: { attendance: Attendance; turns: Turns },
   outlet: NoticeOutlet,
 ): (() => void)[] {
@@ -37,7 +37,8 @@ export function followNotices(
     const { id, tag, event, callId = '', ringSeconds } = notice;
     const preferences = outlet.preferences();
     const moment = { looking: false, activeElsewhere: attendance.activeElsewhere };
-    if (!preferences || attention({ id: userId, preferences }, moment, event) === 'silent') return;
+    if (!preferences || attention({ id: userId, preferences, duty: duty.current() }, moment, event) === 'silent')
+      return;
     if (!(await turns.take({ group: tag, key: id, mention: false, seq: 0 }, 0))) return;
     if (ringSeconds) {
       // In front, the call's own screen is the alert.

@@ -3,6 +3,7 @@ import type { Cache } from '../cache';
 import type { LiveCalls } from '../calls/liveCalls';
 import type { ConversationBook } from '../conversations/conversationBook';
 import type { Link } from '../link';
+import type { OwnDuty } from '../ownDuty';
 
 /** The parts of the sync engine that alerts follow. */
 export interface AlertSources {
@@ -11,5 +12,6 @@ export interface AlertSources {
   link: Link;
   conversations: ConversationBook;
   calls: LiveCalls;
+  duty: OwnDuty;
   catchingUp: StoreApi<boolean>;
 }

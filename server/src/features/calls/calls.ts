@@ -3,6 +3,7 @@ import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
 import type { Carrier } from '../carrier';
 import type { Contacts } from '../contacts';
+import type { Hours } from '../hours';
 import type { PresenceFeature } from '../presence';
 import type { Recordings } from '../recordings';
 import { CallRecording } from './callRecording';
@@ -11,6 +12,7 @@ import { followDepartures } from './departures';
 import { Dialling } from './dialling';
 import { History } from './history';
 import { keepNamesFresh } from './naming';
+import { Reach } from './reach';
 import { Records } from './records';
 import { isPresent } from './rules';
 import { Seats } from './seats';
@@ -32,6 +34,7 @@ export interface Calls {
 
 interface Needs {
   accounts: Accounts;
+  hours: Hours;
   presence: PresenceFeature;
   contacts: Contacts;
   carrier: Carrier;
@@ -58,7 +61,7 @@ export function createCalls(platform: Platform, features: Needs): Calls {
   keepNamesFresh(features.contacts, switchboard);
   return {
     changed: switchboard.changed,
-    dialling: new Dialling(platform, features, switchboard),
+    dialling: new Dialling(platform, features, switchboard, new Reach(features)),
     controls: new Controls(platform, carrier, switchboard),
     seats: new Seats(platform, recordings),
     recording: new CallRecording(platform, recordings, switchboard),

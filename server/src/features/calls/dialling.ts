@@ -1,5 +1,6 @@
 import {
   type CallRecord,
+  type CallTarget,
   idField,
   isEmergencyNumber,
   notANumber,
@@ -15,8 +16,9 @@ import type { Platform } from '../../platform/platform';
 import type { RateLimit } from '../../platform/rateLimits';
 import type { Accounts } from '../accounts';
 import type { Carrier } from '../carrier';
+import type { Approach, Reach } from './reach';
 import { asRemote } from './records';
-import { advanceLine, invite, isPresent, leave, type NewLeg, requireTalking, start } from './rules';
+import { advanceLine, divert, invite, isPresent, type NewLeg, requireTalking, start } from './rules';
 import { findLeg, insertCall } from './store';
 import type { Switchboard } from './switchboard';
 import type { Call, Leg } from './tables';
@@ -38,6 +40,7 @@ export class Dialling {
     private readonly platform: Platform,
     private readonly features: { accounts: Accounts; carrier: Carrier },
     private readonly switchboard: Switchboard,
+    private readonly reach: Reach,
   ) {
     this.limit = platform.rateLimit({ name: 'calls', uses: 30, seconds: 60 });
     features.carrier.incoming.listen((tx, line) => this.receive(tx, line));
@@ -50,7 +53,10 @@ export class Dialling {
     });
   }
 
-  async place({ userId, orgId, deviceId }: Caller, { id = randomId(), to, seat }: PlaceCall): Promise<CallRecord> {
+  async place(
+    { userId, orgId, deviceId }: Caller,
+    { id = randomId(), to, seat, anyway }: PlaceCall,
+  ): Promise<CallRecord> {
     await this.limit.use(userId);
     return this.platform.database.write(async (tx) => {
       if (await this.open(tx, id, orgId)) {
@@ -60,14 +66,19 @@ export class Dialling {
         const caller = { id: orderedId(), userId, localNumber, deviceId, seat: seat ?? randomId() };
         await this.switchboard.change(tx, id, (call, now) => {
           const leg = start(call, { ...caller, ...remoteOf(target) }, now);
-          this.ring(call, target, { from: leg, about: leg }, now);
+          return this.ring(tx, call, target, { from: leg, about: leg, anyway }, now);
         });
       }
       return this.switchboard.changeOwn(tx, userId, id, () => {});
     });
   }
 
-  async bringIn({ userId, orgId }: Caller, id: string, to: string, how: 'added' | 'transfer'): Promise<CallRecord> {
+  async bringIn(
+    { userId, orgId }: Caller,
+    id: string,
+    { to, anyway }: CallTarget,
+    how: 'added' | 'transfer',
+  ): Promise<CallRecord> {
     await this.limit.use(userId);
     return this.platform.database.write((tx) =>
       this.switchboard.changeOwn(tx, userId, id, async (call, leg, now) => {
@@ -76,8 +87,7 @@ export class Dialling {
         // Whoever is rung most needs to know the customer, if there is one.
         const about = others.find((other) => !other.userId) ?? (how === 'transfer' ? others[0] : leg);
         if (!about) throw new Refusal('conflict', 'There is nobody to transfer yet.');
-        this.ring(call, await this.resolve(tx, orgId, to), { from: leg, about, via: how }, now);
-        if (how === 'transfer') leave(call, leg, now, 'transferred');
+        await this.ring(tx, call, await this.resolve(tx, orgId, to), { from: leg, about, anyway, via: how }, now);
       }),
     );
   }
@@ -103,11 +113,17 @@ export class Dialling {
         { id: lineId, userId: null, localNumber: to, ...remoteOf(parseSender(from, country)) },
         now,
       );
-      this.ring(call, { userId, number: to }, { from: line, about: line }, now);
+      return this.ring(tx, call, { userId, number: to }, { from: line, about: line }, now);
     });
   }
 
-  private ring(call: Call, target: Target, cause: { from: Leg; about: Leg; via?: Leg['via'] }, now: Date): void {
+  private async ring(
+    tx: Transaction,
+    call: Call,
+    target: Target,
+    cause: Approach & { via?: Leg['via'] },
+    now: Date,
+  ): Promise<void> {
     const { from, about, via = null } = cause;
     const party: NewLeg = {
       id: orderedId(),
@@ -117,7 +133,15 @@ export class Dialling {
         ? { userId: null, localNumber: from.localNumber, ...remoteOf(target) }
         : { userId: target.userId, localNumber: target.number, ...asRemote(about) }),
     };
-    invite(call, party, now);
+    const passer = via === 'transfer' ? from : undefined;
+    if (!party.userId) return invite(call, party, now, passer);
+    const way = await this.reach.wayTo(tx, call, party.userId, cause);
+    if (!way.rings) {
+      const cover = way.coverId ? { ...party, id: orderedId(), userId: way.coverId } : undefined;
+      return divert(call, party, cover, now, passer);
+    }
+    if (way.through === 'urgent' && !via) from.through = way.through;
+    invite(call, { ...party, through: way.through }, now, passer);
   }
 
   /** A colleague's business number reaches them directly, without the carrier. */

@@ -31,6 +31,13 @@ export function asRemote(leg: Leg): Pick<Leg, 'remoteKind' | 'remoteNumber' | 'r
     : { remoteKind, remoteNumber, remoteUserId: null };
 }
 
+function coverOf({ legs }: Call, { id, direction, remoteUserId }: Leg): CallRecord['cover'] {
+  const cover = legs.find(
+    (leg) => leg.forLegId === id || (direction === 'outbound' && leg.via === 'cover' && leg.viaUserId === remoteUserId),
+  );
+  return cover?.userId ? { userId: cover.userId, answered: cover.answeredAt !== null } : null;
+}
+
 /** Turns legs into what their people see. Names are looked up now, so a contact saved later names earlier calls. */
 export class Records {
   constructor(
@@ -93,6 +100,8 @@ export class Records {
         label: remote.caller.label,
         contactId: contact?.id,
         via: leg.via && leg.viaUserId ? { how: leg.via, userId: leg.viaUserId } : null,
+        cover: coverOf(call, leg),
+        through: leg.through,
         simulated: call.simulated === 1,
         durationSec: answeredAt ? Math.max(0, Math.ceil(talkedMs / second)) : 0,
         deviceId: leg.deviceId,

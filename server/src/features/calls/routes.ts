@@ -14,8 +14,8 @@ export function serveCalls(calls: Calls, api: Api, sockets: Sockets): void {
   api.on(routes.getCall, ({ caller, params }) => history.get(caller.userId, params.id));
 
   api.on(routes.placeCall, ({ caller, body }) => dialling.place(caller, body));
-  api.on(routes.transferCall, ({ caller, params, body }) => dialling.bringIn(caller, params.id, body.to, 'transfer'));
-  api.on(routes.addToCall, ({ caller, params, body }) => dialling.bringIn(caller, params.id, body.to, 'added'));
+  api.on(routes.transferCall, ({ caller, params, body }) => dialling.bringIn(caller, params.id, body, 'transfer'));
+  api.on(routes.addToCall, ({ caller, params, body }) => dialling.bringIn(caller, params.id, body, 'added'));
 
   api.on(routes.acceptCall, ({ caller, params, body }) => controls.accept(caller, params.id, body.seat));
   api.on(routes.declineCall, ({ caller, params }) => controls.decline(caller.userId, params.id));

@@ -9,7 +9,7 @@ const ringMs = limits.ringSeconds * second;
 const firstLeaseMs = minute;
 
 export type NewLeg = Pick<Leg, 'id' | 'userId' | 'remoteKind' | 'remoteNumber' | 'remoteUserId' | 'localNumber'> &
-  Partial<Pick<Leg, 'via' | 'viaUserId' | 'deviceId' | 'seat'>>;
+  Partial<Pick<Leg, 'via' | 'viaUserId' | 'forLegId' | 'through' | 'deviceId' | 'seat'>>;
 
 const after = (now: Date, ms: number): string => new Date(now.getTime() + ms).toISOString();
 
@@ -33,6 +33,9 @@ function addLeg(call: Call, given: NewLeg, direction: Leg['direction'], state: C
     reason: null,
     via: null,
     viaUserId: null,
+    forLegId: null,
+    covered: 0,
+    through: null,
     deviceId: null,
     seat: null,
     startedAt: now.toISOString(),
@@ -71,7 +74,7 @@ function settle(call: Call, now: Date, gone?: Leg): void {
     // A caller cannot tell being declined from ringing out.
     const reason = gone?.reason === 'declined' ? 'no_answer' : gone?.reason === 'transferred' ? null : gone?.reason;
     for (const leg of live) {
-      if (gone?.state === 'missed' && isPresent(leg)) leg.voicemailLegId = gone.id;
+      if (gone?.state === 'missed' && isPresent(leg)) leg.voicemailLegId = gone.forLegId ?? gone.id;
       close(leg, now, isPresent(leg) ? reason : null);
     }
   }
@@ -86,7 +89,7 @@ export function start(call: Call, caller: NewLeg, now: Date): Leg {
   return addLeg(call, caller, 'outbound', 'dialing', now);
 }
 
-export function invite(call: Call, party: NewLeg, now: Date): void {
+function requireRoomFor(call: Call, party: NewLeg): void {
   const live = call.legs.filter(isLiveCall);
   const isSame = (leg: Leg): boolean =>
     party.userId ? leg.userId === party.userId : !leg.userId && leg.remoteNumber === party.remoteNumber;
@@ -94,8 +97,24 @@ export function invite(call: Call, party: NewLeg, now: Date): void {
   if (live.length >= limits.callParties + (party.via === 'transfer' ? 1 : 0)) {
     throw new Refusal('limit_reached', `A call can have at most ${limits.callParties} people.`);
   }
+}
+
+/** `passer` is the leg that transfers the call, and so leaves it. */
+export function invite(call: Call, party: NewLeg, now: Date, passer?: Leg): void {
+  requireRoomFor(call, party);
   addLeg(call, party, 'inbound', party.userId ? 'ringing' : 'dialing', now);
-  settle(call, now);
+  if (passer) close(passer, now, 'transferred');
+  settle(call, now, passer);
+}
+
+/** Goes past someone who is off duty, to their cover or their voicemail. Their own leg never rings. */
+export function divert(call: Call, party: NewLeg, cover: NewLeg | undefined, now: Date, passer?: Leg): void {
+  requireRoomFor(call, party);
+  const quiet = addLeg(call, party, 'inbound', 'ringing', now);
+  close(quiet, now, 'off_duty');
+  if (passer) close(passer, now, 'transferred');
+  if (cover) invite(call, { ...cover, via: 'cover', viaUserId: party.userId, forLegId: quiet.id }, now);
+  else settle(call, now, quiet);
 }
 
 export function accept(call: Call, leg: Leg, taker: { deviceId: string; seat: string }, now: Date): void {
@@ -105,6 +124,7 @@ export function accept(call: Call, leg: Leg, taker: { deviceId: string; seat: st
   else if (leg.moveUntil) Object.assign(leg, { moveUntil: null, dueAt: after(now, firstLeaseMs) });
   else throw new Refusal('conflict', 'This call was answered on another device.');
   Object.assign(leg, taker);
+  for (const quiet of call.legs) if (quiet.id === leg.forLegId) Object.assign(quiet, { covered: 1, seen: 1 });
   settle(call, now);
 }
 

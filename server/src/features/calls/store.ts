@@ -96,7 +96,7 @@ export function pageOfLegs(
   limit: number,
 ): Promise<Leg[]> {
   let legs = sql.selectFrom('callLegs').selectAll().where('userId', '=', userId);
-  if (view === 'missed') legs = legs.where('state', '=', 'missed');
+  if (view === 'missed') legs = legs.where('state', '=', 'missed').where('covered', '=', 0);
   if (view === 'voicemail') legs = legs.where('voicemail', 'is not', null).where('voicemail', '!=', 'leaving');
   if (before) legs = legs.where('id', '<', before);
   return legs.orderBy('id', 'desc').limit(limit).execute();

@@ -31,6 +31,10 @@ export interface Leg {
   localNumber: string | null;
   via: NonNullable<CallRecord['via']>['how'] | null;
   viaUserId: string | null;
+  /** For a cover's leg, the quiet leg of the person who was called. That one is `covered` once the cover answers. */
+  forLegId: string | null;
+  covered: Flag;
+  through: CallRecord['through'];
   state: CallState;
   reason: EndReason | null;
   deviceId: string | null;

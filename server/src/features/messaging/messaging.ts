@@ -8,11 +8,13 @@ import { Departures } from './conversations/departures';
 import { Listing } from './conversations/listing';
 import { Members } from './conversations/members';
 import { Rooms } from './conversations/rooms';
+import type { DutyDesk } from './duty';
 import { Ledgers } from './ledger';
 import * as lookups from './lookups';
 import { History } from './messages/history';
 import { Posting } from './messages/posting';
 import { Revisions } from './messages/revisions';
+import { Urgency } from './messages/urgency';
 import { MessagingSignals } from './signals';
 import { Threads } from './threads/threads';
 import { Reading } from './unread/reading';
@@ -35,13 +37,14 @@ export interface Messaging {
   downloads: Downloads;
 }
 
-export function createMessaging(platform: Platform, accounts: Accounts): Messaging {
+export function createMessaging(platform: Platform, accounts: Accounts, hours: DutyDesk): Messaging {
   const { database, realtime } = platform;
   const signals = new MessagingSignals();
   const ledgers = new Ledgers(platform, signals);
   const members = new Members(ledgers, realtime, accounts, signals);
   new Departures(ledgers, members, accounts).follow();
-  const reading = new Reading(platform, ledgers, signals);
+  const reading = new Reading(platform, ledgers, signals, hours);
+  const urgency = new Urgency(accounts, hours);
   const holds = new Holds(platform, signals);
   return {
     holds,
@@ -55,9 +58,9 @@ export function createMessaging(platform: Platform, accounts: Accounts): Messagi
     reading,
     listing: new Listing(database),
     rooms: new Rooms(ledgers, members, accounts),
-    posting: new Posting(platform, ledgers),
+    posting: new Posting(platform, ledgers, urgency),
     history: new History(database),
-    revisions: new Revisions(ledgers),
+    revisions: new Revisions(ledgers, urgency),
     threads: new Threads(database, ledgers, reading),
   };
 }

@@ -23,6 +23,8 @@ export interface ReadStep {
   /** The conversation was read with all its threads. */
   everything: boolean;
   userId: string;
+  /** It was read off duty, which nobody else may learn. */
+  discreet: boolean;
   fromSeq: number;
   toSeq: number;
 }

@@ -35,6 +35,8 @@ export interface MembershipRow {
   notify: Notify;
   favourite: Flag;
   readSeq: number;
+  /** Where "Seen by" stands, while the mark has moved off duty and not since on duty. */
+  shownSeq?: number | null;
   lastReadAt: string;
   stamp: number;
 }
@@ -79,6 +81,8 @@ export interface FollowRow {
   /** 0 records an unfollow, so that the next reply does not undo it. */
   following: Flag;
   readSeq: number;
+  /** As for a membership. */
+  shownSeq?: number | null;
 }
 
 export interface AttachmentRow {

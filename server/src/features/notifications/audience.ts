@@ -1,6 +1,15 @@
-import { countsIn, attention, type AttentionEvent, type Message, type Preferences, showsInRoom } from '@bpc/protocol';
+import {
+  type Addressing,
+  countsIn,
+  attention,
+  type AttentionEvent,
+  type Message,
+  type Preferences,
+  showsInRoom,
+} from '@bpc/protocol';
 import type { Handle } from '../../platform/database/database';
 import type { Accounts } from '../accounts';
+import type { Hours } from '../hours';
 import type { Messaging } from '../messaging';
 import type { PresenceFeature } from '../presence';
 import { findTargets } from './store';
@@ -10,7 +19,7 @@ import type { TargetRow } from './tables';
 export interface Cause {
   messageId: string;
   /** For an edit, whom the message mentioned before. */
-  before?: Pick<Message, 'mentionIds' | 'mentionsRoom'>;
+  before?: Addressing;
   /** For a reminder, whose it is. */
   reminderOf?: string;
 }
@@ -23,10 +32,11 @@ export interface Alert {
   preferences: Preferences;
 }
 
-/** Works out who gets a push, from how things stand now: membership, settings and read marks. */
+/** Works out who gets a push, from how things stand now: membership, settings, duty and read marks. */
 export class Audience {
   constructor(
     private readonly accounts: Accounts,
+    private readonly hours: Hours,
     private readonly messaging: Messaging,
     private readonly presence: PresenceFeature,
   ) {}
@@ -71,12 +81,14 @@ export class Audience {
       follows.filter((row) => row.following).map((row) => [row.threadId + row.userId, row.readSeq]),
     );
     const preferencesOf = await this.accounts.people.preferences(db, userIds);
+    const duties = await this.hours.rota.of(db, userIds);
 
     return targets.flatMap((target) => {
       const { userId: id, deviceId } = target;
       const [seat, preferences, inUse] = [seats.get(id), preferencesOf.get(id), this.presence.board.activeDevices(id)];
+      const duty = duties.get(id);
       // An app that is in use shows its own alerts.
-      if (!seat || !preferences || inUse.includes(deviceId)) return [];
+      if (!seat || !preferences || !duty || inUse.includes(deviceId)) return [];
       const moment = { looking: false, activeElsewhere: inUse.length > 0 };
       const newest = new Map<string, Alert>();
       for (const { cause, message } of causes) {
@@ -95,7 +107,7 @@ export class Audience {
               following: threadMark !== undefined,
             };
         const tag = reminderOf ? message.id : countsIn(message);
-        if (attention({ id, preferences }, moment, event) === 'alert')
+        if (attention({ id, preferences, duty }, moment, event) === 'alert')
           newest.set(tag, { cause, message, tag, target, preferences });
       }
       return [...newest.values()];

@@ -24,6 +24,11 @@ function stageOf({ record, before }: CallChange): Stage | undefined {
   return before.voicemail !== 'new' && hasNewVoicemail(record) ? 'voicemail' : undefined;
 }
 
+function ringTitle({ through, via }: CallRecord): string {
+  if (through === 'urgent') return 'Urgent work call';
+  return via?.how === 'cover' ? 'Work call that you cover' : 'Incoming work call';
+}
+
 function describeCaller({ remoteKind, remoteNumber, caller, simulated }: CallRecord): string {
   const who =
     remoteKind === 'withheld'
@@ -62,19 +67,22 @@ export class CallAlerts {
   }
 
   private word(record: CallRecord, stage: Stage): Words | undefined {
+    const through = record.through !== null;
     if (stage === 'ring') {
       const rungMs = this.platform.clock.now().getTime() - Date.parse(record.startedAt);
       const ringSeconds = Math.floor(limits.ringSeconds - rungMs / second);
       const isDue = isRinging(record) && ringSeconds > 0;
-      return isDue ? { event: { type: 'call' }, title: 'Incoming work call', ringSeconds } : undefined;
+      return isDue ? { event: { type: 'call', through }, title: ringTitle(record), ringSeconds } : undefined;
     }
     const parting = record.answeredAt ? 'Work call answered' : 'Work call ended';
     if (hasNewVoicemail(record)) {
-      return stage === 'voicemail' ? { event: { type: 'voicemail' }, title: 'New work voicemail', parting } : undefined;
+      // A call that never rang has left nothing on a device to take down.
+      const words = { title: 'New work voicemail', parting: record.reason === 'off_duty' ? undefined : parting };
+      return stage === 'voicemail' ? { event: { type: 'voicemail', through }, ...words } : undefined;
     }
     if (stage === 'voicemail') return undefined;
     if (record.seen) return { event: { type: 'callOver' }, title: parting, parting };
-    return { event: { type: 'missedCall' }, title: 'Missed call', parting };
+    return { event: { type: 'missedCall', through }, title: 'Missed call', parting };
   }
 
   /** Newer word of a call can overtake a push at a slow gateway, and must not be left under it. */

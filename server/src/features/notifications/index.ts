@@ -4,6 +4,7 @@ import type { Platform } from '../../platform/platform';
 import { PushGateways } from '../../platform/push/gateways';
 import type { Accounts } from '../accounts';
 import type { Calls } from '../calls';
+import type { Hours } from '../hours';
 import type { Messaging } from '../messaging';
 import type { Personal } from '../personal';
 import type { PresenceFeature } from '../presence';
@@ -27,12 +28,19 @@ export interface Notifications {
 
 export function createNotifications(
   platform: Platform,
-  features: { accounts: Accounts; messaging: Messaging; personal: Personal; presence: PresenceFeature; calls: Calls },
+  features: {
+    accounts: Accounts;
+    hours: Hours;
+    messaging: Messaging;
+    personal: Personal;
+    presence: PresenceFeature;
+    calls: Calls;
+  },
 ): Notifications {
-  const { accounts, messaging, presence, calls } = features;
+  const { accounts, hours, messaging, presence, calls } = features;
   const targets = new Targets(platform, new PushGateways(platform.config, platform.identity, platform.clock), accounts);
-  const audience = new Audience(accounts, messaging, presence);
-  const badges = new Badges();
+  const audience = new Audience(accounts, hours, messaging, presence);
+  const badges = new Badges(platform.database, hours);
   badges.add((userIds) => messaging.listing.badges(userIds));
   badges.add((userIds) => calls.history.badges(userIds));
   const notices = new Notices(platform, features, targets, badges);

@@ -2,14 +2,16 @@ import type { MentionEdit, Message } from '@bpc/protocol';
 import type { Platform } from '../../platform/platform';
 import { conversationChannel, type Messaging, type Revision } from '../messaging';
 
-export const mentionsOf = ({ mentionIds, mentionsRoom }: Message): MentionEdit['before'] => ({
+export const mentionsOf = ({ mentionIds, mentionsRoom, urgentFor }: Message): MentionEdit['before'] => ({
   mentionIds,
   mentionsRoom,
+  urgentFor,
 });
 
 export const gainsMention = ({ before, after }: Revision): boolean =>
   (after.mentionsRoom && !before.mentionsRoom) ||
-  (after.mentionIds ?? []).some((id) => !before.mentionIds?.includes(id));
+  (after.mentionIds ?? []).some((id) => !before.mentionIds?.includes(id)) ||
+  (after.urgentFor?.length ?? 0) > (before.urgentFor?.length ?? 0);
 
 /** An app may never have held the message as it was, so it is told whom that mentioned. */
 export function announceMentionEdits({ realtime }: Platform, messaging: Messaging): void {

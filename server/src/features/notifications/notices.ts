@@ -1,9 +1,10 @@
-import { attention, type Notice, noteOf, type Preferences, type PushNote } from '@bpc/protocol';
+import { attention, type Listener, type Notice, noteOf, type PushNote } from '@bpc/protocol';
 import type { Transaction } from '../../platform/database/database';
 import type { JobKind } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
 import type { Accounts } from '../accounts';
+import type { Hours } from '../hours';
 import type { PresenceFeature } from '../presence';
 import type { Badges } from './badges';
 import { retryTime } from './retries';
@@ -35,7 +36,7 @@ interface NoticeJob<Subject> {
 export class Notices {
   constructor(
     private readonly platform: Platform,
-    private readonly features: { accounts: Accounts; presence: PresenceFeature },
+    private readonly features: { accounts: Accounts; hours: Hours; presence: PresenceFeature },
     private readonly targets: Targets,
     private readonly badges: Badges,
   ) {}
@@ -71,15 +72,12 @@ export class Notices {
     );
     if (targets.length === 0) return [];
     const preferences = (await this.features.accounts.people.preferences(database, [userId])).get(userId);
-    const note = preferences && (await this.noteFor({ id: userId, preferences }, inUse.length > 0, notice));
+    const duty = await this.features.hours.rota.ofOne(database, userId);
+    const note = preferences && (await this.noteFor({ id: userId, preferences, duty }, inUse.length > 0, notice));
     return note ? targets.map((target) => [target, note]) : [];
   }
 
-  private async noteFor(
-    person: { id: string; preferences: Preferences },
-    activeElsewhere: boolean,
-    notice: Notice,
-  ): Promise<PushNote | undefined> {
+  private async noteFor(person: Listener, activeElsewhere: boolean, notice: Notice): Promise<PushNote | undefined> {
     const { event, tag, callId, parting } = notice;
     const isSilent = attention(person, { looking: false, activeElsewhere }, event) === 'silent';
     if (isSilent && !parting) return undefined;

@@ -98,7 +98,7 @@ export class Pusher {
       const { id, conversationId, threadId, seq } = alert.message;
       const room = conversations.find((conversation) => conversation.id === conversationId)?.name ?? null;
       const { tag, target, preferences } = alert;
-      const details = { tag, sound: preferences.sound, badge: badges.get(target.userId) ?? 0 };
+      const details = { tag, sound: preferences.sound, badge: badges.get(target.userId) };
       return [
         alert,
         {

@@ -66,7 +66,7 @@ export class Targets {
     return outcome;
   }
 
-  async test({ userId, deviceId }: Caller, badge: number): Promise<void> {
+  async test({ userId, deviceId }: Caller, badge?: number): Promise<void> {
     await this.testLimit.use(userId);
     const [row] = await findTargets(this.platform.database, 'deviceId', [deviceId]);
     const note = {

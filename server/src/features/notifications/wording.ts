@@ -28,11 +28,12 @@ function kindOf({ cause, message, target }: Alert): string {
 
 /** A message's words leave the server only for someone who has asked for previews. */
 export function wordAlert(alert: Alert, names: Names): { title: string; body: string } {
-  const { cause, message, preferences } = alert;
+  const { cause, message, preferences, target } = alert;
   const sender = message.appName ? `${message.appName} (app)` : (names.people.get(message.senderId) ?? 'Someone');
   const origin = names.room ? `${sender} in ${names.room}` : sender;
+  const title = message.urgentFor?.includes(target.userId) ? `Urgent: ${origin}` : origin;
   return {
-    title: cause.reminderOf ? `Reminder: ${origin}` : origin,
+    title: cause.reminderOf ? `Reminder: ${origin}` : title,
     body: (preferences.showPreviews && previewOf(message, names)) || kindOf(alert),
   };
 }

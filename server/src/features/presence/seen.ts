@@ -8,14 +8,16 @@ import { membersAmong, type Messaging, type ReadStep, requireReadable } from '..
 /** Apps show "Seen by" live only near the end of a timeline, so older messages' senders need not hear. */
 const recentMessages = 20;
 
-/** "Seen by". Someone who switches it off is never listed, causes no event, and gets neither. */
+/** "Seen by". Someone who switches it off is never listed, causes no event, and gets neither. Nor does a read off duty show. */
 export class Seen {
   constructor(
     private readonly platform: Platform,
     private readonly accounts: Accounts,
     private readonly messaging: Messaging,
   ) {
-    messaging.signals.read.listen((tx, steps) => tx.afterCommit(() => this.tellSenders(steps)));
+    messaging.signals.read.listen((tx, steps) =>
+      tx.afterCommit(() => this.tellSenders(steps.filter(({ discreet }) => !discreet))),
+    );
   }
 
   readers(userId: string, messageId: string): Promise<string[]> {

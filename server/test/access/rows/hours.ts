@@ -46,6 +46,7 @@ export const rows: Row[] = [
     input: () => ({ body: { shifts, holidays: daysOff } }),
     verdicts: { ...ownDataOnly, colleague: 'refused', administrator: 'entitled' },
   },
+  { route: routes.markUrgent, input: ({ mention }) => ({ params: mention }), verdicts: membersOnly },
   ...[routes.getAvailability, routes.getUrgentAllowance].map((route): Row => ({
     route,
     input: ({ member }) => ({ params: { id: member.id }, query: { at: farFuture } }),

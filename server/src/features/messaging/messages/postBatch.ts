@@ -19,6 +19,7 @@ import type { AttachmentRow } from '../tables';
 import { impliedFollowers, ThreadUpdates } from '../threads/threadUpdates';
 import { mentionExtras, quoteOf, requireContent } from './content';
 import { findByClientIds, findMessages } from './store';
+import type { Urgency } from './urgency';
 
 export interface Post extends SendMessage {
   senderId: string;
@@ -38,6 +39,8 @@ interface Facts {
   referenced: Map<string, Message>;
   files: Map<string, AttachmentRow>;
   threads: ThreadUpdates;
+  /** The new messages that ask to be urgent. A repeat is not among them, so it uses up nothing. */
+  urgent: Message[];
 }
 
 const repeatKey = ({ senderId, clientId }: Pick<Post, 'senderId' | 'clientId'>): string => senderId + clientId;
@@ -77,11 +80,19 @@ async function gatherFacts(ledger: Ledger, posts: Post[], mentions: Mentions[]):
     posts.flatMap(({ attachmentIds }) => attachmentIds),
   );
   const files = new Map(attached.map((file) => [file.id, file]));
-  return { ledger, isMember, posted, referenced, files, threads: await ThreadUpdates.open(ledger, roots, isMember) };
+  return {
+    ledger,
+    isMember,
+    posted,
+    referenced,
+    files,
+    urgent: [],
+    threads: await ThreadUpdates.open(ledger, roots, isMember),
+  };
 }
 
 function accept(
-  { ledger, isMember, posted, referenced, files, threads }: Facts,
+  { ledger, isMember, posted, referenced, files, threads, urgent }: Facts,
   post: Post,
   mentions: Mentions,
 ): Message {
@@ -124,6 +135,7 @@ function accept(
   }
   const message = ledger.append(conversation, draft);
   if (root) threads.addReply(root, message);
+  if (post.urgent) urgent.push(message);
   posted.set(repeatKey(message), message);
   return message;
 }
@@ -132,7 +144,7 @@ function accept(
 export async function judgeBatch(
   ledger: Ledger,
   posts: Post[],
-): Promise<{ outcomes: (Message | Refusal)[]; threads: ThreadUpdates }> {
+): Promise<{ outcomes: (Message | Refusal)[] } & Pick<Facts, 'threads' | 'urgent'>> {
   const mentions = posts.map(({ body, card }) => findMentions(card ? '' : body));
   const facts = await gatherFacts(ledger, posts, mentions);
   const outcomes = posts.map((post, index) => {
@@ -143,11 +155,12 @@ export async function judgeBatch(
       throw error;
     }
   });
-  return { outcomes, threads: facts.threads };
+  return { outcomes, threads: facts.threads, urgent: facts.urgent };
 }
 
-export async function postBatch(ledger: Ledger, posts: Post[]): Promise<(Message | Refusal)[]> {
-  const { outcomes, threads } = await judgeBatch(ledger, posts);
+export async function postBatch(ledger: Ledger, posts: Post[], urgency: Urgency): Promise<(Message | Refusal)[]> {
+  const { outcomes, threads, urgent } = await judgeBatch(ledger, posts);
+  for (const message of urgent) Object.assign(message, await urgency.mark(ledger, message));
   await threads.save();
   return outcomes;
 }

@@ -5,6 +5,7 @@ import type { Platform } from '../../../platform/platform';
 import type { RateLimit } from '../../../platform/rateLimits';
 import { Ledger, type Ledgers } from '../ledger';
 import { judgeBatch, type Post, postBatch } from './postBatch';
+import type { Urgency } from './urgency';
 
 const maxBatch = 500;
 
@@ -16,8 +17,9 @@ export class Posting {
   constructor(
     platform: Platform,
     private readonly ledgers: Ledgers,
+    private readonly urgency: Urgency,
   ) {
-    this.commits = new GroupCommit((posts) => ledgers.write((ledger) => postBatch(ledger, posts)), maxBatch);
+    this.commits = new GroupCommit((posts) => ledgers.write((ledger) => postBatch(ledger, posts, urgency)), maxBatch);
     this.limit = platform.rateLimit({ name: 'messages', uses: 300, seconds: 10 });
   }
 
@@ -30,7 +32,7 @@ export class Posting {
 
   /** Posts as part of another feature's transaction, as a scheduled message does. */
   async postWithin(tx: Transaction, post: Post): Promise<Message | Refusal> {
-    const [outcome] = await this.ledgers.within(tx, (ledger) => postBatch(ledger, [post]));
+    const [outcome] = await this.ledgers.within(tx, (ledger) => postBatch(ledger, [post], this.urgency));
     return outcome as Message | Refusal;
   }
 

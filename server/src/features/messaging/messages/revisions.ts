@@ -17,6 +17,7 @@ import { summariseReplies } from '../threads/store';
 import { ThreadUpdates } from '../threads/threadUpdates';
 import { mentionExtras, requireContent } from './content';
 import { findMessages, findQuoting } from './store';
+import type { Urgency } from './urgency';
 
 type Change = (ledger: Ledger, message: Message, conversation: ConversationRow) => Promise<Message> | Message;
 
@@ -26,7 +27,10 @@ function requireLive({ deletedAt }: Message): void {
 
 /** Changes to stored messages. Repeating one changes nothing more, so a queue can retry it safely. */
 export class Revisions {
-  constructor(private readonly ledgers: Ledgers) {}
+  constructor(
+    private readonly ledgers: Ledgers,
+    private readonly urgency: Urgency,
+  ) {}
 
   edit(userId: string, messageId: string, body: string): Promise<Message> {
     return this.change(userId, messageId, async (ledger, message, { id }) => {
@@ -41,6 +45,18 @@ export class Revisions {
       const newlyMentioned = [...members].filter((member) => !message.mentionIds?.includes(member));
       await ThreadUpdates.followFromEdit(ledger, message, newlyMentioned);
       return ledger.revise(message, { body, editedAt: ledger.now, ...extras });
+    });
+  }
+
+  /** Marking it again tries only those whom it has not yet reached. */
+  markUrgent(userId: string, messageId: string): Promise<Message> {
+    return this.change(userId, messageId, async (ledger, message) => {
+      if (message.senderId !== userId) throw new Refusal('forbidden', 'You can mark only your own messages urgent.');
+      requireLive(message);
+      const marks = await this.urgency.mark(ledger, message);
+      if (!marks) throw new Refusal('invalid', 'Only a direct message, or one that mentions someone, can be urgent.');
+      const isSame = message.urgent && marks.urgentFor?.length === message.urgentFor?.length;
+      return isSame ? message : ledger.revise(message, marks);
     });
   }
 

@@ -28,6 +28,7 @@ export function serveMessages({ posting, history, revisions, threads }: Messagin
   }));
 
   api.on(routes.editMessage, ({ caller, params, body }) => revisions.edit(caller.userId, params.id, body.body));
+  api.on(routes.markUrgent, ({ caller, params }) => revisions.markUrgent(caller.userId, params.id));
   api.on(routes.deleteMessage, ({ caller, params }) => revisions.delete(caller.userId, params.id));
   api.on(routes.addReaction, ({ caller, params }) => revisions.react(caller.userId, params.id, params.emoji, true));
   api.on(routes.removeReaction, ({ caller, params }) => revisions.react(caller.userId, params.id, params.emoji, false));

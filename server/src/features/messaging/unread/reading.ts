@@ -7,11 +7,12 @@ import type { Platform } from '../../../platform/platform';
 import { channels } from '../../../platform/realtime/realtime';
 import { notFound } from '../../../platform/refusals';
 import { requireMember, requireReadable } from '../access';
+import type { DutyDesk } from '../duty';
 import type { Ledgers } from '../ledger';
 import type { MessagingSignals, ReadStep, Revision } from '../signals';
 import { findFollow, saveFollows } from '../threads/store';
 import { findStandings, type Whose } from './standings';
-import { advanceThreadMarks, findMark, findYetToRead, type Seat, updateMembership } from './store';
+import { advanceThreadMarks, findMark, findYetToRead, holdShownMarks, type Seat, updateMembership } from './store';
 
 type Read = ReadMark & Seat;
 
@@ -29,6 +30,7 @@ export class Reading {
     private readonly platform: Platform,
     private readonly ledgers: Ledgers,
     private readonly signals: MessagingSignals,
+    private readonly hours: DutyDesk,
   ) {
     signals.written.listen((tx, { revised }) => {
       for (const { after: message } of revised.filter(changesCounts)) {
@@ -62,6 +64,7 @@ export class Reading {
       const message = await requireReadable(tx, messageId, userId);
       const { conversationId, threadId, seq } = message;
       await ledger.lockAsMember(conversationId, userId);
+      if ((await this.hours.rota.offAmong(tx, [userId])).size > 0) await holdShownMarks(tx, { conversationId, userId });
       if (threadId && !showsInRoom(message)) {
         const follow = await findFollow(tx, threadId, userId);
         const readSeq = Math.min(seq - 1, follow?.following ? follow.readSeq : seq);
@@ -114,7 +117,9 @@ export class Reading {
     return this.platform.database.write(async (tx) => {
       const refusals: (Refusal | undefined)[] = [];
       const steps: ReadStep[] = [];
-      for (const read of reads) {
+      const offDuty = await this.hours.rota.offAmong(tx, [...new Set(reads.map(({ userId }) => userId))]);
+      for (const given of reads) {
+        const read = { ...given, discreet: offDuty.has(given.userId) };
         const mark = await findMark(tx, read);
         refusals.push(mark ? undefined : notFound('conversation'));
         const step = mark && (await this.advance(tx, read, mark.readSeq, Math.min(read.seq ?? Infinity, mark.lastSeq)));
@@ -134,18 +139,27 @@ export class Reading {
     });
   }
 
-  private async advance(tx: Transaction, read: Read, fromSeq: number, toSeq: number): Promise<ReadStep | undefined> {
-    const { conversationId, userId, threadId = null, seq } = read;
+  /** What is read off duty shows only with the next read on duty. Shown as a shift starts, it would betray the night. */
+  private async advance(
+    tx: Transaction,
+    read: Read & Pick<ReadStep, 'discreet'>,
+    fromSeq: number,
+    toSeq: number,
+  ): Promise<ReadStep | undefined> {
+    const { conversationId, userId, threadId = null, seq, discreet } = read;
+    if (discreet) await holdShownMarks(tx, read);
+    const mark = { readSeq: toSeq, shownSeq: discreet ? undefined : null };
     const lastReadAt = timestamp(this.platform.clock);
     const readsThreads = threadId !== null || seq === undefined;
-    const threadsMoved = readsThreads && (await advanceThreadMarks(tx, read, threadId ?? undefined, toSeq));
+    const threadsMoved = readsThreads && (await advanceThreadMarks(tx, read, threadId ?? undefined, mark));
     const timelineMoved = !threadId && toSeq > fromSeq;
     if (threadsMoved) await updateMembership(tx, read, { lastReadAt });
-    if (timelineMoved) await updateMembership(tx, read, { readSeq: toSeq, lastReadAt }, toSeq);
+    if (timelineMoved) await updateMembership(tx, read, { ...mark, lastReadAt }, toSeq);
     if (!threadsMoved && !timelineMoved) return undefined;
     return {
       conversationId,
       userId,
+      discreet,
       threadId,
       everything: readsThreads && !threadId,
       fromSeq: threadId ? 0 : fromSeq,

@@ -1,7 +1,7 @@
 import { type Message, showsInRoom } from '@bpc/protocol';
-import type { Updateable } from 'kysely';
+import { sql as fragment, type Updateable } from 'kysely';
 import type { Handle, Transaction } from '../../../platform/database/database';
-import type { MembershipRow } from '../tables';
+import type { FollowRow, MembershipRow } from '../tables';
 
 export interface Seat {
   conversationId: string;
@@ -37,19 +37,32 @@ export async function updateMembership(
     .execute();
 }
 
+/** Keeps "Seen by" where it is, for a member's marks in a conversation and its threads. */
+export async function holdShownMarks({ sql }: Transaction, { conversationId, userId }: Seat): Promise<void> {
+  for (const table of ['memberships', 'follows'] as const) {
+    await sql
+      .updateTable(table)
+      .set((row) => ({ shownSeq: row.ref('readSeq') }))
+      .where('conversationId', '=', conversationId)
+      .where('userId', '=', userId)
+      .where('shownSeq', 'is', null)
+      .execute();
+  }
+}
+
 /** Moves the marks of one followed thread, or of all that have something new, and says whether any moved. */
 export async function advanceThreadMarks(
   { sql }: Transaction,
   { conversationId, userId }: Seat,
   threadId: string | undefined,
-  readSeq: number,
+  mark: Pick<FollowRow, 'readSeq' | 'shownSeq'>,
 ): Promise<boolean> {
   const marks = sql
     .updateTable('follows')
-    .set({ readSeq })
+    .set(mark)
     .where('userId', '=', userId)
     .where('conversationId', '=', conversationId)
-    .where('readSeq', '<', readSeq)
+    .where('readSeq', '<', mark.readSeq)
     .where((follow) =>
       follow.exists(
         follow
@@ -63,7 +76,9 @@ export async function advanceThreadMarks(
   return numUpdatedRows > 0;
 }
 
-/** The members who were there for a message, and have read it. */
+const shownSeq = fragment<number>`coalesce("shownSeq", "readSeq")`;
+
+/** The members who were there for a message, and may be shown to have read it. */
 export async function findReaders({ sql }: Handle, message: Message): Promise<string[]> {
   const { conversationId, threadId, seq } = message;
   const members = sql
@@ -76,9 +91,9 @@ export async function findReaders({ sql }: Handle, message: Message): Promise<st
     .select('userId')
     .where('threadId', '=', threadId)
     .where('following', '=', 1)
-    .where('readSeq', '>=', seq);
+    .where(shownSeq, '>=', seq);
   const rows = await (
-    showsInRoom(message) ? members.where('readSeq', '>=', seq) : members.where('userId', 'in', followers)
+    showsInRoom(message) ? members.where(shownSeq, '>=', seq) : members.where('userId', 'in', followers)
   ).execute();
   return rows.map(({ userId }) => userId);
 }
