@@ -106,5 +106,7 @@ export function bodyLength(body: string): number {
 
 /** The body that reads as exactly this text, on one line. */
 export function literalBody(text: string): string {
-  return onOneLine(text).replace(/[\\*_~`[\]<>]|^[-+#]|(?<=^\d+)[.)]/g, '\\$&');
+  return onOneLine(text)
+    .replace(/[\\*_~`[\]<>]|^[-+]/g, '\\$&')
+    .replace(/^(\d+)([.)])/, '$1\\$2');
 }

@@ -30,7 +30,7 @@ export function PartyHeading({ party, userId, about, compact, children }: PartyH
       <Text role="heading" variant={compact ? 'heading' : 'title'} centered numberOfLines={3}>
         {title}
       </Text>
-      {about?.position && !compact ? <Text centered>{about.position}</Text> : null}
+      {about?.position ? <Text centered>{about.position}</Text> : null}
       {detail ? (
         <Text variant="small" tone={isSpam ? 'danger' : 'secondary'} centered>
           {[detail, about?.source].filter(Boolean).join(' · ')}

@@ -33,7 +33,7 @@ export function CallCardView({ card, message }: CallCardViewProps): ReactElement
       icon={note === null ? 'call-outline' : 'document-text-outline'}
       tone={isWaiting ? 'danger' : 'secondary'}
       title={t(note === null ? 'card.missed' : 'card.note', { name })}
-      detail={[company, shownNumber !== name && shownNumber, listTime(at, today)].filter(Boolean).join(' · ')}
+      detail={[company, shownNumber !== name && shownNumber].filter(Boolean).join(' · ')}
     >
       {note !== null && (
         <Text variant="message" selectable={!byTouch}>
@@ -50,11 +50,9 @@ export function CallCardView({ card, message }: CallCardViewProps): ReactElement
               })}
             </Text>
           )}
-          {simulated && (
-            <Text variant="caption" tone="accent">
-              {t('liveCall:simulated')}
-            </Text>
-          )}
+          <Text variant="caption" tone="secondary">
+            {[listTime(at, today), simulated && t('liveCall:simulated')].filter(Boolean).join(' · ')}
+          </Text>
         </View>
         <Button
           compact

@@ -39,6 +39,7 @@ export function CardFrame({ icon, tone, title, detail, action, children }: CardF
 const useStyles = makeStyles(({ colors, space, radius, line }) => ({
   card: {
     alignSelf: 'stretch',
+    marginVertical: space.xxs,
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

@@ -5,7 +5,7 @@ import { Chore } from '@/utils/chore';
 import type { UnsentRecords } from '../unsentRecords';
 
 /** Typing on a call's note that the server does not have yet. */
-export interface UnsavedNote {
+interface UnsavedNote {
   callId: string;
   text: string;
   base: string;

@@ -45,6 +45,7 @@ export function ActiveCallView({ call, engine }: ActiveCallViewProps): ReactElem
   const { record } = call;
   // After a transfer, the card's caller may no longer be the one on the line.
   const about = useCallerCard(party.name === record?.caller.name ? record : undefined);
+  const hasCard = record?.remoteUserId === null;
   const warning = call.sound === 'stalled' ? t('stalled') : offline ? t('offline') : undefined;
   const bringIn = async (how: Joining, to: string): Promise<void> => {
     if (await attempt(actions.bringIn(how, to))) setPanel(undefined);
@@ -69,7 +70,7 @@ export function ActiveCallView({ call, engine }: ActiveCallViewProps): ReactElem
   );
   return (
     <CallStage top={top} foot={foot}>
-      <PartyHeading party={party} about={about} userId={party.userId} compact={panel !== undefined}>
+      <PartyHeading party={party} about={about} userId={party.userId} compact={panel !== undefined || hasCard}>
         <CallStatus call={call} tone="secondary" />
         {record?.recordedBy && (
           <CallTag icon="radio-button-on" tone="danger" text={t('recordingBy', { name: nameOf(record.recordedBy) })} />

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { FactRow } from '@/components/customers/FactRow';
 import { openOutside } from '@/device/openOutside';
 import { usePersonName } from '@/hooks/chat/usePersonName';
+import { useToday } from '@/hooks/conversations/useToday';
 import { useCallerCard } from '@/hooks/customers/useCallerCard';
 import { useLinkedRooms } from '@/hooks/customers/useLinkedRooms';
 import { useConversations } from '@/hooks/messaging/useConversations';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { minimiseCall } from '@/stores/callStore';
 import { makeStyles } from '@/theme';
-import { fullTime } from '@/utils/listTime';
+import { listTime } from '@/utils/listTime';
 import { CallerChoice } from './CallerChoice';
 
 interface CallerCardViewProps {
@@ -28,6 +29,7 @@ export function CallerCardView({ record, ringing }: CallerCardViewProps): ReactE
   const styles = useStyles();
   const goTo = useGoTo();
   const nameOf = usePersonName();
+  const today = useToday();
   const conversations = useConversations();
   const { request, card, contact } = useCallerCard(record);
   const rooms = useLinkedRooms(card?.links);
@@ -50,7 +52,7 @@ export function CallerCardView({ record, ringing }: CallerCardViewProps): ReactE
         key="last"
         icon="time-outline"
         text={t(`lastContact.${lastContact.channel}.${lastContact.outcome}`)}
-        detail={t('lastContact.when', { time: fullTime(lastContact.at) })}
+        detail={t('lastContact.when', { time: listTime(lastContact.at, today) })}
       />
     ),
     ...earlierNotes.slice(0, ringing ? 1 : undefined).map(({ id, userId, conversationId, text, at }) => {
@@ -58,7 +60,12 @@ export function CallerCardView({ record, ringing }: CallerCardViewProps): ReactE
       const whose = room ? t('note.theirs', { name: nameOf(userId), room }) : t('note.mine');
       const lines = ringing ? glanceLines : undefined;
       return (
-        <FactRow key={id} icon="document-text-outline" {...{ text, lines }} detail={`${whose} · ${fullTime(at)}`} />
+        <FactRow
+          key={id}
+          icon="document-text-outline"
+          {...{ text, lines }}
+          detail={`${whose} · ${listTime(at, today)}`}
+        />
       );
     }),
     ...rooms.map(({ room: { id, name } }) => (

@@ -15,7 +15,7 @@ import { customerOf, outsideNumberOf } from './parties';
 import type { Sharing } from './sharing';
 import type { CardRow } from './tables';
 
-export type PostedCard = CardRow & { card: CallCard; senderId: string };
+type PostedCard = CardRow & { card: CallCard; senderId: string };
 
 interface Occasion {
   orgId: string;
