@@ -55,7 +55,7 @@ export class Lookup {
   }
 
   /** Never fails. */
-  async askLiveSources(orgId: string, number: string): Promise<void> {
+  private async askLiveSources(orgId: string, number: string): Promise<void> {
     const outcomes = await Promise.allSettled(this.liveSources.map(async (ask) => ask(orgId, number)));
     for (const outcome of outcomes) {
       if (outcome.status === 'rejected') this.platform.log.warn({ err: outcome.reason }, 'a live lookup failed');
