@@ -32,7 +32,7 @@ export const integrations = {
   disconnect: {
     label: 'Disconnect',
     title: 'Disconnect {{name}}?',
-    message: 'Its contacts are removed from this app, with their links to rooms. Nothing changes in the CRM itself.',
+    message: 'Its contacts are removed from this app. Nothing changes in the CRM itself.',
   },
   form: {
     intro: {
