@@ -11,6 +11,7 @@ const headerDepth = 50;
 const headerReach = 2 ** 16;
 const detectionReach = 2 ** 18;
 const rowsAtOnce = 200;
+const rowReach = 2 ** 18;
 /** A spreadsheet may save every row that it has, however many are empty. */
 const sheetRows = 2 ** 20 + 1;
 
@@ -93,14 +94,21 @@ export function findHeader<Field>(
 function* parsedRows(text: string, delimiter: string): Generator<Papa.ParseStepResult<string[]>> {
   for (let rest = text; rest;) {
     const results: Papa.ParseStepResult<string[]>[] = [];
-    Papa.parse<string[]>(rest, {
+    Papa.parse<string[]>(rest.slice(0, rowReach), {
       delimiter,
       newline: '\n',
       fastMode: false,
       step: (result, parser) => void (results.push(result) === rowsAtOnce && parser.abort()),
     });
+    const last = results.at(-1);
+    if (rest.length > rowReach && last && last.meta.cursor >= rowReach) {
+      // It was cut short, so it is read again with the next part.
+      if (results.length > 1) results.pop();
+      else if (last.errors.length === 0)
+        throw new Refusal('invalid', 'This file has a row that is too long to be CSV.');
+    }
     yield* results;
-    rest = rest.slice(results[rowsAtOnce - 1]?.meta.cursor ?? rest.length);
+    rest = rest.slice(results.at(-1)?.meta.cursor ?? rest.length);
   }
 }
 

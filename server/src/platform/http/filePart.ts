@@ -24,6 +24,8 @@ export async function withFilePart<Result>(
     const part = await request.file({ limits: { fileSize: maxBytes } }).catch(() => undefined);
     if (!part) throw broken();
     const { file, filename } = part;
+    // What is then done with the file may take longer than a stall.
+    file.once('end', () => request.raw.setTimeout(0));
     // The parser would otherwise end the stream quietly, as if the shortened file were whole.
     file.once('limit', () => file.destroy(tooLarge()));
     return await receive(file, filename ?? '').catch((error: unknown) => {
