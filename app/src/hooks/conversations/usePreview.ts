@@ -1,5 +1,6 @@
 import { type Conversation, plainText } from '@bpc/protocol';
 import { useTranslation } from 'react-i18next';
+import { useSenderName } from '../chat/usePersonName';
 import { useMessageGist } from '../messaging/useMessageGist';
 import { useReferenceLabel } from '../messaging/useReferenceLabel';
 import { usePeople } from '../session/usePeople';
@@ -20,6 +21,7 @@ export interface Preview {
 export function usePreview(id: string, conversation: Conversation | undefined, open: boolean): Preview {
   const { t } = useTranslation('conversations');
   const label = useReferenceLabel();
+  const senderOf = useSenderName();
   const gistOf = useMessageGist();
   const people = usePeople();
   const myId = useMyId();
@@ -37,7 +39,9 @@ export function usePreview(id: string, conversation: Conversation | undefined, o
     const text = gistOf(lastMessage);
     if (lastMessage.deletedAt) return text;
     if (lastMessage.senderId === myId) return t('preview.mine', { text });
-    const name = lastMessage.appName ?? people.get(lastMessage.senderId)?.displayName.split(' ')[0];
+    const name = lastMessage.appName
+      ? senderOf(lastMessage)
+      : people.get(lastMessage.senderId)?.displayName.split(' ')[0];
     return name && (kind === 'room' || memberCount > 2) ? t('preview.theirs', { name, text }) : text;
   };
   return { text: conversation ? latestOf(conversation) : '', hiddenDraft: unsent && !open };

@@ -5,7 +5,7 @@ import { lockWebhooks, outgoingOfRooms, webhooksOf } from '../store';
 import type { WebhookRow } from '../tables';
 import type { Courier, Parcel } from './courier';
 
-export type RoomEvent = Omit<Parcel, 'webhookId'> & { conversationId: string };
+type RoomEvent = Omit<Parcel, 'webhookId'> & { conversationId: string };
 
 export const eventsOf = ({ events }: WebhookRow): WebhookEvent[] => JSON.parse(events) as WebhookEvent[];
 
