@@ -1,5 +1,5 @@
 import { defaultPreferences, type Message, routes } from '@bpc/protocol';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import type { Alert } from '@/sync/alerts/alerts';
 import { TestClock } from '../../server/test/support';
 import { cleanUp } from '../../server/test/support/cleanUp';
@@ -99,4 +99,39 @@ test('a device stays quiet while I use another, across reconnections of either',
   await expect.poll(quiet).toBe(false);
   await post(ben, room, 'Away');
   await expect.poll(() => onPhone.bodies).toEqual(['Away']);
+});
+
+test('off duty only what is urgent alerts, and the night stays quiet when I catch up on it', async () => {
+  const { server, ana, ben, room } = await openOffice();
+  const app = await appOf(server, ana);
+  const seen = await alertsOf(app, true);
+  await ana.call(routes.tapDuty, { body: { action: 'end' } });
+  await post(ben, room, `Quiet, <@${ana.id}>`);
+  await ben.call(routes.markUrgent, { params: await post(ben, room, `Help, <@${ana.id}>`) });
+  await expect.poll(() => seen.bodies).toEqual([`Help, <@${ana.id}>`]);
+
+  const other = await createRoom(ben, [ana], { name: 'Yard' });
+  const day = await createRoom(ben, [ana], { name: 'Desk' });
+  await app.goOffline();
+  await post(ben, other, 'By night');
+  await ana.call(routes.tapDuty, { body: { action: 'start' } });
+  await post(ben, day, 'By day');
+  await app.goOnline();
+  await expect.poll(() => seen.bodies.slice(1)).toEqual(['By day']);
+});
+
+test('a device with no connection knows that I am off duty, and when that ends', async () => {
+  const { server, ana } = await openOffice();
+  const app = await appOf(server, ana);
+  const pauseEnd = new Date(Date.now() + 3_600_000);
+  await ana.call(routes.tapDuty, { body: { action: 'pause', until: pauseEnd.toISOString() } });
+  await until(app.engine.duty.store, (duty) => duty?.onDuty === false);
+  await app.engine.cache.flush();
+  await app.goOffline();
+  const { duty } = (await app.device.launch()).engine;
+  expect(duty.current().onDuty).toBe(false);
+  vi.useFakeTimers({ toFake: ['Date'], now: pauseEnd });
+  const afterwards = duty.current();
+  vi.useRealTimers();
+  expect(afterwards).toMatchObject({ onDuty: true, onSince: pauseEnd.toISOString() });
 });
