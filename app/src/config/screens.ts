@@ -37,6 +37,8 @@ export type AccountParams = {
   ConnectCrm: { provider: string; integrationId?: string };
   Crm: { integrationId: string };
   Notifications: undefined;
+  WorkingHours: undefined;
+  UsualHours: undefined;
   Users: undefined;
   InvitePeople: undefined;
   ImportPeople: undefined;
@@ -105,6 +107,8 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   ConnectCrm: 'Account',
   Crm: 'Account',
   Notifications: 'Account',
+  WorkingHours: 'Account',
+  UsualHours: 'Account',
   Users: 'Account',
   InvitePeople: 'Account',
   ImportPeople: 'Account',

@@ -1,8 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, Text } from 'react-native';
-import { makeStyles, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 import { momentName } from '@/utils/timeChoices';
+import { usePickerButtonStyles } from './dateField';
 
 export interface MomentInputProps {
   label: string;
@@ -16,7 +17,7 @@ export interface MomentInputProps {
 /** The system's picker for a date and a time. Android asks for one and then the other. */
 export function MomentInput({ label, value, dayOnly, onChange }: MomentInputProps): ReactElement {
   const { scheme } = useTheme();
-  const styles = useStyles();
+  const styles = usePickerButtonStyles();
   if (Platform.OS === 'ios') {
     return (
       <DateTimePicker
@@ -50,16 +51,3 @@ export function MomentInput({ label, value, dayOnly, onChange }: MomentInputProp
     </Pressable>
   );
 }
-
-const useStyles = makeStyles(({ colors, typography, size, space, radius, line }) => ({
-  field: {
-    minHeight: size.control,
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    borderWidth: line.thin,
-    borderColor: colors.fieldBorder,
-    borderRadius: radius.sm,
-  },
-  pressed: { backgroundColor: colors.pressed },
-  text: { ...typography.body, color: colors.text },
-}));

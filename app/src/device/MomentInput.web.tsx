@@ -1,11 +1,10 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactElement, useState } from 'react';
-import { useTheme } from '@/theme';
+import { useDateFieldStyle } from './dateField';
 import type { MomentInputProps } from './MomentInput';
 
 /** The browser's own field for a date and a time. */
 export function MomentInput({ label, value, dayOnly, onChange }: MomentInputProps): ReactElement {
-  const { colors, typography, size, space, radius, line, scheme } = useTheme();
   const [firstValue] = useState(() => lightFormat(value, dayOnly ? 'yyyy-MM-dd' : "yyyy-MM-dd'T'HH:mm"));
   return (
     <input
@@ -15,19 +14,7 @@ export function MomentInput({ label, value, dayOnly, onChange }: MomentInputProp
       defaultValue={firstValue}
       // A day with no time would be read as UTC.
       onChange={({ target }) => onChange(new Date(dayOnly ? `${target.value}T12:00` : target.value))}
-      style={{
-        fontFamily: typography.body.fontFamily,
-        fontSize: typography.body.fontSize,
-        boxSizing: 'border-box',
-        minHeight: size.control,
-        paddingInline: space.lg,
-        border: `${line.thin}px solid ${colors.fieldBorder}`,
-        borderRadius: radius.sm,
-        outlineColor: colors.accentText,
-        color: colors.text,
-        colorScheme: scheme,
-        background: colors.page,
-      }}
+      style={useDateFieldStyle()}
     />
   );
 }

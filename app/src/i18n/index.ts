@@ -15,6 +15,7 @@ import { contacts } from './en/contacts';
 import { conversations } from './en/conversations';
 import { customers } from './en/customers';
 import { files } from './en/files';
+import { hours } from './en/hours';
 import { inbox } from './en/inbox';
 import { integrations } from './en/integrations';
 import { liveCall } from './en/liveCall';
@@ -49,6 +50,7 @@ const en = {
   chat,
   customers,
   files,
+  hours,
   integrations,
   liveCall,
   notifications,

@@ -12,6 +12,8 @@ const AllowListScreen = onDemand('AllowListScreen');
 const AuditLogScreen = onDemand('AuditLogScreen');
 const SpamListScreen = onDemand('SpamListScreen');
 const NotificationsScreen = onDemand('NotificationsScreen');
+const WorkingHoursScreen = onDemand('WorkingHoursScreen');
+const UsualHoursScreen = onDemand('UsualHoursScreen');
 const ImportPeopleScreen = onDemand('ImportPeopleScreen');
 const InvitePeopleScreen = onDemand('InvitePeopleScreen');
 const NumbersScreen = onDemand('NumbersScreen');
@@ -42,6 +44,8 @@ export function AccountStack(): ReactElement {
       <Stack.Screen name="Crm" component={CrmScreen} />
       <Stack.Screen name="Integrations" component={IntegrationsScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="WorkingHours" component={WorkingHoursScreen} />
+      <Stack.Screen name="UsualHours" component={UsualHoursScreen} />
       <Stack.Screen name="ImportPeople" component={ImportPeopleScreen} />
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
       <Stack.Screen name="Numbers" component={NumbersScreen} />

@@ -59,6 +59,8 @@ const config: LinkingOptions<RootParams>['config'] = {
             ConnectCrm: 'settings/integrations/connect/:provider',
             Crm: 'settings/integrations/crm/:integrationId',
             Notifications: 'settings/notifications',
+            WorkingHours: 'settings/hours',
+            UsualHours: 'admin/hours',
             Users: 'admin/users',
             InvitePeople: 'admin/users/invite',
             ImportPeople: 'admin/users/import',

@@ -34,6 +34,8 @@ export { RoomSettingsScreen } from '@/screens/conversations/RoomSettingsScreen';
 export { FilesScreen } from '@/screens/files/FilesScreen';
 export { ConnectCrmScreen } from '@/screens/integrations/ConnectCrmScreen';
 export { CrmScreen } from '@/screens/integrations/CrmScreen';
+export { UsualHoursScreen } from '@/screens/hours/UsualHoursScreen';
+export { WorkingHoursScreen } from '@/screens/hours/WorkingHoursScreen';
 export { IntegrationsScreen } from '@/screens/integrations/IntegrationsScreen';
 export { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 export { ScheduledScreen } from '@/screens/scheduled/ScheduledScreen';

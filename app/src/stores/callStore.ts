@@ -1,9 +1,16 @@
-import type { CallRecord } from '@bpc/protocol';
+import type { CallRecord, Presence } from '@bpc/protocol';
 import { create } from 'zustand';
 
+export interface OutgoingCall {
+  to: string;
+  shownName?: string;
+  /** Rings a colleague although they are off duty. */
+  anyway?: boolean;
+  onPlaced?: (callId: string) => void;
+}
+
 /** What the rest of the app asks of the call engine, whose code may still be on its way. */
-export type CallRequest =
-  { to: string; shownName?: string; onPlaced?: (callId: string) => void } | { acceptId: string };
+export type CallRequest = OutgoingCall | { acceptId: string };
 
 /** Why there is no microphone to be had. */
 export type MicrophoneProblem = 'denied' | 'insecure' | 'unavailable';
@@ -35,6 +42,8 @@ export interface VoicemailDraft {
 
 interface CallScreenState {
   request?: CallRequest;
+  /** A call that waits for my word, since the colleague is off duty. */
+  offDuty?: { callee: Presence; request: OutgoingCall };
   call?: OwnCall;
   /** True while the call is behind its bar. */
   minimised?: boolean;

@@ -16,6 +16,7 @@ export interface ComposerMode {
   edit?: MessageEditing;
   quote?: Quote;
   alsoToRoom?: boolean;
+  urgent?: boolean;
   refusedFiles?: RefusedFile[];
   /** The composer has yet to take the focus for its new job. */
   summoned?: boolean;

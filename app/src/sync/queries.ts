@@ -80,6 +80,9 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   for (const event of ['call:incoming', 'call:state', 'calls:changed'] as const) {
     link.on(event, () => refetchAll(aboutCalls));
   }
+  link.on('message:new', (messages) => {
+    if (messages.some(({ urgent }) => urgent)) refetchAfresh(keyOf(routes.getUrgentAllowance));
+  });
   link.on('contacts:changed', () => refetchAll(namingRequests));
   return client;
 }

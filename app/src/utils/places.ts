@@ -7,6 +7,19 @@ interface Place {
 
 export const localTimeZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
+/** Devices know some zones by older names, such as Asia/Calcutta. */
+export function isSameZone(...zones: [string, string]): boolean {
+  try {
+    const [one, other] = zones.map((timeZone) => Intl.DateTimeFormat(undefined, { timeZone }).resolvedOptions());
+    return one?.timeZone === other?.timeZone;
+  } catch {
+    // This device does not know one of them, so that one is not its own.
+    return false;
+  }
+}
+
+export const zoneCity = (timeZone: string): string => timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+
 // The rest needs parts of Intl that only browsers have.
 
 export const likelyCountry = (): string =>

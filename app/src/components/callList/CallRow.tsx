@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCallBack } from '@/hooks/callList/useCallBack';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
+import { useCoverLine } from '@/hooks/hours/useCoverLine';
 import { makeStyles } from '@/theme';
 import { outcomeOf } from '@/utils/callOutcome';
 import { formatDuration } from '@/utils/duration';
@@ -27,9 +28,10 @@ export function CallRow({ record, today, current, onOpen }: CallRowProps): React
   const styles = useStyles();
   const { title, detail, name, isSpam } = useCallerTitle()(record);
   const to = useCallBack(record);
-  const { startedAt, answeredAt, durationSec, simulated, recordings, state } = record;
+  const { startedAt, answeredAt, durationSec, simulated, recordings } = record;
   const [day, time] = [listTime(startedAt, today), clock.format(new Date(startedAt))];
-  const about = [detail, simulated && t('liveCall:simulated')].filter(Boolean).join(' · ');
+  const coverLine = useCoverLine(record);
+  const about = [detail, coverLine, simulated && t('liveCall:simulated')].filter(Boolean).join(' · ');
   const facts = [
     t(`outcome.${outcomeOf(record)}`),
     day === time ? time : t('dayAndTime', { day, time }),
@@ -45,7 +47,7 @@ export function CallRow({ record, today, current, onOpen }: CallRowProps): React
         trailing={to && <View style={styles.buttonSpace} />}
         onPress={onOpen}
       >
-        <Text numberOfLines={name ? 1 : 2} tone={state === 'missed' ? 'danger' : 'primary'}>
+        <Text numberOfLines={name ? 1 : 2} tone={outcomeOf(record) === 'missed' ? 'danger' : 'primary'}>
           {title}
         </Text>
         {about ? (

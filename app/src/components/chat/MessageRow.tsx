@@ -10,6 +10,7 @@ import { ActionableRow } from '../actions/ActionableRow';
 import { UnsentFiles } from '../attaching/UnsentFiles';
 import { MessageCard } from '../cards/MessageCard';
 import { MessageFiles } from '../files/MessageFiles';
+import { UrgentMark } from '../hours/UrgentMark';
 import { SeenBy } from '../presence/SeenBy';
 import { Column } from './Column';
 import { DayDivider } from './DayDivider';
@@ -57,6 +58,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             tint={scope.highlightedId === id ? 'highlight' : mention}
           >
             {headed && <SenderLine senderId={senderId} appName={message.appName} at={createdAt} />}
+            {message.urgent && !deleted && <UrgentMark />}
             {threadId && !scope.place.threadId && <ThreadOrigin rootId={threadId} />}
             {quote && !forwarded && <MessageQuote messageId={id} quote={quote} forwarded={false} />}
             {card && !deleted ? (

@@ -2,6 +2,7 @@ import type { Person } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAbsenceWords } from '@/hooks/hours/useAbsenceWords';
 import { useLocalTime } from '@/hooks/people/useLocalTime';
 import { usePresence } from '@/hooks/presence/usePresence';
 import { useStatusUntil } from '@/hooks/presence/useStatusUntil';
@@ -23,6 +24,8 @@ export function ProfileDetails({ person }: ProfileDetailsProps): ReactElement {
   const known = usePresence(id);
   const until = useStatusUntil(known?.status);
   const localTime = useLocalTime(timeZone);
+  const describeAbsence = useAbsenceWords();
+  const absence = known?.onDuty === false && describeAbsence(known);
   const around = account === 'invited' ? t('profile.invited') : known && t(`presence.${known.presence}`);
   return (
     <View>
@@ -36,6 +39,7 @@ export function ProfileDetails({ person }: ProfileDetailsProps): ReactElement {
           </Text>
         </View>
       </View>
+      {absence && <SettingRow icon="moon-outline" label={absence.state} detail={absence.cover} />}
       {known?.status && <SettingRow icon="chatbox-ellipses-outline" label={known.status.text} detail={until} />}
       {localTime && <SettingRow icon="time-outline" label={localTime} detail={t('profile.localTime')} />}
       <CopyRow icon="mail-outline" value={email} detail={t('profile.email')} />

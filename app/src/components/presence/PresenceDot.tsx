@@ -9,15 +9,18 @@ interface PresenceDotProps {
   size: keyof Theme['size']['presenceDot'];
 }
 
-/** Told apart by shape as well as colour: solid when available, barred when busy, and hollow when offline. */
+/** Told apart by shape as well as colour: solid when available, barred when busy, hollow when offline, a moon when off duty. */
 export function PresenceDot({ presence, size }: PresenceDotProps): ReactElement {
   const { t } = useTranslation('people');
   const styles = useStyles();
   const side = useTheme().size.presenceDot[size];
-  const look = presence === 'in_call' ? 'busy' : presence === 'off_duty' ? 'offline' : presence;
+  const look = presence === 'in_call' ? 'busy' : presence;
   return (
     <View role="img" aria-label={t(`presence.${presence}`)} style={[styles.rim, { width: side, height: side }]}>
-      <View style={[styles.dot, styles[look]]}>{look === 'busy' && <View style={styles.bar} />}</View>
+      <View style={[styles.dot, styles[look]]}>
+        {look === 'busy' && <View style={styles.bar} />}
+        {look === 'off_duty' && <View style={styles.shadow} />}
+      </View>
     </View>
   );
 }
@@ -28,5 +31,14 @@ const useStyles = makeStyles(({ colors, radius, line }) => ({
   available: { backgroundColor: colors.goodText },
   busy: { backgroundColor: colors.dangerText },
   offline: { borderWidth: line.thick, borderColor: colors.fieldBorder },
+  off_duty: { overflow: 'hidden', backgroundColor: colors.secondaryText },
+  shadow: {
+    width: '80%',
+    height: '80%',
+    left: '25%',
+    bottom: '25%',
+    borderRadius: radius.round,
+    backgroundColor: colors.page,
+  },
   bar: { width: '60%', height: line.thick, backgroundColor: colors.page },
 }));

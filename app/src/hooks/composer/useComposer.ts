@@ -61,18 +61,18 @@ export function useComposer(place: Place, onSent: (body: string) => void): Compo
       // A message that is taken back can overfill the tray. The rest waits for the next one.
       .slice(0, limits.attachmentsPerMessage);
     if (!isSendable(body, files.length)) return undefined;
-    const { quote, alsoToRoom } = modeOf(key);
+    const { quote, alsoToRoom, urgent } = modeOf(key);
     leaving.current.push(part);
     for (const { id } of files) leavingFiles.current.add(id);
     try {
-      const taking = take({ body, attachmentIds: [], threadId, alsoToRoom, quoteId: quote?.id }, files);
-      changeMode(key, { quote: undefined, alsoToRoom: undefined, refusedFiles: undefined });
+      const taking = take({ body, attachmentIds: [], threadId, alsoToRoom, urgent, quoteId: quote?.id }, files);
+      changeMode(key, { quote: undefined, alsoToRoom: undefined, urgent: undefined, refusedFiles: undefined });
       await taking;
       store(without(read(), part));
       void trays.remove(files);
       return body;
     } catch (error) {
-      changeMode(key, { quote, alsoToRoom });
+      changeMode(key, { quote, alsoToRoom, urgent });
       throw error;
     } finally {
       leaving.current.splice(leaving.current.indexOf(part), 1);

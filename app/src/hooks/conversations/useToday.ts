@@ -11,3 +11,8 @@ function everyMinute(check: () => void): () => void {
 export function useToday(): number {
   return useSyncExternalStore(everyMinute, () => startOfToday().getTime());
 }
+
+/** When this minute began. */
+export function useThisMinute(): number {
+  return useSyncExternalStore(everyMinute, () => new Date().setSeconds(0, 0));
+}

@@ -6,14 +6,19 @@ function everySecond(check: () => void): () => void {
 }
 
 /** The day and time in a zone, kept current. Undefined for a zone that this device does not know. */
-export function useLocalTime(timeZone: string | null): string | undefined {
+export function useLocalTime(timeZone: string | null, { withDay = true } = {}): string | undefined {
   const format = useMemo(() => {
     if (!timeZone) return undefined;
     try {
-      return new Intl.DateTimeFormat(undefined, { timeZone, weekday: 'long', hour: 'numeric', minute: '2-digit' });
+      return new Intl.DateTimeFormat(undefined, {
+        timeZone,
+        weekday: withDay ? 'long' : undefined,
+        hour: 'numeric',
+        minute: '2-digit',
+      });
     } catch {
       return undefined;
     }
-  }, [timeZone]);
+  }, [timeZone, withDay]);
   return useSyncExternalStore(everySecond, () => format?.format(new Date()));
 }

@@ -11,6 +11,7 @@ export const calls = {
   older: 'Show older calls',
   dayAndTime: '{{day}}, {{time}}',
   outcome: {
+    covered: 'Covered',
     inbound: 'Incoming',
     outbound: 'Outgoing',
     missed: 'Missed',
@@ -44,7 +45,6 @@ export const calls = {
     inbound: 'Number called',
     outbound: 'Number shown',
     transfer: 'Transferred by {{name}}',
-    cover: 'Covering for {{name}}',
     added: 'Added by {{name}}',
     simulated: 'No real phone was on this call.',
     callBack: 'Call back',

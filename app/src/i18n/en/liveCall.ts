@@ -43,7 +43,6 @@ export const liveCall = {
     title: 'Incoming call',
     to: 'Work call to {{number}}',
     transfer: 'Transferred by {{name}}',
-    cover: 'Covering for {{name}}',
     added: '{{name}} is adding you to a call',
     accept: 'Accept',
     endAndAccept: 'End and accept',
@@ -66,6 +65,7 @@ export const liveCall = {
   voicemail: {
     title: 'Voicemail',
     offered: 'No answer',
+    offDuty: 'Off duty',
     connecting: 'Connecting…',
     stalled: 'Audio has not connected, so nothing is being recorded. Check your network.',
     recording: 'Speak now. You have {{limit}}.',

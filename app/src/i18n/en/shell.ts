@@ -32,6 +32,8 @@ export const shell = {
     Webhooks: 'Outgoing webhooks',
     ApiTokens: 'API tokens',
     Notifications: 'Notifications',
+    WorkingHours: 'Working hours',
+    UsualHours: 'Usual hours',
     Users: 'Users',
     InvitePeople: 'Invite people',
     ImportPeople: 'Import people',

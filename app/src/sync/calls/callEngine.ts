@@ -109,9 +109,9 @@ export class CallEngine {
     requestCall(undefined);
     if (this.seat) return;
     if ('acceptId' in request) return this.accept(request.acceptId);
-    const { to, shownName = to, onPlaced } = request;
+    const { to, shownName = to, anyway, onPlaced } = request;
     void this.sit({ id: randomUUID, shownName }, async ({ id, callId }) => {
-      const record = await this.api.call(routes.placeCall, { body: { to, id: callId, seat: id } });
+      const record = await this.api.call(routes.placeCall, { body: { to, anyway, id: callId, seat: id } });
       onPlaced?.(record.id);
       return record;
     });

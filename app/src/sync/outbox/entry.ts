@@ -39,7 +39,7 @@ export const messageKey = ({ senderId, clientId }: ShownMessage): string => `${s
 export function showUnsent(entry: OutboxEntry, userId: string): ShownMessage | undefined {
   const { id, conversationId, createdAt, action } = entry;
   if (action.type !== 'send') return undefined;
-  const { body, attachmentIds, threadId = null, alsoToRoom } = action.content;
+  const { body, attachmentIds, threadId = null, alsoToRoom, urgent } = action.content;
   return {
     id,
     conversationId,
@@ -60,6 +60,7 @@ export function showUnsent(entry: OutboxEntry, userId: string): ShownMessage | u
       unsent: entry,
     },
     ...(alsoToRoom && { alsoToRoom }),
+    ...(urgent && { urgent }),
   };
 }
 

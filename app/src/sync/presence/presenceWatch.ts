@@ -4,6 +4,7 @@ import type { Link } from '../link';
 
 /** Long enough for a screen, or a scroll, to become one request. */
 const batchMs = 100;
+const longestLookUpMs = 2000;
 
 /** The presence of the people on screen. Someone who is not in the store is unknown, as everyone is while offline. */
 export class PresenceWatch {
@@ -32,6 +33,20 @@ export class PresenceWatch {
     this.showings.delete(userId);
     this.count(userId, count + 1);
     return () => this.count(userId, (this.showings.get(userId) ?? 1) - 1);
+  }
+
+  /** A person's presence, whether or not they are on screen. Undefined if the server is slow to say. */
+  lookUp(userId: string): Promise<Presence | undefined> {
+    return new Promise((resolve) => {
+      const settle = (): void => {
+        resolve(this.store.getState().get(userId));
+        clearTimeout(timer);
+        for (const stop of stops) stop();
+      };
+      const stops = [this.watch(userId), this.store.subscribe((known) => known.has(userId) && settle())];
+      const timer = setTimeout(settle, longestLookUpMs);
+      this.subscribe();
+    });
   }
 
   private count(userId: string, count: number): void {

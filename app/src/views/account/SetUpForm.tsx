@@ -12,6 +12,7 @@ import { Notice } from '@/components/common/Notice';
 import { RadioChoices } from '@/components/common/RadioChoices';
 import { Section } from '@/components/common/Section';
 import { SelectField } from '@/components/common/SelectField';
+import { UsualHoursStep } from '@/components/hours/UsualHoursStep';
 import { useSubmit } from '@/hooks/shell/useSubmit';
 import { setUp } from '@/sync/entry';
 import { countryChoices, likelyCountry, localTimeZone, timeZoneChoices } from '@/utils/places';
@@ -38,6 +39,7 @@ export function SetUpForm({ serverUrl, token }: SetUpFormProps): ReactElement {
   });
   const { control } = form;
   const { field: plan } = useController({ control, name: 'organisation.plan' });
+  const { field: usualHours } = useController({ control, name: 'usualHours' });
   const { submit, busy, failure } = useSubmit(form, (values) => setUp(serverUrl, values));
   const field = { control, onSubmitEditing: submit };
   const plans = planSchema.options.map((value) => ({
@@ -54,6 +56,7 @@ export function SetUpForm({ serverUrl, token }: SetUpFormProps): ReactElement {
         <RadioChoices label={t('setUp.plan')} options={plans} value={plan.value} onChange={plan.onChange} />
       </Section>
       <Notice message={t('setUp.simulated')} />
+      <UsualHoursStep week={usualHours.value?.shifts} onChange={usualHours.onChange} />
       <Section title={t('setUp.administrator')}>
         <FormField {...field} {...nameInput} name="displayName" label={t('fields.yourName')} />
       </Section>

@@ -6,9 +6,9 @@ import { useFeature } from '@/hooks/session/useFeature';
 import { useMe } from '@/hooks/session/useMe';
 import { AdminLink } from './AdminLink';
 
-/** The Admin home's rows for the plan, the allow-list and the audit log, each with how it stands. */
+/** The Admin home's rows for the plan, the allow-list, the usual hours and the audit log. */
 export function OrganisationLinks(): ReactElement | null {
-  const { t } = useTranslation(['plans', 'account', 'audit']);
+  const { t } = useTranslation(['plans', 'account', 'audit', 'hours']);
   const organisation = useMe()?.organisation;
   const countries = useCountries();
   const hasIntegrations = useFeature('integrations');
@@ -23,6 +23,7 @@ export function OrganisationLinks(): ReactElement | null {
     <>
       <AdminLink to="AdminPlan" icon="card-outline" detail={terms} />
       {hasIntegrations && <AdminLink to="AllowList" icon="extension-puzzle-outline" detail={allowed} />}
+      <AdminLink to="UsualHours" icon="time-outline" detail={t('hours:usual.summary')} />
       <AdminLink to="AuditLog" icon="receipt-outline" detail={t('audit:summary')} />
     </>
   );

@@ -15,6 +15,7 @@ import { useSoundActions } from '@/hooks/callList/useSoundActions';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
 import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
 import { useCallerCard } from '@/hooks/customers/useCallerCard';
+import { useCoverLine } from '@/hooks/hours/useCoverLine';
 import { usePeople } from '@/hooks/session/usePeople';
 import { makeStyles } from '@/theme';
 import { outcomeOf } from '@/utils/callOutcome';
@@ -41,6 +42,7 @@ export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
   const to = useCallBack(record);
   const { deleteRecording } = useSoundActions(record.id);
   const { direction, startedAt, answeredAt, durationSec, localNumber, via, simulated, recordings } = record;
+  const coverLine = useCoverLine(record);
   const viaName = usePeople().get(via?.userId ?? '')?.displayName;
   return (
     <FormScroll>
@@ -88,7 +90,10 @@ export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
         {localNumber && (
           <SettingRow icon="briefcase-outline" label={formatNumber(localNumber)} detail={t(`detail.${direction}`)} />
         )}
-        {via && viaName && <SettingRow icon="git-branch-outline" label={t(`detail.${via.how}`, { name: viaName })} />}
+        {coverLine && <SettingRow icon="moon-outline" label={coverLine} />}
+        {via && via.how !== 'cover' && viaName && (
+          <SettingRow icon="git-branch-outline" label={t(`detail.${via.how}`, { name: viaName })} />
+        )}
         {simulated && (
           <SettingRow icon="flask-outline" label={t('liveCall:simulated')} detail={t('detail.simulated')} />
         )}

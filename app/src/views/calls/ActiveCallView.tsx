@@ -15,6 +15,7 @@ import { type Joining, useCallActions } from '@/hooks/calls/useCallActions';
 import { useOtherParty } from '@/hooks/calls/useOtherParty';
 import { usePersonName } from '@/hooks/chat/usePersonName';
 import { useCallerCard } from '@/hooks/customers/useCallerCard';
+import { useCoverLine } from '@/hooks/hours/useCoverLine';
 import { useOffline } from '@/hooks/session/useOffline';
 import { minimiseCall, type OwnCall } from '@/stores/callStore';
 import type { CallEngine } from '@/sync/calls/callEngine';
@@ -46,6 +47,7 @@ export function ActiveCallView({ call, engine }: ActiveCallViewProps): ReactElem
   // After a transfer, the card's caller may no longer be the one on the line.
   const about = useCallerCard(party.name === record?.caller.name ? record : undefined);
   const hasCard = record?.remoteUserId === null;
+  const coverLine = useCoverLine(record);
   const warning = call.sound === 'stalled' ? t('stalled') : offline ? t('offline') : undefined;
   const bringIn = async (how: Joining, to: string): Promise<void> => {
     if (await attempt(actions.bringIn(how, to))) setPanel(undefined);
@@ -72,6 +74,7 @@ export function ActiveCallView({ call, engine }: ActiveCallViewProps): ReactElem
     <CallStage top={top} foot={foot}>
       <PartyHeading party={party} about={about} userId={party.userId} compact={panel !== undefined || hasCard}>
         <CallStatus call={call} tone="secondary" />
+        {coverLine && <CallTag icon="moon-outline" text={coverLine} />}
         {record?.recordedBy && (
           <CallTag icon="radio-button-on" tone="danger" text={t('recordingBy', { name: nameOf(record.recordedBy) })} />
         )}

@@ -5,6 +5,7 @@ import { CallCover } from '@/components/calls/CallCover';
 import { useCallEngine } from '@/hooks/calls/useCallEngine';
 import { useRinging } from '@/hooks/calls/useRinging';
 import { minimiseCall, useCallStore } from '@/stores/callStore';
+import { OffDutyCallSheet } from '../hours/OffDutyCallSheet';
 import { ActiveCallView } from './ActiveCallView';
 import { CallBar } from './CallBar';
 import { IncomingCallView } from './IncomingCallView';
@@ -25,7 +26,7 @@ export function CallHost(): ReactElement {
   const { t } = useTranslation('liveCall');
   const engine = useCallEngine();
   const offer = useStore(engine.offers.store);
-  const { call, minimised, voicemail, microphoneProblem } = useCallStore();
+  const { call, minimised, voicemail, microphoneProblem, offDuty } = useCallStore();
   useRinging(offer, call);
 
   function choose(): Shown | undefined {
@@ -51,6 +52,7 @@ export function CallHost(): ReactElement {
   return (
     <>
       {call && minimised && <CallBar call={call} />}
+      {offDuty && !shown && <OffDutyCallSheet {...offDuty} />}
       {shown && (
         <CallCover label={shown.label} onLeave={() => shown.leave?.()}>
           {shown.page}

@@ -11,6 +11,7 @@ import { Notice } from '@/components/common/Notice';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
 import { usePersonName } from '@/hooks/chat/usePersonName';
 import { useCallerCard } from '@/hooks/customers/useCallerCard';
+import { useCoverLine } from '@/hooks/hours/useCoverLine';
 import { useOffline } from '@/hooks/session/useOffline';
 import type { CallEngine } from '@/sync/calls/callEngine';
 import { CallerCardView } from '../customers/CallerCardView';
@@ -32,6 +33,7 @@ export function IncomingCallView({ record, engine, isBusy }: IncomingCallViewPro
   const { id, moving, via, localNumber, remoteUserId } = record;
   const line =
     localNumber && !remoteUserId ? t('incoming.to', { number: formatNumber(localNumber) }) : t('incoming.title');
+  const coverLine = useCoverLine(record);
   const acceptLabel = t(isBusy ? 'incoming.endAndAccept' : moving ? 'incoming.moveHere' : 'incoming.accept');
   const foot = (
     <ControlRow>
@@ -53,7 +55,8 @@ export function IncomingCallView({ record, engine, isBusy }: IncomingCallViewPro
   return (
     <CallStage top={<CallTag icon="briefcase-outline" text={moving ? t('incoming.moveTitle') : line} />} foot={foot}>
       <PartyHeading party={party} about={about} userId={remoteUserId ?? undefined}>
-        {via && !moving && (
+        {coverLine && <CallTag icon="moon-outline" text={coverLine} tone="accent" />}
+        {via && via.how !== 'cover' && !moving && (
           <CallTag icon="arrow-redo-outline" text={t(`incoming.${via.how}`, { name: nameOf(via.userId) })} />
         )}
         {record.recordedBy && <CallTag icon="radio-button-on" text={t('recording')} tone="danger" />}

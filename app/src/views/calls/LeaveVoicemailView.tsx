@@ -26,6 +26,7 @@ export function LeaveVoicemailView({ draft, leaving }: LeaveVoicemailViewProps):
   const userId = record.voicemailFor ?? '';
   const name = usePersonName()(userId);
   const isOffer = phase === 'offered';
+  const isOffDuty = isOffer && record.reason === 'off_duty';
   const status = phase === 'stalled' ? 'connecting' : phase === 'sending' ? 'recording' : phase;
   const foot = (
     <>
@@ -50,7 +51,7 @@ export function LeaveVoicemailView({ draft, leaving }: LeaveVoicemailViewProps):
     <CallStage foot={foot}>
       <PartyHeading party={{ title: name, name, detail: '', isSpam: false }} userId={userId}>
         <Text aria-live="polite" tone="secondary" centered>
-          {t(`voicemail.${status}`, { limit: formatDuration(limits.voicemailSeconds) })}
+          {t(`voicemail.${isOffDuty ? 'offDuty' : status}`, { limit: formatDuration(limits.voicemailSeconds) })}
         </Text>
         {startedAt !== undefined && <Stopwatch since={startedAt} tone="danger" />}
       </PartyHeading>

@@ -11,7 +11,7 @@ import { useRoomCustomers } from '@/hooks/customers/useRoomCustomers';
 import { useChatPartner } from '@/hooks/messaging/useChatPartner';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
 import { useMemberCount } from '@/hooks/messaging/useMemberCount';
-import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
+import { usePartnerLine } from '@/hooks/presence/usePartnerLine';
 import { useStartSearch } from '@/hooks/search/useStartSearch';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
@@ -37,7 +37,7 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
   const { id, kind, archived, pinnedCount } = conversation;
   const memberCount = useMemberCount(conversation);
   const personId = useChatPartner(conversation);
-  const presence = usePresenceLine(personId);
+  const presence = usePartnerLine(personId);
   const canCall = useCanCall(personId);
   const customers = useRoomCustomers(conversation).data?.items ?? [];
   const pins =

@@ -29,6 +29,7 @@ import { useLayout } from '@/hooks/shell/useLayout';
 import { changeMode } from '@/stores/composerStore';
 import { type Place, placeKey } from '@/sync/drafts';
 import { notify } from '@/utils/notify';
+import { OffDutyNote } from '../hours/OffDutyNote';
 import { EditBanner } from './EditBanner';
 import { OutsidersNote } from './OutsidersNote';
 import { QuoteBanner } from './QuoteBanner';
@@ -69,13 +70,14 @@ export function Composer({ conversation, place, onSent }: ComposerProps): ReactE
   const editor = useEditor(source, input);
   useComposerFocus(place, editor.focusAtEnd);
 
-  function sendLater(): void {
+  function whenSchedulable(proceed: () => void): void {
     const body = draft.read().trim();
     if (isBlank(body) && files.length === 0) notify(t('later.needsText'));
     else if (offline) notify(t('later.offline'), 'error');
     else if (files.some(({ id }) => !uploads.finished.get(id))) notify(t('attaching:laterNeedsUploads'));
-    else if (isSendable(body, files.length)) setSheet('later');
+    else if (isSendable(body, files.length)) proceed();
   }
+  const sendLater = (): void => whenSchedulable(() => setSheet('later'));
 
   const commands = useCommands({
     conversationId: conversation.id,
@@ -106,6 +108,13 @@ export function Composer({ conversation, place, onSent }: ComposerProps): ReactE
       <ScheduledLine place={place} />
       {mentionedIds.length > 0 && (
         <OutsidersNote conversation={conversation} mentionedIds={mentionedIds} onClose={() => setMentionedIds([])} />
+      )}
+      {!edit && (
+        <OffDutyNote
+          {...{ conversation, place, body }}
+          isWriting={body !== '' || files.length > 0}
+          onSendAt={(sendAt) => whenSchedulable(() => draft.schedule(sendAt))}
+        />
       )}
       {edit && <EditBanner place={place} messageId={edit.messageId} onCancel={editing.cancel} />}
       {!edit && quote && <QuoteBanner place={place} quote={quote} onCancel={dropQuote} />}

@@ -12,6 +12,7 @@ import { useListKeys } from '@/hooks/shortcuts/useListKeys';
 import { useListTab } from '@/stores/listTabStore';
 import { makeStyles } from '@/theme';
 import { ActivityView } from '@/views/activity/ActivityView';
+import { TimeZoneBanner } from '@/views/hours/TimeZoneBanner';
 import { PermissionBanner } from '@/views/notifications/PermissionBanner';
 import { ResetBanners } from '@/views/security/ResetBanners';
 import { SavedView } from '@/views/saved/SavedView';
@@ -99,6 +100,7 @@ export function ConversationListView({ selectedId }: ConversationListViewProps):
         )}
       </ListSearch>
       <ResetBanners />
+      <TimeZoneBanner />
       <PermissionBanner />
       {inMenu && <RowMenu conversation={inMenu} onClose={() => setMenuId('')} />}
     </View>

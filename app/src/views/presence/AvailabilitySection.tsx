@@ -5,11 +5,13 @@ import { Section } from '@/components/common/Section';
 import { usePresence } from '@/hooks/presence/usePresence';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import { useSavedChoice } from '@/hooks/settings/useSavedChoice';
+import { AdminLink } from '../admin/AdminLink';
+import { DutyLine } from '../hours/DutyLine';
 import { StatusRow } from './StatusRow';
 
 /** What colleagues see beside my name, on whichever device I set it. */
 export function AvailabilitySection(): ReactElement {
-  const { t } = useTranslation('people');
+  const { t } = useTranslation(['people', 'hours']);
   const { link } = useEngine();
   const mine = usePresence(useMyId());
   const [presence, choose] = useSavedChoice<string>('presence', mine?.presence ?? 'offline', (choice) =>
@@ -17,21 +19,25 @@ export function AvailabilitySection(): ReactElement {
   );
   return (
     <Section title={t('availability.title')}>
+      <DutyLine />
+      <AdminLink to="WorkingHours" icon="time-outline" detail={t('hours:summary')} />
       <StatusRow status={mine?.status} />
-      <RadioChoices
-        label={t('availability.title')}
-        value={presence}
-        onChange={choose}
-        options={[
-          { value: 'available', label: t('presence.available'), icon: 'checkmark-circle-outline' },
-          {
-            value: 'busy',
-            label: t('presence.busy'),
-            detail: t('availability.busyDetail'),
-            icon: 'remove-circle-outline',
-          },
-        ]}
-      />
+      {mine?.onDuty !== false && (
+        <RadioChoices
+          label={t('availability.title')}
+          value={presence}
+          onChange={choose}
+          options={[
+            { value: 'available', label: t('presence.available'), icon: 'checkmark-circle-outline' },
+            {
+              value: 'busy',
+              label: t('presence.busy'),
+              detail: t('availability.busyDetail'),
+              icon: 'remove-circle-outline',
+            },
+          ]}
+        />
+      )}
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { TitleBar } from '@/components/common/TitleBar';
 import { useLayout } from '@/hooks/shell/useLayout';
+import { DutyLine } from '../hours/DutyLine';
 import { MyAvatarButton } from './MyAvatarButton';
 import { OverdueBanner } from './OverdueBanner';
 
@@ -23,6 +24,7 @@ export function TabTitleBar({ title, actions }: TabTitleBarProps): ReactElement 
           </>
         }
       />
+      <DutyLine inset />
       <OverdueBanner />
     </>
   );

@@ -1,0 +1,63 @@
+import { routes } from '@bpc/protocol';
+import { expect, type Page } from '@playwright/test';
+import { caller, callScreen, incomingCall, press } from './calls';
+import { chatOn } from './chat';
+import { untilLive } from './network';
+import type { Team } from './team';
+
+/** The note above the composer, with its choices. */
+export function offDutyNote(page: Page) {
+  const note = page.getByRole('region', { name: 'Who is off duty' });
+  return {
+    note,
+    hold: note.getByRole('button', { name: 'Send when they’re back' }),
+    urgent: note.getByRole('switch', { name: /^Mark urgent/ }),
+  };
+}
+
+/**
+ * Priya is off, Sam covers for her, and Ada has their chat open. Priya's only shift is three days away, so that it is
+ * her evening whenever the test runs. Her page is blank.
+ */
+export async function evening(team: Team) {
+  const priya = await team.person('Priya Nair', { blank: true, alerts: true });
+  const [ada, sam] = await Promise.all([caller(team, 'Ada Okafor'), caller(team, 'Sam Reyes')]);
+  const back = new Date(Date.now() + 3 * 86_400_000);
+  back.setUTCHours(9, 0, 0, 0);
+  const shifts = [{ day: back.getUTCDay() || 7, from: '09:00', to: '17:00' }];
+  await priya.api(routes.setHours, { body: { timeZone: 'UTC', shifts, coverUserId: sam.id } });
+  const { id } = await ada.api(routes.createConversation, { body: { kind: 'direct', memberIds: [priya.id] } });
+  const path = `/app/messages/${id}`;
+  await ada.page.goto(path);
+  const chat = chatOn(ada.page);
+  const { hold, urgent } = offDutyNote(ada.page);
+  return {
+    ada,
+    priya,
+    sam,
+    back,
+    path,
+    params: { id },
+    chat,
+    async sendHeld(text: string) {
+      await chat.input.fill(text);
+      await hold.click();
+      await expect(chat.input).toHaveValue('');
+    },
+    async markUrgent(text: string) {
+      await chat.input.fill(text);
+      await urgent.click();
+      await expect(urgent).toBeChecked();
+    },
+    /** Ada calls Priya, and Sam answers. The call is left up. */
+    async coveredCall() {
+      await untilLive(sam.page);
+      await ada.page.getByRole('button', { name: 'Call Priya Nair' }).click();
+      await expect(ada.page.getByRole('dialog')).toContainText('Sam Reyes is covering, and will get your call.');
+      await press(ada.page, 'Call Sam Reyes');
+      await expect(incomingCall(sam.page)).toContainText('Covering for Priya Nair');
+      await press(sam.page, 'Accept');
+      await expect(callScreen(sam.page).getByRole('switch', { name: 'Hold' })).toBeEnabled();
+    },
+  };
+}
