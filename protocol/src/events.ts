@@ -88,6 +88,8 @@ export interface ServerEvents {
   'call:tones': { id: string; tones: string };
   /** My history and its counts are worth fetching again. */
   'calls:changed': null;
+  /** A meeting that I am invited to is worth fetching again. */
+  'meetings:changed': { id: string };
   /** Contacts, the spam list and the names on numbers are worth fetching again. */
   'contacts:changed': null;
   /** How much of the file that this device is importing has been saved, from 0 to 1. */

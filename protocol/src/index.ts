@@ -28,6 +28,8 @@ export * from './integrations/routes';
 export * from './limits';
 export * from './media/recording';
 export * from './media/links';
+export * from './meetings/meeting';
+export * from './meetings/room';
 export * from './messaging/attachment';
 export * from './messaging/card';
 export * from './messaging/conversation';

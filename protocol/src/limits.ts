@@ -52,6 +52,11 @@ export const limits = {
   alwaysThrough: 100,
   /** For each sender and recipient, in any 24 hours. */
   urgentPerDay: 3,
+  meetingInvites: 200,
+  /** Without Janus, each participant sends to every other. */
+  peerParticipants: 8,
+  lobbySize: 200,
+  meetingChatLength: 1000,
   statusLength: 100,
   watchedPeople: 200,
   searchLength: 500,

@@ -13,6 +13,7 @@ import { staffRoutes } from './accounts/staff';
 import { hoursRoutes } from './hours/routes';
 import { integrationRoutes } from './integrations/routes';
 import { customerRoutes } from './customers/routes';
+import { meetingRoutes } from './meetings/meeting';
 import { attachmentRoutes } from './messaging/attachmentRoutes';
 import { conversationRoutes } from './messaging/conversationRoutes';
 import { messageRoutes } from './messaging/messageRoutes';
@@ -44,4 +45,5 @@ export const routes = {
   ...callRoutes,
   ...contactRoutes,
   ...contactFileRoutes,
+  ...meetingRoutes,
 } as const;

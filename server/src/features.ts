@@ -6,6 +6,7 @@ import { type Contacts, createContacts, serveContactFiles, serveContacts } from 
 import { createHours, type Hours, serveHours } from './features/hours';
 import { createIntegrations, type Integrations, serveIntegrations } from './features/integrations';
 import { createCustomers, type Customers, serveCustomers } from './features/customers';
+import { createMeetings, type Meetings, serveMeetings } from './features/meetings';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
 import { createNotifications, type Notifications, serveNotifications } from './features/notifications';
 import { createPersonal, type Personal, servePersonal } from './features/personal';
@@ -28,6 +29,7 @@ export interface Features {
   carrier: SimulatedCarrier;
   calls: Calls;
   customers: Customers;
+  meetings: Meetings;
   search: Search;
   notifications: Notifications;
   automation: Automation;
@@ -50,6 +52,7 @@ export function createFeatures(platform: Platform): Features {
     ...core,
     integrations,
     customers: createCustomers(platform, core),
+    meetings: createMeetings(platform, core),
     search: new Search(platform, accounts, messaging),
     notifications: createNotifications(platform, core),
     automation: createAutomation(platform, { ...core, integrations }),
@@ -67,6 +70,7 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveCalls(features.calls, api, sockets);
   serveIntegrations(features.integrations, api);
   serveCustomers(features.customers, api);
+  serveMeetings(features.meetings, platform, api, sockets);
   serveSearch(features.search, api);
   serveNotifications(features.notifications, api);
   await serveAutomation(features.automation, platform, api);

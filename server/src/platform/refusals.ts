@@ -25,3 +25,9 @@ export function requireFeature({ features }: { features: Feature[] }, feature: F
     throw new Refusal('not_in_plan', 'This is not part of your organisation’s plan, or not offered in its country.');
   }
 }
+
+/** Socket.IO hands an error's `data` to the client that it turns away. */
+export function asConnectError(error: unknown, log: Log): Error {
+  const refusal = asRefusal(error, log);
+  return Object.assign(new Error(refusal.message), { data: refusal.toProblem() });
+}

@@ -57,7 +57,13 @@ export async function createWorld(server: TestServer) {
   await member.call(routes.acceptCall, { params: placed });
   const call = await owner.call(routes.getCall, { params: placed });
 
+  const meeting = await owner.call(routes.createMeeting, {
+    body: { title: unique('Meeting'), inviteeIds: [member.id] },
+  });
+
   const roomSecrets = [
+    meeting.title,
+    meeting.roomName,
     webhook.id,
     call.id,
     customerLink.id,
@@ -84,6 +90,7 @@ export async function createWorld(server: TestServer) {
     },
   };
   return {
+    meeting,
     owner,
     member,
     newcomer,

@@ -2,15 +2,15 @@ import { type EventAnswer, type Problem, Refusal, type ServerEvents } from '@bpc
 import { io, type Socket } from 'socket.io-client';
 import { cleanUp } from './cleanUp';
 
-type Events = ServerEvents & { disconnect: string };
+type Events<Heard> = Heard & { disconnect: string };
 
 /** The stock client, with a record of all that it hears. */
-export class RecordingSocket {
+export class RecordingSocket<Heard = ServerEvents> {
   readonly events: { event: string; payload: unknown }[] = [];
   private readonly taken = new Set<object>();
   private readonly watchers = new Set<() => void>();
 
-  private constructor(readonly socket: Socket) {
+  constructor(readonly socket: Socket) {
     const record = (event: string, payload: unknown) => {
       this.events.push({ event, payload });
       for (const watcher of this.watchers) watcher();
@@ -34,21 +34,24 @@ export class RecordingSocket {
   }
 
   /** The payloads of one event so far. */
-  received<Event extends keyof Events>(event: Event) {
-    return this.events.filter((entry) => entry.event === event).map(({ payload }) => payload as Events[Event]);
+  received<Event extends keyof Events<Heard>>(event: Event) {
+    return this.events.filter((entry) => entry.event === event).map(({ payload }) => payload as Events<Heard>[Event]);
   }
 
   /** The first matching event that no earlier call has returned, whether it has arrived already or not. */
-  next<Event extends keyof Events>(event: Event, matches: (payload: Events[Event]) => boolean = () => true) {
-    return new Promise<Events[Event]>((resolve) => {
+  next<Event extends keyof Events<Heard>>(
+    event: Event,
+    matches: (payload: Events<Heard>[Event]) => boolean = () => true,
+  ) {
+    return new Promise<Events<Heard>[Event]>((resolve) => {
       const look = () => {
         const found = this.events.find(
-          (entry) => entry.event === event && !this.taken.has(entry) && matches(entry.payload as Events[Event]),
+          (entry) => entry.event === event && !this.taken.has(entry) && matches(entry.payload as Events<Heard>[Event]),
         );
         if (!found) return;
         this.taken.add(found);
         this.watchers.delete(look);
-        resolve(found.payload as Events[Event]);
+        resolve(found.payload as Events<Heard>[Event]);
       };
       this.watchers.add(look);
       look();

@@ -1,7 +1,8 @@
 import { isLiveCall, type LinkSignal, Refusal } from '@bpc/protocol';
-import { second, timestamp } from '../../platform/clock';
+import { timestamp } from '../../platform/clock';
 import type { Platform } from '../../platform/platform';
 import type { Connection } from '../../platform/realtime/connection';
+import { keepLeased, leaseMs } from '../../platform/realtime/lease';
 import { channels } from '../../platform/realtime/realtime';
 import { notFound } from '../../platform/refusals';
 import type { Recordings } from '../recordings';
@@ -9,9 +10,6 @@ import { linksOf } from './links';
 import { callOver } from './rules';
 import { findCalls, findLeg, renewSeat } from './store';
 import type { Leg } from './tables';
-
-const renewMs = 10 * second;
-const leaseMs = 3 * renewMs;
 
 /** The sockets that carry calls: it passes their links' signals on, and keeps their calls alive. */
 export class Seats {
@@ -22,26 +20,17 @@ export class Seats {
     private readonly recordings: Recordings,
   ) {}
 
-  /** The server renews the lease, since a phone in a pocket runs no timers but keeps its socket. */
   async attend(connection: Connection, id: string, seat: string): Promise<void> {
-    const { database, clock, log } = this.platform;
+    const { database, clock } = this.platform;
     const leg = await this.requireLeg(connection, id);
     if (!isLiveCall(leg) || leg.seat !== seat) throw callOver();
     const seats = this.attended.get(connection) ?? new Set();
     const key = leg.id + seat;
     if (seats.has(key) || !connection.isOpen) return;
     this.attended.set(connection, seats.add(key));
-    let cancel: (() => void) | undefined;
-    const renew = async (): Promise<void> => {
-      const stands = await renewSeat(database, leg, timestamp(clock, leaseMs)).catch((err: unknown) => {
-        log.warn({ err }, 'could not renew a call');
-        return true;
-      });
-      if (stands && connection.isOpen) cancel = clock.after(renewMs, () => void renew());
-      else seats.delete(key);
-    };
-    connection.onClose(() => cancel?.());
-    await renew();
+    const renew = (dueAt: string): Promise<boolean> => renewSeat(database, leg, dueAt);
+    connection.onClose(keepLeased(this.platform, renew));
+    await renew(timestamp(clock, leaseMs));
   }
 
   async signal(connection: Connection, id: string, signal: LinkSignal): Promise<void> {

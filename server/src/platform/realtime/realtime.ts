@@ -9,8 +9,8 @@ export const channels = {
 };
 
 /** An order to the sockets in some channels. It is plain data, so a command can pass it to a running server, and that to the others. */
-export type Dispatch = { to: string[] } & (
-  | { type: 'emit'; event: ServerEvent; payload: unknown }
+export type Dispatch = { to: string[]; namespace?: string } & (
+  | { type: 'emit'; event: string; payload: unknown }
   | { type: 'join' | 'leave'; channel: string }
   | { type: 'disconnect' }
 );

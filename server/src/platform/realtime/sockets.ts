@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import type { Authenticate, Caller } from '../caller';
 import type { Platform } from '../platform';
 import type { RateLimit } from '../rateLimits';
-import { asRefusal } from '../refusals';
+import { asConnectError, asRefusal } from '../refusals';
 import { Connection } from './connection';
 import { channels } from './realtime';
 
@@ -34,7 +34,8 @@ export class Sockets {
   private draining = false;
 
   constructor(
-    io: Server,
+    /** For a namespace that signs its sockets in by itself. */
+    readonly io: Server,
     private readonly platform: Platform,
     private readonly authenticate: Authenticate,
   ) {
@@ -45,10 +46,7 @@ export class Sockets {
           socket.data = admission;
           next();
         },
-        (error: unknown) => {
-          const refusal = asRefusal(error, platform.log);
-          next(Object.assign(new Error(refusal.message), { data: refusal.toProblem() }));
-        },
+        (error: unknown) => next(asConnectError(error, platform.log)),
       );
     });
     io.on('connection', (socket) => this.welcome(socket));

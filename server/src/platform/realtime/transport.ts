@@ -1,4 +1,5 @@
 import { setFlagsFromString } from 'node:v8';
+import { roomNamespace } from '@bpc/protocol';
 import { Server, type Socket } from 'socket.io';
 import { type Clock, second } from '../clock';
 import type { Deliver } from './realtime';
@@ -15,9 +16,11 @@ export function createSocketServer(): Server {
   return io;
 }
 
+const socketsOf = (io: Server): Socket[] => ['/', roomNamespace].flatMap((name) => [...io.of(name).sockets.values()]);
+
 export function deliverThrough(io: Server): Deliver {
   return (dispatch) => {
-    const sockets = io.to(dispatch.to);
+    const sockets = io.of(dispatch.namespace ?? '/').to(dispatch.to);
     if (dispatch.type === 'emit') sockets.emit(dispatch.event, dispatch.payload);
     else if (dispatch.type === 'join') sockets.socketsJoin(dispatch.channel);
     else if (dispatch.type === 'leave') sockets.socketsLeave(dispatch.channel);
@@ -27,7 +30,7 @@ export function deliverThrough(io: Server): Deliver {
 
 /** Closes each transport once what it holds is sent. Unlike ending the Socket.IO session, it makes stock clients come back. */
 export function askToReconnect(io: Server): void {
-  for (const { conn } of io.sockets.sockets.values()) conn.close();
+  for (const { conn } of socketsOf(io)) conn.close();
 }
 
 /** Drops clients that answer pings but take nothing in, so that their backlog cannot grow for ever. Returns a way to stop. */
@@ -37,7 +40,7 @@ export function dropStalledClients(io: Server, clock: Clock): () => void {
   function check(): void {
     for (const conn of blocked) if (!conn.transport.writable) conn.close(true);
     blocked.clear();
-    for (const { conn } of io.sockets.sockets.values()) {
+    for (const { conn } of socketsOf(io)) {
       if (conn.transport.writable) continue;
       blocked.add(conn);
       conn.once('flush', () => blocked.delete(conn));

@@ -1,0 +1,98 @@
+// The meeting room has a Socket.IO namespace of its own, so that a guest's socket can hear nothing else.
+import * as z from 'zod';
+import { idField, textField } from '../fields';
+import { limits } from '../limits';
+import { type IceServer, linkSignalSchema } from '../media/links';
+
+export const roomNamespace = '/meeting';
+
+/** `session` is new each time that the app opens its media, and stays the same when only the socket reconnects. */
+export const roomAuthSchema = z.object({ ticket: z.string().max(200), session: idField });
+
+export const mediaSwitchesSchema = z.object({ mic: z.boolean(), camera: z.boolean(), screen: z.boolean() });
+export type MediaSwitches = z.infer<typeof mediaSwitchesSchema>;
+
+/** `left` may come back with the same ticket. `full` and the last three may not. */
+export type SeatStatus = 'lobby' | 'in' | 'left' | 'full' | 'refused' | 'removed' | 'ended';
+
+export interface Participant extends MediaSwitches {
+  id: string;
+  name: string;
+  /** Null for a guest. */
+  userId: string | null;
+  host: boolean;
+  session: string;
+}
+
+export interface ChatLine {
+  id: string;
+  seatId: string;
+  name: string;
+  body: string;
+  createdAt: string;
+}
+
+/** Points are fractions of the shared picture's width and height, so they fit any window. */
+export const markSchema = z.object({
+  id: idField,
+  points: z
+    .array(z.tuple([z.number().min(0).max(1), z.number().min(0).max(1)]))
+    .min(1)
+    .max(500),
+});
+export type Mark = z.infer<typeof markSchema> & { seatId: string };
+
+/** One step from the room at the `rev` before. After a gap, an app sends `sync`. */
+export interface RoomChange {
+  rev: number;
+  /** New or changed. */
+  participants: Participant[];
+  goneIds: string[];
+  recordingId: string | null;
+  chat: ChatLine[];
+  /** The marks so far are gone. */
+  cleared: boolean;
+  marks: Mark[];
+}
+
+export interface Room extends Omit<RoomChange, 'goneIds' | 'cleared'> {
+  title: string;
+  myId: string;
+  mayRecord: boolean;
+  media: 'peers' | 'janus';
+  iceServers: IceServer[];
+}
+
+/** The other end of a link: a participant's id, or the server's recorder. */
+const linkEndField = z.union([idField, z.literal('recorder')]);
+const onSeat = z.object({ seatId: idField });
+const nothing = z.unknown();
+
+/** What a participant may send. Each takes an optional callback, which gets an `EventAnswer`. */
+export const roomRequests = {
+  sync: nothing,
+  leave: nothing,
+  switches: mediaSwitchesSchema.partial(),
+  signal: linkSignalSchema.extend({ peer: linkEndField }),
+  chat: z.object({ id: idField, body: textField.trim().min(1).max(limits.meetingChatLength) }),
+  mark: markSchema,
+  clear: nothing,
+  admit: onSeat,
+  /** Refuses a guest in the lobby, or removes a participant. */
+  remove: onSeat,
+  record: z.object({ on: z.boolean() }),
+  end: nothing,
+} as const;
+export type RoomRequest = keyof typeof roomRequests;
+export type RoomPayload<Request extends RoomRequest> = z.output<(typeof roomRequests)[Request]>;
+
+/** What the server sends. A guest in the lobby gets only `status`. */
+export interface RoomEvents {
+  /** On `in`, an app sends `sync`. */
+  status: SeatStatus;
+  room: Room;
+  change: RoomChange;
+  /** For the host. */
+  lobby: { id: string; name: string }[];
+  signal: RoomPayload<'signal'>;
+}

@@ -1,0 +1,48 @@
+import { roomNamespace, routes } from '@bpc/protocol';
+import type { Api } from '../../platform/http/api';
+import type { Platform } from '../../platform/platform';
+import type { Sockets } from '../../platform/realtime/sockets';
+import type { Accounts } from '../accounts';
+import type { Recordings } from '../recordings';
+import { Agenda } from './agenda';
+import { Door } from './room/door';
+import { Floor } from './room/floor';
+import { Sittings } from './room/sitting';
+import { serveRoom } from './room/sockets';
+
+export interface Meetings {
+  sittings: Sittings;
+  agenda: Agenda;
+  door: Door;
+  floor: Floor;
+}
+
+export function createMeetings(platform: Platform, features: { accounts: Accounts; recordings: Recordings }): Meetings {
+  const sittings = new Sittings(platform, features.recordings);
+  const agenda = new Agenda(platform, features, sittings);
+  const door = new Door(platform, features.accounts, agenda, sittings);
+  return { sittings, agenda, door, floor: new Floor(platform, features, sittings, door) };
+}
+
+export function serveMeetings({ agenda, door, floor }: Meetings, platform: Platform, api: Api, sockets: Sockets): void {
+  serveRoom(platform, door, floor, sockets.io.of(roomNamespace));
+
+  api.on(routes.createMeeting, ({ caller, body }) => agenda.create(caller, body));
+  api.on(routes.listMeetings, ({ caller, query }) => agenda.list(caller.userId, query));
+  api.on(routes.getMeetingCapacity, ({ caller }) => door.capacity(platform.database, caller.orgId));
+  api.on(routes.getMeeting, ({ caller, params }) => agenda.get(caller.userId, params.id));
+  api.on(routes.updateMeeting, ({ caller, params, body }) => agenda.update(caller, params.id, body));
+  api.on(routes.cancelMeeting, ({ caller, params }) => agenda.cancel(caller.userId, params.id));
+  api.on(routes.joinMeeting, async ({ caller, params }) => ({ ticket: await door.ticketFor(caller, params.id) }));
+
+  api.fastify.get<{ Params: { code: string } }>('/join/:code', (request, reply) =>
+    reply.redirect(`/app/join/${encodeURIComponent(request.params.code)}`),
+  );
+  api.on(routes.describeJoinLink, async ({ params }) => {
+    const { id, title, startAt, state } = await door.describeLink(params.code);
+    return { id, title, startAt, state };
+  });
+  api.on(routes.enterLobby, async ({ params, body, request }) => ({
+    ticket: await door.guestTicket(params.code, body.name, request.ip),
+  }));
+}
