@@ -52,6 +52,12 @@ test("the organisation's webhook hears outside calls and contacts, and nothing b
   await act(ana, routes.markVoicemailHeard, missed);
   await settle();
   expect(typesOf(receiver.verified(secret))).toEqual(['call.started', 'call.missed', 'voicemail.received']);
+
+  await ben.call(routes.updateDuty, { body: { coverUserId: ana.id } });
+  await ben.call(routes.tapDuty, { body: { action: 'end' } });
+  await act(ana, routes.acceptCall, await ring(numbers.customer, numbers.ben));
+  await settle();
+  expect(typesOf(receiver.verified(secret))).toEqual(['call.started', 'call.answered']);
   expect(await audited()).toContain('webhook.added');
 });
 

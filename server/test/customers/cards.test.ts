@@ -132,3 +132,17 @@ test('closed rooms, deleted contacts, resynced records and deleted people break 
   expect(await cardFor(cleo, call)).toMatchObject({ note: '', earlierNotes: [] });
   expect(await cards()).toMatchObject([{ card: { name: 'Dana W.' } }]);
 });
+
+test('a call to someone off duty shows as missed only if their cover misses it too, or they have none', async () => {
+  const { ana, cleo, share, miss, ring, cards, pass } = await openBakery();
+  await share(ana);
+  await share(cleo);
+  await ana.call(routes.tapDuty, { body: { action: 'end' } });
+  await miss();
+  await ana.call(routes.updateDuty, { body: { coverUserId: cleo.id } });
+  await act(cleo, routes.acceptCall, await ring());
+  await pass(1);
+  expect(await cards()).toHaveLength(1);
+  await miss();
+  expect(await cards()).toMatchObject([{ senderId: ana.id }, { senderId: ana.id }]);
+});

@@ -17,6 +17,12 @@ export const isTalking = ({ state }: Leg): boolean => state === 'active' || stat
 export const isBeingRung = (leg: Leg): boolean => isLiveCall(leg) && !isTalking(leg) && leg.direction === 'inbound';
 export const isPresent = (leg: Leg): boolean => isLiveCall(leg) && !isBeingRung(leg);
 
+/** A call that went to a cover is missed once the cover misses it, and then by the person who was called. */
+export function wentUnanswered(legs: Leg[], legId: string): boolean {
+  const leg = legs.find(({ id }) => id === legId);
+  return !leg?.forLegId && (legs.find(({ forLegId }) => forLegId === legId) ?? leg)?.state === 'missed';
+}
+
 export const callOver = (): Refusal => new Refusal('conflict', 'This call has ended.');
 
 export function requireTalking(leg: Leg): void {

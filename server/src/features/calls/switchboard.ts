@@ -10,7 +10,7 @@ import { Signal } from '../../platform/signal';
 import type { Carrier } from '../carrier';
 import type { Recordings } from '../recordings';
 import { isOwn, type OwnLeg, type Records } from './records';
-import { expire, isTalking, nextDeadline } from './rules';
+import { expire, isTalking, nextDeadline, wentUnanswered } from './rules';
 import { findLeg, lockCall, saveCall } from './store';
 import type { Call, Leg } from './tables';
 
@@ -20,6 +20,8 @@ export interface CallChange {
   orgId: string;
   record: CallRecord;
   before?: Pick<Leg, 'state' | 'voicemail'>;
+  /** With this change, it is settled that nobody answered for this person. */
+  unanswered: boolean;
 }
 
 type Edit<Subject extends unknown[]> = (call: Call, ...rest: [...Subject, now: Date]) => Promise<unknown> | void;
@@ -80,7 +82,8 @@ export class Switchboard {
       earlier,
     );
     if (before.recordingId && !call.recordingId) await this.features.recordings.finish(tx, before.recordingId);
-    const told = call.legs.filter(isOwn).filter((leg) => isLiveCall(leg) || changed.includes(leg));
+    const concerned = new Set(changed.flatMap(({ id, forLegId }) => [id, forLegId]));
+    const told = call.legs.filter(isOwn).filter((leg) => isLiveCall(leg) || concerned.has(leg.id));
     await this.announce(tx, call, told, earlier);
   }
 
@@ -116,7 +119,11 @@ export class Switchboard {
       tx,
       legs.map((leg) => ({ call, leg })),
     );
-    const changes = records.map((record) => ({ record, before: earlier.get(record.position) }));
+    const changes = records.map((record) => ({
+      record,
+      before: earlier.get(record.position),
+      unanswered: wentUnanswered(call.legs, record.position) && !wentUnanswered([...earlier.values()], record.position),
+    }));
     tx.afterCommit(() => {
       for (const { record, before } of changes) {
         const to = channels.user(record.userId);

@@ -36,9 +36,9 @@ export class RoomCards {
       platform.database.write((tx) => this.show(tx, occasion)),
     );
     features.calls.changed.listen(async (tx, changes) => {
-      for (const { orgId, record, before } of changes) {
+      for (const { orgId, record, before, unanswered } of changes) {
         // Whoever was only being added to a call missed a colleague, whose call it is.
-        const isMissed = record.state === 'missed' && before?.state !== 'missed' && record.via?.how !== 'added';
+        const isMissed = unanswered && record.via?.how !== 'added';
         const isPlaced = record.direction === 'outbound' && !before;
         if (!(isMissed || isPlaced) || !outsideNumberOf(record) || record.label === 'spam') continue;
         await showing.schedule(tx, { orgId, userId: record.userId, callId: record.id });

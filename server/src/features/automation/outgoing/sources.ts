@@ -17,10 +17,12 @@ import { deleteOfMessages } from './store';
 function callEvents({ record, before }: CallChange): OrganisationEvent[] {
   const wasWaiting = !before || before.state === 'ringing' || before.state === 'dialing';
   const isOver = !isLiveCall(record) && (!before || isLiveCall(before));
+  // The cover's own record tells of a call that went to them.
+  const tookPart = record.reason !== 'off_duty' || !record.cover;
   const happened: [OrganisationEvent, boolean][] = [
-    ['call.started', !before],
+    ['call.started', tookPart && !before],
     ['call.answered', wasWaiting && record.answeredAt !== null],
-    [record.state === 'missed' && record.direction === 'inbound' ? 'call.missed' : 'call.ended', isOver],
+    [record.state === 'missed' && record.direction === 'inbound' ? 'call.missed' : 'call.ended', tookPart && isOver],
     ['voicemail.received', record.voicemail !== null && (before?.voicemail ?? 'leaving') === 'leaving'],
   ];
   return happened.filter(([, did]) => did).map(([type]) => type);
