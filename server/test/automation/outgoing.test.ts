@@ -48,6 +48,8 @@ test("the organisation's webhook hears outside calls and contacts, and nothing b
   });
 
   const missed = await ring(numbers.customer, numbers.ana, { voicemailPath: silentWav() });
+  // A delivery that the clock overtakes loses its lease, and is sent again.
+  await settle();
   await pass(45, 5, 5);
   await act(ana, routes.markVoicemailHeard, missed);
   await settle();
