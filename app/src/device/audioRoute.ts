@@ -1,8 +1,8 @@
 import InCallManager from 'react-native-incall-manager';
 
-/** Takes the earpiece or headset and the proximity sensor for a conversation. Returns a way to give them back. */
-export function holdAudioRoute(): () => void {
-  InCallManager.start({ media: 'audio' });
+/** Takes the earpiece and the proximity sensor, or for video the loudspeaker. Returns a way to give them back. */
+export function holdAudioRoute(media: 'audio' | 'video' = 'audio'): () => void {
+  InCallManager.start({ media });
   return () => InCallManager.stop();
 }
 

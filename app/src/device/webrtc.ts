@@ -1,5 +1,5 @@
 import type { IceServer } from '@bpc/protocol';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import * as native from 'react-native-webrtc';
 
 // The library follows the browser's interfaces, but declares types of its own.
@@ -17,6 +17,16 @@ export function createConnection(iceServers: IceServer[]): RTCPeerConnection {
 export async function openMicrophone(): Promise<MediaStream> {
   return (await native.mediaDevices.getUserMedia({ audio: true })) as unknown as MediaStream;
 }
+
+export async function openCamera(video: MediaTrackConstraints): Promise<MediaStream> {
+  return (await native.mediaDevices.getUserMedia({ video: video as never })) as unknown as MediaStream;
+}
+
+/** Missing where a screen cannot be shared. iOS would need an app extension. */
+export const openScreen: (() => Promise<MediaStream>) | undefined =
+  Platform.OS === 'android'
+    ? async () => (await native.mediaDevices.getDisplayMedia({})) as unknown as MediaStream
+    : undefined;
 
 export function releaseStream(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop();

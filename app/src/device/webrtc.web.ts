@@ -13,6 +13,17 @@ export function openMicrophone(): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({ audio: true });
 }
 
+export function openCamera(video: MediaTrackConstraints): Promise<MediaStream> {
+  return navigator.mediaDevices.getUserMedia({ video });
+}
+
+// The browsers of phones have no such function.
+export const openScreen =
+  isSecureContext && 'getDisplayMedia' in navigator.mediaDevices
+    ? (): Promise<MediaStream> =>
+        navigator.mediaDevices.getDisplayMedia({ video: { width: { max: 1920 }, frameRate: { max: 15 } } })
+    : undefined;
+
 export function releaseStream(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop();
 }

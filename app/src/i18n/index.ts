@@ -19,6 +19,7 @@ import { hours } from './en/hours';
 import { inbox } from './en/inbox';
 import { integrations } from './en/integrations';
 import { liveCall } from './en/liveCall';
+import { meetingRoom } from './en/meetingRoom';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { plans } from './en/plans';
@@ -53,6 +54,7 @@ const en = {
   hours,
   integrations,
   liveCall,
+  meetingRoom,
   notifications,
   people,
   plans,

@@ -12,7 +12,7 @@ export const roomAuthSchema = z.object({ ticket: z.string().max(200), session: i
 export const mediaSwitchesSchema = z.object({ mic: z.boolean(), camera: z.boolean(), screen: z.boolean() });
 export type MediaSwitches = z.infer<typeof mediaSwitchesSchema>;
 
-/** `left` may come back with the same ticket. `full` and the last three may not. */
+/** `left` may come back with the same ticket and a new session. `full` and the last three may not. */
 export type SeatStatus = 'lobby' | 'in' | 'left' | 'full' | 'refused' | 'removed' | 'ended';
 
 export interface Participant extends MediaSwitches {

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dialByPhone } from '@/device/dialler';
 import { requestCall, useCallStore } from '@/stores/callStore';
+import { useMeetingRoomStore } from '@/stores/meetingRoomStore';
 import { notify } from '@/utils/notify';
 import { usePeople } from '../session/usePeople';
 import { useEngine } from '../session/useWorkspace';
@@ -21,6 +22,7 @@ export function usePlaceCall(): (to: string, shownName?: string, onPlaced?: (cal
       const known = colleague && presence.store.getState().get(colleague.id);
       if (isEmergencyNumber(to)) dialByPhone(to).catch(() => notify(t('noEmergency', { number: to }), 'error'));
       else if (useCallStore.getState().call) notify(t('alreadyInCall'), 'error');
+      else if (useMeetingRoomStore.getState().meetingId) notify(t('alreadyInMeeting'), 'error');
       else if (link.store.getState().status === 'offline') notify(t('noConnection'), 'error');
       else if (colleague && !known) void presence.lookUp(colleague.id).then(proceed);
       else proceed(known);

@@ -1,6 +1,8 @@
 export const liveCall = {
   noConnection: 'No connection',
   alreadyInCall: 'You are already in a call. End it first, or add a participant.',
+  stillInCall: 'You are in a call. End it first.',
+  alreadyInMeeting: 'You are in a meeting. Leave it first.',
   noEmergency: 'This app cannot call emergency or service numbers. Dial {{number}} on a phone.',
   withheld: 'Number withheld',
   labels: { unknown: 'Unknown', spam: 'Possible spam' },

@@ -4,9 +4,7 @@ import { openMicrophone, releaseStream } from '@/device/webrtc';
 import { type SoundState, useCallStore } from '@/stores/callStore';
 import type { Link } from '../link';
 import { MediaLinks } from '../media/mediaLinks';
-
-/** The names that browsers and phones give to a refusal. */
-const refusals = ['NotAllowedError', 'SecurityError'];
+import { mediaProblem } from '../media/mediaProblem';
 
 /** The microphone and the links of one call or voicemail. Once closed, it holds nothing, however late that comes. */
 export class Voice {
@@ -24,9 +22,8 @@ export class Voice {
 
   /** False when it was closed meanwhile, or when there is no microphone, which it then shows. */
   async open(): Promise<boolean> {
-    const stream = await openMicrophone().catch(({ name }: Error) => {
-      if (!this.closed)
-        useCallStore.setState({ microphoneProblem: refusals.includes(name) ? 'denied' : 'unavailable' });
+    const stream = await openMicrophone().catch((error: Error) => {
+      if (!this.closed) useCallStore.setState({ microphoneProblem: mediaProblem(error) });
     });
     if (!stream) return false;
     if (this.closed) {
@@ -35,6 +32,7 @@ export class Voice {
     }
     const links = new MediaLinks({
       stream,
+      lanes: () => [{ kind: 'audio', track: stream.getAudioTracks()[0] }],
       signal: (signal) => this.link.tell('call:signal', { ...signal, id: this.callId }),
       onChange: () => this.onSound(links.state),
     });

@@ -11,9 +11,13 @@ export class MediaLinks {
 
   constructor(private readonly owner: LinkOwner) {}
 
+  get all(): PeerLink[] {
+    return [...this.links.values()];
+  }
+
   /** The worst state among the links. The recorder's counts only when it is the only one. */
   get state(): LinkState {
-    const all = [...this.links.values()];
+    const { all } = this;
     const people = all.filter(({ userId }) => userId);
     const states = (people.length > 0 ? people : all).map(({ state }) => state);
     return (['stalled', 'connecting'] as const).find((state) => states.includes(state)) ?? 'connected';

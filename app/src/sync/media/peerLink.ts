@@ -4,10 +4,20 @@ import { createConnection, playSound } from '@/device/webrtc';
 /** `stalled` is a link that has been without a connection for long enough to say so. */
 export type LinkState = 'connecting' | 'connected' | 'stalled';
 
+/** One of a link's fixed transceivers. Its track can come and go without a new offer. */
+export interface Lane {
+  kind: 'audio' | 'video';
+  track?: MediaStreamTrack;
+  /** Limits on what is sent, for the end that offers. */
+  encoding?: RTCRtpEncodingParameters;
+}
+
 export interface LinkOwner {
-  /** What this end sends. */
+  /** Groups what this end sends, so that sound and picture stay in step. */
   stream: MediaStream;
-  signal(signal: LinkSignal): void;
+  /** The same kinds in the same order each time, and at both ends. */
+  lanes(): Lane[];
+  signal(signal: LinkSignal, link: MediaLink): void;
   onChange(): void;
 }
 
@@ -21,8 +31,9 @@ const longestWaitMs = 20_000;
 /** One WebRTC connection. The end that offers keeps offering, with an ICE restart, until it is connected. */
 export class PeerLink {
   state: LinkState = 'connecting';
+  /** What the other end sends, lane by lane. */
+  received: MediaStreamTrack[] = [];
   private connection: RTCPeerConnection;
-  private senders: [RTCRtpSender, MediaStreamTrack][] = [];
   private readonly players: (() => void)[] = [];
   private readonly earlyCandidates: RTCIceCandidateInit[] = [];
   private steps = Promise.resolve();
@@ -45,10 +56,10 @@ export class PeerLink {
     return this.plan.userId;
   }
 
+  /** Also takes up the owner's present tracks. */
   follow(plan: MediaLink): void {
-    const changed = plan.sends !== this.plan.sends;
     this.plan = plan;
-    if (changed) this.step(() => this.feed());
+    this.step(() => this.feed());
   }
 
   receive({ description, candidate }: LinkSignal): void {
@@ -71,12 +82,14 @@ export class PeerLink {
   private connect(): RTCPeerConnection {
     const { owner, plan } = this;
     const connection = createConnection(this.iceServers);
-    this.senders = owner.stream.getTracks().map((track) => [connection.addTrack(track, owner.stream), track]);
+    for (const { kind, encoding } of plan.offers ? owner.lanes() : []) {
+      connection.addTransceiver(kind, { streams: [owner.stream], ...(encoding && { sendEncodings: [encoding] }) });
+    }
     connection.addEventListener('icecandidate', ({ candidate: found }) => {
       // The recorder learns this end's address from its packets.
       if (!found?.candidate || !plan.userId) return;
       const { candidate, sdpMid, sdpMLineIndex } = found;
-      owner.signal({ linkId: plan.id, candidate: { candidate, sdpMid, sdpMLineIndex } });
+      owner.signal({ linkId: plan.id, candidate: { candidate, sdpMid, sdpMLineIndex } }, plan);
     });
     connection.addEventListener('track', ({ track }) => {
       if (track.kind === 'audio') this.players.push(playSound(track));
@@ -132,24 +145,35 @@ export class PeerLink {
   private async take(description: NonNullable<LinkSignal['description']>): Promise<void> {
     const { connection } = this;
     if (description.type === 'offer') {
-      await this.feed();
       await connection.setRemoteDescription(description);
+      for (const transceiver of connection.getTransceivers()) {
+        transceiver.direction = 'sendrecv';
+        // Phones lack it.
+        if ('setStreams' in transceiver.sender) transceiver.sender.setStreams(this.owner.stream);
+      }
+      await this.feed();
       await this.describe('answer', await connection.createAnswer());
     } else if (connection.signalingState === 'have-local-offer') {
       await connection.setRemoteDescription(description);
       this.offerAfter(unconnectedMs);
       this.check();
     }
+    this.received = connection.getTransceivers().map(({ receiver }) => receiver.track);
+    this.owner.onChange();
   }
 
   private async describe(type: 'offer' | 'answer', made: RTCSessionDescriptionInit): Promise<void> {
     await this.connection.setLocalDescription(made);
-    this.owner.signal({ linkId: this.plan.id, description: { type, sdp: made.sdp ?? '' } });
+    this.owner.signal({ linkId: this.plan.id, description: { type, sdp: made.sdp ?? '' } }, this.plan);
   }
 
   /** A link that must not send has no track at all, so nothing leaves the device. */
   private async feed(): Promise<void> {
-    await Promise.all(this.senders.map(([sender, track]) => sender.replaceTrack(this.plan.sends ? track : null)));
+    const lanes = this.plan.sends ? this.owner.lanes() : [];
+    for (const [index, { sender }] of this.connection.getTransceivers().entries()) {
+      const track = lanes[index]?.track ?? null;
+      if (sender.track !== track) await sender.replaceTrack(track);
+    }
   }
 
   /** One at a time. A step that fails leaves the link unconnected, which the next offer mends. */

@@ -105,6 +105,8 @@ export class Door {
         if (['refused', 'removed', 'ended'].includes(seat.status)) return turnAway(seat.status);
         if (isOver(sitting.meeting)) return turnAway('ended');
         if (seat.status === 'left') {
+          // The others have closed their links to this session.
+          if (seat.session === session) return turnAway('left');
           const waiting = sitting.seats.filter(({ status }) => status === 'lobby').length;
           const fits = seat.admitted ? await this.hasRoom(tx, sitting, seat.userId) : waiting < limits.lobbySize;
           if (!fits) return turnAway('full');

@@ -1,0 +1,32 @@
+import type { MediaSwitches, Room, RoomEvents, SeatStatus } from '@bpc/protocol';
+import type { MicrophoneProblem } from '@/stores/callStore';
+import type { Feed, Tracks } from './roomMedia';
+
+/** What the screens show of my time in one meeting. */
+export interface Visit {
+  /** Missing until I am let in. */
+  room?: Room;
+  isWaiting: boolean;
+  isReconnecting: boolean;
+  /** Who waits, for the host. */
+  lobby: RoomEvents['lobby'];
+  switches: MediaSwitches;
+  mine: Tracks;
+  feeds: ReadonlyMap<string, Feed>;
+  /** The latest thing to tell me. A toast would lie hidden behind the room. */
+  notice?: string;
+}
+
+/** `elsewhere` is a seat that another tab has taken over. */
+export type Ending =
+  | { reason: Exclude<SeatStatus, 'lobby' | 'in'> | 'elsewhere' }
+  | { reason: 'microphone'; problem: MicrophoneProblem }
+  | { reason: 'failure'; error: unknown };
+
+export interface Entrance {
+  serverUrl: string;
+  getTicket: () => Promise<string>;
+  /** Both are on unless this says otherwise. */
+  switches?: Partial<MediaSwitches>;
+  onEnd: (ending: Ending) => void;
+}
