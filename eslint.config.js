@@ -54,10 +54,26 @@ export default defineConfig(
           message: 'Import what you need by its own path.',
           allowTypeImports: true,
         })),
+        { name: 'react-native', importNames: ['Modal'], message: 'Use Overlay, which obeys the app lock.' },
       ],
     },
   },
+  {
+    files: ['app/src/components/common/Overlay.tsx', 'app/src/device/TopLayer.tsx'],
+    rules: { 'no-restricted-imports': 'off' },
+  },
   { files: ['app/**/*.tsx'], ignores: tests, rules: { 'no-restricted-syntax': ['error', ...untranslatedText] } },
+  {
+    files: ['app/src/stores/*.ts'],
+    // These outlast a session on purpose.
+    ignores: ['app/src/stores/{work,session,theme,destination,lock}Store.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'ImportDeclaration[source.value="zustand"]', message: 'Use workStore, which signing out resets.' },
+      ],
+    },
+  },
   {
     // Tests need no annotations, so their values may be untyped.
     files: tests,

@@ -34,6 +34,7 @@ export default defineConfig({
       project('faults', 'e2e/faults/**/*.test.ts', withServer),
       project('cluster', 'e2e/cluster/**/*.test.ts', onPostgres),
       project('app', 'app/src/**/*.test.ts'),
+      project('projects', 'e2e/phone/**/*.test.ts'),
       project('media', 'e2e/media/**/*.test.ts', withServer),
       project('carddav', 'e2e/carddav/**/*.test.ts', withServer),
       project('sync', 'e2e/sync/**/*.test.ts', withServer),

@@ -1,8 +1,9 @@
 // What can be checked of the phone app without a phone: both bundles export, and both native projects generate.
-import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, relative } from 'node:path';
-import { appDir, expoEnvironment as env, root, run, tool } from './commands';
+import { join } from 'node:path';
+import { appDir, expoEnvironment as env, run, tool } from './commands';
+import { generateNativeProjects } from './nativeProjects';
 
 const scratch = mkdtempSync(join(tmpdir(), 'bpc-native-'));
 try {
@@ -13,12 +14,7 @@ try {
     cwd: appDir,
     env,
   });
-
-  // Prebuild rewrites the folder that it runs in.
-  const copy = join(scratch, 'app');
-  cpSync(appDir, copy, { recursive: true, filter: (path) => !['ios', 'android'].includes(relative(appDir, path)) });
-  symlinkSync(join(root, 'node_modules'), join(scratch, 'node_modules'));
-  await run(tool('expo'), ['prebuild', '--no-install'], { cwd: copy, env });
+  await generateNativeProjects(scratch);
 } finally {
   rmSync(scratch, { recursive: true, force: true });
 }

@@ -45,12 +45,28 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 // Their native classes are extended as they load.
-jest.mock('expo-image', () => ({ Image: jest.requireActual('react-native').View }));
+jest.mock('expo-image', () => {
+  const { View } = jest.requireActual('react-native');
+  const Image = (props: object) => jest.requireActual('react').createElement(View, props);
+  return { Image: Object.assign(Image, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }) };
+});
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.requireActual('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(async () => 1),
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+  allowScreenCaptureAsync: jest.fn(async () => {}),
+  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+  disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
 }));
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -62,6 +78,8 @@ jest.mock('expo-notifications', () => {
   const resolving = (value?: unknown) => jest.fn(async () => value);
   return {
     AndroidImportance: { HIGH: 6, MAX: 7 },
+    AndroidNotificationVisibility: { PRIVATE: 2 },
+    dismissAllNotificationsAsync: async () => tray.clear(),
     AndroidAudioUsage: { NOTIFICATION_RINGTONE: 6 },
     setNotificationCategoryAsync: resolving(),
     scheduleNotificationAsync: async (request: { identifier: string }) => tray.set(request.identifier, { request }),

@@ -7,7 +7,7 @@ const partingMs = 4000;
 /** Shows every push, since a browser ends the subscription of a page that stays silent. */
 export function showPushes(worker: ServiceWorkerGlobalScope): void {
   const { registration } = worker;
-  const lateRings = new LateRings();
+  let lateRings = new LateRings();
 
   async function show(note: PushNote): Promise<void> {
     if (note.type === 'alert') return showInBrowser(registration, note);
@@ -18,6 +18,9 @@ export function showPushes(worker: ServiceWorkerGlobalScope): void {
     setTimeout(() => void dismissInBrowser(registration, (shown) => shown.tag === tag && !shown.noticeId), partingMs);
   }
 
+  worker.addEventListener('message', ({ data }) => {
+    if (data === 'forget') lateRings = new LateRings();
+  });
   worker.addEventListener('push', (event) => {
     const note = lateRings.correct(event.data?.json() as PushNote);
     event.waitUntil(Promise.all([show(note), setBrowserBadge(note.badge)]));

@@ -30,6 +30,7 @@ export function followTaps(worker: ServiceWorkerGlobalScope): void {
     event.waitUntil(follow({ note: event.notification.data as AlertNote, action: event.action }));
   });
   worker.addEventListener('message', ({ data, source }) => {
+    if (data === 'forget') waiting = undefined;
     if (data !== 'listening') return;
     if (waiting && Date.now() < waiting.until) source?.postMessage({ tapped: waiting.tapped });
     waiting = undefined;

@@ -1,34 +1,13 @@
 import { routes } from '@bpc/protocol';
 import { type BrowserContext, expect, type Page } from '@playwright/test';
-import { fullChromium, pathOf } from '../../scripts/testing/programs';
 import { expectAccessible, expectAccessibleToast } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
 import { untilLive } from '../support/network';
+import { notificationsOn, setHidden, withNotifications } from '../support/notifications';
 import { holdToasts } from '../support/toasts';
 
-test.use({
-  serviceWorkers: 'allow',
-  launchOptions: ({ launchOptions }, provide) => provide({ ...launchOptions, executablePath: pathOf(fullChromium) }),
-});
-
-const notificationsOn = (page: Page) =>
-  page.evaluate(() =>
-    navigator.locks.request('notifications', async () => {
-      const shown = await (await navigator.serviceWorker.ready).getNotifications();
-      return shown.map(({ title, body }) => `${title}: ${body}`);
-    }),
-  );
-
-/** A browser under test always thinks that it is in front. */
-const setHidden = (page: Page, hidden: boolean) =>
-  page.evaluate(
-    (value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      window.dispatchEvent(new Event('visibilitychange'));
-    },
-    hidden ? 'hidden' : 'visible',
-  );
+test.use(withNotifications);
 
 /** Gives a way to hand the page's worker a push. */
 async function pusherTo(page: Page) {

@@ -1,5 +1,5 @@
 import { routes } from '@bpc/protocol';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { day, hour } from '../../server/src/platform/clock';
 import { TestClock } from '../../server/test/support';
 import { appOf, bodies, openOffice, post, rows, until } from './support';
@@ -112,4 +112,42 @@ test('signing out offline wipes every tab at once, and tells the server on the n
   app.device.network.mend();
   expect((await app.device.launch()).workspace).toBeNull();
   expect((await ana.call(routes.listDevices)).items).toHaveLength(1);
+});
+
+test('a wipe takes keys that it has never heard of, and one that was cut short ends at the next start', async () => {
+  const { server, ana, room } = await openWithClock();
+  const app = await appOf(server, ana);
+  const { device } = app;
+  await app.goOffline();
+  await app.send(room, 'never sent');
+  device.disk.set('a later feature', '"confidential"').set('theme', '{"choice":"dark"}');
+  const remove = vi.spyOn(device.disk, 'delete').mockImplementation(() => {
+    throw new Error('The app was killed.');
+  });
+  await expect(app.session.signOut()).rejects.toThrow('killed');
+  expect([...device.disk.values()].join()).toContain('never sent');
+
+  remove.mockRestore();
+  expect((await device.launch()).workspace).toBeNull();
+  expect([...device.disk.keys()].sort()).toEqual(['session', 'theme']);
+  expect(device.disk.get('session')).not.toContain(ana.id);
+});
+
+test('unsent work that waits after a session expired goes at the first start after a deactivation', async () => {
+  const { clock, server, ana, ben, room } = await openWithClock();
+  const app = await appOf(server, ben);
+  const { device } = app;
+  await app.goOffline();
+  await app.send(room, 'from Ben');
+  clock.advance(100 * day);
+  device.network.mend();
+  app.engine.link.reconnect();
+  await until(app.session.store, ({ workspace }) => !workspace);
+  await device.launch();
+  expect([...device.disk.values()].join()).toContain('from Ben');
+
+  await (await server.addDevice(ana)).call(routes.deactivatePerson, { params: { id: ben.id }, body: {} });
+  await device.launch();
+  expect([...device.disk.keys()]).toEqual(['session']);
+  expect(device.refreshToken).toBeUndefined();
 });

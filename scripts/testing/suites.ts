@@ -68,6 +68,7 @@ export const suites: Record<string, Suite> = {
   postgres: { ...vitestProject('postgres'), needs: [postgres] },
   sync: vitestProject('sync'),
   carddav: { ...vitestProject('carddav'), needs: [radicale] },
+  projects: vitestProject('projects'),
   media: { ...vitestProject('media'), needs: [ffmpeg, flite, pocketsphinx] },
   faults: { ...vitestProject('faults'), drill: true, usesBuild: true },
   cluster: { ...vitestProject('cluster'), drill: true, usesBuild: true, needs: [postgres, redis, seaweedFs] },

@@ -33,6 +33,7 @@ export type AccountParams = {
   Devices: undefined;
   Webhooks: undefined;
   ApiTokens: undefined;
+  Privacy: undefined;
   Integrations: undefined;
   ConnectCrm: { provider: string; integrationId?: string };
   Crm: { integrationId: string };
@@ -103,6 +104,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Devices: 'Account',
   Webhooks: 'Account',
   ApiTokens: 'Account',
+  Privacy: 'Account',
   Integrations: 'Account',
   ConnectCrm: 'Account',
   Crm: 'Account',

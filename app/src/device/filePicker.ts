@@ -45,6 +45,10 @@ const sources = {
 };
 type Source = keyof typeof sources;
 
+// Before Android 10 the picker opens the camera only with access to all of the phone's files, which the build blocks.
+const pictureSources: Source[] =
+  Platform.OS === 'android' && Platform.Version < 29 ? ['library'] : ['camera', 'library'];
+
 /** The system's own dialog, since iOS cannot present a picker while one of the app's sheets is closing. */
 function askSource(choices: Source[]): Promise<Source | undefined> {
   return new Promise((resolve) => {
@@ -62,6 +66,6 @@ function askSource(choices: Source[]): Promise<Source | undefined> {
 /** Resolves with nothing if the person backs out. */
 export async function pickFiles(kind: FileKind): Promise<PickedFile[]> {
   if (kind === 'documents') return sources.files();
-  const source = await askSource(kind === 'any' ? ['camera', 'library', 'files'] : ['camera', 'library']);
+  const source = await askSource(kind === 'any' ? [...pictureSources, 'files'] : pictureSources);
   return source ? sources[source]() : [];
 }

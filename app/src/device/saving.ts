@@ -5,12 +5,10 @@ import { shareAsync } from 'expo-sharing';
 /** A file whose size is unknown is made on request, so it is fetched each time. */
 export type SavedFile = Pick<SharedFile, 'id' | 'fileName' | 'mime'> & { sizeBytes?: number };
 
-const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
-
 /** Fetches a file into the app's own cache, and offers it in the share sheet, which can save or open it. */
 export async function saveFile(url: string, file: SavedFile, onProgress?: (part: number) => void): Promise<void> {
   // A folder each, so that a file keeps its name beside another of the same name.
-  const folder = new Directory(downloads(), file.id);
+  const folder = new Directory(Paths.cache, 'downloads', file.id);
   folder.create({ intermediates: true, idempotent: true });
   const target = new File(folder, file.fileName.replace(/[/\\]|^\.+$/g, '_'));
   if (!target.exists || target.size !== file.sizeBytes) {
@@ -25,9 +23,4 @@ export async function saveFile(url: string, file: SavedFile, onProgress?: (part:
     }
   }
   await shareAsync(target.uri, { mimeType: file.mime, dialogTitle: file.fileName });
-}
-
-export function forgetSavedFiles(): void {
-  const folder = downloads();
-  if (folder.exists) folder.delete();
 }

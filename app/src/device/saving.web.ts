@@ -5,6 +5,3 @@ export function saveFile(href: string, { fileName }: SavedFile): Promise<void> {
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   return Promise.resolve();
 }
-
-/** What a browser has saved is its user's. */
-export function forgetSavedFiles(): void {}

@@ -1,7 +1,8 @@
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 import type { KeyValueStore } from '@/utils/keyValueStore';
+import { databaseName } from '@/utils/storagePlaces';
 
-const database = createStore('business-phone-chat', 'values');
+const database = createStore(databaseName, 'values');
 
 export const storage: KeyValueStore = {
   get: (key) => get(key, database),

@@ -20,9 +20,11 @@ import { inbox } from './en/inbox';
 import { integrations } from './en/integrations';
 import { liveCall } from './en/liveCall';
 import { meetingRoom } from './en/meetingRoom';
+import { lock } from './en/lock';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { plans } from './en/plans';
+import { privacy } from './en/privacy';
 import { rooms } from './en/rooms';
 import { search } from './en/search';
 import { settings } from './en/settings';
@@ -55,9 +57,11 @@ const en = {
   integrations,
   liveCall,
   meetingRoom,
+  lock,
   notifications,
   people,
   plans,
+  privacy,
   rooms,
   search,
   settings,

@@ -23,6 +23,7 @@ const ProfileScreen = onDemand('ProfileScreen');
 const SecurityScreen = onDemand('SecurityScreen');
 const WebhooksScreen = onDemand('WebhooksScreen');
 const ApiTokensScreen = onDemand('ApiTokensScreen');
+const PrivacyScreen = onDemand('PrivacyScreen');
 const DevicesScreen = onDemand('DevicesScreen');
 const ConnectCrmScreen = onDemand('ConnectCrmScreen');
 const CrmScreen = onDemand('CrmScreen');
@@ -39,6 +40,7 @@ export function AccountStack(): ReactElement {
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="Webhooks" component={WebhooksScreen} />
       <Stack.Screen name="ApiTokens" component={ApiTokensScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="ConnectCrm" component={ConnectCrmScreen} />
       <Stack.Screen name="Crm" component={CrmScreen} />

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page } from '@/components/common/Page';
+import { Veil } from '@/components/lock/Veil';
 import { useCallStore } from '@/stores/callStore';
 import { onDemand } from './onDemand';
 import { WaitingCall } from './WaitingCall';
@@ -19,7 +20,9 @@ export function CallFrame({ children }: CallFrameProps): ReactElement {
   return (
     <Page>
       <CallHost />
-      <SafeAreaInsetsContext value={below}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={below}>
+        <Veil>{children}</Veil>
+      </SafeAreaInsetsContext>
     </Page>
   );
 }

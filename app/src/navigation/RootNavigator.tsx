@@ -9,6 +9,7 @@ import { useAlertState } from '@/stores/alertStore';
 import { useDestination } from '@/stores/destinationStore';
 import { useSession } from '@/stores/sessionStore';
 import { useTheme } from '@/theme';
+import { LockHost } from '@/views/lock/LockHost';
 import { linking, stateForPath, type RootParams } from './linking';
 import { mainRegion } from './mainRegion';
 import { onDemand } from './onDemand';
@@ -69,6 +70,7 @@ export function RootNavigator(): ReactElement {
           </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>
+      {signedIn && <LockHost />}
     </Provider>
   );
 }

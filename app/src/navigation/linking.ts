@@ -55,6 +55,7 @@ const config: LinkingOptions<RootParams>['config'] = {
             Devices: 'settings/devices',
             Webhooks: 'settings/webhooks',
             ApiTokens: 'settings/api-tokens',
+            Privacy: 'settings/privacy',
             Integrations: 'settings/integrations',
             ConnectCrm: 'settings/integrations/connect/:provider',
             Crm: 'settings/integrations/crm/:integrationId',

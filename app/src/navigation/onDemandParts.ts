@@ -40,6 +40,7 @@ export { IntegrationsScreen } from '@/screens/integrations/IntegrationsScreen';
 export { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 export { ScheduledScreen } from '@/screens/scheduled/ScheduledScreen';
 export { DevicesScreen } from '@/screens/settings/DevicesScreen';
+export { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 export { ProfileScreen } from '@/screens/settings/ProfileScreen';
 export { SecurityScreen } from '@/screens/settings/SecurityScreen';
 export { SettingsScreen } from '@/screens/settings/SettingsScreen';

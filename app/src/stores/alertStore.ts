@@ -1,5 +1,5 @@
-import { create } from 'zustand';
 import type { NotifyPermission } from '@/utils/alertDevice';
+import { workStore } from './workStore';
 
 interface AlertState {
   /** Undefined until the device has said. */
@@ -12,4 +12,4 @@ interface AlertState {
   badge: number;
 }
 
-export const useAlertState = create<AlertState>(() => ({ push: 'off', conversing: false, badge: 0 }));
+export const useAlertState = workStore<AlertState>(() => ({ push: 'off', conversing: false, badge: 0 }));

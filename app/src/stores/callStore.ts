@@ -1,5 +1,5 @@
 import type { CallRecord, Presence } from '@bpc/protocol';
-import { create } from 'zustand';
+import { workStore } from './workStore';
 
 export interface OutgoingCall {
   to: string;
@@ -51,7 +51,7 @@ interface CallScreenState {
   microphoneProblem?: MicrophoneProblem;
 }
 
-export const useCallStore = create<CallScreenState>(() => ({}));
+export const useCallStore = workStore<CallScreenState>(() => ({}));
 
 export function requestCall(request: CallRequest | undefined): void {
   useCallStore.setState({ request });

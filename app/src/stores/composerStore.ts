@@ -1,7 +1,7 @@
 import type { Quote } from '@bpc/protocol';
-import { create } from 'zustand';
 import type { RefusedFile } from '@/utils/fileShelf';
 import { useSession } from './sessionStore';
+import { workStore } from './workStore';
 
 export interface MessageEditing {
   messageId: string;
@@ -23,7 +23,7 @@ export interface ComposerMode {
 }
 
 /** By the key of each place. */
-export const useComposerModes = create<Record<string, ComposerMode | undefined>>(() => ({}));
+export const useComposerModes = workStore<Record<string, ComposerMode | undefined>>(() => ({}));
 
 export const modeOf = (key: string): ComposerMode => useComposerModes.getState()[key] ?? {};
 

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { workStore } from './workStore';
 
 export interface Question {
   title: string;
@@ -13,7 +13,7 @@ interface ConfirmState {
   answer?: (agreed: boolean) => void;
 }
 
-export const useConfirmStore = create<ConfirmState>(() => ({}));
+export const useConfirmStore = workStore<ConfirmState>(() => ({}));
 
 /** Asks in a dialog, and resolves to whether the person agreed. */
 export function confirm(question: Question): Promise<boolean> {

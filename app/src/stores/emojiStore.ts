@@ -1,5 +1,5 @@
-import { create } from 'zustand';
 import { storage } from '@/device/storage';
+import { workStore } from './workStore';
 
 interface EmojiChoices {
   /** Newest first. */
@@ -12,7 +12,7 @@ const key = 'emoji';
 const maxRecent = 16;
 
 /** Kept on the device. */
-export const useEmojiChoices = create<EmojiChoices>(() => ({ recent: [], skinTone: 0 }));
+export const useEmojiChoices = workStore<EmojiChoices>(() => ({ recent: [], skinTone: 0 }));
 
 function change(choices: Partial<EmojiChoices>): void {
   useEmojiChoices.setState(choices);

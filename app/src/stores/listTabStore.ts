@@ -1,7 +1,7 @@
-import { create } from 'zustand';
+import { workStore } from './workStore';
 
 export const listTabs = ['all', 'unread', 'activity', 'saved'] as const;
 export type ListTab = (typeof listTabs)[number];
 
 /** Outside the list, so that the choice outlives a change of screen or layout. */
-export const useListTab = create<ListTab>(() => 'all');
+export const useListTab = workStore<ListTab>(() => 'all');

@@ -1,6 +1,6 @@
-import { create } from 'zustand';
+import { workStore } from './workStore';
 
-export const useProfileStore = create<{ userId?: string }>(() => ({}));
+export const useProfileStore = workStore<{ userId?: string }>(() => ({}));
 
 /** Opens a person's profile card over whatever is on screen. */
 export function showProfile(userId: string): void {

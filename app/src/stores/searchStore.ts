@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { workStore } from './workStore';
 
 export const filterKinds = ['from', 'in', 'file', 'link', 'before', 'after'] as const;
 export type FilterKind = (typeof filterKinds)[number];
@@ -20,7 +20,7 @@ interface SearchState {
 const closed: SearchState = { open: false, text: '', filters: {} };
 
 /** Outside the list, so that a search outlives a change of screen or layout. It is never saved. */
-export const useSearchStore = create<SearchState>(() => closed);
+export const useSearchStore = workStore<SearchState>(() => closed);
 
 export const openSearch = (): void => useSearchStore.setState({ open: true });
 export const closeSearch = (): void => useSearchStore.setState(closed, true);

@@ -1,8 +1,8 @@
-import { create } from 'zustand';
+import { workStore } from './workStore';
 
 type ShortcutSheet = 'switcher' | 'help';
 
-export const useShortcutSheet = create<{ open?: ShortcutSheet }>(() => ({}));
+export const useShortcutSheet = workStore<{ open?: ShortcutSheet }>(() => ({}));
 
 /** Without a name, it closes the one that is open. */
 export function showShortcutSheet(open?: ShortcutSheet): void {

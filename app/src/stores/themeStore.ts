@@ -1,6 +1,7 @@
 import type { ThemeChoice } from '@bpc/protocol';
 import { create } from 'zustand';
 import { storage } from '@/device/storage';
+import { lastingKeys } from '@/utils/storagePlaces';
 
 interface ThemeState {
   choice: ThemeChoice;
@@ -8,7 +9,7 @@ interface ThemeState {
   unsavedFor?: string;
 }
 
-const key = 'theme';
+const key = lastingKeys.theme;
 
 /** Kept on the device, so that it holds before sign-in and offline. */
 export const useThemeChoice = create<ThemeState>(() => ({ choice: 'system' }));

@@ -1,5 +1,5 @@
-import { create } from 'zustand';
 import type { Picture } from '@/utils/fileKinds';
+import { workStore } from './workStore';
 
 export interface Viewing {
   /** The message that holds the pictures. */
@@ -8,7 +8,7 @@ export interface Viewing {
   index: number;
 }
 
-export const useViewer = create<{ viewing?: Viewing }>(() => ({}));
+export const useViewer = workStore<{ viewing?: Viewing }>(() => ({}));
 
 export const viewPictures = (viewing: Viewing): void => useViewer.setState({ viewing });
 export const closeViewer = (): void => useViewer.setState({ viewing: undefined });

@@ -4,12 +4,13 @@ import { handOff } from '@/device/handOff';
 import { describeDevice } from '@/device/thisDevice';
 import { useDestination } from '@/stores/destinationStore';
 import type { Grant } from '@/utils/signInGrant';
-import { beginSession } from './session';
+import { beginSession, session } from './session';
 
 // The ways into a session: signing in, and the set-up, invitation and reset links.
 
 async function redeem(serverUrl: string, grant: Grant): Promise<void> {
   const body = { ...grant, device: describeDevice() };
+  await session.settled();
   await beginSession(serverUrl, await new Transport(serverUrl).send(routes.issueTokens, { body }));
 }
 

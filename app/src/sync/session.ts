@@ -1,30 +1,22 @@
 import type { Tokens } from '@bpc/protocol';
 import { isInFront, onFrontChange, onNetworkChange } from '@/device/activity';
 import { openShelf } from '@/device/fileShelf';
-import { notifier } from '@/device/notifications/notifier';
-import { pushAddress } from '@/device/notifications/pushAddress';
 import { servingOrigin } from '@/device/servingOrigin';
 import { storage } from '@/device/storage';
 import { tabs } from '@/device/tabs';
 import { tokenVault } from '@/device/tokenVault';
-import { useAlertState } from '@/stores/alertStore';
+import { liftLock, restoreLock } from '@/stores/lockStore';
 import { useSession } from '@/stores/sessionStore';
 import { SessionKeeper } from './sessionKeeper';
+import { clearTraces } from './traces';
 
 /** This device's session, on its real storage. */
-export const session = new SessionKeeper({ storage, openShelf, tabs, vault: tokenVault });
+export const session = new SessionKeeper({ storage, openShelf, tabs, vault: tokenVault }, clearTraces);
 
 session.store.subscribe(({ workspace, serverUrl, endedBecause }) => {
   const phase = workspace ? 'signedIn' : workspace === null ? 'signedOut' : 'starting';
+  if (phase === 'signedOut') liftLock();
   useSession.setState({ phase, serverUrl: servingOrigin ?? serverUrl ?? '', endedBecause });
-});
-
-// However a session ends, its alerts go with it.
-session.store.subscribe(({ workspace }, before) => {
-  if (workspace || !before.workspace) return;
-  useAlertState.setState({ push: 'off', conversing: false, badge: 0 });
-  notifier.setBadge(0);
-  void Promise.allSettled([notifier.dismiss(() => true), pushAddress.release()]);
 });
 
 onNetworkChange(() => session.store.getState().workspace?.engine.link.reconnect());
@@ -35,6 +27,6 @@ onFrontChange(() => {
   else void engine?.check();
 });
 
-export const restoreSession = (): Promise<void> => session.restore();
+export const restoreSession = (): Promise<void> => restoreLock().then(() => session.restore());
 export const beginSession = (serverUrl: string, tokens: Tokens): Promise<void> => session.begin(serverUrl, tokens);
 export const signOut = (): Promise<void> => session.signOut();

@@ -1,7 +1,9 @@
 import { routes, type Tokens } from '@bpc/protocol';
 import { createStore } from 'zustand/vanilla';
 import { claimsOf, type SessionEnd } from '@/api/client';
+import { isRefusedAs } from '@/api/failure';
 import { Transport } from '@/api/transport';
+import { goesWith, lastingKeys } from '@/utils/storagePlaces';
 import { type Account, type DeviceParts, openWorkspace, type Workspace } from './workspace';
 
 export interface SessionState {
@@ -14,11 +16,15 @@ export interface SessionState {
 interface SavedSession {
   serverUrl: string;
   userId?: string;
-  /** The person signed out offline, so the server has yet to hear of it. */
+  /** The server has yet to hear of the sign-out, or to take back a browser's cookie. */
   owesSignOut?: boolean;
+  /** The person whose wipe has begun. If the app stops halfway, its next start finishes it. */
+  owesWipe?: string;
+  /** The person whose session expired. Their unsent work waits, unless they turn out to have been deactivated. */
+  waitsFor?: string;
 }
 
-const key = 'session';
+const key = lastingKeys.session;
 const topic = 'session';
 
 /** Who is signed in on this device, across restarts and tabs. */
@@ -26,7 +32,11 @@ export class SessionKeeper {
   readonly store = createStore<SessionState>(() => ({}));
   private turn: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly device: DeviceParts) {
+  constructor(
+    private readonly device: DeviceParts,
+    /** Clears what a session leaves outside the device's storage. */
+    private readonly clearTraces?: (wipe: boolean) => Promise<void>,
+  ) {
     device.tabs.listen<{ wipe: boolean }>(topic, ({ wipe }) => void this.inTurn(() => this.follow(wipe)));
   }
 
@@ -45,23 +55,32 @@ export class SessionKeeper {
   }
 
   /** Wipes the device at once, with or without a connection. */
-  async signOut(): Promise<void> {
-    await this.inTurn(() => this.end(true, undefined));
-    await this.inTurn(() => this.settleSignOut());
+  signOut(): Promise<void> {
+    return this.inTurn(() => this.end(undefined));
   }
 
-  private async end(wipe: boolean, endedBecause: SessionEnd | undefined): Promise<void> {
+  /** Resolves once the last session's requests are over. A late one would take a browser's next cookie with it. */
+  settled(): Promise<unknown> {
+    return this.turn;
+  }
+
+  private async end(endedBecause: SessionEnd | undefined): Promise<void> {
+    const { storage, vault, tabs } = this.device;
     const account = this.store.getState().workspace?.account;
     if (!account) return;
-    const saved = await this.device.storage.get<SavedSession>(key);
+    const { serverUrl, userId } = account;
+    const wipe = endedBecause !== 'expired';
     // Another tab may have signed someone else in already.
-    if (saved?.userId === account.userId) {
-      await this.device.storage.set(key, { serverUrl: account.serverUrl, owesSignOut: !endedBecause });
-      if (endedBecause) await this.device.vault.write(undefined);
-      this.device.tabs.announce(topic, { wipe });
+    const isCurrent = (await storage.get<SavedSession>(key))?.userId === userId;
+    if (isCurrent) {
+      const debts = wipe ? { owesSignOut: true, owesWipe: userId } : { waitsFor: userId };
+      await storage.set(key, { serverUrl, ...debts });
+      if (endedBecause === 'revoked') await vault.write(undefined);
+      tabs.announce(topic, { wipe });
     }
     this.store.setState({ endedBecause });
     await this.closeWorkspace(wipe);
+    if (isCurrent && wipe) await this.settleDebts();
   }
 
   /** Makes this tab agree with what the device has stored. */
@@ -72,11 +91,11 @@ export class SessionKeeper {
     if (current) await this.closeWorkspace(wipe);
     if (saved?.userId) return this.open({ serverUrl: saved.serverUrl, userId: saved.userId });
     this.store.setState({ workspace: null, serverUrl: saved?.serverUrl });
-    if (!current) await this.settleSignOut();
+    if (!current) await this.settleDebts();
   }
 
   private async open(account: Account, tokens?: Tokens): Promise<void> {
-    const onEnd = (reason: SessionEnd): void => void this.inTurn(() => this.end(reason === 'revoked', reason));
+    const onEnd = (reason: SessionEnd): void => void this.inTurn(() => this.end(reason));
     const workspace = await openWorkspace(account, this.device, onEnd, tokens);
     this.store.setState({ workspace, serverUrl: account.serverUrl, endedBecause: undefined });
   }
@@ -85,21 +104,50 @@ export class SessionKeeper {
     const { workspace } = this.store.getState();
     if (!workspace) return;
     this.store.setState({ workspace: null });
-    await workspace.close(wipe);
+    await workspace.close(wipe).finally(() => this.clearTraces?.(wipe));
   }
 
-  private async settleSignOut(): Promise<void> {
+  /** Does what is still owed for the last session, and asks whether one that expired has since been revoked. */
+  private async settleDebts(): Promise<void> {
     const { storage, vault } = this.device;
     const saved = await storage.get<SavedSession>(key);
-    if (!saved?.owesSignOut) return;
+    if (!saved || saved.userId) return;
+    const { serverUrl, owesWipe, waitsFor } = saved;
+    const transport = new Transport(serverUrl);
+    const body = { refreshToken: await vault.read() };
+    const isRevoked = (): Promise<boolean> =>
+      transport.send(routes.issueTokens, { body }).then(
+        () => false,
+        (error: unknown) => isRefusedAs(error, 'revoked'),
+      );
+    const leaver = waitsFor && (await isRevoked()) ? waitsFor : owesWipe;
+    if (leaver) {
+      await this.wipe(leaver);
+      if (!(await this.saveUnlessSignedIn({ serverUrl, owesSignOut: true }))) return;
+    } else if (!saved.owesSignOut) return;
     try {
-      await new Transport(saved.serverUrl).send(routes.signOut, { body: { refreshToken: await vault.read() } });
+      await transport.send(routes.signOut, { body });
     } catch {
       // The next start tries again.
       return;
     }
-    await vault.write(undefined);
-    await storage.set(key, { serverUrl: saved.serverUrl });
+    if (await this.saveUnlessSignedIn({ serverUrl })) await vault.write(undefined);
+  }
+
+  /** Another tab may have signed someone in meanwhile. */
+  private async saveUnlessSignedIn(saved: SavedSession): Promise<boolean> {
+    const { storage } = this.device;
+    if ((await storage.get<SavedSession>(key))?.userId) return false;
+    await storage.set(key, saved);
+    return true;
+  }
+
+  private async wipe(userId: string): Promise<void> {
+    const { storage, openShelf } = this.device;
+    const shelf = openShelf(userId);
+    await shelf.remove(await shelf.ids());
+    await storage.remove((await storage.keys()).filter((stored) => goesWith(userId, stored)));
+    await this.clearTraces?.(true);
   }
 
   private inTurn(step: () => Promise<void>): Promise<void> {

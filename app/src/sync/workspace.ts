@@ -4,6 +4,7 @@ import { ApiClient, type SessionEnd, type TokenVault } from '@/api/client';
 import { Transport } from '@/api/transport';
 import type { FileShelf } from '@/utils/fileShelf';
 import { clearAll, type KeyValueStore, scoped } from '@/utils/keyValueStore';
+import { placeOf } from '@/utils/storagePlaces';
 import type { Tabs } from '@/utils/tabs';
 import { SyncEngine } from './engine';
 import { openQueries } from './queries';
@@ -37,7 +38,13 @@ export async function openWorkspace(
   tokens?: Tokens,
 ): Promise<Workspace> {
   const { serverUrl, userId } = account;
-  const storage = scoped(deviceStorage, `${encodeURIComponent(serverUrl)}/${userId}`);
+  const place = scoped(deviceStorage, `${placeOf(userId)}/${encodeURIComponent(serverUrl)}`);
+  let closed = false;
+  const storage: KeyValueStore = {
+    ...place,
+    // A late write would put data back on a device that has just been wiped.
+    set: (key, value) => (closed ? Promise.reject(new Error('You are signed out.')) : place.set(key, value)),
+  };
   const api = new ApiClient({ transport: new Transport(serverUrl), vault, tabs, userId, onSessionEnd });
   if (tokens) await api.adopt(tokens);
   const shelf = openShelf(userId);
@@ -52,6 +59,7 @@ export async function openWorkspace(
     async close(wipe) {
       api.close();
       await engine.stop();
+      closed = true;
       queries.clear();
       await clearAll(wipe ? storage : engine.cache.store);
       if (wipe) await engine.uploads.wipe();

@@ -24,6 +24,8 @@ export interface Notifier {
   askPermission(): Promise<unknown>;
   show(note: AlertNote): Promise<void>;
   dismiss(isOver: (note: AlertNote) => boolean): Promise<void>;
+  /** Removes every notification and the icon's badge, and forgets those that came before. */
+  clear(): Promise<void>;
   /** Hears of each tap, and of the one that started the app. */
   onTap(listener: (tap: Tap) => void): () => void;
   setBadge(count: number): void;

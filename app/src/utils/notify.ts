@@ -32,7 +32,10 @@ export function offerToOpen(note: AlertNote, words: Words, open: () => void): vo
 
 /** Takes the alert on show away, if it is over. */
 export function withdrawOffer(isOver: (note: AlertNote) => boolean): void {
-  if (!offered || !isOver(offered)) return;
+  if (offered && isOver(offered)) withdrawNotices();
+}
+
+export function withdrawNotices(): void {
   offered = undefined;
   Toast.hide();
 }

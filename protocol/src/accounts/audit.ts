@@ -21,6 +21,8 @@ export const auditActionSchema = z.enum([
   'sso.required',
   'sso.optional',
   'sso.removed',
+  'appLock.required',
+  'appLock.optional',
   'webPush.on',
   'webPush.off',
 

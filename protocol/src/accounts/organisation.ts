@@ -35,6 +35,8 @@ export const organisationSchema = z.object({
   mainNumber: z.string().nullable(),
   /** Who answers the main number. */
   mainNumberUserId: idField.nullable(),
+  /** Phones then lock the app, whatever their owners chose. */
+  appLockRequired: z.boolean(),
 });
 export type Organisation = z.infer<typeof organisationSchema>;
 
@@ -59,6 +61,14 @@ export const organisationRoutes = {
     summary: 'Move an active subscription to another plan. No money moves',
     access: 'admin',
     body: z.object({ plan: planSchema }),
+    response: organisationSchema,
+  },
+  requireAppLock: {
+    method: 'PUT',
+    path: '/organisation/app-lock',
+    summary: 'Require the app lock on phones, or leave it to each person',
+    access: 'admin',
+    body: z.object({ required: z.boolean() }),
     response: organisationSchema,
   },
   allowIntegration: {

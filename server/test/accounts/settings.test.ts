@@ -133,7 +133,7 @@ describe('my profile', () => {
     const answer = await fetch(server.url + fillPath(routes.getPhoto, params), {
       headers: { authorization: `Bearer ${await ada.accessToken()}` },
     });
-    expect(answer.headers.get('cache-control')).toMatch(/^private, max-age=\d{8}/);
+    expect(answer.headers.get('cache-control')).toBe('no-store');
     const { width, height, exif } = await sharp(await answer.arrayBuffer()).metadata();
     expect([width, height, exif]).toEqual([256, 256, undefined]);
     expect((await foreigner.attempt(routes.getPhoto, { params })).status).toBe(404);

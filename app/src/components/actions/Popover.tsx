@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { makeStyles, useTheme } from '@/theme';
 import type { Anchor } from '@/utils/rowInput';
+import { Overlay } from '../common/Overlay';
 import { Sheet } from '../common/Sheet';
 
 interface PopoverProps {
@@ -37,7 +38,7 @@ export function Popover({ title, anchor, tall, onClose, children }: PopoverProps
     top: within(anchor.y, window.height - height),
   };
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <Overlay transparent aria-label={title} onRequestClose={onClose}>
       <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
       <View
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
@@ -45,7 +46,7 @@ export function Popover({ title, anchor, tall, onClose, children }: PopoverProps
       >
         {tall ? children : <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>}
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

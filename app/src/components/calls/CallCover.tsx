@@ -5,6 +5,7 @@ import { AboveKeyboard } from '@/device/keyboard';
 import { TopLayer } from '@/device/TopLayer';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { makeStyles } from '@/theme';
+import { Veil } from '../lock/Veil';
 
 interface CallCoverProps {
   label: string;
@@ -23,7 +24,7 @@ export function CallCover({ label, onLeave, children }: CallCoverProps): ReactEl
       <AboveKeyboard style={[styles.ground, wide && styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
         {/* It takes the focus, so that a space typed as a call arrives presses no button. */}
         <View tabIndex={-1} onAccessibilityEscape={onLeave} style={[styles.page, wide && styles.card]}>
-          {children}
+          <Veil>{children}</Veil>
         </View>
       </AboveKeyboard>
     </TopLayer>

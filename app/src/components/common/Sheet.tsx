@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '@/device/keyboard';
 import { modalAnimation } from '@/device/modalAnimation';
@@ -8,6 +8,7 @@ import { useLayout } from '@/hooks/shell/useLayout';
 import { useReducedMotion } from '@/hooks/shell/useReducedMotion';
 import { makeStyles } from '@/theme';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -26,7 +27,7 @@ export function Sheet({ visible, title, onClose, children, tall }: SheetProps): 
   const { wide } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
+    <Overlay
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -56,7 +57,7 @@ export function Sheet({ visible, title, onClose, children, tall }: SheetProps): 
           )}
         </View>
       </AboveKeyboard>
-    </Modal>
+    </Overlay>
   );
 }
 

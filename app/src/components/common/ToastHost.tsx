@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { isVeiled, useLock } from '@/stores/lockStore';
 import { makeStyles, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -12,8 +13,9 @@ export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { size, space, motion } = useTheme();
   const { top } = useSafeAreaInsets();
+  const veiled = useLock(isVeiled);
   const draw = ({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null =>
-    isVisible ? (
+    isVisible && !veiled ? (
       <View role="alert" style={styles.toast}>
         {type === 'error' && <Icon name="alert-circle-outline" tone="onInverse" />}
         <Text variant="label" tone="onInverse" style={styles.text}>
@@ -22,7 +24,7 @@ export function ToastHost(): ReactElement {
       </View>
     ) : null;
   const drawAlert = ({ text1, text2, isVisible, onPress }: ToastConfigParams<unknown>): ReactElement | null =>
-    isVisible ? (
+    isVisible && !veiled ? (
       <View role="alert" style={styles.alert}>
         <Touchable feedback="fade" style={styles.toast} onPress={onPress}>
           <View style={styles.words}>

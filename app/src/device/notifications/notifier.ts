@@ -8,7 +8,7 @@ import { LateRings } from '@/utils/lateRings';
 
 const clearingTask = 'clear-read-alerts';
 const chimeId = 'chime';
-const lateRings = new LateRings();
+let lateRings = new LateRings();
 
 function alertIn({ request }: Notifications.Notification): AlertNote | undefined {
   const note = request.content.data as PushNote | undefined;
@@ -27,12 +27,15 @@ async function openChannels(): Promise<void> {
     })),
   );
   if (Platform.OS !== 'android') return;
+  const lockscreenVisibility = Notifications.AndroidNotificationVisibility.PRIVATE;
   await Notifications.setNotificationChannelAsync(messageChannel, {
     name: t('notifications:channel'),
+    lockscreenVisibility,
     importance: Notifications.AndroidImportance.HIGH,
   });
   await Notifications.setNotificationChannelAsync(callChannel, {
     name: t('notifications:callChannel'),
+    lockscreenVisibility,
     importance: Notifications.AndroidImportance.MAX,
     audioAttributes: { usage: Notifications.AndroidAudioUsage.NOTIFICATION_RINGTONE },
   });
@@ -69,6 +72,11 @@ export const notifier: Notifier = {
       const note = alertIn(shown);
       if (note && isOver(note)) await Notifications.dismissNotificationAsync(shown.request.identifier);
     }
+  },
+  async clear() {
+    lateRings = new LateRings();
+    Notifications.clearLastNotificationResponse();
+    await Promise.all([Notifications.dismissAllNotificationsAsync(), Notifications.setBadgeCountAsync(0)]);
   },
   onTap(listener) {
     const follow = (response: Notifications.NotificationResponse | null): void => {

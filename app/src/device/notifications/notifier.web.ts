@@ -21,6 +21,11 @@ export const notifier: Notifier = {
     const registration = await workerRegistration();
     if (registration && 'Notification' in window) await dismissInBrowser(registration, isOver);
   },
+  async clear() {
+    await setBrowserBadge(0);
+    (await workerRegistration())?.active?.postMessage('forget');
+    await notifier.dismiss(() => true);
+  },
   onTap(listener) {
     if (!('serviceWorker' in navigator)) return () => {};
     const hear = ({ data }: MessageEvent<{ tapped?: Tap }>): void => data.tapped && listener(data.tapped);

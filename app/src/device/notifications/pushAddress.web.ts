@@ -1,12 +1,13 @@
 import { pushTargetSchema } from '@bpc/protocol';
 import type { PushAddress } from '@/utils/alertDevice';
+import { lastingKeys } from '@/utils/storagePlaces';
 import { storage } from '../storage';
 import { tabs } from '../tabs';
 import { workerRegistration } from '../serviceWorker';
 
 const lock = 'push-subscription';
 /** Holds the server key of the subscription, which a browser will not swap for another. */
-const subscribedWith = 'webPushKey';
+const subscribedWith = lastingKeys.webPush;
 
 async function unsubscribe(): Promise<void> {
   if (!(await storage.get(subscribedWith))) return;

@@ -1,7 +1,7 @@
-import { create } from 'zustand';
 import type { ShownMessage } from '@/sync/outbox/entry';
 import type { Anchor } from '@/utils/rowInput';
 import type { TimelineScope } from '../chat/useTimelineScope';
+import { workStore } from '@/stores/workStore';
 
 /** A message, and the timeline in which it is being acted on. */
 export interface Subject {
@@ -15,7 +15,7 @@ export interface MessageDialog extends Subject {
 }
 
 /** The one dialog that all rows share. */
-export const useMessageDialog = create<{ open?: MessageDialog }>(() => ({}));
+export const useMessageDialog = workStore<{ open?: MessageDialog }>(() => ({}));
 
 export function openMessageDialog(kind: MessageDialog['kind'], { message, scope }: Subject, anchor?: Anchor): void {
   useMessageDialog.setState({ open: { kind, message, scope, anchor } });

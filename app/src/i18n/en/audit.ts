@@ -26,6 +26,8 @@ export const audit = {
     'sso.required': '{{actor}} made single sign-on the only way in.',
     'sso.optional': '{{actor}} allowed passwords and passkeys again.',
     'sso.removed': '{{actor}} removed single sign-on with {{name}}.',
+    'appLock.required': '{{actor}} required the app lock on phones.',
+    'appLock.optional': '{{actor}} left the app lock to each person.',
     'webPush.on': '{{actor}} switched Web Push on.',
     'webPush.off': '{{actor}} switched Web Push off.',
 

@@ -3,8 +3,8 @@ import { ringButtons } from './ringButtons';
 export const notifications = {
   title: 'Notifications',
   summary: 'What alerts you, and how',
-  channel: 'Messages',
-  callChannel: 'Incoming calls',
+  channel: 'Work messages',
+  callChannel: 'Incoming work calls',
   ringButtons,
   countedTitle: '({{badge}}) {{title}}',
   turnOn: 'Turn on',

@@ -31,6 +31,7 @@ export const shell = {
     Devices: 'Devices',
     Webhooks: 'Outgoing webhooks',
     ApiTokens: 'API tokens',
+    Privacy: 'What work can see',
     Notifications: 'Notifications',
     WorkingHours: 'Working hours',
     UsualHours: 'Usual hours',

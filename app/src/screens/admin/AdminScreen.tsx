@@ -5,6 +5,7 @@ import { Section } from '@/components/common/Section';
 import { AdminLink } from '@/views/admin/AdminLink';
 import { AdminPage } from '@/views/admin/AdminPage';
 import { OrganisationLinks } from '@/views/admin/OrganisationLinks';
+import { RequireLockSection } from '@/views/lock/RequireLockSection';
 import { WebPushSection } from '@/views/notifications/WebPushSection';
 
 /** The way to everything that an administrator runs. */
@@ -24,6 +25,7 @@ export function AdminScreen(): ReactElement {
           <AdminLink to="SpamList" icon="warning-outline" detail={t('contacts:spam.summary')} />
         </Section>
 
+        <RequireLockSection />
         <WebPushSection />
       </FormScroll>
     </AdminPage>

@@ -6,6 +6,8 @@ import { useCallEngine } from '@/hooks/calls/useCallEngine';
 import { useRinging } from '@/hooks/calls/useRinging';
 import { minimiseCall, useCallStore } from '@/stores/callStore';
 import { OffDutyCallSheet } from '../hours/OffDutyCallSheet';
+import { useLock } from '@/stores/lockStore';
+import { LockedCallView } from '../lock/LockedCallView';
 import { ActiveCallView } from './ActiveCallView';
 import { CallBar } from './CallBar';
 import { IncomingCallView } from './IncomingCallView';
@@ -22,12 +24,19 @@ interface Shown {
 const closeProblem = (): void => useCallStore.setState({ microphoneProblem: undefined });
 
 /** Runs calls, and shows whichever page of one matters most. Mounted once, for as long as someone is signed in. */
-export function CallHost(): ReactElement {
+export function CallHost(): ReactElement | null {
   const { t } = useTranslation('liveCall');
   const engine = useCallEngine();
   const offer = useStore(engine.offers.store);
   const { call, minimised, voicemail, microphoneProblem, offDuty } = useCallStore();
+  const { locked, away } = useLock();
   useRinging(offer, call);
+
+  if (locked) {
+    // A call that my other device offers is not ringing, and can wait.
+    const ringing = offer?.moving ? undefined : offer;
+    return ringing || call ? <LockedCallView offer={ringing} call={call} engine={engine} /> : null;
+  }
 
   function choose(): Shown | undefined {
     if (microphoneProblem) {
@@ -51,8 +60,8 @@ export function CallHost(): ReactElement {
   const shown = choose();
   return (
     <>
-      {call && minimised && <CallBar call={call} />}
       {offDuty && !shown && <OffDutyCallSheet {...offDuty} />}
+      {call && minimised && !away && <CallBar call={call} />}
       {shown && (
         <CallCover label={shown.label} onLeave={() => shown.leave?.()}>
           {shown.page}

@@ -2,11 +2,11 @@ import { filesOf } from '@bpc/protocol';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal } from 'react-native';
+import { Keyboard } from 'react-native';
+import { Overlay } from '@/components/common/Overlay';
 import { holdBackStep } from '@/device/backStep';
 import { modalAnimation } from '@/device/modalAnimation';
 import { byTouch } from '@/device/pointer';
-import { forgetSavedFiles } from '@/device/saving';
 import { useEngine } from '@/hooks/session/useWorkspace';
 import { useReducedMotion } from '@/hooks/shell/useReducedMotion';
 import { closeViewer, useViewer } from '@/stores/viewerStore';
@@ -34,18 +34,11 @@ export function ViewerHost(): ReactElement | null {
       }),
     [link, messageId, fileId],
   );
-  // Signing out leaves no file behind, on the screen or in the cache.
-  useEffect(
-    () => () => {
-      closeViewer();
-      forgetSavedFiles();
-    },
-    [],
-  );
+  useEffect(() => closeViewer, []);
   const file = viewing?.pictures[viewing.index];
   if (!viewing || !file) return null;
   return (
-    <Modal
+    <Overlay
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -58,6 +51,6 @@ export function ViewerHost(): ReactElement | null {
         <StatusBar style="light" />
         <PictureViewer viewing={viewing} file={file} />
       </ThemeContext>
-    </Modal>
+    </Overlay>
   );
 }

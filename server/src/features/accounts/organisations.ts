@@ -67,6 +67,7 @@ export class Organisations {
       forbiddenIntegrations: '[]',
       mainNumber: null,
       mainNumberUserId: null,
+      appLockRequired: 0,
       peopleRev: 0,
       createdAt: timestamp(clock),
     };
@@ -121,6 +122,16 @@ export class Organisations {
       return toOrganisation(
         await this.save(tx, before, { forbiddenIntegrations: JSON.stringify(list) }, userId, reasons),
       );
+    });
+  }
+
+  requireAppLock({ orgId, userId }: Caller, required: boolean): Promise<Organisation> {
+    return this.platform.database.write(async (tx) => {
+      const before = await lockOrganisation(tx, orgId);
+      const appLockRequired = Number(required);
+      if (before.appLockRequired === appLockRequired) return toOrganisation(before);
+      const action = required ? 'appLock.required' : 'appLock.optional';
+      return toOrganisation(await this.save(tx, before, { appLockRequired }, userId, [{ action }]));
     });
   }
 

@@ -21,7 +21,6 @@ import type { People } from './people';
 import { hashSecret, newSecret } from '../../platform/secrets';
 import {
   advanceGeneration,
-  deleteExpiredDevices,
   deviceByRefreshHash,
   deviceIdsOf,
   endDevices,
@@ -151,13 +150,12 @@ export class Sessions {
     await this.end(tx, deviceIds, 'expired');
   }
 
-  /** A device that is never seen again cannot end its own session, and would get push for ever. */
+  /** A device that is never seen again cannot end its own session, and would get push for ever. Its row stays, so that it can be told to wipe. */
   sweep(): Promise<void> {
     const { database, clock } = this.platform;
-    return database.write(async (tx) => {
-      await this.end(tx, await idleDeviceIds(tx, timestamp(clock, -sessionIdleMs)), 'expired');
-      await deleteExpiredDevices(tx);
-    });
+    return database.write(async (tx) =>
+      this.end(tx, await idleDeviceIds(tx, timestamp(clock, -sessionIdleMs)), 'expired'),
+    );
   }
 
   async end(tx: Transaction, deviceIds: string[], how: SessionEnd): Promise<void> {

@@ -22,6 +22,7 @@ export interface OrganisationRow {
   forbiddenIntegrations: string;
   mainNumber: string | null;
   mainNumberUserId: string | null;
+  appLockRequired: number;
   /** Rises with each change to what colleagues see of each other. */
   peopleRev: number;
   createdAt: string;

@@ -24,6 +24,7 @@ export function toOrganisation(row: OrganisationRow): Organisation {
     mainNumber,
     mainNumberUserId,
     pastDueSince,
+    appLockRequired: Boolean(row.appLockRequired),
     ...(subscriptionStatus === 'cancelled' ? noEntitlements : entitlementsOf(row)),
     allowedIntegrations: providerSchema.options.filter((provider) => !forbidden.includes(provider)),
   };

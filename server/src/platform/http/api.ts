@@ -33,8 +33,12 @@ export class Api {
       url: route.path,
       // Before the body is read, so that a stranger cannot make the server take one in.
       onRequest: (request) => this.admit(route, request),
-      handler: async (request, reply) => {
+      // Last, so that no handler can leave an answer in an HTTP cache, which signing out cannot reach.
+      onSend(_request, reply, _payload, done) {
         void reply.header('cache-control', 'no-store');
+        done();
+      },
+      handler: async (request, reply) => {
         const answer = await handle({
           request,
           reply,

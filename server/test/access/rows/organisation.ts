@@ -17,6 +17,7 @@ export const rows: Row[] = [
     input: () => ({ params: { provider: 'tel' }, body: { allowed: false } }),
     verdicts,
   },
+  { route: routes.requireAppLock, input: ({ owner }) => ({ body: { id: owner.orgId, required: true } }), verdicts },
   {
     route: routes.listAudit,
     input: () => ({ query: { before: 'ffffffff-ffff-7fff-bfff-ffffffffffff' } }),

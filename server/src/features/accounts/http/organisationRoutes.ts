@@ -12,5 +12,6 @@ export function serveOrganisation(organisations: Organisations, { database }: Pl
   api.on(routes.allowIntegration, ({ caller, params, body }) =>
     organisations.allowIntegration(caller, params.provider, body.allowed),
   );
+  api.on(routes.requireAppLock, ({ caller, body }) => organisations.requireAppLock(caller, body.required));
   api.on(routes.listAudit, ({ caller, query }) => readAudit(database, caller.orgId, query.before));
 }

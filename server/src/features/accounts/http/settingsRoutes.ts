@@ -14,11 +14,9 @@ export function serveSettings({ profiles, photos, resets, devices }: Accounts, {
     withFilePart(request, reply, limits.photoBytes, (bytes) => photos.receive(caller.userId, bytes)),
   );
   api.on(routes.removePhoto, ({ caller }) => photos.replace(caller.userId, null));
-  api.on(routes.getPhoto, async ({ caller, params, request, reply }) => {
-    const bytes = await sendBytes(request, reply, await photos.open(caller.orgId, params.id, params.photoId), false);
-    void reply.header('cache-control', 'private, max-age=31536000, immutable');
-    return bytes;
-  });
+  api.on(routes.getPhoto, async ({ caller, params, request, reply }) =>
+    sendBytes(request, reply, await photos.open(caller.orgId, params.id, params.photoId), false),
+  );
 
   api.on(routes.getSecurity, ({ caller }) => resets.securityOf(caller.userId));
   api.on(routes.changePassword, ({ caller, body }) => resets.change(caller, body));

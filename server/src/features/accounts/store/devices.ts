@@ -106,8 +106,3 @@ export async function idleDeviceIds({ sql }: Handle, since: string): Promise<str
     .execute();
   return rows.map(({ id }) => id);
 }
-
-/** An unknown device gets the same answer as an expired one. A revoked one stays, to be told to wipe whenever it is back. */
-export async function deleteExpiredDevices({ sql }: Transaction): Promise<void> {
-  await sql.deleteFrom('devices').where('endedAs', '=', 'expired').execute();
-}

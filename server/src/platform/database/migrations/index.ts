@@ -18,6 +18,7 @@ import { createCrmTables } from './0016-crms';
 import { createCustomerTables } from './0017-customers';
 import { createAutomationTables } from './0019-automation';
 import { createHoursTables } from './0020-hours';
+import { addAppLockColumn } from './0021-app-lock';
 import { createMeetingTables } from './0023-meetings';
 
 /** Applied in name order. A released migration never changes: add another. */
@@ -40,6 +41,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0017-customers': createCustomerTables,
   '0019-automation': createAutomationTables,
   '0020-hours': createHoursTables,
+  '0021-app-lock': addAppLockColumn,
   '0023-meetings': createMeetingTables,
 };
 
