@@ -73,6 +73,8 @@ export interface ServerEvents {
   presence: Presence[];
   /** I went on or off duty, or something that decides it changed. */
   'duty:updated': MyDuty;
+  /** My summary of an absence is worth fetching again. */
+  'away:changed': null;
   /** Whether I am using another device, and not this one. It starts false on each connection. */
   'presence:elsewhere': { active: boolean };
   /** Someone has read a message of mine in this conversation. */

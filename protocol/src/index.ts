@@ -8,6 +8,7 @@ export * from './accounts/routes';
 export * from './accounts/security';
 export * from './accounts/singleSignOn';
 export * from './automation/models';
+export * from './away/models';
 export * from './calls/models';
 export * from './calls/routes';
 export * from './contacts/callerId';

@@ -57,6 +57,8 @@ export const limits = {
   peerParticipants: 8,
   lobbySize: 200,
   meetingChatLength: 1000,
+  /** In each section of the summary of an absence. */
+  awayItems: 50,
   statusLength: 100,
   watchedPeople: 200,
   searchLength: 500,

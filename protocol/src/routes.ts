@@ -6,6 +6,7 @@ import { accountRoutes } from './accounts/routes';
 import { securityRoutes } from './accounts/security';
 import { ssoRoutes } from './accounts/singleSignOn';
 import { automationRoutes } from './automation/routes';
+import { awayRoutes } from './away/routes';
 import { callRoutes } from './calls/routes';
 import { contactFileRoutes } from './contacts/importing';
 import { contactRoutes } from './contacts/routes';
@@ -41,6 +42,7 @@ export const routes = {
   ...personalRoutes,
   ...presenceRoutes,
   ...hoursRoutes,
+  ...awayRoutes,
   ...customerRoutes,
   ...callRoutes,
   ...contactRoutes,

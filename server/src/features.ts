@@ -1,5 +1,6 @@
 import { type Accounts, createAccounts, serveAccounts } from './features/accounts';
 import { type Automation, createAutomation, serveAutomation } from './features/automation';
+import { type Away, createAway, serveAway } from './features/away';
 import { type Calls, createCalls, serveCalls } from './features/calls';
 import { SimulatedCarrier } from './features/carrier';
 import { type Contacts, createContacts, serveContactFiles, serveContacts } from './features/contacts';
@@ -32,6 +33,7 @@ export interface Features {
   meetings: Meetings;
   search: Search;
   notifications: Notifications;
+  away: Away;
   automation: Automation;
 }
 
@@ -40,7 +42,7 @@ export function createFeatures(platform: Platform): Features {
   const accounts = createAccounts(platform);
   const hours = createHours(platform, accounts);
   const messaging = createMessaging(platform, accounts, hours);
-  const personal = createPersonal(platform, accounts, messaging);
+  const personal = createPersonal(platform, accounts, messaging, hours);
   const presence = createPresence(platform, accounts, messaging, hours);
   const recordings = new Recordings(platform, messaging);
   const contacts = createContacts(platform, accounts);
@@ -48,13 +50,16 @@ export function createFeatures(platform: Platform): Features {
   const carrier = new SimulatedCarrier(platform);
   const calls = createCalls(platform, { accounts, hours, presence, contacts, carrier, recordings });
   const core = { accounts, hours, messaging, personal, presence, recordings, contacts, carrier, calls };
+  const notifications = createNotifications(platform, core);
+  const away = createAway(platform, { ...core, notifications });
   return {
     ...core,
     integrations,
     customers: createCustomers(platform, core),
     meetings: createMeetings(platform, core),
     search: new Search(platform, accounts, messaging),
-    notifications: createNotifications(platform, core),
+    notifications,
+    away,
     automation: createAutomation(platform, { ...core, integrations }),
   };
 }
@@ -73,5 +78,6 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveMeetings(features.meetings, platform, api, sockets);
   serveSearch(features.search, api);
   serveNotifications(features.notifications, api);
+  serveAway(features.away, api);
   await serveAutomation(features.automation, platform, api);
 }

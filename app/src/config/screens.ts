@@ -8,6 +8,7 @@ export type MessagesParams = {
   NewRoom: undefined;
   Directory: undefined;
   Scheduled: undefined;
+  Away: undefined;
   Conversation: { conversationId: string; thread?: string; message?: string };
   RoomSettings: { conversationId: string };
   Files: { conversationId: string };
@@ -83,6 +84,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   NewRoom: 'Messages',
   Directory: 'Messages',
   Scheduled: 'Messages',
+  Away: 'Messages',
   Conversation: 'Messages',
   RoomSettings: 'Messages',
   Files: 'Messages',

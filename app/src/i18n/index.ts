@@ -6,6 +6,7 @@ import { admin } from './en/admin';
 import { attaching } from './en/attaching';
 import { audit } from './en/audit';
 import { automation } from './en/automation';
+import { away } from './en/away';
 import { calls } from './en/calls';
 import { chat } from './en/chat';
 import { common } from './en/common';
@@ -38,6 +39,7 @@ const en = {
   attaching,
   audit,
   automation,
+  away,
   threads,
   staff,
   common,

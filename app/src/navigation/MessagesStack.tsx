@@ -15,6 +15,7 @@ const NewConversationScreen = onDemand('NewConversationScreen');
 const NewRoomScreen = onDemand('NewRoomScreen');
 const RoomSettingsScreen = onDemand('RoomSettingsScreen');
 const FilesScreen = onDemand('FilesScreen');
+const AwayScreen = onDemand('AwayScreen');
 const ScheduledScreen = onDemand('ScheduledScreen');
 
 /** The screens of the Messages tab. */
@@ -26,6 +27,7 @@ export function MessagesStack(): ReactElement {
       <Stack.Screen name="Directory" component={DirectoryScreen} />
       <Stack.Screen name="NewRoom" component={NewRoomScreen} />
       <Stack.Screen name="Scheduled" component={ScheduledScreen} />
+      <Stack.Screen name="Away" component={AwayScreen} />
       <Stack.Screen name="Conversation" component={ConversationScreen} />
       <Stack.Screen name="RoomSettings" component={RoomSettingsScreen} />
       <Stack.Screen name="Files" component={FilesScreen} />

@@ -24,6 +24,7 @@ const config: LinkingOptions<RootParams>['config'] = {
             Directory: 'messages/directory',
             NewRoom: 'messages/new-room',
             Scheduled: 'messages/scheduled',
+            Away: 'messages/away',
             Conversation: 'messages/:conversationId',
             RoomSettings: 'messages/:conversationId/settings',
             Files: 'messages/:conversationId/files',

@@ -11,6 +11,9 @@ import type { MessagesParams } from '@/config/screens';
 type State = StackNavigationState<ParamListBase>;
 type Routed = { params?: Partial<MessagesParams['Conversation']> } | undefined;
 
+/** The summary of an absence is worked through item by item, so Back returns to it. */
+const stepsForBack = ['ConversationList', 'Conversation', 'Away'];
+
 export const conversationIdOf = (route: Routed): string | undefined => route?.params?.conversationId;
 const threadOf = (route: Routed): string | undefined => route?.params?.thread;
 const withRoutes = (state: State, routes: State['routes']): State => ({ ...state, routes, index: routes.length - 1 });
@@ -47,7 +50,7 @@ export function messagesRouter(routerOptions: StackRouterOptions): ReturnType<ty
       if (action.type !== 'NAVIGATE' || action.payload.name !== 'Conversation') {
         return stack.getStateForAction(state, action, options);
       }
-      const routes = state.routes.filter(({ name }) => name === 'ConversationList' || name === 'Conversation');
+      const routes = state.routes.filter(({ name }) => stepsForBack.includes(name));
       const { params }: NonNullable<Routed> = action.payload;
       const open = routes.at(-1);
       if (conversationIdOf(open) !== params?.conversationId) {

@@ -17,6 +17,7 @@ export { PlanScreen } from '@/screens/admin/PlanScreen';
 export { SpamListScreen } from '@/screens/admin/SpamListScreen';
 export { ApiTokensScreen } from '@/screens/automation/ApiTokensScreen';
 export { WebhooksScreen } from '@/screens/automation/WebhooksScreen';
+export { AwayScreen } from '@/screens/away/AwayScreen';
 export { CallDetailScreen } from '@/screens/calls/CallDetailScreen';
 export { CallListScreen } from '@/screens/calls/CallListScreen';
 export { DialpadScreen } from '@/screens/calls/DialpadScreen';

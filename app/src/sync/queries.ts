@@ -8,6 +8,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { keyOf } from '@/api/queryKeys';
+import { followAway } from './away';
 import { followCustomers } from './customers';
 import type { SyncEngine } from './engine';
 import { followHeldMessages } from './heldMessages';
@@ -58,6 +59,7 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   });
 
   followHeldMessages(client, engine);
+  followAway(client, engine);
   followCustomers(client, engine);
   followOrganisation(client, link);
 

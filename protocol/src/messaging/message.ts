@@ -61,6 +61,8 @@ export const messageExtrasSchema = z
     urgent: z.literal(true),
     /** Those who were off duty, and for whom it broke through. */
     urgentFor: z.array(idField),
+    /** Those for whose return it was held. Their summary tells of it, in place of an alert. */
+    heldFor: z.array(idField),
     attachments: z.array(sharedFileSchema),
     quote: quoteSchema,
     reactions: z.array(reactionSchema),

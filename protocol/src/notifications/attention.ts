@@ -18,6 +18,8 @@ export type AttentionEvent =
       following: boolean;
     }
   | { type: 'reminder' }
+  /** The summary of an absence. */
+  | { type: 'away' }
   | {
       /** `callOver` is a call that has stopped ringing, and was not missed. */
       type: 'call' | 'callOver' | 'missedCall' | 'voicemail';
@@ -51,7 +53,7 @@ function breaksThrough(userId: string, { message, before }: MessageEvent): boole
 }
 
 function reachesOffDuty({ id, duty }: Listener, event: Exclude<AttentionEvent, { type: 'reminder' }>): boolean {
-  if (event.type !== 'message') return event.through === true;
+  if (event.type !== 'message') return 'through' in event && event.through === true;
   const { people, rooms } = duty.alwaysThrough;
   return (
     breaksThrough(id, event) || people.includes(event.message.senderId) || rooms.includes(event.message.conversationId)
@@ -64,6 +66,7 @@ function matters(userId: string, preferences: Preferences, event: MessageEvent):
   if (message.senderId === userId || message.kind === 'system' || message.deletedAt) return false;
   if (notify === 'off' || alertFor === 'nothing') return false;
   if (breaksThrough(userId, event)) return true;
+  if (!before && message.heldFor?.includes(userId)) return false;
   if (!(showsInRoom(message) || following)) return false;
   const mentioned = callsOn(userId, preferences, message);
   if (before) return mentioned && !callsOn(userId, preferences, before);

@@ -1,10 +1,12 @@
+import { useAwayUpkeep } from '../away/useAwayUpkeep';
 import { useCallPages } from '../callList/useCallPages';
 import { useSavedList } from '../saved/useSaved';
 import { useActivity } from './useActivity';
 
-/** Keeps Activity, Saved and the call history current, for starting offline. */
+/** Keeps Activity, Saved, the summary of an absence and the call history current, for starting offline. */
 export function useKeptLists(): void {
   useActivity();
+  useAwayUpkeep();
   useSavedList();
   useCallPages('all');
 }

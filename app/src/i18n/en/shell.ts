@@ -9,6 +9,7 @@ export const shell = {
     Directory: 'Browse rooms',
     NewRoom: 'New room',
     Scheduled: 'Scheduled',
+    Away: 'While you were away',
     Conversation: 'Messages',
     RoomSettings: 'Room settings',
     Files: 'Files',

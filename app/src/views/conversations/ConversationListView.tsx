@@ -21,10 +21,10 @@ import { OfflineBar } from '@/views/shell/OfflineBar';
 import { TabTitleBar } from '@/views/shell/TabTitleBar';
 import { ConversationItem } from './ConversationItem';
 import { EmptyList } from './EmptyList';
+import { ListShortcuts } from './ListShortcuts';
 import { ListTabs } from './ListTabs';
 import { MarkAllRead } from './MarkAllRead';
 import { RowMenu } from './RowMenu';
-import { ScheduledLink } from './ScheduledLink';
 
 interface ConversationListViewProps {
   /** The conversation that is open beside the list, when wide. */
@@ -94,7 +94,7 @@ export function ConversationListView({ selectedId }: ConversationListViewProps):
             onScrollToIndexFailed={({ index, averageItemLength }) =>
               list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
             }
-            ListHeaderComponent={{ all: ScheduledLink, unread: MarkAllRead }[shown]}
+            ListHeaderComponent={{ all: ListShortcuts, unread: MarkAllRead }[shown]}
             ListEmptyComponent={<EmptyList loaded={items !== undefined} unreadOnly={shown === 'unread'} />}
           />
         )}

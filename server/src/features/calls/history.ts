@@ -1,10 +1,19 @@
-import { type CallQuery, type CallRecord, type CallSummary, limits, type List } from '@bpc/protocol';
+import { type Absence, type CallQuery, type CallRecord, type CallSummary, limits, type List } from '@bpc/protocol';
 import type { Handle } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
 import { notFound } from '../../platform/refusals';
 import type { Records } from './records';
-import { findLeg, lastLegWith, liveLegs, markSeen, ownersOfLegs, pageOfLegs } from './store';
+import {
+  findLeg,
+  lastContacts,
+  lastLegWith,
+  legsMissedOffDuty,
+  liveLegs,
+  markSeen,
+  ownersOfLegs,
+  pageOfLegs,
+} from './store';
 
 const unseen = { seen: 0 } as const;
 const unheard = { voicemail: 'new' } as const;
@@ -46,6 +55,22 @@ export class History {
     numbers: string[],
   ): Promise<Pick<CallRecord, 'direction' | 'state' | 'startedAt'> | undefined> {
     return lastLegWith(db, userId, numbers, position);
+  }
+
+  /** An absence's missed calls, newest first, without those whose caller has since been rung or answered. */
+  async unreturned(db: Handle, userId: string, { since, until }: Absence): Promise<CallRecord[]> {
+    const missed = await legsMissedOffDuty(db, userId, until, limits.maxPageSize);
+    const legs = missed.filter(({ startedAt }) => startedAt >= since);
+    const oldest = legs.at(-1);
+    if (!oldest) return [];
+    const contacts = await lastContacts(db, userId, oldest.id);
+    return this.records.load(
+      db,
+      legs.filter(({ id, remoteUserId, remoteNumber }) => {
+        const caller = remoteUserId ?? remoteNumber;
+        return caller === null || (contacts.get(caller) ?? '') < id;
+      }),
+    );
   }
 
   summary(userId: string): Promise<CallSummary> {

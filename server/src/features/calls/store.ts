@@ -124,6 +124,41 @@ export function lastLegWith(db: Handle, userId: string, numbers: string[], befor
     .executeTakeFirst();
 }
 
+/** The newest calls before a time that came off duty, and that a person did not answer or decline. */
+export function legsMissedOffDuty({ sql }: Handle, userId: string, before: string, limit: number): Promise<Leg[]> {
+  return sql
+    .selectFrom('callLegs')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('state', '=', 'missed')
+    .where('startedAt', '<', before)
+    .where((leg) => leg('reason', '=', 'off_duty').or('through', 'is not', null))
+    .where((leg) => leg('reason', 'is', null).or('reason', '!=', 'declined'))
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+/** By colleague or number, the newest leg after this one in which a person rang them or answered them. */
+export async function lastContacts(
+  { sql }: Handle,
+  userId: string,
+  after: string,
+): Promise<Map<string | null, string>> {
+  const legs = sql
+    .selectFrom('callLegs')
+    .select(['id', 'remoteUserId', 'remoteNumber'])
+    .where('userId', '=', userId)
+    .where('id', '>', after)
+    .where((leg) =>
+      leg('answeredAt', 'is not', null).or(leg('direction', '=', 'outbound').and('state', '!=', 'failed')),
+    )
+    .orderBy('id');
+  return new Map(
+    (await legs.execute()).map(({ id, remoteUserId, remoteNumber }) => [remoteUserId ?? remoteNumber, id]),
+  );
+}
+
 export async function markSeen({ sql }: Handle, userId: string, upTo: string): Promise<void> {
   const unseen = sql.updateTable('callLegs').where('userId', '=', userId).where('seen', '=', 0);
   await unseen.where('id', '<=', upTo).set({ seen: 1 }).execute();

@@ -1,3 +1,4 @@
+import type { Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
 import { Breakthroughs } from './breakthroughs';
@@ -10,6 +11,8 @@ import { Timekeeper } from './timekeeper';
 export interface Hours {
   turned: Timekeeper['turned'];
   changed: Timekeeper['changed'];
+  /** Signals any turn that is due for these people now, ahead of its job. */
+  catchUp(tx: Transaction, userIds: string[]): Promise<unknown>;
   rota: Rota;
   own: OwnHours;
   usual: OrganisationHours;
@@ -22,6 +25,7 @@ export function createHours(platform: Platform, accounts: Accounts): Hours {
   return {
     turned: timekeeper.turned,
     changed: timekeeper.changed,
+    catchUp: (tx, userIds) => timekeeper.change(tx, userIds),
     rota,
     own: new OwnHours(platform, accounts, timekeeper),
     usual: new OrganisationHours(platform, accounts, timekeeper),

@@ -8,6 +8,8 @@ import { type DutyFile, toAlwaysThrough, toDutySettings } from './views';
 
 /** How things stand for a person at this moment. */
 export interface DutyNow extends Availability {
+  /** When they last came back. A return whose job has yet to run counts from now. */
+  onSince: string | null;
   coverUserId: string | null;
   autoReply: string | null;
   allowUrgent: boolean;
@@ -38,7 +40,8 @@ export class Rota {
         known.set(key, availability);
         const { coverUserId, autoReply } = row;
         const passes = { allowUrgent: row.allowUrgent === 1, alwaysThrough: toAlwaysThrough(row) };
-        return [row.id, { ...availability, coverUserId, autoReply, ...passes }];
+        const onSince = availability.onDuty && row.offSince ? now.toISOString() : row.onSince;
+        return [row.id, { ...availability, onSince, coverUserId, autoReply, ...passes }];
       }),
     );
   }
@@ -63,6 +66,15 @@ export class Rota {
       named.map(({ coverUserId }) => coverUserId),
     );
     return new Map(named.flatMap(({ userId, coverUserId }) => (away.has(coverUserId) ? [] : [[userId, coverUserId]])));
+  }
+
+  /** Those of these people who, as things stand, come back on duty at exactly this moment. */
+  async returningAt(db: Handle, userIds: string[], moment: string): Promise<string[]> {
+    const time = Date.parse(moment);
+    return (await this.files(db, userIds)).flatMap((file) => {
+      const { onDuty, changesAt } = availabilityAt(dutyOf(toDutySettings(file)), new Date(time - 1));
+      return !onDuty && Date.parse(changesAt ?? '') === time ? file.row.id : [];
+    });
   }
 
   async mine(db: Handle, userId: string): Promise<MyDuty> {

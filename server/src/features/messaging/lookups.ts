@@ -3,3 +3,4 @@ export { findConversations, findSeats, selectJoins } from './conversations/store
 export { findBeside, findMessages } from './messages/store';
 export { findFollows } from './threads/store';
 export { findReaders } from './unread/store';
+export { findMissed } from './unread/missed';

@@ -96,6 +96,8 @@ export class Audience {
         const threadMark = threadMarks.get(`${message.threadId}${id}`);
         const isRead = message.seq <= (showsInRoom(message) ? seat.readSeq : (threadMark ?? 0));
         if (reminderOf ? reminderOf !== id : isRead && !before) continue;
+        // However late this runs, what came before someone's return belongs to their summary.
+        if (!reminderOf && !before && message.createdAt < (duty.onSince ?? '')) continue;
         const event: AttentionEvent = reminderOf
           ? { type: 'reminder' }
           : {

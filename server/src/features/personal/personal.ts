@@ -1,5 +1,6 @@
 import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
+import type { Hours } from '../hours';
 import type { Messaging } from '../messaging';
 import { Activity } from './activity/activity';
 import { clearUpAfterLeavers } from './departures';
@@ -15,9 +16,9 @@ export interface Personal {
   activity: Activity;
 }
 
-export function createPersonal(platform: Platform, accounts: Accounts, messaging: Messaging): Personal {
+export function createPersonal(platform: Platform, accounts: Accounts, messaging: Messaging, hours: Hours): Personal {
   const saved = new Saved(platform, messaging);
-  const scheduler = new Scheduler(platform, accounts, messaging);
+  const scheduler = new Scheduler(platform, accounts, messaging, hours);
   clearUpAfterLeavers(accounts, scheduler);
   return {
     saved,

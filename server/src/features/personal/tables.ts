@@ -17,6 +17,8 @@ export interface ScheduledRow {
   content: string;
   sendAt: string;
   failure: string | null;
+  /** As JSON, the ids of those addressed who come back on duty at `sendAt`. */
+  heldFor?: string | null;
 }
 
 export interface SaveRow {

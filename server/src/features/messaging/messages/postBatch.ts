@@ -27,6 +27,8 @@ export interface Post extends SendMessage {
   card?: Card;
   /** Nor this. It marks a post by one of the room's incoming webhooks, which is no member and needs no leave. */
   appName?: string;
+  /** Nor this: those for whose return a scheduled message has waited. */
+  heldFor?: string[];
 }
 
 /** What a batch needs to know, fetched in a few queries however many posts it has. */
@@ -122,6 +124,7 @@ function accept(
     kind: card?.type ?? ('text' as const),
     card,
     appName,
+    heldFor: post.heldFor,
     body: card ? literalBody(body) : body,
     threadId,
     ...mentionExtras(mentions, (userId) => isMember(conversationId, userId)),

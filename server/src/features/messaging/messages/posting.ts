@@ -36,10 +36,11 @@ export class Posting {
     return outcome as Message | Refusal;
   }
 
-  /** Throws the refusal that posting would meet now, and stores nothing. */
-  async check(tx: Transaction, post: Post): Promise<void> {
+  /** Gives the message that posting would make now, or throws its refusal, and stores nothing. */
+  async check(tx: Transaction, post: Post): Promise<Message> {
     // A ledger that is never closed writes nothing.
     const [outcome] = (await judgeBatch(new Ledger(tx, ''), [post])).outcomes;
     if (outcome instanceof Refusal) throw outcome;
+    return outcome as Message;
   }
 }

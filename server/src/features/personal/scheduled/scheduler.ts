@@ -6,6 +6,7 @@ import type { JobKind } from '../../../platform/jobs';
 import type { Platform } from '../../../platform/platform';
 import { noPlan, notFound } from '../../../platform/refusals';
 import type { Accounts } from '../../accounts';
+import type { Hours } from '../../hours';
 import type { Messaging } from '../../messaging';
 import { announceChange, requireWithin } from '../lists';
 import type { ScheduledRow } from '../tables';
@@ -32,6 +33,7 @@ export class Scheduler {
     private readonly platform: Platform,
     private readonly accounts: Accounts,
     private readonly messaging: Messaging,
+    private readonly hours: Hours,
   ) {
     this.job = platform.jobs.define('scheduled-send', ({ userId }: { userId: string }) => this.sendDue(userId));
   }
@@ -65,7 +67,7 @@ export class Scheduler {
 
   sendNow(userId: string, id: string): Promise<Message> {
     return this.take(userId, id, async (tx, row) => {
-      const outcome = await this.send(tx, row);
+      const outcome = await this.send(tx, { ...row, heldFor: null });
       if (outcome instanceof Refusal) throw outcome;
       return outcome;
     });
@@ -99,9 +101,10 @@ export class Scheduler {
 
   private async book(tx: Transaction, row: ScheduledRow): Promise<ScheduledMessage> {
     const { id, userId, sendAt } = row;
-    await this.messaging.posting.check(tx, toPost(row));
+    const message = await this.messaging.posting.check(tx, toPost(row));
     requireFuture(this.platform.clock, sendAt);
-    await insertScheduled(tx, row);
+    const returning = await this.hours.rota.returningAt(tx, await this.addressees(tx, message), sendAt);
+    await insertScheduled(tx, { ...row, heldFor: returning.length > 0 ? JSON.stringify(returning) : null });
     await this.messaging.holds.reserve(tx, id, contentOf(row).attachmentIds);
     await requireWithin(tx, 'scheduled', userId, limits.scheduledMessages, 'scheduled messages');
     await this.job.schedule(tx, { userId }, { at: sendAt, key: id });
@@ -109,8 +112,14 @@ export class Scheduler {
     return toScheduled(row);
   }
 
+  private async addressees(tx: Transaction, { conversationId, senderId, mentionIds = [] }: Message): Promise<string[]> {
+    const [conversation] = await this.messaging.lookups.findConversations(tx, [conversationId]);
+    return (conversation?.directKey?.split(',') ?? mentionIds).filter((userId) => userId !== senderId);
+  }
+
   private async send(tx: Transaction, row: ScheduledRow): Promise<Message | Refusal> {
-    const outcome = await this.messaging.posting.postWithin(tx, toPost(row));
+    const heldFor = row.heldFor ? (JSON.parse(row.heldFor) as string[]) : undefined;
+    const outcome = await this.messaging.posting.postWithin(tx, { ...toPost(row), heldFor });
     if (!(outcome instanceof Refusal)) await this.letFilesGo(tx, row);
     return outcome;
   }

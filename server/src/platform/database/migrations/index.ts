@@ -19,6 +19,7 @@ import { createCustomerTables } from './0017-customers';
 import { createAutomationTables } from './0019-automation';
 import { createHoursTables } from './0020-hours';
 import { addAppLockColumn } from './0021-app-lock';
+import { createAwayTables } from './0022-away';
 import { createMeetingTables } from './0023-meetings';
 
 /** Applied in name order. A released migration never changes: add another. */
@@ -42,6 +43,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0019-automation': createAutomationTables,
   '0020-hours': createHoursTables,
   '0021-app-lock': addAppLockColumn,
+  '0022-away': createAwayTables,
   '0023-meetings': createMeetingTables,
 };
 
