@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { workStore } from './workStore';
 
 interface MeetingRoomState {
   /** The meeting that this app or tab is in, or is joining. The room's code may still be on its way. */
@@ -7,7 +7,7 @@ interface MeetingRoomState {
   minimised?: boolean;
 }
 
-export const useMeetingRoomStore = create<MeetingRoomState>(() => ({}));
+export const useMeetingRoomStore = workStore<MeetingRoomState>(() => ({}));
 
 /** Without an id, it leaves the meeting. */
 export function showMeetingRoom(meetingId: string | undefined): void {
