@@ -20,7 +20,7 @@ test('a new organisation starts empty on every tab, each with its own address', 
   await expect(page.getByText('No conversations yet – start one.')).toBeVisible();
   await expectAccessible(page);
   const tabs = [
-    ['Calls', 'calls', 'No calls yet.Search for a colleague, or dial a number.'],
+    ['Calls', 'calls', 'No calls yet.Search for a colleague or contact, or dial a number.'],
     ['Meetings', 'meetings', 'No meetings yet.'],
     ['Texts/Fax', 'texts', 'No texts or faxes yet.'],
     ['Tasks', 'tasks', 'No tasks yet.'],
