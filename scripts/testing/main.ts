@@ -38,7 +38,7 @@ for (const [name, suite] of chosen) {
   for (const program of suite.needs ?? []) if (!(await provide(program))) missing.push(program.title);
   if (missing.length > 0) {
     if (thorough) total.failed += 1;
-    summary.push(`${name.padEnd(10)}${thorough ? 'FAILED' : 'SKIPPED'}: install ${missing.join(' and ')} to run it`);
+    summary.push(`${name.padEnd(10)}${thorough ? 'FAILED' : 'SKIPPED'}: it needs ${missing.join(' and ')}`);
     continue;
   }
   const startedAt = Date.now();

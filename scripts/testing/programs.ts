@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { root, run, succeeds } from '../commands';
@@ -46,6 +47,23 @@ export const coturn: Program = {
   title: 'coturn',
   debianPackages: ['coturn'],
   find: () => findExecutable(['turnserver']),
+};
+
+export const janus: Program = { title: 'Janus', debianPackages: ['janus'], find: () => findExecutable(['janus']) };
+
+export const iproute: Program = {
+  title: 'iproute2',
+  debianPackages: ['iproute2'],
+  find: () => findExecutable(['ip'], ['/usr/sbin', '/sbin']),
+};
+
+/** A permission, which nothing can install. Root has it, unless a container takes it away. */
+export const networkNamespaces: Program = {
+  title: 'the right to make a network namespace',
+  find: () =>
+    spawnSync('unshare', ['--net', iproute.find() ?? 'ip', 'link', 'add', 'type', 'veth']).status === 0
+      ? findExecutable(['unshare'])
+      : undefined,
 };
 
 export const ffmpeg: Program = { title: 'ffmpeg', debianPackages: ['ffmpeg'], find: () => findExecutable(['ffmpeg']) };

@@ -5,6 +5,9 @@ import {
   coturn,
   ffmpeg,
   flite,
+  iproute,
+  janus,
+  networkNamespaces,
   pocketsphinx,
   postgres,
   type Program,
@@ -70,6 +73,7 @@ export const suites: Record<string, Suite> = {
   carddav: { ...vitestProject('carddav'), needs: [radicale] },
   projects: vitestProject('projects'),
   media: { ...vitestProject('media'), needs: [ffmpeg, flite, pocketsphinx] },
+  janus: { ...vitestProject('janus'), needs: [janus, iproute, networkNamespaces] },
   faults: { ...vitestProject('faults'), drill: true, usesBuild: true },
   cluster: { ...vitestProject('cluster'), drill: true, usesBuild: true, needs: [postgres, redis, seaweedFs] },
   native: {

@@ -69,6 +69,7 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
       await sockets.drain();
       askToReconnect(io);
       features.integrations.connectors.stop();
+      features.meetings.gateway.stop();
       await fastify.close();
       io.engine.close();
       await Promise.all([platform.jobs.stop(), stopHousekeeping(), features.recordings.close()]);

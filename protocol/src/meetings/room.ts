@@ -63,8 +63,13 @@ export interface Room extends Omit<RoomChange, 'goneIds' | 'cleared'> {
   iceServers: IceServer[];
 }
 
-/** The other end of a link: a participant's id, or the server's recorder. */
-const linkEndField = z.union([idField, z.literal('recorder')]);
+/** What a link to Janus publishes, in the order of its offer. */
+export const feedSources = ['mic', 'camera', 'screen'] as const;
+const feedNameSchema = z.object({ seatId: idField, source: z.enum(feedSources) });
+export type FeedName = z.infer<typeof feedNameSchema>;
+
+/** The other end of a link: a participant's id, the server's recorder, or Janus. */
+const linkEndField = z.union([idField, z.enum(['recorder', 'janus'])]);
 const onSeat = z.object({ seatId: idField });
 const nothing = z.unknown();
 
@@ -74,6 +79,8 @@ export const roomRequests = {
   leave: nothing,
   switches: mediaSwitchesSchema.partial(),
   signal: linkSignalSchema.extend({ peer: linkEndField }),
+  /** All that the link from Janus should carry. A new `linkId` replaces the link. */
+  watch: z.object({ linkId: linkSignalSchema.shape.linkId, feeds: z.array(feedNameSchema).max(300) }),
   chat: z.object({ id: idField, body: textField.trim().min(1).max(limits.meetingChatLength) }),
   mark: markSchema,
   clear: nothing,
@@ -94,5 +101,10 @@ export interface RoomEvents {
   change: RoomChange;
   /** For the host. */
   lobby: { id: string; name: string }[];
-  signal: RoomPayload<'signal'>;
+  signal: RoomPayload<'signal'> & {
+    /** With an offer from Janus: what each of its sections carries. */
+    tracks?: (FeedName & { mid: string })[];
+    /** Janus no longer holds this link, so an app that still needs it opens another. */
+    lost?: true;
+  };
 }

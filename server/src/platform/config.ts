@@ -67,6 +67,8 @@ const settingsSchema = z
       )
       .optional(),
     TURN_SECRET: z.string().optional(),
+    JANUS_URL: z.url({ protocol: /^wss?$/, error: 'Use an address such as ws://127.0.0.1:8188.' }).optional(),
+    JANUS_SECRET: z.string().optional(),
     OUTBOUND_ALLOW: z.string().default(''),
     APNS_KEY_FILE: z.string().optional(),
     APNS_KEY_ID: z.string().default(''),
@@ -100,6 +102,7 @@ export type S3Settings = Record<'bucket' | 'region' | 'accessKeyId' | 'secretAcc
   endpoint?: string;
 };
 export type MailSettings = { url: string; from: { name: string; address: string } };
+export type JanusSettings = { url: string; secret?: string };
 export type FcmSettings = Record<'keyFile' | 'url', string>;
 
 export interface Config {
@@ -118,6 +121,7 @@ export interface Config {
   mail?: MailSettings;
   metricsToken?: string;
   turn?: { urls: string[]; secret: string };
+  janus?: JanusSettings;
   /** Private hosts that addresses from users may lead to. */
   outboundAllow: string[];
   apns?: ApnsSettings;
@@ -156,6 +160,7 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     metricsToken: settings.METRICS_TOKEN,
     turn:
       settings.TURN_URL && settings.TURN_SECRET ? { urls: settings.TURN_URL, secret: settings.TURN_SECRET } : undefined,
+    janus: settings.JANUS_URL ? { url: settings.JANUS_URL, secret: settings.JANUS_SECRET } : undefined,
     outboundAllow: settings.OUTBOUND_ALLOW.toLowerCase()
       .split(/[\s,]+/)
       .filter(Boolean),

@@ -44,6 +44,7 @@ test('a guest learns and does nothing until admitted, and nothing after being re
     on: true,
     peer: hostId,
     linkId: 'x',
+    feeds: [],
   };
   const tryAll = async () => {
     for (const request of Object.keys(roomRequests).filter((name) => name !== 'leave')) {

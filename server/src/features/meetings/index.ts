@@ -5,6 +5,7 @@ import type { Sockets } from '../../platform/realtime/sockets';
 import type { Accounts } from '../accounts';
 import type { Recordings } from '../recordings';
 import { Agenda } from './agenda';
+import { Gateway } from './janus/gateway';
 import { Door } from './room/door';
 import { Floor } from './room/floor';
 import { Sittings } from './room/sitting';
@@ -15,17 +16,20 @@ export interface Meetings {
   agenda: Agenda;
   door: Door;
   floor: Floor;
+  gateway: Gateway;
 }
 
 export function createMeetings(platform: Platform, features: { accounts: Accounts; recordings: Recordings }): Meetings {
   const sittings = new Sittings(platform, features.recordings);
   const agenda = new Agenda(platform, features, sittings);
   const door = new Door(platform, features.accounts, agenda, sittings);
-  return { sittings, agenda, door, floor: new Floor(platform, features, sittings, door) };
+  const floor = new Floor(platform, features, sittings, door);
+  return { sittings, agenda, door, floor, gateway: new Gateway(platform, floor, sittings) };
 }
 
-export function serveMeetings({ agenda, door, floor }: Meetings, platform: Platform, api: Api, sockets: Sockets): void {
-  serveRoom(platform, door, floor, sockets.io.of(roomNamespace));
+export function serveMeetings(meetings: Meetings, platform: Platform, api: Api, sockets: Sockets): void {
+  const { agenda, door } = meetings;
+  serveRoom(platform, meetings, sockets.io.of(roomNamespace));
 
   api.on(routes.createMeeting, ({ caller, body }) => agenda.create(caller, body));
   api.on(routes.listMeetings, ({ caller, query }) => agenda.list(caller.userId, query));

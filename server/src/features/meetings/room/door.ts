@@ -49,6 +49,7 @@ export class Door {
 
   async capacity(db: Handle, orgId: string): Promise<RouteAnswer<typeof routes.getMeetingCapacity>> {
     const byPlan = (await this.accounts.organisations.entitlements(db, orgId)).limits.meetingParticipants;
+    if (this.platform.config.janus) return { participants: byPlan, byPlan, media: 'janus' };
     return { participants: Math.min(byPlan, limits.peerParticipants), byPlan, media: 'peers' };
   }
 

@@ -73,6 +73,10 @@ export class Floor {
     });
   }
 
+  async requireSeat(held: SeatRow): Promise<void> {
+    requirePresent(await findSeats(this.platform.database, 'id', [held.id]), held);
+  }
+
   leave(held: SeatRow): Promise<void> {
     return this.platform.database.write((tx) =>
       this.sittings.change(tx, held.meetingId, (sitting) => {

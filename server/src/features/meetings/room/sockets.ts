@@ -11,6 +11,8 @@ import type { Namespace, Socket } from 'socket.io';
 import type { Platform } from '../../../platform/platform';
 import { keepLeased } from '../../../platform/realtime/lease';
 import { asConnectError, asRefusal } from '../../../platform/refusals';
+import type { Attendee } from '../janus/attendee';
+import type { Gateway } from '../janus/gateway';
 import type { SeatRow } from '../tables';
 import { roomChannel, seatChannel } from './channels';
 import type { Door } from './door';
@@ -19,7 +21,7 @@ import { findSeats, renewSeat } from './store';
 
 type Handlers = { [Request in RoomRequest]: (payload: RoomPayload<Request>) => Promise<void> };
 
-function handlersFor(floor: Floor, socket: Socket, seat: SeatRow): Handlers {
+function handlersFor(floor: Floor, socket: Socket, seat: SeatRow, attendee: Attendee): Handlers {
   return {
     async sync() {
       const { room, lobby } = await floor.view(seat);
@@ -27,9 +29,11 @@ function handlersFor(floor: Floor, socket: Socket, seat: SeatRow): Handlers {
       if (lobby) socket.emit('lobby', lobby);
     },
     async signal(signal) {
+      if (signal.peer === 'janus') return attendee.signal(signal);
       const answer = await floor.signal(seat, signal);
       if (answer) socket.emit('signal', answer);
     },
+    watch: (wanted) => attendee.watch(wanted),
     leave: () => floor.leave(seat),
     switches: (switches) => floor.setSwitches(seat, switches),
     chat: (line) => floor.chat(seat, line),
@@ -43,7 +47,11 @@ function handlersFor(floor: Floor, socket: Socket, seat: SeatRow): Handlers {
 }
 
 /** The meeting room's sockets, which a ticket opens, for colleagues and guests alike. */
-export function serveRoom(platform: Platform, door: Door, floor: Floor, namespace: Namespace): void {
+export function serveRoom(
+  platform: Platform,
+  { door, floor, gateway }: { door: Door; floor: Floor; gateway: Gateway },
+  namespace: Namespace,
+): void {
   const { database, log } = platform;
   const signalLimit = platform.rateLimit({ name: 'room-signals', uses: 1000, seconds: 10 });
   const requestLimit = platform.rateLimit({ name: 'room-requests', uses: 100, seconds: 10 });
@@ -56,7 +64,7 @@ export function serveRoom(platform: Platform, door: Door, floor: Floor, namespac
 
   async function receive(handlers: Handlers, seat: SeatRow, request: string, input: unknown): Promise<void> {
     if (!Object.hasOwn(handlers, request)) throw new Refusal('invalid', 'There is no such event.');
-    await (request === 'signal' ? signalLimit : requestLimit).use(seat.id);
+    await (request === 'signal' || request === 'watch' ? signalLimit : requestLimit).use(seat.id);
     await handlers[request as RoomRequest](parseInput(roomRequests[request as RoomRequest], input) as never);
   }
 
@@ -87,7 +95,9 @@ export function serveRoom(platform: Platform, door: Door, floor: Floor, namespac
       socket.emit('status', seat.status);
       return void socket.disconnect();
     }
-    const handlers = handlersFor(floor, socket, seat);
+    const { attendee, leave } = gateway.attend(seat, (signal) => void socket.emit('signal', signal));
+    socket.on('disconnect', leave);
+    const handlers = handlersFor(floor, socket, seat, attendee);
     socket.onAny((request: string, ...args: unknown[]) => {
       const answer = typeof args.at(-1) === 'function' ? (args.pop() as (answer: EventAnswer) => void) : undefined;
       receive(handlers, seat, request, args[0]).then(

@@ -1,0 +1,136 @@
+import { type FeedName, routes } from '@bpc/protocol';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { type JanusServer, startJanus } from '../../scripts/testing/janus';
+import { SyntheticMedia } from '../../scripts/testing/syntheticMedia';
+import { keysOf } from '../../server/src/features/meetings/janus/stage';
+import { JanusSession } from '../../server/src/features/meetings/janus/session';
+import { join, knock, takeSeat } from '../../server/test/meetings/seats';
+import { startTestServer } from '../../server/test/support';
+import { cleanUp } from '../../server/test/support/cleanUp';
+
+let janus: JanusServer;
+beforeAll(async () => void (janus = await startJanus()));
+afterAll(() => janus.stop());
+
+type Seat = Awaited<ReturnType<typeof takeSeat>>;
+
+function withMedia(seat: Seat) {
+  const media = new SyntheticMedia(seat.socket, janus.ownAddress);
+  cleanUp(() => media.close());
+  return Object.assign(seat, { media });
+}
+
+/** Waits for more packets than there have been so far. */
+async function expectFlow({ media }: { media: SyntheticMedia }, feed: FeedName, packets = 5) {
+  const before = media.packetsFrom(feed);
+  await expect.poll(() => media.packetsFrom(feed)).toBeGreaterThan(before + packets);
+}
+
+async function openMeeting(settings = {}) {
+  const server = await startTestServer({ settings: { ...janus.settings, ...settings } });
+  const org = await server.createOrg();
+  const [ana, ben] = [await server.addPerson(org, 'Ana'), await server.addPerson(org, 'Ben')];
+  const meeting = await ana.call(routes.createMeeting, { body: { title: 'All hands', inviteeIds: [ben.id] } });
+  const [host, member] = [withMedia(await join(server, ana, meeting)), withMedia(await join(server, ben, meeting))];
+  const { myId: seatId } = await host.room();
+  const [mic, camera] = [{ seatId, source: 'mic' } as const, { seatId, source: 'camera' } as const];
+
+  async function roomExists() {
+    const { platform } = server.running;
+    const session = new JanusSession(platform.config.janus!, platform);
+    const { room } = keysOf(platform.identity.keyFor('janus rooms'), meeting.id);
+    const answer = await (await session.attach()).ask({ request: 'exists', room });
+    session.stop();
+    return (answer as { exists?: boolean }).exists;
+  }
+
+  /** A feed has stopped if none of it comes while the member gets half a second of the host's sound. */
+  async function expectStopped({ media }: { media: SyntheticMedia }, feed: FeedName) {
+    const cameMeanwhile = async () => {
+      const before = media.packetsFrom(feed);
+      await expectFlow(member, mic, 25);
+      return media.packetsFrom(feed) - before;
+    };
+    await expect.poll(cameMeanwhile).toBe(0);
+  }
+
+  return { server, ana, meeting, host, member, mic, camera, roomExists, expectStopped };
+}
+
+test('a link carries only what is asked for, and the room lasts as long as the meeting', async () => {
+  const { ana, host, member, mic, camera, roomExists, expectStopped } = await openMeeting();
+  expect(await ana.call(routes.getMeetingCapacity)).toEqual({ participants: 200, byPlan: 200, media: 'janus' });
+  expect(await roomExists()).toBe(false);
+  await member.media.watch([mic]);
+  await host.media.publish();
+  await expectFlow(member, mic);
+  expect(member.media.carried).toEqual([mic]);
+  await member.media.watch([mic, camera]);
+  await expectFlow(member, camera);
+  await member.media.watch([mic]);
+  await expectStopped(member, camera);
+
+  await host.media.publish();
+  await member.media.watch([camera]);
+  await expect.poll(() => member.media.carried).toEqual([camera]);
+  await expectFlow(member, camera);
+
+  const description = { type: 'offer', sdp: 'v=0\r\nm=application 9 UDP/DTLS/SCTP webrtc-datachannel\r\n' };
+  expect((await member.send('signal', { peer: 'janus', linkId: 'x', description })).error?.code).toBe('invalid');
+  expect(await roomExists()).toBe(true);
+  await host.send('end', null);
+  await expect.poll(roomExists).toBe(false);
+});
+
+test('a guest has media only between being admitted and being removed, and only of that meeting', async () => {
+  const { server, ana, meeting, host, member, mic, expectStopped } = await openMeeting();
+  const guest = withMedia(await knock(server, meeting, 'Gus'));
+  const expectRefused = async () => {
+    expect((await guest.media.watch([mic])).error?.code).toBe('forbidden');
+    expect((await guest.media.publish()).error?.code).toBe('forbidden');
+  };
+  await host.media.publish();
+  await expectRefused();
+  const other = await ana.call(routes.createMeeting, { body: { title: 'Next door' } });
+  const neighbour = withMedia(await join(server, ana, other));
+  await neighbour.media.watch([mic]);
+
+  const seatId = (await host.next('lobby', ({ length }) => length > 0))[0]!.id;
+  const voice = { seatId, source: 'mic' } as const;
+  await host.send('admit', { seatId });
+  await Promise.all([guest.media.watch([mic]), guest.media.publish(), member.media.watch([mic, voice])]);
+  await Promise.all([expectFlow(guest, mic), expectFlow(member, voice)]);
+
+  // The guest's connections stay open, and go on sending.
+  await host.send('remove', { seatId });
+  await Promise.all([expectStopped(guest, mic), expectStopped(member, voice)]);
+  await expectRefused();
+  expect(neighbour.received('signal')).toEqual([]);
+});
+
+test('a seat has its links on its newest socket alone', async () => {
+  const { server, host, member, mic, camera, expectStopped } = await openMeeting();
+  await Promise.all([host.media.publish(), member.media.watch([mic]), host.media.watch([camera])]);
+  await expectFlow(host, camera);
+  const moved = withMedia(await takeSeat(server, host.ticket, host.session));
+  await Promise.all([moved.media.publish(), moved.media.watch([camera])]);
+  await Promise.all([expectFlow(moved, camera), expectStopped(host, camera)]);
+});
+
+test('a Janus that is down says so, and one that is back carries the meeting again', async () => {
+  const { host, member, mic } = await openMeeting();
+  await Promise.all([host.media.publish(), member.media.watch([mic])]);
+  await expectFlow(member, mic);
+  await janus.kill();
+  await expect.poll(() => [host.media.lost.length, member.media.lost.length]).toEqual([1, 1]);
+  const { error } = await member.media.watch([mic]);
+  await janus.start();
+  expect(error).toMatchObject({ code: 'unavailable', message: expect.stringContaining('not answering') });
+  await Promise.all([host.media.publish(), member.media.watch([mic])]);
+  await expectFlow(member, mic);
+});
+
+test('Janus refuses a server with the wrong secret', async () => {
+  const { member, mic } = await openMeeting({ JANUS_SECRET: 'a guess' });
+  expect((await member.media.watch([mic])).error?.message).toBe('The media server refused the connection.');
+});
