@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { type EventAnswer, type FeedName, feedSources, type RoomEvents } from '@bpc/protocol';
 import type { Socket } from 'socket.io-client';
-import { MediaStreamTrack, RTCPeerConnection, type RTCSessionDescription, RtpHeader, RtpPacket, useOPUS, useVP8 } from 'werift';
+import {
+  MediaStreamTrack,
+  RTCPeerConnection,
+  type RTCSessionDescription,
+  RtpHeader,
+  RtpPacket,
+  useOPUS,
+  useVP8,
+} from 'werift';
 
 const nameOf = ({ seatId, source }: FeedName): string => `${seatId} ${source}`;
 
@@ -84,12 +92,12 @@ export class SyntheticMedia {
     if (lost && linkId === this.watchLinkId) this.watchLinkId = randomUUID();
     if (!description) return;
     const connection = this.connections.get(linkId) ?? this.connectToCount(linkId);
+    // werift takes no second offer while it is connecting.
+    if (connection.connectionState === 'connecting') await connection.connectionStateChange.asPromise();
     await connection.setRemoteDescription(description);
     if (description.type === 'answer') return;
-    for (const section of description.sdp.split(/^m=/m)) {
-      const track = tracks.find(({ mid }) => section.includes(`a=mid:${mid}\r`));
-      if (track) this.names.set(Number(/a=ssrc:(\d+)/.exec(section)?.[1]), nameOf(track));
-    }
+    const sections = description.sdp.split(/^m=/m).slice(1);
+    for (const track of tracks) this.names.set(Number(/a=ssrc:(\d+)/.exec(sections[track.index]!)?.[1]), nameOf(track));
     await this.describe(linkId, connection, await connection.createAnswer());
     this.carried = tracks.map(({ seatId, source }) => ({ seatId, source }));
   }

@@ -103,7 +103,7 @@ export interface RoomEvents {
   lobby: { id: string; name: string }[];
   signal: RoomPayload<'signal'> & {
     /** With an offer from Janus: what each of its sections carries. */
-    tracks?: (FeedName & { mid: string })[];
+    tracks?: (FeedName & { index: number })[];
     /** Janus no longer holds this link, so an app that still needs it opens another. */
     lost?: true;
   };

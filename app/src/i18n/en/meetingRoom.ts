@@ -6,6 +6,7 @@ export const meetingRoom = {
   reconnecting: 'No connection. Rejoining…',
   waiting: 'Waiting for the host to let you in',
   alone: 'Nobody else is here yet.',
+  joinedMuted: 'This meeting is large, so you have joined with your microphone and camera off.',
   copyLink: 'Copy link',
   camera: 'Camera',
   share: 'Share screen',

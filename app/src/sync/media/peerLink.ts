@@ -34,7 +34,7 @@ export class PeerLink {
   /** What the other end sends, lane by lane. */
   received: MediaStreamTrack[] = [];
   private connection: RTCPeerConnection;
-  private readonly players: (() => void)[] = [];
+  private readonly players = new Map<MediaStreamTrack, () => void>();
   private readonly earlyCandidates: RTCIceCandidateInit[] = [];
   private steps = Promise.resolve();
   private offersMade = 0;
@@ -75,7 +75,7 @@ export class PeerLink {
     this.closed = true;
     clearTimeout(this.offerTimer);
     clearTimeout(this.stallTimer);
-    for (const stop of this.players) stop();
+    for (const stop of this.players.values()) stop();
     this.connection.close();
   }
 
@@ -92,7 +92,8 @@ export class PeerLink {
       owner.signal({ linkId: plan.id, candidate: { candidate, sdpMid, sdpMLineIndex } }, plan);
     });
     connection.addEventListener('track', ({ track }) => {
-      if (track.kind === 'audio') this.players.push(playSound(track));
+      // A lane that was idle for a while announces its track again.
+      if (track.kind === 'audio' && !this.players.has(track)) this.players.set(track, playSound(track));
     });
     connection.addEventListener('connectionstatechange', () => connection === this.connection && this.check());
     return connection;

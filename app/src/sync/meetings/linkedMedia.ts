@@ -1,9 +1,9 @@
-import type { MediaLink, Room, RoomEvents } from '@bpc/protocol';
+import type { MediaLink, RoomEvents } from '@bpc/protocol';
 import { MediaLinks } from '../media/mediaLinks';
-import { type Feed, lanesOf, type MediaOwner, type RoomMedia, type Scene, type Tracks } from './roomMedia';
+import { type Feed, isSending, lanesOf, type MediaOwner, type RoomMedia, type Scene, type Tracks } from './roomMedia';
 
 /** A link's `userId` is here the id of the participant at its other end. */
-type Planner = (room: Room, session: string) => MediaLink[];
+type Planner = (scene: Scene, session: string) => MediaLink[];
 
 /** Links that each carry all of my tracks. */
 class LinkedMedia implements RoomMedia {
@@ -32,9 +32,9 @@ class LinkedMedia implements RoomMedia {
     return feeds;
   }
 
-  follow({ room, mine }: Scene): void {
-    this.mine = mine;
-    this.links.follow({ links: this.plan(room, this.owner.socket.session), iceServers: room.iceServers });
+  follow(scene: Scene): void {
+    this.mine = scene.mine;
+    this.links.follow({ links: this.plan(scene, this.owner.socket.session), iceServers: scene.room.iceServers });
   }
 
   receive({ peer, ...signal }: RoomEvents['signal']): void {
@@ -47,7 +47,7 @@ class LinkedMedia implements RoomMedia {
   }
 }
 
-const toEachOther: Planner = ({ participants, myId }, session) =>
+const toEachOther: Planner = ({ room: { participants, myId } }, session) =>
   participants
     .filter(({ id }) => id !== myId)
     .map((other) => ({
@@ -57,15 +57,23 @@ const toEachOther: Planner = ({ participants, myId }, session) =>
       userId: other.id,
     }));
 
-const toRecorder: Planner = ({ recordingId }, session) =>
-  recordingId ? [{ id: `recorder/${recordingId}/${session}`, offers: true, sends: true, userId: null }] : [];
+/** A link opens once there is something to send, and then stays, since a recording takes only so many. */
+function toRecorder(): Planner {
+  let joinedId: string | null = null;
+  return (scene, session) => {
+    const { recordingId } = scene.room;
+    if (isSending(scene)) joinedId = recordingId;
+    if (!recordingId || recordingId !== joinedId) return [];
+    return [{ id: `recorder/${recordingId}/${session}`, offers: true, sends: true, userId: null }];
+  };
+}
 
 /** Peer to peer: one link to each other participant. */
 export const openPeerMedia = (owner: MediaOwner): RoomMedia => new LinkedMedia(owner, toEachOther);
 
 /** A link to the server for as long as it records, however the meeting itself is carried. */
 export const openRecorderMedia = (owner: MediaOwner): RoomMedia =>
-  new LinkedMedia(owner, toRecorder, {
+  new LinkedMedia(owner, toRecorder(), {
     camera: { maxBitrate: 300_000, maxFramerate: 15 },
     screen: { maxBitrate: 800_000, maxFramerate: 5 },
   });

@@ -9,14 +9,16 @@ import { onPageClose } from '@/device/pageClose';
 import { mayAskForMedia } from '@/device/webrtc';
 import { insist } from '../calls/insist';
 import { mediaProblem } from '../media/mediaProblem';
+import { JanusMedia } from './janusMedia';
 import { openPeerMedia, openRecorderMedia } from './linkedMedia';
 import { type Device, OwnDevices } from './ownDevices';
 import { catchUp } from './roomChanges';
-import type { MediaOwner, RoomMedia } from './roomMedia';
+import { isLarge, type MediaOwner, type RoomMedia } from './roomMedia';
 import { RoomSocket } from './roomSocket';
 import type { Ending, Entrance, Visit } from './visit';
 
-const openMedia = (_room: Room, owner: MediaOwner): RoomMedia => openPeerMedia(owner);
+const openMedia = ({ media }: Room, owner: MediaOwner): RoomMedia =>
+  media === 'janus' ? new JanusMedia(owner) : openPeerMedia(owner);
 
 /** One visit to a meeting, by a colleague or a guest. Once it has ended it holds nothing, however late that comes. */
 export class RoomEngine {
@@ -127,7 +129,9 @@ export class RoomEngine {
   private takeStatus(status: SeatStatus): void {
     if (status !== 'in' && status !== 'lobby') return this.end({ reason: status === 'left' ? 'elsewhere' : status });
     this.store.setState({ isWaiting: status === 'lobby', isReconnecting: false });
-    if (status === 'in') this.sync();
+    if (status !== 'in') return;
+    for (const media of this.media) media.resume?.();
+    this.sync();
   }
 
   private sync(): void {
@@ -139,16 +143,24 @@ export class RoomEngine {
     const { socket, stream } = this;
     if (!socket || !stream) return;
     this.isSyncing = false;
+    const known = this.store.getState().room;
+    if (!known && isLarge(room)) this.joinQuietly();
     if (this.media.length === 0) {
       const onChange = (): void => this.store.setState({ feeds: this.media[0]?.feeds ?? new Map() });
-      this.media = [openMedia(room, { stream, socket, onChange }), openRecorderMedia({ stream, socket, onChange })];
+      const owner = { stream, socket, onChange, say: (notice?: string) => this.say(notice) };
+      this.media = [openMedia(room, owner), openRecorderMedia(owner)];
     }
-    const known = this.store.getState().room;
     // Changes can overtake the answer to `sync`.
     this.advance(known && known.rev > room.rev ? known : room, []);
     for (const signal of this.earlySignals.splice(0)) this.receive(signal);
     if (room.participants.some(({ id, screen }) => screen && id !== room.myId)) this.devices.release('screen');
     this.keepAsking('switches', () => this.store.getState().switches);
+  }
+
+  private joinQuietly(): void {
+    this.turn('mic', false);
+    this.turn('camera', false);
+    this.say(t('meetingRoom:joinedMuted'));
   }
 
   private advance(from: Room | undefined, changes: RoomChange[]): void {

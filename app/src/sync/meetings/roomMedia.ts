@@ -1,4 +1,4 @@
-import type { MediaSwitches, Room, RoomEvents } from '@bpc/protocol';
+import { limits, type MediaSwitches, type Room, type RoomEvents } from '@bpc/protocol';
 import type { Lane, LinkState } from '../media/peerLink';
 import type { RoomSocket } from './roomSocket';
 
@@ -23,6 +23,8 @@ export interface MediaOwner {
   socket: RoomSocket;
   /** To be called when `feeds` has changed. */
   onChange: () => void;
+  /** Shows a notice, or takes it away. */
+  say: (notice: string | undefined) => void;
 }
 
 /** Carries the media of one session, and plays its sound. */
@@ -33,8 +35,16 @@ export interface RoomMedia {
   follow(scene: Scene): void;
   /** Gets every signal, also those of links that are not its own. */
   receive(signal: RoomEvents['signal']): void;
+  /** Called when the socket is back, in the same session. */
+  resume?(): void;
   close(): void;
 }
+
+export const isLarge = ({ participants }: Room): boolean => participants.length > limits.peerParticipants;
+
+/** In a large meeting, someone who has nothing switched on holds no link for sending. */
+export const isSending = ({ room, mine }: Scene): boolean =>
+  !isLarge(room) || Object.values(mine).some(({ enabled }) => enabled);
 
 /** Every link of a meeting has these three, in this order. */
 export function lanesOf(

@@ -17,7 +17,7 @@ export interface RoomNews {
   publishers?: { id: number; display: string; streams: { mid: string }[] }[];
   unpublished?: number | 'ok';
   leaving?: number | 'ok';
-  streams?: { mid: string; feed_id?: number; feed_mid?: string }[];
+  streams?: { mid: string; mindex: number; feed_id?: number; feed_mid?: string }[];
 }
 
 interface Frame {

@@ -5,6 +5,9 @@ import type { Stage } from './stage';
 /** The feed has just ended. The stage hears of that too, and asks for another look. */
 const noSuchFeed = 428;
 
+/** Janus makes no offers of its own accord, and groups each person's tracks, which keeps lips and voice in step. */
+const joining = { autoupdate: false, use_msid: true };
+
 const keyOf = (feed: number | undefined, mid: string | undefined): string => `${feed} ${mid}`;
 
 /** One participant's subscribing link. Janus offers, and the next change waits for the answer. */
@@ -39,14 +42,14 @@ export class Subscription {
     this.handle ??= await this.stage.attach({ onLost: this.onLost });
     const request = this.hasJoined
       ? { request: 'update', ...(added[0] && { subscribe: added }), ...(removed[0] && { unsubscribe: removed }) }
-      : { request: 'join', ptype: 'subscriber', ...this.stage.entry, streams: added, autoupdate: false };
+      : { request: 'join', ptype: 'subscriber', ...this.stage.entry, streams: added, ...joining };
     const { jsep, streams = [] } = await this.handle.ask(request, { expected: noSuchFeed });
     if (!jsep) return undefined;
     this.hasJoined = this.awaitsAnswer = true;
     this.streams = streams.filter(({ feed_id }) => feed_id);
-    const tracks = this.streams.flatMap(({ mid, feed_id, feed_mid }) => {
+    const tracks = this.streams.flatMap(({ mindex: index, feed_id, feed_mid }) => {
       const name = due.get(keyOf(feed_id, feed_mid))?.name;
-      return name ? { ...name, mid } : [];
+      return name ? { ...name, index } : [];
     });
     return { peer: 'janus', linkId: this.linkId, description: { type: 'offer', sdp: jsep.sdp }, tracks };
   }
