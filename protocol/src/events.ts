@@ -50,6 +50,8 @@ export interface ServerEvents {
   'session:revoked': null;
   'me:updated': Me;
   'user:updated': Person;
+  /** Too many changed to name each. */
+  'people:changed': null;
   /** If the subscription is cancelled, the server then closes the socket. */
   'organisation:updated': Organisation;
   'conversation:added': { conversationId: string };

@@ -75,6 +75,7 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   // Without the cancelling, a first answer that is on its way would be taken as current.
   const refetchAfresh = (queryKey: QueryKey): void =>
     void client.cancelQueries({ queryKey }).then(() => refetch(queryKey));
+  link.on('people:changed', () => refetchAfresh(keyOf(routes.listPeople)));
   link.on('personal:changed', ({ list }) => refetchAfresh(keyOf(personalLists[list])));
   link.on('integrations:changed', () => refetchAfresh(keyOf(routes.listIntegrations)));
   const refetchAll = (filters: QueryFilters): void =>

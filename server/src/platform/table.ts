@@ -4,7 +4,7 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
 /** A list of names is too little text to tell more of them apart. */
-const encodings = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
+const encodings = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'cp1250', 'cp1251', 'cp1253'];
 export const separators = [',', ';', '\t', '|'];
 /** How many rows of titles and notes may stand above the header. */
 const headerDepth = 50;

@@ -49,6 +49,10 @@ test('"Seen by" stands still off duty, and moves on only with my next read on du
   await bens.send('read', { conversationId: chat, threadId: first.id });
   await bens.send('read', { conversationId: chat });
   expect(await seen(first, reply, ...late)).toEqual([true, true, false, false]);
+  for (const following of [false, true]) {
+    await ben.call(routes.followThread, { params: first, body: { following } });
+    expect(await seen(first, reply, ...late)).toEqual([true, true, false, false]);
+  }
   await ben.call(routes.markUnread, { params: first });
   await tap(ben, { action: 'start' });
   await anas.flush();

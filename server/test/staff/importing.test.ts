@@ -1,4 +1,5 @@
 import { limits, routes } from '@bpc/protocol';
+import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { readPeopleFile } from '../../src/features/accounts/importing/peopleFile';
 import { tokenOf } from '../accounts/signInSteps';
@@ -92,3 +93,12 @@ test('the largest file goes in, and its people fill the room that everyone joins
   expect(await view(ana, room)).toMatchObject({ memberCount: limits.roomMembers, lastSeq: 0 });
   await expect(send(ana, 'x'.repeat(limits.importBytes + 1))).rejects.toThrow('at most 5 MB');
 }, 120_000);
+
+test.for([
+  ['cp1250', 'Małgorzata Dąbrowska'],
+  ['cp1251', 'Иван Петров'],
+  ['cp1252', 'Søren Ødegård'],
+  ['cp1253', 'Γιώργος Παπαδόπουλος'],
+])('a name saved in %s reads as %s', ([encoding, name]) => {
+  expect(JSON.stringify(read(iconv.encode(plain.replace('José Müller', name), encoding)))).toContain(name);
+});

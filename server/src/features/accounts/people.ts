@@ -33,7 +33,7 @@ import {
 import type { UserRow } from './tables';
 import { toMe, toPerson, toPreferences } from './views';
 
-/** Each announcement goes to every colleague, so a larger batch waits for the apps' next fetch of the list. */
+/** Each announcement goes to every colleague, so the apps are told to fetch a larger batch. */
 const maxAnnouncements = 100;
 
 export interface Removal {
@@ -176,17 +176,19 @@ export class People {
   }
 
   private async announce(tx: Transaction, users: UserRow[]): Promise<void> {
+    const { realtime } = this.platform;
     for (const orgId of new Set(users.map((user) => user.orgId))) {
+      const colleagues = users.filter((user) => user.orgId === orgId);
       await stampUsers(
         tx,
         orgId,
-        users.filter((user) => user.orgId === orgId).map(({ id }) => id),
+        colleagues.map(({ id }) => id),
       );
-    }
-    for (const user of users.length <= maxAnnouncements ? users : []) {
-      tx.afterCommit(() =>
-        this.platform.realtime.emit(channels.organisation(user.orgId), 'user:updated', toPerson(user)),
-      );
+      const to = channels.organisation(orgId);
+      tx.afterCommit(() => {
+        if (colleagues.length > maxAnnouncements) realtime.emit(to, 'people:changed', null);
+        else for (const user of colleagues) realtime.emit(to, 'user:updated', toPerson(user));
+      });
     }
   }
 

@@ -29,6 +29,20 @@ export function saveFollows(tx: Transaction, rows: FollowRow[]): Promise<void> {
   return insertRows(tx, 'follows', rows, `on conflict ("threadId", "userId") ${replace}`);
 }
 
+export async function setShownMark(
+  { sql }: Transaction,
+  threadId: string,
+  userId: string,
+  shownSeq: number,
+): Promise<void> {
+  await sql
+    .updateTable('follows')
+    .set({ shownSeq })
+    .where('threadId', '=', threadId)
+    .where('userId', '=', userId)
+    .execute();
+}
+
 /** A thread's summary without one of its replies. */
 export async function summariseReplies(
   { sql }: Handle,

@@ -6,7 +6,7 @@ import { requireReadable } from '../access';
 import { findConversations } from '../conversations/store';
 import type { Ledgers } from '../ledger';
 import type { Reading } from '../unread/reading';
-import { findFollow, saveFollows } from './store';
+import { findFollow, saveFollows, setShownMark } from './store';
 import { impliedFollowers } from './threadUpdates';
 
 async function requireRoot(db: Handle, threadId: string, userId: string): Promise<Message> {
@@ -40,8 +40,11 @@ export class Threads {
       const { conversationId } = await requireRoot(tx, threadId, userId);
       // Under the lock, so that a reply's list of followers is exact.
       const { lastSeq } = await ledger.lockAsMember(conversationId, userId);
-      if ((await findFollow(tx, threadId, userId))?.following === flag(following)) return;
+      const before = await findFollow(tx, threadId, userId);
+      if (before?.following === flag(following)) return;
       await saveFollows(tx, [{ threadId, userId, conversationId, following: flag(following), readSeq: lastSeq }]);
+      // Following is not reading, so "Seen by" stays where it was.
+      await setShownMark(tx, threadId, userId, before?.shownSeq ?? before?.readSeq ?? 0);
       await this.reading.restamp(tx, conversationId, userId);
     });
     return this.get(userId, threadId);

@@ -90,7 +90,6 @@ export async function findReaders({ sql }: Handle, message: Message): Promise<st
     .selectFrom('follows')
     .select('userId')
     .where('threadId', '=', threadId)
-    .where('following', '=', 1)
     .where(shownSeq, '>=', seq);
   const rows = await (
     showsInRoom(message) ? members.where(shownSeq, '>=', seq) : members.where('userId', 'in', followers)
