@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { callScreen, incomingCall, press } from '../support/calls';
 import { chatOn, roomOf } from '../support/chat';
-import { evening, offDutyNote } from '../support/evening';
+import { dawnSettings, evening, offDutyNote } from '../support/evening';
 import { test } from '../support/fixtures';
 import { untilLive } from '../support/network';
 import { button } from '../support/rooms';
@@ -91,8 +91,12 @@ test('set the usual hours and my own, then end, start and pause work @phone', as
   await expect(button(page, 'End work')).toBeVisible();
 });
 
-test('an evening: a quiet message, a held one, an urgent one and a covered call @wide', async ({ team }) => {
-  const played = await evening(team);
+test('an evening and a morning: quiet, held and urgent messages, a covered call, then the summary @wide', async ({
+  privateServer,
+  newTeam,
+}) => {
+  const server = await privateServer({ settings: dawnSettings });
+  const played = await evening(newTeam(server));
   const { ada, priya, sam, chat, back, params } = played;
   const { note, urgent } = offDutyNote(ada.page);
   await expect(note).toContainText(/Priya is off until \w+day 9:00\sAM/);
@@ -137,4 +141,38 @@ test('an evening: a quiet message, a held one, an urgent one and a covered call 
   await expect(note).toContainText('Priya has turned urgent messages and calls off.');
   await urgent.click();
   await expect(note).toContainText('This message can alert Sam now.');
+  await urgent.click();
+  await chatOn(ada.page).sendButton.click();
+  await expect.poll(async () => (await priya.api(routes.listActivity, { query: {} })).items).toHaveLength(1);
+
+  const { page } = priya;
+  const row = (name: RegExp) => page.getByRole('button', { name });
+  const link = row(/^While you were away/);
+  await page.goto('/app/messages');
+  await untilLive(page);
+  await expect(link).toBeHidden();
+  await played.dawn(server);
+  await expect(link).toContainText('3 things need you');
+  await link.click();
+  const direct = row(/^Ada Okafor · 3 messages, Urgent, Can you look at the quote\?/);
+  const mention = row(/^Ada Okafor in Dispatch, .*the van is back/);
+  const missed = row(/^Ada Okafor · missed call/);
+  const covered = row(/^Ada Okafor, Answered by Sam Reyes/);
+  for (const item of [direct, mention, missed, covered]) await expect(item).toBeVisible();
+  await expectAccessible(page);
+
+  await direct.click();
+  await expect(chatOn(page).line('Invoice 2291 has gone out.')).toBeVisible();
+  await expect(link).toContainText('2 things need you');
+  await page.goBack();
+  await expect(mention).toBeVisible();
+  await expect(direct).toBeHidden();
+
+  // Read on another device.
+  await priya.api(routes.markAllRead);
+  await expect(mention).toBeHidden();
+  await expect(row(/^Call back Ada Okafor/)).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(link).toBeHidden();
+  expect((await priya.api(routes.getAway)).items).toEqual([]);
 });

@@ -1,7 +1,8 @@
-// Loaded into a server through NODE_OPTIONS. Each SIGUSR2 moves its clock on by as long as a call rings.
+// Loaded into a server through NODE_OPTIONS. Each SIGUSR2 moves its clock on by `CLOCK_JUMP_MS`, or
+// else by as long as a call rings.
 import process from 'node:process';
 
-const jumpMs = 45_000;
+const jumpMs = Number(process.env.CLOCK_JUMP_MS ?? 45_000);
 let offsetMs = 0;
 process.on('SIGUSR2', () => (offsetMs += jumpMs));
 

@@ -5,6 +5,14 @@ import { chatOn } from './chat';
 import { untilLive } from './network';
 import type { Team } from './team';
 
+const minute = 60_000;
+
+/** For a private server, whose clock `dawn` can move on. */
+export const dawnSettings = {
+  NODE_OPTIONS: `--import ${new URL('clockJump.mjs', import.meta.url).href}`,
+  CLOCK_JUMP_MS: String(3 * minute),
+};
+
 /** The note above the composer, with its choices. */
 export function offDutyNote(page: Page) {
   const note = page.getByRole('region', { name: 'Who is off duty' });
@@ -48,6 +56,17 @@ export async function evening(team: Team) {
       await chat.input.fill(text);
       await urgent.click();
       await expect(urgent).toBeChecked();
+    },
+    /** Priya's shift starts. It is first brought near, with what is held for it, so that the clocks stay close. */
+    async dawn(server: { pid?: number }) {
+      const start = new Date(Math.ceil(Date.now() / minute + 1) * minute);
+      const [from, to] = [0, 60].map((later) => new Date(+start + later * minute).toISOString().slice(11, 16));
+      await priya.api(routes.setHours, {
+        body: { timeZone: 'UTC', shifts: [{ day: start.getUTCDay() || 7, from, to }] },
+      });
+      for (const held of (await ada.api(routes.listScheduled)).items)
+        await ada.api(routes.updateScheduled, { params: held, body: { sendAt: start.toISOString() } });
+      process.kill(server.pid!, 'SIGUSR2');
     },
     /** Ada calls Priya, and Sam answers. The call is left up. */
     async coveredCall() {

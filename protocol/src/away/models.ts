@@ -24,6 +24,8 @@ export const awayItemSchema = z.discriminatedUnion('type', [
     /** A mention is one message. The others stand for all that is unread in their place, by the newest. */
     why: z.enum(['direct', 'mention', 'thread', 'room']),
     message: messageSchema,
+    /** It, or another that it stands for, broke through to me. */
+    urgent: z.boolean(),
   }),
   itemSchema.extend({ type: z.literal('call'), call: callRecordSchema }),
 ]);

@@ -7,7 +7,6 @@ import { useSenderName } from '@/hooks/chat/usePersonName';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
 import { useMessageGist } from '@/hooks/messaging/useMessageGist';
-import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 
 interface AwayMessageRowProps {
@@ -22,16 +21,15 @@ const icons = {
 } as const;
 
 /** A mention opens at its message. A chat, thread or room opens where my reading stopped. */
-export function AwayMessageRow({ item: { why, message, count } }: AwayMessageRowProps): ReactElement {
+export function AwayMessageRow({ item: { why, message, count, urgent } }: AwayMessageRowProps): ReactElement {
   const { t } = useTranslation('away', { keyPrefix: 'message' });
-  const { conversationId, threadId, urgentFor } = message;
+  const { conversationId, threadId } = message;
   const goTo = useGoTo();
   const openMessage = useOpenMessage();
   const titleOf = useConversationTitle();
   const conversation = useConversation(conversationId);
   const name = useSenderName()(message);
   const text = useMessageGist()(message);
-  const myId = useMyId();
 
   const place = conversation ? titleOf(conversation) : name;
   const total = count < limits.unreadCount ? count : t('many', { most: limits.unreadCount - 1 });
@@ -47,12 +45,5 @@ export function AwayMessageRow({ item: { why, message, count } }: AwayMessageRow
     if (why === 'mention') openMessage(message);
     else goTo('Conversation', why === 'thread' && threadId ? { conversationId, thread: threadId } : { conversationId });
   }
-  return (
-    <SummaryRow
-      {...words}
-      icon={icons[why]}
-      flag={urgentFor?.includes(myId) && why !== 'room' ? t('urgent') : undefined}
-      onPress={open}
-    />
-  );
+  return <SummaryRow {...words} icon={icons[why]} flag={urgent ? t('urgent') : undefined} onPress={open} />;
 }

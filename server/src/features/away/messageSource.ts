@@ -5,10 +5,10 @@ import type { AwaySource } from './away';
 
 type Item = AwayItemOf<'message'>;
 
-function toItem(why: Item['why'], message: Message, count: number): Item {
+function toItem(why: Item['why'], message: Message, count: number, urgent: boolean): Item {
   const id = `${why}:${why === 'mention' ? message.id : countsIn(message)}`;
   const section = why === 'room' ? 'rooms' : 'needsYou';
-  return { type: 'message', id, section, at: message.createdAt, count, why, message };
+  return { type: 'message', id, section, at: message.createdAt, count, why, message, urgent };
 }
 
 /** Unread direct messages, mentions, followed threads and rooms. It follows each conversation's alert setting. */
@@ -17,13 +17,13 @@ export function messageSource(accounts: Accounts, { lookups }: Messaging): AwayS
     const places = await lookups.findMissed(db, userId, absence);
     if (places.length === 0) return [];
     const preferences = (await accounts.people.preferences(db, [userId])).get(userId);
-    return places.flatMap(({ direct, notify, isThread, newest, count, mentions }) => {
-      if (direct && !isThread && notify === 'all') return toItem('direct', newest, count);
+    return places.flatMap(({ direct, notify, isThread, newest, count, urgent, mentions }) => {
+      if (direct && !isThread && notify === 'all') return toItem('direct', newest, count, urgent);
       const named = mentions
         .filter(({ mentionIds }) => mentionIds?.includes(userId) || preferences?.alertRoomMentions)
-        .map((message) => toItem('mention', message, 1));
-      if (isThread) return named.length === 0 && notify === 'all' ? toItem('thread', newest, count) : named;
-      return count > named.length ? [...named, toItem('room', newest, count)] : named;
+        .map((message) => toItem('mention', message, 1, message.urgentFor?.includes(userId) === true));
+      if (isThread) return named.length === 0 && notify === 'all' ? toItem('thread', newest, count, urgent) : named;
+      return count > named.length ? [...named, toItem('room', newest, count, false)] : named;
     });
   };
 }

@@ -1,8 +1,9 @@
-import { type Absence, limits, type Message, type Notify } from '@bpc/protocol';
+import { type Absence, limits, type Message, type MessageExtras, type Notify } from '@bpc/protocol';
 import type { Handle } from '../../../platform/database/database';
 import { findConversations } from '../conversations/store';
 import { wholeRoom } from '../messages/rows';
 import { findMessages } from '../messages/store';
+import type { MessageRow } from '../tables';
 import { findStandings } from './standings';
 
 /** What is still unread in one timeline or followed thread, of all that came in a span of time. */
@@ -12,6 +13,8 @@ export interface Missed {
   isThread: boolean;
   newest: Message;
   count: number;
+  /** One of them broke through to the person. */
+  urgent: boolean;
   mentions: Message[];
 }
 
@@ -22,7 +25,7 @@ interface Place extends Pick<Missed, 'direct' | 'notify' | 'isThread'> {
   mentionCount: number;
 }
 
-type Arrival = Pick<Message, 'id' | 'createdAt'>;
+type Arrival = Pick<MessageRow, 'id' | 'createdAt' | 'extras'>;
 
 /** Of each sort, so that a long absence costs no more than a short one. */
 const mostPlaces = 4 * limits.awayItems;
@@ -55,7 +58,7 @@ async function unreadPlaces(db: Handle, userId: string, since: string): Promise<
 function newestUnread({ sql }: Handle, userId: string, place: Place, until: string): Promise<Arrival[]> {
   return sql
     .selectFrom('messages')
-    .select(['id', 'createdAt'])
+    .select(['id', 'createdAt', 'extras'])
     .where(place.isThread ? 'threadId' : 'conversationId', '=', place.id)
     .where((row) => row('inRoom', '=', row.lit(place.isThread ? 0 : 1)))
     .where('seq', '>', place.readSeq)
@@ -71,7 +74,7 @@ function newestMentions({ sql }: Handle, userId: string, place: Place, until: st
   return sql
     .selectFrom('mentions')
     .innerJoin('messages', 'messages.id', 'messageId')
-    .select(['id', 'createdAt'])
+    .select(['id', 'createdAt', 'extras'])
     .where('place', '=', place.id)
     .where('target', 'in', [userId, wholeRoom])
     .where('mentions.seq', '>', place.readSeq)
@@ -85,18 +88,21 @@ function newestMentions({ sql }: Handle, userId: string, place: Place, until: st
 /** Only in a person's own conversations, and not in those that they have muted. Use a snapshot. */
 export async function findMissed(db: Handle, userId: string, { since, until }: Absence): Promise<Missed[]> {
   // The start is applied here: in SQL, it would have a room's whole backlog read to find no more.
-  const idsOf = (rows: Arrival[]): string[] => rows.flatMap(({ id, createdAt }) => (createdAt >= since ? id : []));
-  const found: { place: Place; ids: string[]; mentionIds: string[] }[] = [];
+  const within = (rows: Arrival[]): Arrival[] => rows.filter(({ createdAt }) => createdAt >= since);
+  const brokeThrough = ({ extras }: Arrival): boolean =>
+    (JSON.parse(extras ?? '{}') as MessageExtras).urgentFor?.includes(userId) === true;
+  const found: { place: Place; unread: Arrival[]; named: Arrival[] }[] = [];
   for (const place of await unreadPlaces(db, userId, since)) {
-    const ids = idsOf(await newestUnread(db, userId, place, until));
-    const mentionIds = place.mentionCount > 0 ? idsOf(await newestMentions(db, userId, place, until)) : [];
-    found.push({ place, ids, mentionIds });
+    const unread = within(await newestUnread(db, userId, place, until));
+    const named = place.mentionCount > 0 ? within(await newestMentions(db, userId, place, until)) : [];
+    found.push({ place, unread, named });
   }
-  const wanted = found.flatMap(({ ids, mentionIds }) => [...ids.slice(0, 1), ...mentionIds]);
+  const wanted = found.flatMap(({ unread, named }) => [...unread.slice(0, 1), ...named]).map(({ id }) => id);
   const messages = new Map((await findMessages(db, wanted)).map((message) => [message.id, message]));
-  return found.flatMap(({ place: { direct, notify, isThread }, ids, mentionIds }) => {
-    const newest = messages.get(ids[0] ?? '');
-    const mentions = mentionIds.flatMap((id) => messages.get(id) ?? []);
-    return newest ? { direct, notify, isThread, newest, count: ids.length, mentions } : [];
+  return found.flatMap(({ place: { direct, notify, isThread }, unread, named }) => {
+    const newest = messages.get(unread[0]?.id ?? '');
+    if (!newest) return [];
+    const mentions = named.flatMap(({ id }) => messages.get(id) ?? []);
+    return { direct, notify, isThread, newest, count: unread.length, urgent: unread.some(brokeThrough), mentions };
   });
 }
