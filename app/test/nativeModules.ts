@@ -100,7 +100,12 @@ jest.mock('expo-notifications', () => {
   };
 });
 
-jest.mock('react-native-webrtc', () => ({ RTCPeerConnection: jest.fn(), mediaDevices: { getUserMedia: jest.fn() } }));
+jest.mock('react-native-webrtc', () => ({
+  RTCPeerConnection: jest.fn(),
+  MediaStream: jest.fn(),
+  RTCView: jest.requireActual('react-native').View,
+  mediaDevices: { getUserMedia: jest.fn(), getDisplayMedia: jest.fn() },
+}));
 jest.mock('react-native-incall-manager', () => {
   const methods = [
     'start',

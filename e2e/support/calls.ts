@@ -11,9 +11,9 @@ declare global {
 
 /** The fake microphone beeps once a second, so a longer stretch with no energy in it is silence. */
 const silenceSeconds = 1.2;
-const audibleEnergy = 1e-4;
+export const audibleEnergy = 1e-4;
 
-function trackMedia() {
+export function trackMedia() {
   const media: Window['media'] = (window.media = { connections: [], tracks: [] });
   if (!isSecureContext) return;
   window.RTCPeerConnection = class extends RTCPeerConnection {

@@ -65,6 +65,7 @@ export type EntryParams = {
   SignedIn: { code?: string; state?: string } | undefined;
   SetUp: { token: string };
   Invitation: { token: string; server?: string };
+  Join: { code: string };
   NotFound: undefined;
 };
 

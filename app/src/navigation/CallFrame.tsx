@@ -3,6 +3,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Page } from '@/components/common/Page';
 import { Veil } from '@/components/lock/Veil';
 import { useCallStore } from '@/stores/callStore';
+import { useMeetingRoomStore } from '@/stores/meetingRoomStore';
 import { onDemand } from './onDemand';
 import { WaitingCall } from './WaitingCall';
 
@@ -12,10 +13,11 @@ interface CallFrameProps {
 
 const CallHost = onDemand('CallHost', WaitingCall);
 
-/** Puts calls over the tabs, and their bar above them. The bar then keeps clear of the status bar for all. */
+/** Puts calls and meetings over the tabs, and their bar above them. The bar then keeps clear of the status bar for all. */
 export function CallFrame({ children }: CallFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const hasBar = useCallStore(({ call, minimised }) => Boolean(call && minimised));
+  const hasCallBar = useCallStore(({ call, minimised }) => Boolean(call && minimised));
+  const hasBar = useMeetingRoomStore(({ minimised }) => minimised) || hasCallBar;
   const below = useMemo(() => (hasBar ? { ...insets, top: 0 } : insets), [hasBar, insets]);
   return (
     <Page>

@@ -22,6 +22,7 @@ enableScreens();
 const Stack = createStackNavigator<RootParams>();
 
 const InvitationScreen = onDemand('InvitationScreen');
+const JoinScreen = onDemand('JoinScreen');
 const SetUpScreen = onDemand('SetUpScreen');
 const SignedInScreen = onDemand('SignedInScreen');
 const SignInScreen = onDemand('SignInScreen');
@@ -66,6 +67,7 @@ export function RootNavigator(): ReactElement {
             {!signedIn && <Stack.Screen name="SignedIn" component={SignedInScreen} />}
             <Stack.Screen name="SetUp" component={SetUpScreen} />
             <Stack.Screen name="Invitation" component={InvitationScreen} />
+            <Stack.Screen name="Join" component={JoinScreen} />
             <Stack.Screen name="NotFound" component={NotFoundScreen} />
           </Stack.Group>
         </Stack.Navigator>

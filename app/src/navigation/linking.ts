@@ -82,6 +82,7 @@ const config: LinkingOptions<RootParams>['config'] = {
     SignedIn: 'signed-in',
     SetUp: 'setup/:token',
     Invitation: 'invite/:token',
+    Join: 'join/:code',
     NotFound: '*',
   },
 };

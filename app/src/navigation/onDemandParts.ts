@@ -38,6 +38,7 @@ export { CrmScreen } from '@/screens/integrations/CrmScreen';
 export { UsualHoursScreen } from '@/screens/hours/UsualHoursScreen';
 export { WorkingHoursScreen } from '@/screens/hours/WorkingHoursScreen';
 export { IntegrationsScreen } from '@/screens/integrations/IntegrationsScreen';
+export { JoinScreen } from '@/screens/meetingRoom/JoinScreen';
 export { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 export { ScheduledScreen } from '@/screens/scheduled/ScheduledScreen';
 export { DevicesScreen } from '@/screens/settings/DevicesScreen';

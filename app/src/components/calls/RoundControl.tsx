@@ -11,8 +11,8 @@ interface RoundControlProps {
   onPress: () => void;
   /** Makes it a switch. */
   on?: boolean;
-  /** The large, coloured buttons that take and end a call. */
-  kind?: 'accept' | 'end';
+  /** The large, coloured buttons that take and end a call. `leave` has the usual size. */
+  kind?: 'accept' | 'end' | 'leave';
   disabled?: boolean;
 }
 
@@ -20,14 +20,15 @@ interface RoundControlProps {
 export function RoundControl({ icon, label, on, kind, ...control }: RoundControlProps): ReactElement {
   const styles = useStyles();
   const role = on === undefined ? 'button' : 'switch';
+  const isLarge = kind === 'accept' || kind === 'end';
   return (
     <Touchable feedback="fade" role={role} aria-checked={on} aria-label={label} style={styles.target} {...control}>
-      <View style={[styles.disc, on && styles.on, kind && [styles.large, styles[kind]]]}>
+      <View style={[styles.disc, on && styles.on, isLarge && styles.large, kind && styles[kind]]}>
         <View style={kind === 'end' && icon === 'call' && styles.hungUp}>
-          <Icon name={icon} size={kind ? 'xl' : 'lg'} tone={kind ? 'onFill' : on ? 'onInverse' : 'primary'} />
+          <Icon name={icon} size={isLarge ? 'xl' : 'lg'} tone={kind ? 'onFill' : on ? 'onInverse' : 'primary'} />
         </View>
       </View>
-      <Text variant={kind ? 'small' : 'caption'} centered selectable={false}>
+      <Text variant={isLarge ? 'small' : 'caption'} centered selectable={false}>
         {label}
       </Text>
     </Touchable>
@@ -48,5 +49,6 @@ const useStyles = makeStyles(({ colors, size, space, radius }) => ({
   large: { width: size.callKey + space.sm, height: size.callKey + space.sm },
   accept: { backgroundColor: colors.good },
   end: { backgroundColor: colors.danger },
+  leave: { backgroundColor: colors.danger },
   hungUp: { transform: [{ rotate: '135deg' }] },
 }));

@@ -53,6 +53,7 @@ export const shell = {
     SignIn: 'Sign in',
     SignedIn: 'Signing in',
     SetUp: 'Set up',
+    Join: 'Meeting',
     Invitation: 'Welcome',
     NotFound: 'Page not found',
   },

@@ -1,5 +1,8 @@
 import type { Room, RoomChange } from '@bpc/protocol';
 
+export const amHost = (room: Room | undefined): boolean =>
+  room?.participants.some(({ id, host }) => host && id === room.myId) ?? false;
+
 /** The room one step on. Participants keep their places, so that tiles do not move about. */
 function step(room: Room, { rev, participants, goneIds, recordingId, chat, cleared, marks }: RoomChange): Room {
   const present = new Map([...room.participants, ...participants].map((each) => [each.id, each]));

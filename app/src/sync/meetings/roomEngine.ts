@@ -27,6 +27,7 @@ export class RoomEngine {
     isReconnecting: false,
     lobby: [],
     switches: { mic: false, camera: false, screen: false },
+    chosen: {},
     mine: {},
     feeds: new Map(),
   }));
@@ -40,44 +41,42 @@ export class RoomEngine {
   private ahead: RoomChange[] = [];
   private watchedIds: string[] = [];
   private isSyncing = false;
-  private muted: boolean;
   private ended = false;
 
   constructor(private readonly entrance: Entrance) {
-    this.muted = entrance.switches?.mic === false;
+    this.store.setState({ chosen: entrance.switches ?? {} });
   }
 
   /** The microphone comes before the server, so that nobody joins without one. */
   async enter(): Promise<void> {
     if (!mayAskForMedia) return this.end({ reason: 'microphone', problem: 'insecure' });
-    this.undo.push(onPageClose(() => this.leave()));
+    this.undo.push(onPageClose(() => this.leave('closed')));
     this.stream = await this.devices.open('mic').catch((error: Error) => {
       return void this.end({ reason: 'microphone', problem: mediaProblem(error) });
     });
     if (this.ended) return;
     this.undo.push(holdAudioRoute('video'));
     // Without a camera, it is sound alone.
-    if (this.entrance.switches?.camera !== false) this.devices.open('camera').catch(() => {});
+    if (this.store.getState().chosen.camera !== false) this.devices.open('camera').catch(() => {});
     await this.entrance.getTicket().then(
       (ticket) => this.connect(ticket),
       (error: unknown) => this.end({ reason: 'failure', error }),
     );
   }
 
-  leave(): void {
+  leave(reason: 'left' | 'closed' = 'left'): void {
     this.socket?.tell('leave', null);
-    this.end({ reason: 'left' });
+    this.end({ reason });
   }
 
   /** Muting keeps the microphone open. The camera and the screen are given back. */
   turn(device: Device, on: boolean): void {
     if (this.ended) return;
-    this.say(undefined);
-    if (device === 'mic') {
-      this.muted = !on;
-      this.takeDevices(device);
-    } else if (!on) this.devices.release(device);
-    if (!on) return;
+    this.store.setState(({ chosen }) => ({ chosen: { ...chosen, [device]: on }, notice: undefined }));
+    if (device === 'mic') this.takeDevices(device);
+    else if (!on) this.devices.release(device);
+    // A microphone that `enter` is still to open is left to it.
+    if (!on || !this.stream) return;
     this.devices.open(device).catch((error: Error) => {
       const problem = mediaProblem(error);
       // Closing the browser's picker counts as a refusal.
@@ -182,8 +181,8 @@ export class RoomEngine {
 
   private takeDevices(changed: Device): void {
     const mine = this.devices.tracks;
-    if (mine.mic) mine.mic.enabled = !this.muted;
-    const switches = { mic: !!mine.mic && !this.muted, camera: !!mine.camera, screen: !!mine.screen };
+    if (mine.mic) mine.mic.enabled = this.store.getState().chosen.mic !== false;
+    const switches = { mic: !!mine.mic?.enabled, camera: !!mine.camera, screen: !!mine.screen };
     this.store.setState({ mine, switches });
     this.followScene();
     if (this.media.length > 0) this.keepAsking('switches', () => this.switchOf(changed));

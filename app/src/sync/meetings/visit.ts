@@ -11,15 +11,21 @@ export interface Visit {
   /** Who waits, for the host. */
   lobby: RoomEvents['lobby'];
   switches: MediaSwitches;
+  /** What I have asked for. `switches` is what the devices have given. */
+  chosen: Partial<MediaSwitches>;
   mine: Tracks;
   feeds: ReadonlyMap<string, Feed>;
   /** The latest thing to tell me. A toast would lie hidden behind the room. */
   notice?: string;
+  /** The chat message that I am writing. */
+  draft?: { id: string; body: string };
+  /** The last chat message that I have seen. */
+  readLineId?: string;
 }
 
-/** `elsewhere` is a seat that another tab has taken over. */
+/** `elsewhere` is a seat that another tab has taken over, and `closed` a page that is going away. */
 export type Ending =
-  | { reason: Exclude<SeatStatus, 'lobby' | 'in'> | 'elsewhere' }
+  | { reason: Exclude<SeatStatus, 'lobby' | 'in'> | 'elsewhere' | 'closed' }
   | { reason: 'microphone'; problem: MicrophoneProblem }
   | { reason: 'failure'; error: unknown };
 

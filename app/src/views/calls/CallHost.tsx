@@ -5,9 +5,11 @@ import { CallCover } from '@/components/calls/CallCover';
 import { useCallEngine } from '@/hooks/calls/useCallEngine';
 import { useRinging } from '@/hooks/calls/useRinging';
 import { minimiseCall, useCallStore } from '@/stores/callStore';
+import { useMeetingRoomStore } from '@/stores/meetingRoomStore';
 import { OffDutyCallSheet } from '../hours/OffDutyCallSheet';
 import { useLock } from '@/stores/lockStore';
 import { LockedCallView } from '../lock/LockedCallView';
+import { ColleagueVisit } from '../meetingRoom/ColleagueVisit';
 import { ActiveCallView } from './ActiveCallView';
 import { CallBar } from './CallBar';
 import { IncomingCallView } from './IncomingCallView';
@@ -23,13 +25,14 @@ interface Shown {
 
 const closeProblem = (): void => useCallStore.setState({ microphoneProblem: undefined });
 
-/** Runs calls, and shows whichever page of one matters most. Mounted once, for as long as someone is signed in. */
+/** Runs calls and meetings, and shows the page that matters most. Mounted once, for as long as someone is signed in. */
 export function CallHost(): ReactElement | null {
   const { t } = useTranslation('liveCall');
   const engine = useCallEngine();
   const offer = useStore(engine.offers.store);
   const { call, minimised, voicemail, microphoneProblem, offDuty } = useCallStore();
   const { locked, away } = useLock();
+  const meetingId = useMeetingRoomStore((state) => state.meetingId);
   useRinging(offer, call);
 
   if (locked) {
@@ -44,7 +47,7 @@ export function CallHost(): ReactElement | null {
       return { label: t('call'), page, leave: closeProblem };
     }
     if (offer) {
-      const page = <IncomingCallView record={offer} engine={engine} isBusy={call !== undefined} />;
+      const page = <IncomingCallView record={offer} engine={engine} isBusy={Boolean(call ?? meetingId)} />;
       return { label: t('incoming.title'), page };
     }
     if (call && !minimised) {
@@ -61,6 +64,7 @@ export function CallHost(): ReactElement | null {
   return (
     <>
       {offDuty && !shown && <OffDutyCallSheet {...offDuty} />}
+      {meetingId && <ColleagueVisit key={meetingId} meetingId={meetingId} />}
       {call && minimised && !away && <CallBar call={call} />}
       {shown && (
         <CallCover label={shown.label} onLeave={() => shown.leave?.()}>
