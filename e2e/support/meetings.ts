@@ -118,15 +118,20 @@ async function shareAndMarkUp(sharer: Page, drawer: Page, everyone: Page[]) {
 }
 
 /** Cuts the connection and gives the seat up on the way, as the server does after half a minute of silence. */
-const loseSeat = (page: Page) =>
-  page.evaluate(() => {
+async function loseSeat(page: Page) {
+  const held = await page.evaluate(() => {
     for (const socket of window.openedSockets!.keys()) {
       socket.send('42/meeting,["leave",null]');
       socket.close();
     }
+    return window.media.connections.length;
   });
+  const areClosed = (count: number) =>
+    window.media.connections.slice(0, count).every(({ signalingState }) => signalingState === 'closed');
+  await page.waitForFunction(areClosed, held);
+}
 
-/** Gives the length of a file as the page's browser plays it, once it has got under way. */
+/** Gives the length and width of a file as the page's browser plays it, once it has got under way. */
 const play = (page: Page, url: string) =>
   page.evaluate(async (src) => {
     const player = Object.assign(document.createElement('video'), { src, muted: true });
@@ -152,7 +157,11 @@ export async function holdMeeting(team: Team, browsers: Browsers) {
   const body = { title: 'Bakery fit-out', startAt, inviteeIds: [ben.id], guestEmails: ['gus@example.com'] };
   const meeting = await ana.api(routes.createMeeting, { body });
 
-  await Promise.all([joinByLink(ana.page, meeting), joinByLink(ben.page, meeting), knock(guest.page, meeting, 'Gus Lind')]);
+  await Promise.all([
+    joinByLink(ana.page, meeting),
+    joinByLink(ben.page, meeting),
+    knock(guest.page, meeting, 'Gus Lind'),
+  ]);
   await roomSwitch(ana.page, 'Record').click();
   await expect(recordingMark(ben.page)).toBeVisible();
   await expect(meetingRoom(guest.page)).not.toContainText(/Ana|Ben|Recording/);
@@ -165,10 +174,12 @@ export async function holdMeeting(team: Team, browsers: Browsers) {
   await expect(sharedScreen(ana.page)).toBeHidden();
 
   // The guest is away for long enough to lose their seat, and the colleague only for a moment.
-  await guest.context.setOffline(true);
-  await expect(guest.page.getByText('No connection. Rejoining…')).toBeVisible();
-  await guest.goOnline();
-  await expect(guest.page.getByText('No connection. Rejoining…')).toBeHidden();
+  await loseSeat(guest.page);
+  await expectAllConnected();
+  await ben.goOffline();
+  await expect(meetingRoom(ben.page).getByText('No connection. Rejoining…')).toBeVisible();
+  await ben.goOnline();
+  await expect(meetingRoom(ben.page).getByText('No connection. Rejoining…')).toBeHidden();
   await expectAllConnected();
 
   await roomButton(ana.page, 'Leave').click();
@@ -178,5 +189,8 @@ export async function holdMeeting(team: Team, browsers: Browsers) {
 
   const recording = async () => (await ana.api(routes.getMeeting, { params: meeting })).recordings[0];
   await expect.poll(async () => (await recording())?.state, { timeout: 60_000 }).toBe('ready');
-  return { ana, recording: (await recording())! };
+  const { path } = await ana.api(routes.linkAttachment, { params: (await recording())!.files[0]! });
+  const played = await play(ana.page, path);
+  expect(played.seconds).toBeGreaterThan(1);
+  return played;
 }
