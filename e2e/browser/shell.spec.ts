@@ -22,7 +22,7 @@ test('a new organisation starts empty on every tab, each with its own address', 
   const tabs = [
     ['Calls', 'calls', 'No calls yet.Search for a colleague or contact, or dial a number.'],
     ['Meetings', 'meetings', 'No meetings yet.'],
-    ['Texts/Fax', 'texts', 'No texts or faxes yet.'],
+    ['Texts/Fax', 'texts', 'No texts yet.'],
     ['Tasks', 'tasks', 'No tasks yet.'],
   ] as const;
   for (const [name, path, empty] of tabs) {

@@ -7,6 +7,7 @@ import { type Contacts, createContacts, serveContactFiles, serveContacts } from 
 import { createHours, type Hours, serveHours } from './features/hours';
 import { createIntegrations, type Integrations, serveIntegrations } from './features/integrations';
 import { createCustomers, type Customers, serveCustomers } from './features/customers';
+import { Lines } from './features/lines';
 import { createMeetings, type Meetings, serveMeetings } from './features/meetings';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
 import { createNotifications, type Notifications, serveNotifications } from './features/notifications';
@@ -28,6 +29,7 @@ export interface Features {
   contacts: Contacts;
   integrations: Integrations;
   carrier: SimulatedCarrier;
+  lines: Lines;
   calls: Calls;
   customers: Customers;
   meetings: Meetings;
@@ -49,7 +51,8 @@ export function createFeatures(platform: Platform): Features {
   const integrations = createIntegrations(platform, accounts, contacts);
   const carrier = new SimulatedCarrier(platform);
   const calls = createCalls(platform, { accounts, hours, presence, contacts, carrier, recordings });
-  const core = { accounts, hours, messaging, personal, presence, recordings, contacts, carrier, calls };
+  const lines = new Lines({ accounts, hours, contacts });
+  const core = { accounts, hours, messaging, personal, presence, recordings, contacts, carrier, calls, lines };
   const notifications = createNotifications(platform, core);
   const away = createAway(platform, { ...core, notifications });
   return {

@@ -27,6 +27,10 @@ export type CallsParams = {
   SaveNumber: { number: string };
 };
 
+export type TextsParams = {
+  TextsAndFax: undefined;
+};
+
 export type AccountParams = {
   Settings: undefined;
   Profile: undefined;
@@ -54,10 +58,10 @@ export type AccountParams = {
   SpamList: undefined;
 };
 
-type SingleScreenTabs = Record<'Meetings' | 'Texts' | 'Tasks', undefined>;
+type SingleScreenTabs = Record<'Meetings' | 'Tasks', undefined>;
 
 /** The screens of a signed-in person. */
-export type HomeParams = MessagesParams & CallsParams & AccountParams & SingleScreenTabs;
+export type HomeParams = MessagesParams & CallsParams & TextsParams & AccountParams & SingleScreenTabs;
 
 /** The screens outside the tabs. */
 export type EntryParams = {
@@ -76,7 +80,7 @@ export interface ScreenProps<Name extends keyof ScreenParams> {
   route: RouteProp<ScreenParams, Name>;
 }
 
-export type TabName = 'Messages' | 'Calls' | 'Account' | keyof SingleScreenTabs;
+export type TabName = 'Messages' | 'Calls' | 'Texts' | 'Account' | keyof SingleScreenTabs;
 
 /** The tab that holds each screen. */
 export const tabOf: Record<keyof HomeParams, TabName> = {
@@ -99,7 +103,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   EditContact: 'Calls',
   SaveNumber: 'Calls',
   Meetings: 'Meetings',
-  Texts: 'Texts',
+  TextsAndFax: 'Texts',
   Tasks: 'Tasks',
   Settings: 'Account',
   Profile: 'Account',
@@ -142,6 +146,6 @@ export const firstScreenOf = {
   Messages: 'ConversationList',
   Calls: 'CallList',
   Meetings: 'Meetings',
-  Texts: 'Texts',
+  Texts: 'TextsAndFax',
   Tasks: 'Tasks',
 } as const satisfies Record<BarTab, keyof HomeParams>;

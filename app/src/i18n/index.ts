@@ -19,6 +19,7 @@ import { files } from './en/files';
 import { hours } from './en/hours';
 import { inbox } from './en/inbox';
 import { integrations } from './en/integrations';
+import { lines } from './en/lines';
 import { liveCall } from './en/liveCall';
 import { meetingRoom } from './en/meetingRoom';
 import { lock } from './en/lock';
@@ -57,6 +58,7 @@ const en = {
   files,
   hours,
   integrations,
+  lines,
   liveCall,
   meetingRoom,
   lock,

@@ -19,6 +19,7 @@ import { MessagesStack } from './MessagesStack';
 import { onDemand } from './onDemand';
 import { fetchParts } from './partsStore';
 import { TabBar } from './TabBar';
+import { TextsStack } from './TextsStack';
 import { WaitingForward } from './WaitingForward';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -45,7 +46,7 @@ export function HomeTabs(): ReactElement {
           <Tabs.Screen name="Messages" component={MessagesStack} />
           <Tabs.Screen name="Calls" component={CallsStack} />
           <Tabs.Screen name="Meetings" component={EmptyTabScreen} />
-          <Tabs.Screen name="Texts" component={EmptyTabScreen} />
+          <Tabs.Screen name="Texts" component={TextsStack} />
           <Tabs.Screen name="Tasks" component={EmptyTabScreen} />
           <Tabs.Screen name="Account" component={AccountStack} options={{ popToTopOnBlur: true }} />
         </Tabs.Navigator>

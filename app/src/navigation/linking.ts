@@ -1,12 +1,13 @@
 import { appScheme } from '@bpc/protocol';
 import { getStateFromPath, type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native';
-import type { AccountParams, CallsParams, EntryParams, MessagesParams, TabName } from '@/config/screens';
+import type { AccountParams, CallsParams, EntryParams, MessagesParams, TabName, TextsParams } from '@/config/screens';
 import { useDestination } from '@/stores/destinationStore';
 import { useSession } from '@/stores/sessionStore';
 
-export type TabParams = Record<Exclude<TabName, 'Messages' | 'Calls' | 'Account'>, undefined> & {
+export type TabParams = Record<Exclude<TabName, 'Messages' | 'Calls' | 'Texts' | 'Account'>, undefined> & {
   Messages: NavigatorScreenParams<MessagesParams>;
   Calls: NavigatorScreenParams<CallsParams>;
+  Texts: NavigatorScreenParams<TextsParams>;
   Account: NavigatorScreenParams<AccountParams>;
 };
 export type RootParams = EntryParams & { Home: NavigatorScreenParams<TabParams> };
@@ -45,7 +46,12 @@ const config: LinkingOptions<RootParams>['config'] = {
           },
         },
         Meetings: 'meetings',
-        Texts: 'texts',
+        Texts: {
+          initialRouteName: 'TextsAndFax',
+          screens: {
+            TextsAndFax: 'texts',
+          },
+        },
         Tasks: 'tasks',
         Account: {
           initialRouteName: 'Settings',

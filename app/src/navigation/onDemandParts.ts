@@ -48,3 +48,5 @@ export { SecurityScreen } from '@/screens/settings/SecurityScreen';
 export { SettingsScreen } from '@/screens/settings/SettingsScreen';
 export { ForwardSheet } from '@/views/actions/ForwardSheet';
 export { CallHost } from '@/views/calls/CallHost';
+export { TextsAndFaxScreen } from '@/screens/lines/TextsAndFaxScreen';
+export { TextsAndFaxView } from '@/views/lines/TextsAndFaxView';

@@ -1,5 +1,6 @@
 import type { BarTab } from '@/config/screens';
 import { useCallCounts } from '../callList/useCallCounts';
+import { useChannels } from '../lines/useChannels';
 import { useMessagesBadge } from './useMessagesBadge';
 
 /** What waits in each tab. The bar shows each count, and the app's icon and the page's title show their sum. */
@@ -8,5 +9,6 @@ export function useTabBadges(): Partial<Record<BarTab, number>> {
   return {
     Messages: useMessagesBadge(),
     Calls: calls.missed + calls.voicemail,
+    Texts: useChannels().reduce((sum, { unseen }) => sum + unseen, 0),
   };
 }

@@ -25,6 +25,7 @@ export const shell = {
     SaveNumber: 'Save contact',
     Meetings: 'Meetings',
     Texts: 'Texts/Fax',
+    TextsAndFax: 'Texts/Fax',
     Tasks: 'Tasks',
     Settings: 'Settings',
     Profile: 'Profile',
@@ -59,9 +60,7 @@ export const shell = {
   },
   empty: {
     Meetings: 'No meetings yet.',
-    Texts: 'No texts or faxes yet.',
     Tasks: 'No tasks yet.',
-    neutral: 'Nothing to show here.',
   },
   notInThisVersion: 'This version of the app has messaging and calls only.',
   notFound: 'There is nothing at this address.',

@@ -3,28 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
 import { tabIcons } from '@/config/screens';
-import { useFeature } from '@/hooks/session/useFeature';
 import { OfflineBar } from '@/views/shell/OfflineBar';
 import { TabTitleBar } from '@/views/shell/TabTitleBar';
 
 interface EmptyTabScreenProps {
-  route: { name: 'Meetings' | 'Texts' | 'Tasks' };
+  route: { name: 'Meetings' | 'Tasks' };
 }
 
 /** A tab that has nothing to list and nothing to do. */
 export function EmptyTabScreen({ route: { name } }: EmptyTabScreenProps): ReactElement {
   const { t } = useTranslation('shell');
-  const [sms, fax] = [useFeature('sms'), useFeature('fax')];
-  const outsidePlan = name === 'Texts' && !sms && !fax;
   return (
     <Page>
       <TabTitleBar title={t(`titles.${name}`)} />
       <OfflineBar />
-      <EmptyState
-        icon={tabIcons[name]}
-        message={t(outsidePlan ? 'empty.neutral' : `empty.${name}`)}
-        detail={outsidePlan ? undefined : t('notInThisVersion')}
-      />
+      <EmptyState icon={tabIcons[name]} message={t(`empty.${name}`)} detail={t('notInThisVersion')} />
     </Page>
   );
 }

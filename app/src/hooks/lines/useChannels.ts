@@ -1,0 +1,19 @@
+import { useFeature } from '../session/useFeature';
+
+export type Channel = 'sms' | 'fax';
+
+interface ChannelState {
+  channel: Channel;
+  unseen: number;
+}
+
+/** What the Texts/Fax tab shows: each channel that is in the plan, or that has records from when it was. */
+export function useChannels(): ChannelState[] {
+  const texts = { unseen: 0, any: false };
+  const faxes = { unseen: 0, any: false };
+  const states = [
+    { channel: 'sms', offered: useFeature('sms'), ...texts },
+    { channel: 'fax', offered: useFeature('fax'), ...faxes },
+  ] as const;
+  return states.filter(({ offered, any }) => offered || any);
+}

@@ -1,0 +1,26 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { Page } from '@/components/common/Page';
+import { ListBeside } from '@/components/shell/ListBeside';
+import type { TextsParams } from '@/config/screens';
+import { onDemand } from './onDemand';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createStackNavigator<TextsParams>();
+
+const TextsAndFaxView = onDemand('TextsAndFaxView', Page);
+const TextsAndFaxScreen = onDemand('TextsAndFaxScreen');
+
+/** The screens of the Texts/Fax tab, with its lists beside them when wide. */
+export function TextsStack(): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={useStackOptions()}
+      layout={({ state, children }) => (
+        <ListBeside list={<TextsAndFaxView open={state.routes.at(-1)} />}>{children}</ListBeside>
+      )}
+    >
+      <Stack.Screen name="TextsAndFax" component={TextsAndFaxScreen} />
+    </Stack.Navigator>
+  );
+}
