@@ -42,6 +42,8 @@ export function tonesBySecond(bytes: Buffer, tones: number[]) {
   };
   // A tone has the strength 0.125. Both ends of the second are sampled, so a shift of 0.2 s would show.
   return Array.from({ length: Math.round(pcm.length / 4 / rate) }, (_, second) =>
-    tones.filter((hertz) => [0.1, 0.8].every((part) => strength(hertz, (second + part) * rate, rate / 10) > 0.08)),
+    tones.filter((hertz) =>
+      [0.1, 0.8].every((part) => strength(hertz, Math.round((second + part) * rate), rate / 10) > 0.08),
+    ),
   );
 }

@@ -1,25 +1,30 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect } from 'vitest';
-import { RTCPeerConnection, RtpHeader, RtpPacket, useOPUS } from 'werift';
+import { RTCPeerConnection, RtpHeader, RtpPacket, useOPUS, useVP8 } from 'werift';
 import { cleanUp } from '../support/cleanUp';
 
 /** A peer that knows loopback alone, with its offer. */
-export async function makeOffer() {
+export async function makeOffer(videos = 0) {
   const connection = new RTCPeerConnection({
     iceServers: [],
     iceUseIpv4: false,
     iceUseIpv6: false,
     iceAdditionalHostAddresses: ['127.0.0.1'],
     iceInterfaceAddresses: { udp4: '127.0.0.1' },
-    codecs: { audio: [useOPUS()] },
+    codecs: { audio: [useOPUS()], video: [useVP8()] },
+    bundlePolicy: 'max-bundle',
   });
   cleanUp(() => connection.close());
   const { sender } = connection.addTransceiver('audio', { direction: 'sendonly' });
+  const videoSenders = Array.from(
+    { length: videos },
+    () => connection.addTransceiver('video', { direction: 'sendonly' }).sender,
+  );
   // Even with no ICE servers, werift would ask a public one.
   connection.iceTransports[0].connection.stunServer = undefined;
   await connection.setLocalDescription(await connection.createOffer());
-  return { connection, sender, sdp: connection.localDescription!.sdp };
+  return { connection, sender, videoSenders, sdp: connection.localDescription!.sdp };
 }
 
 export function capturedSizes(dataDir: string) {
@@ -28,8 +33,8 @@ export function capturedSizes(dataDir: string) {
 }
 
 /** Connects to the recorder. Its clock stands still between calls of `send`, like that of a sender on hold. */
-export async function connectSender(dataDir: string, answer: (offerSdp: string) => Promise<string>) {
-  const { connection, sender, sdp } = await makeOffer();
+export async function connectSender(dataDir: string, answer: (offerSdp: string) => Promise<string>, videos = 0) {
+  const { connection, sender, videoSenders, sdp } = await makeOffer(videos);
   const answerSdp = await answer(sdp);
   await connection.setRemoteDescription({ type: 'answer', sdp: answerSdp });
   await expect.poll(() => connection.connectionState, { timeout: 15_000, interval: 10 }).toBe('connected');
@@ -54,5 +59,27 @@ export async function connectSender(dataDir: string, answer: (offerSdp: string) 
       await expect.poll(onDisk, { timeout: 15_000, interval: 5 }).toBeGreaterThanOrEqual(expected);
     }
   }
-  return { answerSdp, send };
+
+  const [camera, screen] = videoSenders.map((video) => {
+    let sequenceNumber = 65_530;
+    const feed = {
+      keyFramesAsked: 0,
+      /** Sends a VP8 frame in packets, without the first of them if it is to be damaged. */
+      async send(frame: Uint8Array, atMs: number, { damaged = false } = {}) {
+        for (let start = 0; start < frame.length; start += 100) {
+          sequenceNumber = (sequenceNumber + 1) & 0xffff;
+          const header = new RtpHeader({
+            sequenceNumber,
+            timestamp: (atMs * 90) >>> 0,
+            marker: start + 100 >= frame.length,
+          });
+          const payload = Buffer.concat([Buffer.of(start === 0 ? 0x10 : 0), frame.subarray(start, start + 100)]);
+          if (!damaged || start > 0) await video.sendRtp(new RtpPacket(header, payload));
+        }
+      },
+    };
+    video.onPictureLossIndication.subscribe(() => void feed.keyFramesAsked++);
+    return feed;
+  });
+  return { answerSdp, send, sendOne, camera, screen };
 }

@@ -44,8 +44,12 @@ export async function openStudio(settings: Record<string, string> = {}) {
       await recordings().adopt(given, path);
       return settled(given.id);
     },
-    async connect(id: string, linkId: string) {
-      const sender = await connectSender(server.settings.DATA_DIR, (offer) => recordings().answer(id, linkId, offer));
+    async connect(id: string, linkId: string, videos = 0) {
+      const sender = await connectSender(
+        server.settings.DATA_DIR,
+        (offer) => recordings().answer(id, linkId, offer),
+        videos,
+      );
       return {
         ...sender,
         /** Lets the sound's time pass, and delivers it. */

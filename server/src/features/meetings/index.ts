@@ -6,6 +6,7 @@ import type { Accounts } from '../accounts';
 import type { Recordings } from '../recordings';
 import { Agenda } from './agenda';
 import { Gateway } from './janus/gateway';
+import { guardRecordings } from './recording';
 import { Door } from './room/door';
 import { Floor } from './room/floor';
 import { Sittings } from './room/sitting';
@@ -22,6 +23,7 @@ export interface Meetings {
 export function createMeetings(platform: Platform, features: { accounts: Accounts; recordings: Recordings }): Meetings {
   const sittings = new Sittings(platform, features.recordings);
   const agenda = new Agenda(platform, features, sittings);
+  guardRecordings(features.recordings, sittings, agenda);
   const door = new Door(platform, features.accounts, agenda, sittings);
   const floor = new Floor(platform, features, sittings, door);
   return { sittings, agenda, door, floor, gateway: new Gateway(platform, floor, sittings) };

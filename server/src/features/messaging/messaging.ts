@@ -46,11 +46,12 @@ export function createMessaging(platform: Platform, accounts: Accounts, hours: D
   const reading = new Reading(platform, ledgers, signals, hours);
   const urgency = new Urgency(accounts, hours);
   const holds = new Holds(platform, signals);
+  const keptFiles = new KeptFiles(platform.files, holds);
   return {
     holds,
-    keptFiles: new KeptFiles(platform.files, holds),
+    keptFiles,
     uploads: new Uploads(platform, holds),
-    downloads: new Downloads(platform, accounts),
+    downloads: new Downloads(platform, accounts, keptFiles),
     signals,
     ledgers,
     lookups,

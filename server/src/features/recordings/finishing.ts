@@ -8,10 +8,12 @@ import type { JobKind } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import { Signal } from '../../platform/signal';
 import type { Collector } from './capture/collector';
-import { isMissingProgram, type Programs } from './sound/programs';
-import { findTracks, lockRecordings, updateRecordings } from './store';
+import { renderFilm } from './picture/film';
+import { planShots } from './picture/shots';
+import { isMissingProgram, type Programs, type Source } from './sound/programs';
+import { findScenes, findTracks, lockRecordings, updateRecordings } from './store';
 import type { RecordingRow, TrackRow } from './tables';
-import { spanOf, storedAmong, type StoredTrack, type TrackFiles } from './tracks';
+import { type LocalTrack, spanOf, storedAmong, type StoredTrack, type TrackFiles } from './tracks';
 
 export interface RecordingChange {
   id: string;
@@ -24,6 +26,12 @@ const patienceMs = 5 * minute;
 const maxTranscriptLength = 20_000;
 
 const idsOf = (tracks: TrackRow[]): string => tracks.map(({ id }) => id).join();
+
+/** Those with sound, timed from one moment of the recording. */
+const soundsOf = (tracks: LocalTrack[], fromMs: number): Source[] =>
+  tracks.flatMap(({ kind, path, startMs }) =>
+    kind === 'sound' || kind === 'film' ? { path, delayMs: startMs - fromMs } : [],
+  );
 
 /** Makes one file of an ended recording's tracks, and then its transcript. */
 export class Finishing {
@@ -57,20 +65,20 @@ export class Finishing {
     await this.collector.collect(id);
     const due = await database.write((tx) => this.takeIfDue(tx, id));
     if (!due) return;
-    const fileId = await this.mixFile(due.recording, due.tracks);
+    const mixed = await this.mixFile(due.recording, due.tracks);
     await database.write(async (tx) => {
       const [recording] = await lockRecordings(tx, [id]);
       const tracks = storedAmong(await findTracks(tx, [id]));
       if (!recording || idsOf(tracks) !== idsOf(due.tracks)) {
-        if (fileId) await this.trackFiles.discard(tx, id, fileId);
+        if (mixed) await this.trackFiles.discard(tx, id, mixed.fileId);
         return recording && this.start(tx, id);
       }
-      if (fileId) {
+      if (mixed) {
         await this.trackFiles.remove(tx, tracks);
-        await this.trackFiles.add(tx, recording, { id: randomUUID(), linkId: null, fileId, ...spanOf(tracks) });
+        await this.trackFiles.add(tx, recording, { id: randomUUID(), linkId: null, ...mixed, ...spanOf(tracks) });
       }
       const state = tracks.length > 0 ? 'ready' : 'empty';
-      if (state === recording.state && !fileId) return;
+      if (state === recording.state && !mixed) return;
       await updateRecordings(tx, [id], { state });
       await this.announce(tx, { ...recording, state });
     });
@@ -94,17 +102,26 @@ export class Finishing {
   }
 
   /** Undefined when the tracks stay as they are. */
-  private async mixFile(recording: RecordingRow, tracks: StoredTrack[]): Promise<string | undefined> {
+  private async mixFile(
+    recording: RecordingRow,
+    tracks: StoredTrack[],
+  ): Promise<Pick<StoredTrack, 'kind' | 'fileId'> | undefined> {
     if (tracks.every(({ linkId }) => linkId === null)) return undefined;
-    return withScratch(this.platform.config.dataDir, async (folder) => {
-      const sources = await this.trackFiles.fetch(tracks, folder);
-      const path = join(folder, 'mix');
+    const { config, database } = this.platform;
+    const kind = tracks.every((track) => track.kind === 'sound') ? 'sound' : 'film';
+    const span = spanOf(tracks);
+    return withScratch(config.dataDir, async (folder) => {
+      const copies = await this.trackFiles.fetch(tracks, folder);
+      const sounds = soundsOf(copies, span.startMs);
+      const shots = kind === 'film' && planShots(copies, await findScenes(database, recording.id), span);
+      let path = join(folder, 'mix');
       try {
-        await this.programs.mixToM4a(sources, path);
+        if (sounds.length > 0) await this.programs.mixToM4a(sounds, path);
+        if (shots) path = await renderFilm(this.programs, shots, sounds.length > 0 ? path : undefined, folder);
       } catch (error) {
         return this.goWithout('a mix', error);
       }
-      return this.trackFiles.upload(recording, path, 'm4a');
+      return { kind, fileId: await this.trackFiles.upload(recording, path, shots ? 'mp4' : 'm4a') };
     });
   }
 
@@ -114,7 +131,10 @@ export class Finishing {
     if (tracks.length === 0) return;
     const printed = await withScratch(config.dataDir, async (folder) =>
       this.programs
-        .transcribe(await this.trackFiles.fetch(tracks, folder), join(folder, 'speech.wav'))
+        .transcribe(
+          soundsOf(await this.trackFiles.fetch(tracks, folder), spanOf(tracks).startMs),
+          join(folder, 'speech.wav'),
+        )
         .catch((error: unknown) => this.goWithout('a transcript', error)),
     );
     const transcript = printed
@@ -130,7 +150,7 @@ export class Finishing {
     });
   }
 
-  /** A program's failure loses no sound. One that a shutdown cut short runs again. */
+  /** A program's failure loses no track. One that a shutdown cut short runs again. */
   private goWithout(what: 'a mix' | 'a transcript', err: unknown): undefined {
     if (this.programs.isStopped) throw err;
     if (what === 'a transcript' || !isMissingProgram(err)) this.platform.log.warn({ err }, `could not make ${what}`);

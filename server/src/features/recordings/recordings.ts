@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { Recording } from '@bpc/protocol';
 import { second, timestamp } from '../../platform/clock';
 import type { Handle, Transaction } from '../../platform/database/database';
@@ -16,12 +17,14 @@ import { Programs } from './sound/programs';
 import {
   deleteRecordings,
   findRecordings,
+  findScenes,
   findTracks,
   insertRecording,
+  insertScene,
   lockRecordings,
   updateRecordings,
 } from './store';
-import type { RecordingRow, TrackRow } from './tables';
+import type { RecordingRow, Scene, TrackRow } from './tables';
 import { fileIdsOf, spanOf, storedAmong, TrackFiles } from './tracks';
 
 interface NewRecording {
@@ -31,7 +34,10 @@ interface NewRecording {
   transcribe: boolean;
 }
 
-/** Records voicemail and calls for other features. They check access: no method here does. */
+/** Cameras and the screen together. */
+const maxVideos = 9;
+
+/** Records voicemail, calls and meetings for other features. They check access: no method here does. */
 export class Recordings {
   /** Emitted when a recording becomes ready or empty, gains its transcript, or gains a track that came late. */
   readonly changed: Signal<RecordingChange>;
@@ -67,6 +73,35 @@ export class Recordings {
     return this.receivers.answer(recordingId, linkId, offerSdp);
   }
 
+  /**
+   * Says whose video to record from now on. With no such call, it is nobody's. When there are too many, the screen
+   * comes first, and then the cameras that are being recorded already. Calls for one recording must take turns.
+   */
+  async show(tx: Transaction, id: string, { screen, cameras }: Pick<Scene, 'screen' | 'cameras'>): Promise<void> {
+    const [recording] = await findRecordings(tx, [id]);
+    if (recording?.state !== 'recording') return;
+    const [before = { n: 0, screen: null, cameras: [] }] = await findScenes(tx, id, 1);
+    const staying = before.cameras.filter((linkId) => cameras.includes(linkId));
+    const chosen = [...new Set([...staying, ...cameras])].slice(0, screen ? maxVideos - 1 : maxVideos);
+    if (screen === before.screen && isDeepStrictEqual(chosen, before.cameras)) return;
+    const atMs = this.platform.clock.now().getTime() - Date.parse(recording.startedAt);
+    const scene = { n: before.n + 1, atMs, screen, cameras: chosen };
+    await insertScene(tx, id, scene);
+    this.receivers.followEverywhere(tx, id, scene);
+  }
+
+  /** Closes these links. What they have sent stays in the recording. */
+  async cutOff(tx: Transaction, id: string, linkIds: string[]): Promise<void> {
+    const tracks = (await findTracks(tx, [id])).filter(({ linkId }) => linkId && linkIds.includes(linkId));
+    const trackIds = tracks.map((track) => track.id);
+    this.receivers.cutEverywhere(tx, trackIds);
+  }
+
+  /** Lets more people than its owner fetch a recording's files. */
+  shareWith(mayPlay: (db: Handle, recordingId: string, userId: string) => Promise<boolean>): void {
+    this.messaging.keptFiles.shareWith(mayPlay);
+  }
+
   /** Does nothing to one that has ended or is gone. */
   async finish(tx: Transaction, id: string): Promise<void> {
     // An ended one is not locked: its mix may hold it while a listener waits for the caller's own rows.
@@ -89,7 +124,7 @@ export class Recordings {
     });
     await database.write(async (tx) => {
       if (!(await insertRecording(tx, row))) return this.trackFiles.discard(tx, row.id, sound.fileId);
-      await this.trackFiles.add(tx, row, { id: randomUUID(), linkId: null, ...sound });
+      await this.trackFiles.add(tx, row, { id: randomUUID(), kind: 'sound', linkId: null, ...sound });
       await this.finishing.announce(tx, row);
     });
   }
@@ -111,7 +146,7 @@ export class Recordings {
     );
   }
 
-  /** Stops them and deletes their sound. A file that was also sent in a message stays for that message. */
+  /** Stops them and deletes their files. A file that was also sent in a message stays for that message. */
   async remove(tx: Transaction, ids: string[]): Promise<void> {
     if ((await lockRecordings(tx, ids)).length === 0) return;
     await this.trackFiles.remove(tx, await findTracks(tx, ids));

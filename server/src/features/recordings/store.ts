@@ -1,6 +1,6 @@
 import { among } from '../../platform/database/bulk';
 import { type Handle, locking, type Transaction } from '../../platform/database/database';
-import type { RecordingRow, TrackRow } from './tables';
+import type { RecordingRow, Scene, TrackRow } from './tables';
 
 /** False when the id is taken. */
 export async function insertRecording({ sql }: Transaction, row: RecordingRow): Promise<boolean> {
@@ -67,4 +67,21 @@ export async function deleteTracks(tx: Transaction, ids: string[]): Promise<void
     .deleteFrom('recordingTracks')
     .where(among(tx, 'id', ids))
     .execute();
+}
+
+export async function insertScene({ sql }: Transaction, recordingId: string, scene: Scene): Promise<void> {
+  const row = { ...scene, recordingId, cameras: JSON.stringify(scene.cameras) };
+  await sql.insertInto('recordingScenes').values(row).execute();
+}
+
+/** In order. With `last`, only so many from the end. */
+export async function findScenes({ sql }: Handle, recordingId: string, last?: number): Promise<Scene[]> {
+  const rows = await sql
+    .selectFrom('recordingScenes')
+    .select(['n', 'atMs', 'screen', 'cameras'])
+    .where('recordingId', '=', recordingId)
+    .orderBy('n', 'desc')
+    .$if(last !== undefined, (query) => query.limit(last ?? 0))
+    .execute();
+  return rows.reverse().map((row) => ({ ...row, cameras: JSON.parse(row.cameras) as string[] }));
 }

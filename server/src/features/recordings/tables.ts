@@ -13,7 +13,20 @@ export interface RecordingRow {
   endsAt: string;
 }
 
-/** Where a piece of sound lies in its recording. */
+/** In the order in which an offer has them. */
+export const videoKinds = ['camera', 'screen'] as const;
+export type VideoKind = (typeof videoKinds)[number];
+
+/** The links whose video is recorded and shown, from one moment until the next scene. */
+export interface Scene {
+  /** Counts from 1 in each recording. */
+  n: number;
+  atMs: number;
+  screen: string | null;
+  cameras: string[];
+}
+
+/** Where a track lies in its recording. */
 export interface Span {
   startMs: number;
   durationMs: number;
@@ -22,9 +35,11 @@ export interface Span {
 export interface TrackRow extends Span {
   id: string;
   recordingId: string;
+  /** A film is a finished track with both picture and sound. */
+  kind: 'sound' | VideoKind | 'film';
   /** Null for a finished track, such as a mix, which takes the place of those that it was made of. */
   linkId: string | null;
-  /** An attachment. Null while the sound is on one server's disk alone. */
+  /** An attachment. Null while the link's sound and video are on one server's disk alone. */
   fileId: string | null;
 }
 
@@ -32,5 +47,7 @@ declare module '../../platform/database/schema' {
   interface Tables {
     recordings: RecordingRow;
     recordingTracks: TrackRow;
+    /** `cameras` is JSON. */
+    recordingScenes: Omit<Scene, 'cameras'> & { recordingId: string; cameras: string };
   }
 }

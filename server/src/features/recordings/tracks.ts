@@ -5,20 +5,22 @@ import { deleteTracks, insertTrack } from './store';
 import type { RecordingRow, Span, TrackRow } from './tables';
 
 export type StoredTrack = TrackRow & { fileId: string };
+/** With a copy of its file in a scratch folder. */
+export type LocalTrack = Pick<TrackRow, 'kind' | 'linkId' | 'startMs'> & { path: string };
 
 export const storedAmong = (tracks: TrackRow[]): StoredTrack[] =>
   tracks.filter((track): track is StoredTrack => track.fileId !== null);
 
 export const fileIdsOf = (tracks: TrackRow[]): string[] => storedAmong(tracks).map(({ fileId }) => fileId);
 
-/** From the first sound to the last. */
+/** From the start of the first to the end of the last. */
 export function spanOf(tracks: Span[]): Span {
   if (tracks.length === 0) return { startMs: 0, durationMs: 0 };
   const startMs = Math.min(...tracks.map((track) => track.startMs));
   return { startMs, durationMs: Math.max(...tracks.map((track) => track.startMs + track.durationMs)) - startMs };
 }
 
-/** Keeps tracks and the attachments that hold their sound in step. */
+/** Keeps tracks and the attachments that hold them in step. */
 export class TrackFiles {
   constructor(private readonly messaging: Messaging) {}
 
@@ -48,15 +50,9 @@ export class TrackFiles {
     for (const { recordingId, fileId } of storedAmong(tracks)) await this.discard(tx, recordingId, fileId);
   }
 
-  /** Local copies, each timed from the first of them. */
-  async fetch(tracks: StoredTrack[], folder: string): Promise<{ path: string; delayMs: number }[]> {
-    const { startMs } = spanOf(tracks);
-    const copies = [];
-    for (const track of tracks) {
-      const path = join(folder, track.fileId);
-      await this.messaging.keptFiles.copyTo(track.fileId, path);
-      copies.push({ path, delayMs: track.startMs - startMs });
-    }
+  async fetch(tracks: StoredTrack[], folder: string): Promise<LocalTrack[]> {
+    const copies = tracks.map((track) => ({ ...track, path: join(folder, track.fileId) }));
+    for (const { fileId, path } of copies) await this.messaging.keptFiles.copyTo(fileId, path);
     return copies;
   }
 }

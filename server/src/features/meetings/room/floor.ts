@@ -113,6 +113,8 @@ export class Floor {
     if (!recordingId) throw new Refusal('conflict', 'This meeting is not being recorded.');
     if (signal.description?.type !== 'offer') return undefined;
     const sdp = await this.features.recordings.answer(recordingId, held.id, signal.description.sdp);
+    // Whoever was removed meanwhile gets no answer, without which the link cannot connect.
+    requirePresent(await findSeats(database, 'id', [held.id]), held);
     return { peer, linkId: signal.linkId, description: { type: 'answer', sdp } };
   }
 

@@ -84,6 +84,13 @@ export class Sitting {
   }
 }
 
+/** The seats whose screen and cameras are on, with the host's camera first. */
+function videosOf({ present, meeting }: Sitting): { screen: string | null; cameras: string[] } {
+  const isHost = ({ userId }: SeatRow): number => Number(userId === meeting.hostId);
+  const cameras = present.filter(({ camera }) => camera).sort((a, b) => isHost(b) - isHost(a));
+  return { screen: present.find(({ screen }) => screen)?.id ?? null, cameras: cameras.map(({ id }) => id) };
+}
+
 /** The one way to change a meeting: under its lock, with the room, the lobby and the lists told of what differs. */
 export class Sittings {
   readonly changed = new Signal<MeetingNews>();
@@ -116,6 +123,8 @@ export class Sittings {
     if (isOver(meeting) || sitting.cleared) await deleteNotes(tx, id, isOver(meeting) ? ['chat', 'mark'] : ['mark']);
     if (before.recordingId && before.recordingId !== meeting.recordingId)
       await this.recordings.finish(tx, before.recordingId);
+    if (meeting.recordingId && (changed.length > 0 || meeting.recordingId !== before.recordingId))
+      await this.recordings.show(tx, meeting.recordingId, videosOf(sitting));
     const vacated = changed.flatMap((seat) => {
       const was = earlier.get(seat.id);
       return was?.status === 'in' && (seat.status !== 'in' || seat.session !== was.session) ? was : [];

@@ -10,17 +10,19 @@ import { checkMembers, requireMember } from '../access';
 import { findMessages } from '../messages/store';
 import type { AttachmentRow } from '../tables';
 import { thumbnailKey } from './holds';
+import type { KeptFiles } from './keptFiles';
 import { findAttachment, findHolders, findHoldingMessages, nowhere } from './store';
 
 const linkLifeMs = 15 * minute;
 
-/** Gives files out, to those who can read a message that holds them. */
+/** Gives files out, to those who can read a message or a record that holds them. */
 export class Downloads {
   private readonly key: Uint8Array;
 
   constructor(
     private readonly platform: Platform,
     private readonly accounts: Accounts,
+    private readonly keptFiles: KeptFiles,
   ) {
     this.key = platform.identity.keyFor('file links');
   }
@@ -74,7 +76,9 @@ export class Downloads {
       );
       const isKeptForOwner = holders.length === 0 || holders.includes(nowhere);
       const allowed =
-        (isKeptForOwner && attachment?.ownerId === userId) || holders.some((holder) => isMember(holder, userId));
+        (isKeptForOwner && attachment?.ownerId === userId) ||
+        holders.some((holder) => isMember(holder, userId)) ||
+        (await this.keptFiles.isSharedWith(db, id, userId));
       if (!attachment || !allowed) throw notFound('file');
       return attachment;
     });

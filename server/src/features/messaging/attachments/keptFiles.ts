@@ -4,13 +4,18 @@ import type { Attachment } from '@bpc/protocol';
 import type { Handle, Transaction } from '../../../platform/database/database';
 import type { FileStore } from '../../../platform/files/fileStore';
 import type { Holds } from './holds';
-import { findAttachments, setKeep, setOwner, toAttachment } from './store';
+import { findAttachments, findKeepers, setKeep, setOwner, toAttachment } from './store';
+
+type Audience = (db: Handle, holderId: string, userId: string) => Promise<boolean>;
 
 /**
  * Files that another feature's record holds, as a recording holds its sound. Each comes from `Uploads`, and stays
- * until its holder drops it. Its owner can always fetch it, and others only through a message. No method checks access.
+ * until its holder drops it. Its owner can always fetch it, and others through a message or `shareWith`.
+ * The methods that change or copy files check no access.
  */
 export class KeptFiles {
+  private readonly audiences: Audience[] = [];
+
   constructor(
     private readonly files: FileStore,
     private readonly holds: Holds,
@@ -25,6 +30,17 @@ export class KeptFiles {
   async drop(tx: Transaction, holderId: string, ids: string[]): Promise<void> {
     await setKeep(tx, ids, '');
     await this.holds.letGo(tx, holderId, ids);
+  }
+
+  /** Lets someone fetch a record's files whenever `audience` says so. It is asked about other features' records too. */
+  shareWith(audience: Audience): void {
+    this.audiences.push(audience);
+  }
+
+  async isSharedWith(db: Handle, id: string, userId: string): Promise<boolean> {
+    for (const holderId of await findKeepers(db, id))
+      for (const audience of this.audiences) if (await audience(db, holderId, userId)) return true;
+    return false;
   }
 
   handOver(tx: Transaction, ids: string[], ownerId: string): Promise<void> {

@@ -71,6 +71,12 @@ export async function findHolders({ sql }: Handle, attachmentId: string): Promis
   return rows.map(({ conversationId }) => conversationId);
 }
 
+/** The ids of the records and unsent messages that hold a file. */
+export async function findKeepers({ sql }: Handle, attachmentId: string): Promise<string[]> {
+  const holds = sql.selectFrom('holds').select('messageId').where('attachmentId', '=', attachmentId);
+  return (await holds.where('conversationId', '=', nowhere).execute()).map(({ messageId }) => messageId);
+}
+
 export async function deleteHolds(tx: Transaction, messageId: string, attachmentIds: string[]): Promise<void> {
   await tx.sql
     .deleteFrom('holds')

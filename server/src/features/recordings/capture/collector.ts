@@ -1,19 +1,31 @@
-import { rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Transaction } from '../../../platform/database/database';
 import { withScratch } from '../../../platform/files/scratch';
 import type { Platform } from '../../../platform/platform';
 import { Signal } from '../../../platform/signal';
 import { Turns } from '../../../platform/turns';
+import { writeWebm } from '../picture/containers';
 import { writeOgg } from '../sound/containers';
 import { fillGaps, placePackets } from '../sound/timeline';
 import { deleteTracks, findRecordings, findTracks, lockRecordings } from '../store';
-import type { RecordingRow, Span } from '../tables';
-import type { TrackFiles } from '../tracks';
+import { type RecordingRow, type VideoKind, videoKinds } from '../tables';
+import type { StoredTrack, TrackFiles } from '../tracks';
+import { readFrameLog } from './frameLog';
 import { readPacketLog } from './packetLog';
 import type { Capture, Receivers } from './receivers';
+import { videoPathOf } from './videoCapture';
+
+type Uploaded = Pick<StoredTrack, 'kind' | 'fileId' | 'startMs' | 'durationMs'>;
 
 const endedTopic = 'recordings-ended';
+
+/** Such a log was never begun, or another server with the same folder has collected it. */
+function ignoreMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+  return undefined;
+}
 
 /** Moves the tracks of ended recordings from this server's disk to the file store, where any server can mix them. */
 export class Collector {
@@ -50,11 +62,12 @@ export class Collector {
     return this.turns.take(id, async () => {
       const [recording] = await findRecordings(this.platform.database, [id]);
       // Servers may share the folder, so a running recording's files may be another's.
-      if (recording?.state === 'recording') return;
+      if (recording?.state === 'recording') return this.receivers.catchUp(id);
       await this.receivers.close(id);
       for (const capture of await this.receivers.captures()) {
         if (capture.recordingId !== id) continue;
         if (recording) await this.store(recording, capture);
+        for (const kind of videoKinds) await rm(videoPathOf(capture.path, kind), { force: true });
         await rm(capture.path, { force: true });
       }
     });
@@ -87,31 +100,40 @@ export class Collector {
   }
 
   private async store(recording: RecordingRow, { trackId, path }: Capture): Promise<void> {
-    const sound = await this.upload(recording, path);
+    const uploads = [await this.uploadSound(recording, path)];
+    for (const kind of videoKinds) uploads.push(await this.uploadVideo(recording, kind, videoPathOf(path, kind)));
+    const parts = uploads.filter((part) => part !== undefined);
     await this.platform.database.write(async (tx) => {
       const [current] = await lockRecordings(tx, [recording.id]);
       const awaited = (await findTracks(tx, [recording.id])).filter(({ fileId }) => !fileId);
       const track = awaited.find(({ id }) => id === trackId);
-      if (!current || !track) return sound && this.trackFiles.discard(tx, recording.id, sound.fileId);
+      if (!current || !track) {
+        for (const { fileId } of parts) await this.trackFiles.discard(tx, recording.id, fileId);
+        return;
+      }
       await deleteTracks(tx, [trackId]);
-      if (sound) await this.trackFiles.add(tx, current, { ...track, ...sound });
+      for (const part of parts) await this.trackFiles.add(tx, current, { ...track, ...part, id: randomUUID() });
       if (awaited.length === 1 || current.state !== 'processing') await this.completed.emit(tx, recording.id);
     });
   }
 
-  private async upload(recording: RecordingRow, logPath: string): Promise<(Span & { fileId: string }) | undefined> {
-    const arrivals = await readPacketLog(logPath).catch((error: NodeJS.ErrnoException) => {
-      // Another server with the same folder has collected it.
-      if (error.code === 'ENOENT') return [];
-      throw error;
-    });
-    const packets = placePackets(arrivals);
+  private async uploadSound(recording: RecordingRow, logPath: string): Promise<Uploaded | undefined> {
+    const packets = placePackets((await readPacketLog(logPath).catch(ignoreMissing)) ?? []);
     if (packets.length === 0) return undefined;
     return withScratch(this.platform.config.dataDir, async (folder) => {
       const path = join(folder, 'track');
       const durationMs = await writeOgg(fillGaps(packets), path);
       const startMs = Math.round(packets[0]?.atMs ?? 0);
-      return { startMs, durationMs, fileId: await this.trackFiles.upload(recording, path, 'ogg') };
+      return { kind: 'sound', startMs, durationMs, fileId: await this.trackFiles.upload(recording, path, 'ogg') };
+    });
+  }
+
+  private async uploadVideo(recording: RecordingRow, kind: VideoKind, logPath: string): Promise<Uploaded | undefined> {
+    if (!(await stat(logPath).catch(ignoreMissing))) return undefined;
+    return withScratch(this.platform.config.dataDir, async (folder) => {
+      const path = join(folder, 'track');
+      const span = await writeWebm(readFrameLog(logPath), path).catch(ignoreMissing);
+      return span && { kind, ...span, fileId: await this.trackFiles.upload(recording, path, 'webm') };
     });
   }
 }

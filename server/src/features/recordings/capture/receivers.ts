@@ -3,14 +3,15 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Refusal } from '@bpc/protocol';
 import { second } from '../../../platform/clock';
-import type { Handle } from '../../../platform/database/database';
+import type { Handle, Transaction } from '../../../platform/database/database';
 import type { Platform } from '../../../platform/platform';
 import { Turns } from '../../../platform/turns';
-import { findRecordings, findTracks, insertTrack, lockRecordings } from '../store';
-import type { RecordingRow } from '../tables';
+import { findRecordings, findScenes, findTracks, insertTrack, lockRecordings } from '../store';
+import type { RecordingRow, Scene } from '../tables';
 import { PacketLog } from './packetLog';
 import { openPeer, type Peer } from './peer';
 import { findReach } from './reach';
+import { VideoCapture } from './videoCapture';
 
 /** A track's packets on this server's disk. */
 export interface Capture {
@@ -19,24 +20,32 @@ export interface Capture {
   path: string;
 }
 
-const maxTracks = 100;
+interface Receiver {
+  recordingId: string;
+  video: VideoCapture;
+  close: () => Promise<void>;
+}
+
+const maxTracks = 1000;
 const maxTracksPerLink = 20;
-const replacedTopic = 'tracks-replaced';
+const cutTopic = 'tracks-cut';
+const sceneTopic = 'recording-scene';
 
 /** This server's peers, and the folder that they write to. */
 export class Receivers {
   /** By track. Each stays here until its file is whole. */
-  private readonly live = new Map<string, { recordingId: string; close: () => Promise<void> }>();
+  private readonly live = new Map<string, Receiver>();
   private readonly turns = new Turns();
   private readonly folder: string;
 
   constructor(private readonly platform: Platform) {
     this.folder = join(platform.config.dataDir, 'recordings');
-    platform.bus.subscribe<string[]>(replacedTopic, (trackIds) => void this.closeTracks(trackIds));
+    platform.bus.subscribe<string[]>(cutTopic, (trackIds) => void this.closeTracks(trackIds));
+    platform.bus.subscribe<[string, Scene]>(sceneTopic, ([recordingId, scene]) => this.followHere(recordingId, scene));
   }
 
   async answer(recordingId: string, linkId: string, offerSdp: string): Promise<string> {
-    const { database, bus } = this.platform;
+    const { database } = this.platform;
     const [recording] = await findRecordings(database, [recordingId]);
     await this.requireRoom(database, recording, linkId);
     await mkdir(this.folder, { recursive: true, mode: 0o700 });
@@ -45,15 +54,21 @@ export class Receivers {
     const path = join(this.folder, `${trackId}.${encodeURIComponent(recordingId)}`);
     try {
       // The peer and its file come before the row, so that an ending at any moment finds them or refuses the row.
-      this.record(peer, recording as RecordingRow, trackId, path);
+      this.record(peer, recording as RecordingRow, linkId, trackId, path);
       await database.write(async (tx) => {
         const replaced = await this.requireRoom(tx, (await lockRecordings(tx, [recordingId]))[0], linkId);
-        await insertTrack(tx, { id: trackId, recordingId, linkId, fileId: null, startMs: 0, durationMs: 0 });
-        tx.afterCommit(() => {
-          if (replaced.length > 0) bus.publish(replacedTopic, replaced);
-          return this.closeTracks(replaced);
+        await insertTrack(tx, {
+          id: trackId,
+          recordingId,
+          kind: 'sound',
+          linkId,
+          fileId: null,
+          startMs: 0,
+          durationMs: 0,
         });
+        this.cutEverywhere(tx, replaced);
       });
+      await this.catchUp(recordingId);
       return peer.answerSdp;
     } catch (error) {
       await Promise.all([peer.close(), this.closeTracks([trackId])]);
@@ -62,7 +77,28 @@ export class Receivers {
     }
   }
 
-  /** Stops taking sound for one recording, or for all. */
+  /** After the commit, whichever servers have these tracks stop taking them. */
+  cutEverywhere(tx: Transaction, trackIds: string[]): void {
+    if (trackIds.length === 0) return;
+    tx.afterCommit(() => {
+      this.platform.bus.publish(cutTopic, trackIds);
+      return this.closeTracks(trackIds);
+    });
+  }
+
+  followEverywhere(tx: Transaction, recordingId: string, scene: Scene): void {
+    tx.afterCommit(() => {
+      this.platform.bus.publish(sceneTopic, [recordingId, scene]);
+      this.followHere(recordingId, scene);
+    });
+  }
+
+  /** Takes up a recording's latest scene, for links that have not heard of it. */
+  async catchUp(recordingId: string): Promise<void> {
+    for (const scene of await findScenes(this.platform.database, recordingId, 1)) this.followHere(recordingId, scene);
+  }
+
+  /** Stops taking packets for one recording, or for all. */
   close(recordingId?: string): Promise<void> {
     const chosen = [...this.live].filter(([, each]) => !recordingId || each.recordingId === recordingId);
     return this.closeTracks(chosen.map(([trackId]) => trackId));
@@ -76,6 +112,10 @@ export class Receivers {
         ? { trackId, recordingId: decodeURIComponent(encoded), path: join(this.folder, name) }
         : [];
     });
+  }
+
+  private followHere(recordingId: string, scene: Scene): void {
+    for (const each of this.live.values()) if (each.recordingId === recordingId) each.video.follow(scene);
   }
 
   /** Refuses one more track where none fits, and otherwise gives the link's earlier ones. */
@@ -98,22 +138,24 @@ export class Receivers {
     });
   }
 
-  private record(peer: Peer, recording: RecordingRow, trackId: string, path: string): void {
+  private record(peer: Peer, recording: RecordingRow, linkId: string, trackId: string, path: string): void {
     const { clock, log } = this.platform;
     const [startMs, endMs] = [Date.parse(recording.startedAt), Date.parse(recording.endsAt)];
     const file = new PacketLog(path, (endMs - startMs) / second, log);
+    const elapsedMs = (): number => clock.now().getTime() - startMs;
+    const video = new VideoCapture(peer, { id: linkId, soundPath: path, elapsedMs }, log);
     peer.onAudio = ({ header: { timestamp, ssrc }, payload }) =>
-      file.append({ arrivedMs: clock.now().getTime() - startMs, timestamp, ssrc, payload });
+      file.append({ arrivedMs: elapsedMs(), timestamp, ssrc, payload });
     let closing: Promise<void> | undefined;
     const shut = async (): Promise<void> => {
       cancelLimit();
-      await Promise.allSettled([file.close(), peer.close()]);
+      await Promise.allSettled([file.close(), video.close(), peer.close()]);
       this.live.delete(trackId);
     };
     const close = (): Promise<void> => (closing ??= shut());
     // This holds even if no word of the ending reaches this server.
     const cancelLimit = clock.after(endMs - clock.now().getTime(), () => void close());
-    this.live.set(trackId, { recordingId: recording.id, close });
+    this.live.set(trackId, { recordingId: recording.id, video, close });
   }
 
   private async closeTracks(trackIds: string[]): Promise<void> {

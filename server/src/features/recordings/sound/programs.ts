@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
+import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { hour, minute } from '../../../platform/clock';
 import type { RecorderSettings } from '../../../platform/recorderSettings';
 
-interface Source {
+export interface Source {
   path: string;
   delayMs: number;
 }
@@ -16,8 +17,12 @@ const inputGuard = [
 const m4a = ['-c:a', 'aac', '-b:a', '64k', '-movflags', '+faststart', '-f', 'ipod'];
 const speechWav = ['-ar', '16000', '-c:a', 'pcm_s16le', '-bitexact', '-f', 'wav'];
 const pocketsphinx = ['pocketsphinx_continuous', '-logfn', '/dev/null', '-infile'];
-const mixLimitMs = hour;
+/** More tracks than this are mixed in groups first, so that ffmpeg's graph stays small. */
+const maxInputs = 16;
+const runLimitMs = hour;
 const transcriptLimitMs = 10 * minute;
+
+export const inputOf = (path: string): string[] => [...inputGuard, '-i', `file:${path}`];
 
 export const isMissingProgram = (error: unknown): boolean => {
   const { code, syscall } = error as NodeJS.ErrnoException;
@@ -34,7 +39,7 @@ function mixGraph(sources: Source[]): string {
   return `${delayed.join('')}${labels.join('')}amix=inputs=${sources.length}:normalize=0,alimiter=level=0`;
 }
 
-/** The outside programs that work on sound. None runs through a shell. */
+/** The outside programs that work on sound and video. None runs through a shell. */
 export class Programs {
   private readonly stopping = new AbortController();
 
@@ -49,14 +54,14 @@ export class Programs {
   }
 
   mixToM4a(sources: Source[], outPath: string, maxSeconds?: number): Promise<void> {
-    return this.ffmpeg(sources, [...(maxSeconds ? ['-t', String(maxSeconds)] : []), ...m4a, outPath]);
+    return this.mix(sources, [...(maxSeconds ? ['-t', String(maxSeconds)] : []), ...m4a], outPath);
   }
 
   /** Undefined where nothing is installed that transcribes. */
   async transcribe(sources: Source[], wavPath: string): Promise<string | undefined> {
     const { transcriber } = this.settings;
     try {
-      await this.ffmpeg(sources, [...speechWav, wavPath]);
+      await this.mix(sources, speechWav, wavPath);
       return await this.run([...(transcriber ?? pocketsphinx), wavPath], transcriptLimitMs);
     } catch (error) {
       if (isMissingProgram(error) && !transcriber) return undefined;
@@ -64,10 +69,28 @@ export class Programs {
     }
   }
 
-  private async ffmpeg(sources: Source[], output: string[]): Promise<void> {
-    const inputs = sources.flatMap(({ path }) => [...inputGuard, '-i', `file:${path}`]);
-    const mix = ['-filter_complex', mixGraph(sources), '-vn', '-sn', '-map_metadata', '-1', '-map_chapters', '-1'];
-    await this.run([this.settings.ffmpeg, '-nostdin', '-v', 'fatal', ...inputs, ...mix, ...output], mixLimitMs);
+  async ffmpeg(args: string[]): Promise<void> {
+    await this.run([this.settings.ffmpeg, '-nostdin', '-v', 'fatal', ...args], runLimitMs);
+  }
+
+  private async mix(sources: Source[], format: string[], outPath: string): Promise<void> {
+    const inputs = sources.length > maxInputs ? await this.mixGroups(sources, outPath) : sources;
+    const mix = ['-filter_complex', mixGraph(inputs), '-vn', '-sn', '-map_metadata', '-1', '-map_chapters', '-1'];
+    await this.ffmpeg([...inputs.flatMap(({ path }) => inputOf(path)), ...mix, ...format, outPath]);
+    if (inputs !== sources) await Promise.all(inputs.map(({ path }) => rm(path)));
+  }
+
+  private async mixGroups(sources: Source[], outPath: string): Promise<Source[]> {
+    const size = Math.max(maxInputs, Math.ceil(sources.length / maxInputs));
+    const groups: Source[] = [];
+    for (let start = 0; start < sources.length; start += size) {
+      const members = sources.slice(start, start + size);
+      const group = { path: `${outPath}-${start}`, delayMs: Math.min(...members.map(({ delayMs }) => delayMs)) };
+      const timed = members.map(({ path, delayMs }) => ({ path, delayMs: delayMs - group.delayMs }));
+      await this.mix(timed, ['-sample_fmt', 's16', '-f', 'flac'], group.path);
+      groups.push(group);
+    }
+    return groups;
   }
 
   private async run([program = '', ...args]: string[], timeout: number): Promise<string> {

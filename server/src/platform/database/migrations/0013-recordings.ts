@@ -19,11 +19,21 @@ export const createRecordingTables = (sql: Sql): Promise<void> =>
     create table "recordingTracks" (
       id text primary key,
       "recordingId" text not null references recordings (id),
+      kind text not null,
       "linkId" text,
       "fileId" text,
       "startMs" integer not null,
       "durationMs" integer not null
     );
     create index tracks_of_recording on "recordingTracks" ("recordingId");
+
+    create table "recordingScenes" (
+      "recordingId" text not null references recordings (id) on delete cascade,
+      n integer not null,
+      "atMs" integer not null,
+      screen text,
+      cameras text not null,
+      primary key ("recordingId", n)
+    );
     `,
   );
