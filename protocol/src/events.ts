@@ -6,6 +6,7 @@ import { callEvents } from './calls/routes';
 import type { Problem } from './errors';
 import type { MyDuty } from './hours/models';
 import type { LinkSignal } from './media/links';
+import type { MeetingCard } from './messaging/card';
 import type { ConversationInfo, Standing } from './messaging/conversation';
 import { readMarkSchema } from './messaging/conversationRoutes';
 import { type Addressing, type Message, type NewMessage, sendMessageSchema } from './messaging/message';
@@ -94,6 +95,8 @@ export interface ServerEvents {
   'calls:changed': null;
   /** A meeting that I am invited to is worth fetching again. */
   'meetings:changed': { id: string };
+  /** A meeting's card in one of my conversations was posted or has changed. Its message also comes as any other does. */
+  'meeting:card': MeetingCard & { conversationId: string; messageId: string };
   /** Contacts, the spam list and the names on numbers are worth fetching again. */
   'contacts:changed': null;
   /** How much of the file that this device is importing has been saved, from 0 to 1. */

@@ -53,6 +53,8 @@ export const limits = {
   /** For each sender and recipient, in any 24 hours. */
   urgentPerDay: 3,
   meetingInvites: 200,
+  /** Invitations and changes that one host may have mailed to guests. */
+  guestMailsPerDay: 500,
   /** Without Janus, each participant sends to every other. */
   peerParticipants: 8,
   lobbySize: 200,

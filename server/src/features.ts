@@ -8,7 +8,7 @@ import { createHours, type Hours, serveHours } from './features/hours';
 import { createIntegrations, type Integrations, serveIntegrations } from './features/integrations';
 import { createCustomers, type Customers, serveCustomers } from './features/customers';
 import { Lines } from './features/lines';
-import { createMeetings, type Meetings, serveMeetings } from './features/meetings';
+import { alertOfMeetings, createMeetings, type Meetings, serveMeetings } from './features/meetings';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
 import { createNotifications, type Notifications, serveNotifications } from './features/notifications';
 import { createPersonal, type Personal, servePersonal } from './features/personal';
@@ -55,11 +55,13 @@ export function createFeatures(platform: Platform): Features {
   const core = { accounts, hours, messaging, personal, presence, recordings, contacts, carrier, calls, lines };
   const notifications = createNotifications(platform, core);
   const away = createAway(platform, { ...core, notifications });
+  const meetings = createMeetings(platform, core);
+  alertOfMeetings(platform, { ...core, notifications }, meetings);
   return {
     ...core,
     integrations,
     customers: createCustomers(platform, core),
-    meetings: createMeetings(platform, core),
+    meetings,
     search: new Search(platform, accounts, messaging),
     notifications,
     away,

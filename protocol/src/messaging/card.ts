@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idField, timestampField } from '../fields';
+import { meetingSchema } from '../meetings/meeting';
 
 /** A customer's missed call, or a note about a call with them. The message's sender is whose call it was. */
 const callCardSchema = z.object({
@@ -18,7 +19,10 @@ export type CallCard = z.infer<typeof callCardSchema>;
 
 const taskCardSchema = z.object({ type: z.literal('task_card'), taskId: idField });
 
-const meetingCardSchema = z.object({ type: z.literal('meeting_card'), meetingId: idField });
+const meetingCardSchema = meetingSchema
+  .pick({ title: true, startAt: true, durationMin: true, state: true })
+  .extend({ type: z.literal('meeting_card'), meetingId: idField });
+export type MeetingCard = z.infer<typeof meetingCardSchema>;
 
 /** What a feature shows in a conversation, and keeps up to date. Its type is also the message's kind. */
 export const cardSchema = z.discriminatedUnion('type', [callCardSchema, taskCardSchema, meetingCardSchema]);

@@ -18,6 +18,7 @@ export type AttentionEvent =
       following: boolean;
     }
   | { type: 'reminder' }
+  | { type: 'meeting'; hostId: string }
   /** The summary of an absence. */
   | { type: 'away' }
   | {
@@ -53,6 +54,7 @@ function breaksThrough(userId: string, { message, before }: MessageEvent): boole
 }
 
 function reachesOffDuty({ id, duty }: Listener, event: Exclude<AttentionEvent, { type: 'reminder' }>): boolean {
+  if (event.type === 'meeting') return duty.alwaysThrough.people.includes(event.hostId);
   if (event.type !== 'message') return 'through' in event && event.through === true;
   const { people, rooms } = duty.alwaysThrough;
   return (

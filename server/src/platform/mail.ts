@@ -17,6 +17,12 @@ export interface Mail {
   icalEvent?: { method: 'REQUEST' | 'CANCEL'; content: string };
 }
 
+/** A moment as a mail words it. */
+export function zonedTime(moment: string, timeZone: string): string {
+  const format = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeStyle: 'short', timeZone });
+  return `${format.format(new Date(moment))} (${timeZone})`;
+}
+
 interface Queued {
   id: string;
   /** Encrypted, since a mail may hold a link that opens an account. */

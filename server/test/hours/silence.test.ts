@@ -81,6 +81,23 @@ const kinds: Kind[] = [
     cannotBeUrgent: true,
   },
   {
+    name: 'an invitation to a meeting',
+    happen: ({ ana, ben }) =>
+      ana.call(routes.createMeeting, {
+        body: { title: 'Plans', startAt: '2028-01-04T10:00:00Z', inviteeIds: [ben.id] },
+      }),
+    pass: 'people',
+    shows: /Meeting invitation/,
+    cannotBeUrgent: true,
+  },
+  {
+    name: 'a meeting that starts',
+    happen: ({ ana, ben }) => ana.call(routes.createMeeting, { body: { title: 'Plans', inviteeIds: [ben.id] } }),
+    pass: 'people',
+    shows: /Meeting starting/,
+    cannotBeUrgent: true,
+  },
+  {
     name: 'his own reminder',
     async happen({ ben, chat, clock }) {
       const params = await post(ben, chat, 'Order toner');

@@ -1,4 +1,4 @@
-import type { Mail } from '../../platform/mail';
+import { type Mail, zonedTime } from '../../platform/mail';
 import type { OrganisationRow, UserRow } from './tables';
 
 export interface Recipient {
@@ -14,9 +14,7 @@ function letter({ displayName, email }: UserRow, subject: string, paragraphs: st
 }
 
 function localTime({ user, organisation }: Recipient, moment: string): string {
-  const timeZone = user.timeZone ?? organisation.timeZone;
-  const format = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeStyle: 'short', timeZone });
-  return `${format.format(new Date(moment))} (${timeZone})`;
+  return zonedTime(moment, user.timeZone ?? organisation.timeZone);
 }
 
 export function invitationMail(to: Recipient, inviter: string | undefined, url: string, expiresAt: string): Mail {

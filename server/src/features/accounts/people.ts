@@ -102,6 +102,11 @@ export class People {
     return new Map((await usersAmong(db, userIds)).map(({ id, displayName }) => [id, displayName]));
   }
 
+  async addresses(db: Handle, userIds: string[]): Promise<Map<string, { name: string; address: string }>> {
+    const users = await usersAmong(db, userIds);
+    return new Map(users.map(({ id, displayName, email }) => [id, { name: displayName, address: email }]));
+  }
+
   zones(db: Handle, userIds: string[]): Promise<{ id: string; orgId: string; timeZone: string }[]> {
     return zonesOf(db, userIds);
   }

@@ -21,6 +21,12 @@ export function toMyDuty(file: DutyFile, now: Date): MyDuty {
   return { ...settings, ...availabilityAt(dutyOf(settings), now) };
 }
 
+function availabilityOf(file: DutyFile, at: Date): Availability {
+  const { schedule, override } = dutyOf(toDutySettings(file));
+  const isBeforeTap = at.getTime() < Date.parse(file.row.tappedAt ?? '');
+  return availabilityAt({ schedule, override: isBeforeTap ? null : override }, at);
+}
+
 /** Who is on duty. It is worked out from the schedules at each asking, so a late job can never make it wrong. */
 export class Rota {
   constructor(
@@ -83,10 +89,12 @@ export class Rota {
 
   async availability(db: Handle, orgId: string, userId: string, at = this.clock.now()): Promise<Availability> {
     await this.accounts.people.requireKnown(db, orgId, [userId]);
-    const file = await this.file(db, userId);
-    const { schedule, override } = dutyOf(toDutySettings(file));
-    const isBeforeTap = at.getTime() < Date.parse(file.row.tappedAt ?? '');
-    return availabilityAt({ schedule, override: isBeforeTap ? null : override }, at);
+    return availabilityOf(await this.file(db, userId), at);
+  }
+
+  async offAt(db: Handle, orgId: string, userIds: string[], at: Date): Promise<string[]> {
+    await this.accounts.people.requireKnown(db, orgId, userIds);
+    return (await this.files(db, userIds)).flatMap((file) => (availabilityOf(file, at).onDuty ? [] : file.row.id));
   }
 
   async files(db: Handle, userIds: string[]): Promise<DutyFile[]> {

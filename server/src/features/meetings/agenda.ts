@@ -17,21 +17,30 @@ import { flag } from '../../platform/database/schema';
 import type { Platform } from '../../platform/platform';
 import { notFound, requireFeature } from '../../platform/refusals';
 import type { Accounts } from '../accounts';
-import { membersAmong, requireMember } from '../messaging';
+import { membersAmong } from '../messaging';
 import type { Recordings } from '../recordings';
+import { joinUrlOf } from './calendar';
 import type { Sitting, Sittings } from './room/sitting';
 import {
-  addInvites,
-  clearInvites,
+  countLive,
+  deleteRecordings,
+  findInvited,
   findInvites,
   findMeeting,
   findRecordings,
   insertMeeting,
   pageOfMeetings,
+  setInvited,
 } from './store';
 import type { MeetingRow } from './tables';
 
 const emailsOf = (emails: string[]): string => JSON.stringify([...new Set(emails)]);
+
+/** Cancels a meeting, or ends it if it is live. */
+export function callOff(sitting: Sitting): void {
+  if (!isOver(sitting.meeting)) sitting.meeting.sequence += 1;
+  sitting.close('cancelled');
+}
 
 /** Scheduling meetings, and who may see them. */
 export class Agenda {
@@ -51,14 +60,15 @@ export class Agenda {
         recordingEnabled: flag(given.recordingEnabled),
         guestEmails: emailsOf(given.guestEmails),
         state: 'scheduled',
+        cardMessageId: null,
+        sequence: 0,
         rev: 0,
         recordingId: null,
         emptySince: null,
       });
       if (isNew) {
         await this.check(tx, caller, given);
-        if (conversationId) await requireMember(tx, conversationId, caller.userId);
-        await addInvites(tx, id, [caller.userId, ...given.inviteeIds]);
+        await setInvited(tx, id, [caller.userId, ...given.inviteeIds]);
         await this.sittings.change(tx, id, (sitting) => sitting.announce('created', []));
       }
       return this.getIn(tx, caller.userId, id);
@@ -74,21 +84,36 @@ export class Agenda {
         ...changes,
         startAt: plain.startAt === meeting.startAt ? undefined : plain.startAt,
       });
-      sitting.announce(
-        'edited',
-        (await findInvites(tx, [id])).map(({ userId }) => userId),
-      );
-      Object.assign(meeting, plain);
+      sitting.announce('edited', await findInvited(tx, id));
+      Object.assign(meeting, plain, { sequence: meeting.sequence + 1 });
       if (guestEmails) meeting.guestEmails = emailsOf(guestEmails);
       if (recordingEnabled !== undefined) meeting.recordingEnabled = flag(recordingEnabled);
-      if (!inviteeIds) return;
-      await clearInvites(tx, id);
-      await addInvites(tx, id, [meeting.hostId, ...inviteeIds]);
+      if (inviteeIds) await setInvited(tx, id, [meeting.hostId, ...inviteeIds]);
     });
   }
 
   cancel(userId: string, id: string): Promise<Meeting> {
-    return this.changeAsHost(userId, id, (sitting) => sitting.close('cancelled'));
+    return this.changeAsHost(userId, id, callOff);
+  }
+
+  deleteRecording(userId: string, id: string, recordingId: string): Promise<Meeting> {
+    return this.changeAsHost(userId, id, async (sitting, tx) => {
+      const [made] = await findRecordings(tx, 'recordingId', [recordingId]);
+      if (made?.meetingId !== id) throw notFound('recording');
+      if (sitting.meeting.recordingId === recordingId) throw new Refusal('conflict', 'Stop the recording first.');
+      await this.erase(tx, sitting, [recordingId]);
+    });
+  }
+
+  async erase(tx: Transaction, sitting: Sitting, recordingIds: string[]): Promise<void> {
+    await deleteRecordings(tx, recordingIds);
+    await this.features.recordings.remove(tx, recordingIds);
+    sitting.announce('recording');
+  }
+
+  /** How many live meetings each person is invited to. */
+  badges(userIds: string[]): Promise<Map<string, number>> {
+    return countLive(this.platform.database, userIds);
   }
 
   get(userId: string, id: string): Promise<Meeting> {
@@ -106,7 +131,7 @@ export class Agenda {
   /** A meeting is for those who are invited, and the members of its conversation. */
   async requireVisible(db: Handle, userId: string, id: string): Promise<MeetingRow> {
     const meeting = await findMeeting(db, 'id', id);
-    const isInvited = (await findInvites(db, [id])).some((invite) => invite.userId === userId);
+    const isInvited = (await findInvited(db, id)).includes(userId);
     const members = meeting?.conversationId ? await membersAmong(db, meeting.conversationId, [userId]) : [];
     if (!meeting || !(isInvited || members.length > 0)) throw notFound('meeting');
     return meeting;
@@ -122,9 +147,11 @@ export class Agenda {
     return rows.map(({ id, hostId, title, startAt, durationMin, state, conversationId, code, ...row }) => ({
       ...{ id, hostId, title, startAt, durationMin, state, conversationId },
       roomName: code,
-      joinUrl: `${this.platform.config.publicUrl}/join/${code}`,
+      joinUrl: joinUrlOf(this.platform.config.publicUrl, code),
       recordingEnabled: row.recordingEnabled === 1,
-      inviteeIds: invites.flatMap(({ meetingId, userId }) => (meetingId === id && userId !== hostId ? userId : [])),
+      inviteeIds: invites.flatMap(({ meetingId, userId, invited }) =>
+        meetingId === id && invited && userId !== hostId ? userId : [],
+      ),
       guestEmails: JSON.parse(row.guestEmails) as string[],
       recordings: made.flatMap(({ meetingId, recordingId }) => (meetingId === id && recordings.get(recordingId)) || []),
     }));

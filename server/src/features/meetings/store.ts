@@ -1,7 +1,7 @@
 import type { MeetingQuery } from '@bpc/protocol';
 import { among, insertRows } from '../../platform/database/bulk';
 import { type Handle, locking, type Transaction } from '../../platform/database/database';
-import type { MeetingRow } from './tables';
+import type { InviteRow, MeetingRow } from './tables';
 
 /** Whether the meeting is new. */
 export async function insertMeeting({ sql }: Transaction, row: MeetingRow): Promise<boolean> {
@@ -29,6 +29,23 @@ export function liveMeetingsOf({ sql }: Handle, orgId: string): Promise<MeetingR
   return sql.selectFrom('meetings').selectAll().where('orgId', '=', orgId).where('state', '=', 'live').execute();
 }
 
+export function meetingsOfHost({ sql }: Handle, hostId: string): Promise<MeetingRow[]> {
+  return sql.selectFrom('meetings').selectAll().where('hostId', '=', hostId).orderBy('id').execute();
+}
+
+export async function countLive(db: Handle, userIds: string[]): Promise<Map<string, number>> {
+  const rows = await db.sql
+    .selectFrom('meetingInvites')
+    .innerJoin('meetings', 'meetings.id', 'meetingId')
+    .select(({ fn }) => ['userId', fn.countAll().as('live')])
+    .where(among(db, 'userId', userIds))
+    .where('invited', '=', 1)
+    .where('state', '=', 'live')
+    .groupBy('userId')
+    .execute();
+  return new Map(rows.map(({ userId, live }) => [userId, Number(live)]));
+}
+
 export function pageOfMeetings(
   { sql }: Handle,
   userId: string,
@@ -47,7 +64,7 @@ export function pageOfMeetings(
   return rows.orderBy('startAt', order).orderBy('id', order).limit(limit).execute();
 }
 
-export function findInvites(db: Handle, meetingIds: string[]): Promise<{ meetingId: string; userId: string }[]> {
+export function findInvites(db: Handle, meetingIds: string[]): Promise<InviteRow[]> {
   return db.sql
     .selectFrom('meetingInvites')
     .selectAll()
@@ -55,13 +72,38 @@ export function findInvites(db: Handle, meetingIds: string[]): Promise<{ meeting
     .execute();
 }
 
-export function addInvites(tx: Transaction, meetingId: string, userIds: string[]): Promise<void> {
-  const rows = [...new Set(userIds)].map((userId) => ({ meetingId, userId }));
-  return insertRows(tx, 'meetingInvites', rows, 'on conflict do nothing');
+/** With the host, and without those who only joined. */
+export async function findInvited(db: Handle, meetingId: string): Promise<string[]> {
+  return (await findInvites(db, [meetingId])).flatMap(({ userId, invited }) => (invited ? userId : []));
 }
 
-export async function clearInvites({ sql }: Transaction, meetingId: string): Promise<void> {
-  await sql.deleteFrom('meetingInvites').where('meetingId', '=', meetingId).execute();
+export async function setInvited(tx: Transaction, meetingId: string, userIds: string[]): Promise<void> {
+  await tx.sql.deleteFrom('meetingInvites').where('meetingId', '=', meetingId).where('invited', '=', 1).execute();
+  const rows = [...new Set(userIds)].map((userId) => ({ meetingId, userId, invited: 1 as const }));
+  await insertRows(tx, 'meetingInvites', rows, 'on conflict ("meetingId", "userId") do update set invited = 1');
+}
+
+export function addJoiner(tx: Transaction, meetingId: string, userId: string): Promise<void> {
+  return insertRows(tx, 'meetingInvites', [{ meetingId, userId, invited: 0 }], 'on conflict do nothing');
+}
+
+/** Takes someone off the meetings that they only joined through a conversation, and gives their ids. */
+export async function dropJoiner({ sql }: Transaction, conversationId: string, userId: string): Promise<string[]> {
+  const rows = await sql
+    .deleteFrom('meetingInvites')
+    .where('userId', '=', userId)
+    .where('invited', '=', 0)
+    .where('meetingId', 'in', sql.selectFrom('meetings').select('id').where('conversationId', '=', conversationId))
+    .returning('meetingId')
+    .execute();
+  return rows.map(({ meetingId }) => meetingId);
+}
+
+export async function deleteRecordings(tx: Transaction, ids: string[]): Promise<void> {
+  await tx.sql
+    .deleteFrom('meetingRecordings')
+    .where(among(tx, 'recordingId', ids))
+    .execute();
 }
 
 export async function addRecording({ sql }: Transaction, recordingId: string, meetingId: string): Promise<void> {

@@ -12,6 +12,9 @@ export interface MeetingRow {
   recordingEnabled: Flag;
   state: MeetingState;
   conversationId: string | null;
+  cardMessageId: string | null;
+  /** Rises with each edit and with cancelling, so that a calendar keeps the newest. */
+  sequence: number;
   /** JSON. */
   guestEmails: string;
   /** Counts changes to the room. */
@@ -20,6 +23,14 @@ export interface MeetingRow {
   recordingId: string | null;
   /** When the last participant left. */
   emptySince: string | null;
+}
+
+/** The host has one too. */
+export interface InviteRow {
+  meetingId: string;
+  userId: string;
+  /** Off for someone who only joined through the meeting's conversation. */
+  invited: Flag;
 }
 
 export interface SeatRow {
@@ -52,8 +63,7 @@ export interface NoteRow {
 declare module '../../platform/database/schema' {
   interface Tables {
     meetings: MeetingRow;
-    /** The host has a row too. */
-    meetingInvites: { meetingId: string; userId: string };
+    meetingInvites: InviteRow;
     meetingSeats: SeatRow;
     meetingNotes: NoteRow;
     meetingRecordings: { recordingId: string; meetingId: string };

@@ -5,6 +5,24 @@ const guess = { params: { code: 'a-guess' }, body: { name: 'Gus' } };
 
 export const rows: Row[] = [
   { route: routes.listMeetings, verdicts: ownDataOnly },
+  { route: routes.summariseMeetings, verdicts: ownDataOnly },
+  {
+    route: routes.findOffDuty,
+    input: ({ member }) => ({ body: { userIds: [member.id], startAt: '2030-01-07T09:00:00Z' } }),
+    verdicts: organisationOnly,
+  },
+  {
+    route: routes.deleteMeetingRecording,
+    input: ({ meeting }) => ({ params: { id: meeting.id, recordingId: meeting.id } }),
+    verdicts: membersOnly,
+    ownerIsRefused: true,
+  },
+  {
+    route: routes.downloadMeetingCalendar,
+    input: () => ({ params: guess.params }),
+    verdicts: membersOnly,
+    ownerIsRefused: true,
+  },
   { route: routes.getMeetingCapacity, verdicts: ownDataOnly },
   {
     route: routes.createMeeting,

@@ -50,10 +50,13 @@ export async function stampUsers(tx: Transaction, orgId: string, ids: string[]):
     .execute();
 }
 
-export function usersAmong(db: Handle, ids: string[]): Promise<Pick<UserRow, 'id' | 'displayName' | 'preferences'>[]> {
+export function usersAmong(
+  db: Handle,
+  ids: string[],
+): Promise<Pick<UserRow, 'id' | 'displayName' | 'email' | 'preferences'>[]> {
   return db.sql
     .selectFrom('users')
-    .select(['id', 'displayName', 'preferences'])
+    .select(['id', 'displayName', 'email', 'preferences'])
     .where(among(db, 'id', ids))
     .execute();
 }

@@ -10,7 +10,7 @@ import { notFound } from '../../../platform/refusals';
 import { seal, unseal } from '../../../platform/secrets';
 import type { Accounts } from '../../accounts';
 import type { Agenda } from '../agenda';
-import { addInvites, findMeeting, liveMeetingsOf } from '../store';
+import { addJoiner, findMeeting, liveMeetingsOf } from '../store';
 import type { MeetingRow, SeatRow } from '../tables';
 import type { Sitting, Sittings } from './sitting';
 import { deleteSeats, findSeats } from './store';
@@ -61,9 +61,11 @@ export class Door {
         throw new Refusal('forbidden', 'The host has removed you from this meeting.');
       }
       const own = sitting.seats.find((seat) => seat.deviceId === deviceId);
+      // Lost by leaving the meeting's conversation, to which they have come back.
+      if (own?.status === 'ended') own.status = 'left';
       if (own?.status !== 'in') await this.requireRoom(tx, sitting, userId);
       // A member of its conversation finds it among their past meetings afterwards.
-      await addInvites(tx, meetingId, [userId]);
+      await addJoiner(tx, meetingId, userId);
       const name = (await this.accounts.people.names(tx, [userId])).get(userId) ?? '';
       return own ?? this.addSeat(sitting, { userId, deviceId, name, admitted: 1 });
     });

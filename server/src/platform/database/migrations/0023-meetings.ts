@@ -16,16 +16,20 @@ export const createMeetingTables = (sql: Sql): Promise<void> =>
       "recordingEnabled" integer not null,
       state text not null,
       "conversationId" text,
+      "cardMessageId" text,
+      sequence integer not null,
       "guestEmails" text not null,
       rev integer not null,
       "recordingId" text,
       "emptySince" text
     );
     create index meetings_by_state on meetings ("orgId", state);
+    create index meetings_of_host on meetings ("hostId");
 
     create table "meetingInvites" (
       "meetingId" text not null references meetings (id),
       "userId" text not null references users (id),
+      invited integer not null,
       primary key ("meetingId", "userId")
     );
     create index invites_of_user on "meetingInvites" ("userId");
