@@ -21,7 +21,7 @@ test('a new organisation starts empty on every tab, each with its own address', 
   await expectAccessible(page);
   const tabs = [
     ['Calls', 'calls', 'No calls yet.Search for a colleague or contact, or dial a number.'],
-    ['Meetings', 'meetings', 'No meetings yet.'],
+    ['Meetings', 'meetings', 'No upcoming meetings.Start one now, or schedule one.'],
     ['Texts/Fax', 'texts', 'No texts yet.'],
     ['Tasks', 'tasks', 'No tasks yet.'],
   ] as const;

@@ -12,6 +12,7 @@ export type MessagesParams = {
   Conversation: { conversationId: string; thread?: string; message?: string };
   RoomSettings: { conversationId: string };
   Files: { conversationId: string };
+  ConversationMeeting: { conversationId: string };
 };
 
 export type CallsParams = {
@@ -29,6 +30,13 @@ export type CallsParams = {
 
 export type TextsParams = {
   TextsAndFax: undefined;
+};
+
+export type MeetingsParams = {
+  MeetingList: undefined;
+  NewMeeting: undefined;
+  Meeting: { meetingId: string };
+  EditMeeting: { meetingId: string };
 };
 
 export type AccountParams = {
@@ -58,10 +66,10 @@ export type AccountParams = {
   SpamList: undefined;
 };
 
-type SingleScreenTabs = Record<'Meetings' | 'Tasks', undefined>;
+type SingleScreenTabs = Record<'Tasks', undefined>;
 
 /** The screens of a signed-in person. */
-export type HomeParams = MessagesParams & CallsParams & TextsParams & AccountParams & SingleScreenTabs;
+export type HomeParams = MessagesParams & CallsParams & MeetingsParams & TextsParams & AccountParams & SingleScreenTabs;
 
 /** The screens outside the tabs. */
 export type EntryParams = {
@@ -80,7 +88,7 @@ export interface ScreenProps<Name extends keyof ScreenParams> {
   route: RouteProp<ScreenParams, Name>;
 }
 
-export type TabName = 'Messages' | 'Calls' | 'Texts' | 'Account' | keyof SingleScreenTabs;
+export type TabName = 'Messages' | 'Calls' | 'Meetings' | 'Texts' | 'Account' | keyof SingleScreenTabs;
 
 /** The tab that holds each screen. */
 export const tabOf: Record<keyof HomeParams, TabName> = {
@@ -93,6 +101,7 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Conversation: 'Messages',
   RoomSettings: 'Messages',
   Files: 'Messages',
+  ConversationMeeting: 'Messages',
   CallList: 'Calls',
   Dialpad: 'Calls',
   CallDetail: 'Calls',
@@ -102,7 +111,10 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   NewContact: 'Calls',
   EditContact: 'Calls',
   SaveNumber: 'Calls',
-  Meetings: 'Meetings',
+  MeetingList: 'Meetings',
+  NewMeeting: 'Meetings',
+  Meeting: 'Meetings',
+  EditMeeting: 'Meetings',
   TextsAndFax: 'Texts',
   Tasks: 'Tasks',
   Settings: 'Account',
@@ -145,7 +157,7 @@ export type BarTab = keyof typeof tabIcons;
 export const firstScreenOf = {
   Messages: 'ConversationList',
   Calls: 'CallList',
-  Meetings: 'Meetings',
+  Meetings: 'MeetingList',
   Texts: 'TextsAndFax',
   Tasks: 'Tasks',
 } as const satisfies Record<BarTab, keyof HomeParams>;

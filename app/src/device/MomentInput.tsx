@@ -10,6 +10,8 @@ export interface MomentInputProps {
   value: Date;
   /** Asks for a day alone, which may be past. */
   dayOnly?: boolean;
+  /** Whether a browser's field takes the focus, which it does unless told. */
+  autoFocus?: boolean;
   /** The date is invalid while a browser's field is incomplete. */
   onChange: (value: Date) => void;
 }

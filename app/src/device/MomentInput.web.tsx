@@ -4,11 +4,11 @@ import { useDateFieldStyle } from './dateField';
 import type { MomentInputProps } from './MomentInput';
 
 /** The browser's own field for a date and a time. */
-export function MomentInput({ label, value, dayOnly, onChange }: MomentInputProps): ReactElement {
+export function MomentInput({ label, value, dayOnly, autoFocus = true, onChange }: MomentInputProps): ReactElement {
   const [firstValue] = useState(() => lightFormat(value, dayOnly ? 'yyyy-MM-dd' : "yyyy-MM-dd'T'HH:mm"));
   return (
     <input
-      autoFocus
+      autoFocus={autoFocus}
       type={dayOnly ? 'date' : 'datetime-local'}
       aria-label={label}
       defaultValue={firstValue}

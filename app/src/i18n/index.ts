@@ -23,6 +23,7 @@ import { lines } from './en/lines';
 import { liveCall } from './en/liveCall';
 import { meetingRoom } from './en/meetingRoom';
 import { lock } from './en/lock';
+import { meetings } from './en/meetings';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { plans } from './en/plans';
@@ -62,6 +63,7 @@ const en = {
   liveCall,
   meetingRoom,
   lock,
+  meetings,
   notifications,
   people,
   plans,

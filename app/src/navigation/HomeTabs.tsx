@@ -15,6 +15,7 @@ import { CallFrame } from './CallFrame';
 import { CallsStack } from './CallsStack';
 import type { TabParams } from './linking';
 import { mainRegion } from './mainRegion';
+import { MeetingsStack } from './MeetingsStack';
 import { MessagesStack } from './MessagesStack';
 import { onDemand } from './onDemand';
 import { fetchParts } from './partsStore';
@@ -45,7 +46,7 @@ export function HomeTabs(): ReactElement {
         >
           <Tabs.Screen name="Messages" component={MessagesStack} />
           <Tabs.Screen name="Calls" component={CallsStack} />
-          <Tabs.Screen name="Meetings" component={EmptyTabScreen} />
+          <Tabs.Screen name="Meetings" component={MeetingsStack} />
           <Tabs.Screen name="Texts" component={TextsStack} />
           <Tabs.Screen name="Tasks" component={EmptyTabScreen} />
           <Tabs.Screen name="Account" component={AccountStack} options={{ popToTopOnBlur: true }} />

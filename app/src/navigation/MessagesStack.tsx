@@ -14,6 +14,7 @@ const DirectoryScreen = onDemand('DirectoryScreen');
 const NewConversationScreen = onDemand('NewConversationScreen');
 const NewRoomScreen = onDemand('NewRoomScreen');
 const RoomSettingsScreen = onDemand('RoomSettingsScreen');
+const NewMeetingScreen = onDemand('NewMeetingScreen');
 const FilesScreen = onDemand('FilesScreen');
 const AwayScreen = onDemand('AwayScreen');
 const ScheduledScreen = onDemand('ScheduledScreen');
@@ -30,6 +31,7 @@ export function MessagesStack(): ReactElement {
       <Stack.Screen name="Away" component={AwayScreen} />
       <Stack.Screen name="Conversation" component={ConversationScreen} />
       <Stack.Screen name="RoomSettings" component={RoomSettingsScreen} />
+      <Stack.Screen name="ConversationMeeting" component={NewMeetingScreen} />
       <Stack.Screen name="Files" component={FilesScreen} />
     </Stack.Navigator>
   );

@@ -1,12 +1,21 @@
 import { appScheme } from '@bpc/protocol';
 import { getStateFromPath, type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native';
-import type { AccountParams, CallsParams, EntryParams, MessagesParams, TabName, TextsParams } from '@/config/screens';
+import type {
+  AccountParams,
+  CallsParams,
+  EntryParams,
+  MeetingsParams,
+  MessagesParams,
+  TabName,
+  TextsParams,
+} from '@/config/screens';
 import { useDestination } from '@/stores/destinationStore';
 import { useSession } from '@/stores/sessionStore';
 
-export type TabParams = Record<Exclude<TabName, 'Messages' | 'Calls' | 'Texts' | 'Account'>, undefined> & {
+export type TabParams = Record<Exclude<TabName, 'Messages' | 'Calls' | 'Meetings' | 'Texts' | 'Account'>, undefined> & {
   Messages: NavigatorScreenParams<MessagesParams>;
   Calls: NavigatorScreenParams<CallsParams>;
+  Meetings: NavigatorScreenParams<MeetingsParams>;
   Texts: NavigatorScreenParams<TextsParams>;
   Account: NavigatorScreenParams<AccountParams>;
 };
@@ -29,6 +38,7 @@ const config: LinkingOptions<RootParams>['config'] = {
             Conversation: 'messages/:conversationId',
             RoomSettings: 'messages/:conversationId/settings',
             Files: 'messages/:conversationId/files',
+            ConversationMeeting: 'messages/:conversationId/new-meeting',
           },
         },
         Calls: {
@@ -45,7 +55,15 @@ const config: LinkingOptions<RootParams>['config'] = {
             EditContact: 'contacts/:contactId/edit',
           },
         },
-        Meetings: 'meetings',
+        Meetings: {
+          initialRouteName: 'MeetingList',
+          screens: {
+            MeetingList: 'meetings',
+            NewMeeting: 'meetings/new',
+            Meeting: 'meetings/:meetingId',
+            EditMeeting: 'meetings/:meetingId/edit',
+          },
+        },
         Texts: {
           initialRouteName: 'TextsAndFax',
           screens: {

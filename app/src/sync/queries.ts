@@ -25,6 +25,8 @@ const personalLists: Record<PersonalList, Route> = {
 /** Keys that start with `calls`, or with the path of a route under `/calls`. */
 const aboutCalls: QueryFilters = { predicate: ({ queryKey }) => /^\/?calls\b/.test(String(queryKey[0])) };
 
+const aboutMeetings: QueryFilters = { predicate: ({ queryKey }) => /^\/meetings\b/.test(String(queryKey[0])) };
+
 /** Whatever shows a contact, or the name on a number. */
 const namingRequests: QueryFilters = {
   predicate: ({ queryKey }) => /^\/?(calls|contacts|spam)\b/.test(String(queryKey[0])),
@@ -86,6 +88,9 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   link.on('message:new', (messages) => {
     if (messages.some(({ urgent }) => urgent)) refetchAfresh(keyOf(routes.getUrgentAllowance));
   });
+  for (const event of ['meetings:changed', 'meeting:card', 'conversation:removed', 'organisation:updated'] as const) {
+    link.on(event, () => refetchAll(aboutMeetings));
+  }
   link.on('contacts:changed', () => refetchAll(namingRequests));
   return client;
 }

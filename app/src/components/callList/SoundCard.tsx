@@ -17,7 +17,8 @@ interface SoundCardProps {
   /** Cuts a long transcript short, for a list. */
   brief?: boolean;
   onPlay?: () => void;
-  onDelete: () => void;
+  /** Left out for someone who may not delete it. */
+  onDelete?: () => void;
 }
 
 const briefLines = 4;
@@ -27,7 +28,7 @@ export function SoundCard({ sound, title, name, isNew, brief, onPlay, onDelete }
   const { t } = useTranslation('calls', { keyPrefix: 'sound' });
   const styles = useStyles();
   const { state, files, durationSec, transcript } = sound;
-  const remove = state !== 'recording' && (
+  const remove = state !== 'recording' && onDelete && (
     <IconButton icon="trash-outline" size="md" label={t('deleteNamed', { name })} onPress={onDelete} />
   );
   const words = (

@@ -45,13 +45,16 @@ export function SoundTrack({ file, name, children, trailing, onPlay }: SoundTrac
         <DownloadButton name={name} download={download} />
         {trailing}
       </View>
-      {started && <Playback id={file.id} onPlay={onPlay} style={styles.player} />}
+      {started && (
+        <Playback id={file.id} onPlay={onPlay} style={file.mime.startsWith('video/') ? styles.screen : styles.player} />
+      )}
     </>
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
+const useStyles = makeStyles(({ colors, size, space }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, paddingVertical: space.xs },
   player: { height: size.player.sound },
+  screen: { width: '100%', aspectRatio: 16 / 9, backgroundColor: colors.ink },
 }));

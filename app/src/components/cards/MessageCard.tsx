@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useReferenceLabel } from '@/hooks/messaging/useReferenceLabel';
 import { CallCardView } from './CallCardView';
 import { CardFrame } from './CardFrame';
+import { MeetingCardView } from './MeetingCardView';
 
 interface MessageCardProps<Kind extends Card = Card> {
   card: Kind;
@@ -11,7 +12,7 @@ interface MessageCardProps<Kind extends Card = Card> {
 
 type Registry = { [Kind in Card as Kind['type']]?: ComponentType<MessageCardProps<Kind>> };
 
-const registry: Registry = { call_card: CallCardView };
+const registry: Registry = { call_card: CallCardView, meeting_card: MeetingCardView };
 
 /** Draws a card with the component for its type. A type that has none shows as the message's text. */
 export function MessageCard({ card, message }: MessageCardProps): ReactElement {

@@ -23,6 +23,7 @@ export function useCommands({ conversationId, sendLater, editLast, startCodeBloc
   return [
     { name: 'later', title: t('commands.later'), run: sendLater },
     { name: 'scheduled', title: t('commands.scheduled'), run: () => goTo('Scheduled') },
+    { name: 'meeting', title: t('commands.meeting'), run: () => goTo('ConversationMeeting', { conversationId }) },
     { name: 'edit', title: t('commands.edit'), run: editLast },
     { name: 'code', title: t('commands.code'), run: startCodeBlock },
     { name: 'settings', title: t('commands.settings'), run: () => goTo('RoomSettings', { conversationId }) },

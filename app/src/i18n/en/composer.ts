@@ -35,6 +35,7 @@ export const composer = {
   commands: {
     later: 'Send later',
     scheduled: 'Scheduled messages',
+    meeting: 'Schedule meeting',
     edit: 'Edit my last message',
     code: 'Start a code block',
     settings: 'Members and settings',

@@ -7,7 +7,7 @@ import { OfflineBar } from '@/views/shell/OfflineBar';
 import { TabTitleBar } from '@/views/shell/TabTitleBar';
 
 interface EmptyTabScreenProps {
-  route: { name: 'Meetings' | 'Tasks' };
+  route: { name: 'Tasks' };
 }
 
 /** A tab that has nothing to list and nothing to do. */

@@ -6,6 +6,7 @@ import { Notice } from '@/components/common/Notice';
 import { RadioChoices } from '@/components/common/RadioChoices';
 import { Section } from '@/components/common/Section';
 import { useBilling } from '@/hooks/admin/useBilling';
+import { CapacityNote } from '../meetings/CapacityNote';
 
 interface PlanSectionProps {
   organisation: Organisation;
@@ -32,6 +33,7 @@ export function PlanSection({ organisation }: PlanSectionProps): ReactElement {
           onChange={(plan) => void choose(plan)}
         />
       </Section>
+      <CapacityNote />
       <Notice kind="error" message={failure} />
       <Button variant="link" label={t('restore.label')} busy={busy} onPress={restore} />
     </>

@@ -5,6 +5,7 @@ import { CallButton } from '@/components/calls/CallButton';
 import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
+import { StartMeetingButton } from '@/components/meetings/StartMeetingButton';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { useCanCall } from '@/hooks/calls/useCanCall';
 import { useRoomCustomers } from '@/hooks/customers/useRoomCustomers';
@@ -65,6 +66,7 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
           <>
             {personId && canCall ? <CallButton to={personId} name={title} /> : null}
             <CustomerCallButton customers={customers} />
+            <StartMeetingButton conversation={conversation} />
             {personId && pins ? <IconButton icon="pin-outline" {...pins} /> : null}
             <IconButton icon="search-outline" label={t('search:inConversation')} onPress={() => startSearch(id)} />
             <IconButton
