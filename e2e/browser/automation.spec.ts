@@ -13,7 +13,7 @@ test('a phone link survives sign-in, and webhooks and a token are added and used
 }) => {
   const server = await privateServer({ settings: { OUTBOUND_ALLOW: '127.0.0.1' } });
   const receiver = await startReceiver();
-  const ana = await (await newTeam(server)).colleague('Ana Silva');
+  const ana = await newTeam(server).colleague('Ana Silva');
   const room = await createRoom(ana, 'Releases');
   const row = (name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
   const field = (name: string) => page.getByRole('dialog').getByLabel(name, { exact: true });

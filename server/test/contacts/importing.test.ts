@@ -83,6 +83,6 @@ test.for(['csv', 'vcard'] as const)('an export as %s adds nothing here, and ever
     (await list(person)).map(({ name, company, numbers }) => ({ name, company, numbers }));
   expect(await details(olive)).toEqual(await details(ben));
 
-  await clock.advance(3 * 60_000);
+  clock.advance(3 * 60_000);
   expect((await fetch(server.url + path)).status).toBe(404);
 });

@@ -96,7 +96,7 @@ test('changes come in unbroken order, and marks last as long as their screen', a
   const { rev } = await member.room();
   const line = { id: randomUUID(), body: 'Once' };
   await host.send('switches', { screen: true, mic: true });
-  for (const _ of [1, 2]) await host.send('chat', line);
+  for (const repeat of [line, line]) await host.send('chat', repeat);
   await member.send('mark', { id: randomUUID(), points: [[0.5, 0.25]] });
   expect(await host.room()).toMatchObject({ chat: [line], marks: [{ points: [[0.5, 0.25]] }] });
   await member.send('switches', { screen: true });
