@@ -31,12 +31,12 @@ test('a linked customer rings: the card, a note, a missed call and a call back @
     await button(page, 'Room settings').click();
     await page.getByRole('button', { name: /^Link a contact or company/ }).click();
     await page.getByRole('button', { name: /^Dana Whitfield/ }).click();
-    await expect(page.getByRole('switch', { name: /^Share my calls with Dana/ })).not.toBeChecked();
+    await expect(page.getByRole('switch', { name: /^Share my calls and texts with Dana/ })).not.toBeChecked();
     await page.goBack();
     await expect(page.getByText('You linked the room to Dana Whitfield')).toBeVisible();
     await expect(button(page, 'Call Dana Whitfield')).toBeVisible();
-    await button(page, 'Share my calls').click();
-    await expect(button(page, 'Share my calls')).toBeHidden();
+    await button(page, 'Share calls and texts').click();
+    await expect(button(page, 'Share calls and texts')).toBeHidden();
   });
 
   const note = page.getByRole('textbox', { name: 'Note on this call' });

@@ -93,6 +93,8 @@ export interface ServerEvents {
   'call:tones': { id: string; tones: string };
   /** My history and its counts are worth fetching again. */
   'calls:changed': null;
+  /** My texts, their threads and their count are worth fetching again. */
+  'texts:changed': null;
   /** A meeting that I am invited to is worth fetching again. */
   'meetings:changed': { id: string };
   /** A meeting's card in one of my conversations was posted or has changed. Its message also comes as any other does. */

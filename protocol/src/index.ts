@@ -50,3 +50,6 @@ export * from './search/matching';
 export * from './search/phrases';
 export * from './search/query';
 export * from './search/tokens';
+export * from './texts/models';
+export * from './texts/routes';
+export * from './texts/segments';

@@ -61,6 +61,8 @@ export const limits = {
   meetingChatLength: 1000,
   /** In each section of the summary of an absence. */
   awayItems: 50,
+  textSegments: 10,
+  textLength: 1600,
   statusLength: 100,
   watchedPeople: 200,
   searchLength: 500,

@@ -22,6 +22,7 @@ import { pushRoutes } from './notifications/push';
 import { personalRoutes } from './personal/routes';
 import { presenceRoutes } from './presence/presence';
 import { searchRoutes } from './search/routes';
+import { textRoutes } from './texts/routes';
 
 export const routes = {
   ...accountRoutes,
@@ -45,6 +46,7 @@ export const routes = {
   ...awayRoutes,
   ...customerRoutes,
   ...callRoutes,
+  ...textRoutes,
   ...contactRoutes,
   ...contactFileRoutes,
   ...meetingRoutes,

@@ -2,7 +2,7 @@ import { type Accounts, createAccounts, serveAccounts } from './features/account
 import { type Automation, createAutomation, serveAutomation } from './features/automation';
 import { type Away, createAway, serveAway } from './features/away';
 import { type Calls, createCalls, serveCalls } from './features/calls';
-import { SimulatedCarrier } from './features/carrier';
+import { SimulatedCarrier, SimulatedTexts } from './features/carrier';
 import { type Contacts, createContacts, serveContactFiles, serveContacts } from './features/contacts';
 import { createHours, type Hours, serveHours } from './features/hours';
 import { createIntegrations, type Integrations, serveIntegrations } from './features/integrations';
@@ -15,6 +15,7 @@ import { createPersonal, type Personal, servePersonal } from './features/persona
 import { createPresence, type PresenceFeature, servePresence } from './features/presence';
 import { Recordings } from './features/recordings';
 import { Search, serveSearch } from './features/search';
+import { createTexts, serveTexts, type Texts } from './features/texts';
 import type { Api } from './platform/http/api';
 import type { Platform } from './platform/platform';
 import type { Sockets } from './platform/realtime/sockets';
@@ -30,6 +31,8 @@ export interface Features {
   integrations: Integrations;
   carrier: SimulatedCarrier;
   lines: Lines;
+  textCarrier: SimulatedTexts;
+  texts: Texts;
   calls: Calls;
   customers: Customers;
   meetings: Meetings;
@@ -57,15 +60,20 @@ export function createFeatures(platform: Platform): Features {
   const away = createAway(platform, { ...core, notifications });
   const meetings = createMeetings(platform, core);
   alertOfMeetings(platform, { ...core, notifications }, meetings);
+  const customers = createCustomers(platform, core);
+  const textCarrier = new SimulatedTexts(platform);
+  const texts = createTexts(platform, { ...core, textCarrier, customers, notifications, away });
   return {
     ...core,
     integrations,
-    customers: createCustomers(platform, core),
+    customers,
+    textCarrier,
+    texts,
     meetings,
     search: new Search(platform, accounts, messaging),
     notifications,
     away,
-    automation: createAutomation(platform, { ...core, integrations }),
+    automation: createAutomation(platform, { ...core, integrations, texts }),
   };
 }
 
@@ -78,6 +86,7 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveContacts(features.contacts, platform, api);
   serveContactFiles(features.contacts, platform, api);
   serveCalls(features.calls, api, sockets);
+  serveTexts(features.texts, api);
   serveIntegrations(features.integrations, api);
   serveCustomers(features.customers, api);
   serveMeetings(features.meetings, platform, api, sockets);

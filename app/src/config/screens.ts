@@ -30,6 +30,9 @@ export type CallsParams = {
 
 export type TextsParams = {
   TextsAndFax: undefined;
+  NewText: undefined;
+  /** A number, a sender's name, or `withheld`. */
+  TextThread: { with: string };
 };
 
 export type MeetingsParams = {
@@ -116,6 +119,8 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Meeting: 'Meetings',
   EditMeeting: 'Meetings',
   TextsAndFax: 'Texts',
+  NewText: 'Texts',
+  TextThread: 'Texts',
   Tasks: 'Tasks',
   Settings: 'Account',
   Profile: 'Account',

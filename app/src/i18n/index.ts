@@ -34,6 +34,7 @@ import { settings } from './en/settings';
 import { shell } from './en/shell';
 import { signIn } from './en/signIn';
 import { staff } from './en/staff';
+import { texts } from './en/texts';
 import { threads } from './en/threads';
 
 const en = {
@@ -42,6 +43,7 @@ const en = {
   audit,
   automation,
   away,
+  texts,
   threads,
   staff,
   common,

@@ -10,6 +10,8 @@ const Stack = createStackNavigator<TextsParams>();
 
 const TextsAndFaxView = onDemand('TextsAndFaxView', Page);
 const TextsAndFaxScreen = onDemand('TextsAndFaxScreen');
+const NewTextScreen = onDemand('NewTextScreen');
+const TextThreadScreen = onDemand('TextThreadScreen');
 
 /** The screens of the Texts/Fax tab, with its lists beside them when wide. */
 export function TextsStack(): ReactElement {
@@ -21,6 +23,8 @@ export function TextsStack(): ReactElement {
       )}
     >
       <Stack.Screen name="TextsAndFax" component={TextsAndFaxScreen} />
+      <Stack.Screen name="NewText" component={NewTextScreen} />
+      <Stack.Screen name="TextThread" component={TextThreadScreen} />
     </Stack.Navigator>
   );
 }

@@ -68,6 +68,8 @@ const config: LinkingOptions<RootParams>['config'] = {
           initialRouteName: 'TextsAndFax',
           screens: {
             TextsAndFax: 'texts',
+            NewText: 'texts/new',
+            TextThread: 'texts/thread',
           },
         },
         Tasks: 'tasks',

@@ -54,4 +54,6 @@ export { SettingsScreen } from '@/screens/settings/SettingsScreen';
 export { ForwardSheet } from '@/views/actions/ForwardSheet';
 export { CallHost } from '@/views/calls/CallHost';
 export { TextsAndFaxScreen } from '@/screens/lines/TextsAndFaxScreen';
+export { NewTextScreen } from '@/screens/texts/NewTextScreen';
+export { TextThreadScreen } from '@/screens/texts/TextThreadScreen';
 export { TextsAndFaxView } from '@/views/lines/TextsAndFaxView';

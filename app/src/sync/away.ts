@@ -19,6 +19,7 @@ export function followAway(client: QueryClient, { link }: SyncEngine): void {
       refetchFor((item) => item.type === 'message' && item.message.conversationId === conversationId),
     );
   }
+  link.on('texts:changed', () => refetchFor(({ type }) => type === 'text'));
   for (const event of ['call:state', 'calls:changed', 'contacts:changed'] as const) {
     link.on(event, () => refetchFor(({ type }) => type === 'call'));
   }

@@ -54,6 +54,8 @@ export class SyncEngine {
   readonly alerts: Alerts;
   readonly calls: LiveCalls;
   readonly callNotes: CallNotes;
+  /** Texts that are being typed, by their party. A text's id stays until it changes, so trying again sends once. */
+  readonly textDrafts: UnsentRecords<{ body: string; clientId: string }>;
   /** True from connecting until what was missed meanwhile is in. */
   readonly catchingUp = createStore<boolean>(() => false);
   private epoch?: string;
@@ -77,6 +79,7 @@ export class SyncEngine {
     this.trays = new Trays(unsentWork('trays'), this.outbox.records, this.uploads);
     this.drafts = new Drafts(unsentWork('drafts'), api);
     this.edits = unsentWork('edits');
+    this.textDrafts = unsentWork('textDrafts');
     this.calls = new LiveCalls(api, this.link, (work) => this.inBackground(work));
     this.callNotes = new CallNotes(unsentWork('callNotes'), api);
     this.alerts = new Alerts(this, tabs);
@@ -95,6 +98,7 @@ export class SyncEngine {
       this.trays.records.open(),
       this.uploads.open(),
       this.edits.open(),
+      this.textDrafts.open(),
       this.callNotes.records.open(),
     ]);
     this.trays.start();
@@ -112,6 +116,7 @@ export class SyncEngine {
     this.trays.records.close();
     this.uploads.close();
     this.edits.close();
+    this.textDrafts.close();
     this.callNotes.close();
     await this.cache.close();
   }

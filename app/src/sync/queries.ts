@@ -26,10 +26,11 @@ const personalLists: Record<PersonalList, Route> = {
 const aboutCalls: QueryFilters = { predicate: ({ queryKey }) => /^\/?calls\b/.test(String(queryKey[0])) };
 
 const aboutMeetings: QueryFilters = { predicate: ({ queryKey }) => /^\/meetings\b/.test(String(queryKey[0])) };
+const aboutTexts: QueryFilters = { predicate: ({ queryKey }) => String(queryKey[0]).startsWith('/sms') };
 
 /** Whatever shows a contact, or the name on a number. */
 const namingRequests: QueryFilters = {
-  predicate: ({ queryKey }) => /^\/?(calls|contacts|spam)\b/.test(String(queryKey[0])),
+  predicate: ({ queryKey }) => /^\/?(calls|contacts|sms|spam)\b/.test(String(queryKey[0])),
 };
 
 /** Server data other than messages. Queries marked `meta: { keep: true }` are saved for starting offline. */
@@ -90,6 +91,10 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   });
   for (const event of ['meetings:changed', 'meeting:card', 'conversation:removed', 'organisation:updated'] as const) {
     link.on(event, () => refetchAll(aboutMeetings));
+  }
+  // My own and the organisation's details decide which number a text comes from.
+  for (const event of ['texts:changed', 'me:updated', 'organisation:updated'] as const) {
+    link.on(event, () => refetchAll(aboutTexts));
   }
   link.on('contacts:changed', () => refetchAll(namingRequests));
   return client;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { callRecordSchema } from '../calls/models';
 import { timestampField } from '../fields';
 import { messageSchema } from '../messaging/message';
+import { textThreadSchema } from '../texts/models';
 
 /** In the order shown. Only `needsYou` is worth a notification. */
 export const awaySections = ['needsYou', 'cover', 'rooms'] as const;
@@ -28,6 +29,7 @@ export const awayItemSchema = z.discriminatedUnion('type', [
     urgent: z.boolean(),
   }),
   itemSchema.extend({ type: z.literal('call'), call: callRecordSchema }),
+  itemSchema.extend({ type: z.literal('text'), thread: textThreadSchema }),
 ]);
 export type AwayItem = z.infer<typeof awayItemSchema>;
 export type AwayItemOf<Type extends AwayItem['type']> = Extract<AwayItem, { type: Type }>;

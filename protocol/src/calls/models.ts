@@ -23,7 +23,7 @@ export const endReasonSchema = z.enum([
 ]);
 export type EndReason = z.infer<typeof endReasonSchema>;
 
-const remoteSchema = z.object({
+export const remoteSchema = z.object({
   remoteKind: partyKindSchema,
   /** Null when it is withheld, and for a colleague who has no number. */
   remoteNumber: z.string().nullable(),

@@ -10,7 +10,7 @@ export const customerLinkSchema = z.object({
   /** Null for a whole company. */
   contactId: idField.nullable(),
   name: z.string(),
-  /** Whether my calls with this customer show in the room. Null until I choose, which counts as no. */
+  /** Whether my calls with this customer, and their texts to me, show in the room. Null until I choose, which counts as no. */
   sharing: z.boolean().nullable(),
 });
 export type CustomerLink = z.infer<typeof customerLinkSchema>;

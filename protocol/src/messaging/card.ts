@@ -17,6 +17,12 @@ const callCardSchema = z.object({
 });
 export type CallCard = z.infer<typeof callCardSchema>;
 
+/** A text from a customer of the room. */
+const textCardSchema = callCardSchema
+  .omit({ note: true, calledBack: true })
+  .extend({ type: z.literal('text_card'), text: z.string() });
+export type TextCard = z.infer<typeof textCardSchema>;
+
 const taskCardSchema = z.object({ type: z.literal('task_card'), taskId: idField });
 
 const meetingCardSchema = meetingSchema
@@ -25,5 +31,10 @@ const meetingCardSchema = meetingSchema
 export type MeetingCard = z.infer<typeof meetingCardSchema>;
 
 /** What a feature shows in a conversation, and keeps up to date. Its type is also the message's kind. */
-export const cardSchema = z.discriminatedUnion('type', [callCardSchema, taskCardSchema, meetingCardSchema]);
+export const cardSchema = z.discriminatedUnion('type', [
+  callCardSchema,
+  textCardSchema,
+  taskCardSchema,
+  meetingCardSchema,
+]);
 export type Card = z.infer<typeof cardSchema>;

@@ -81,7 +81,7 @@ export const messageSchema = messageExtrasSchema.extend({
   seq: positionField,
   /** Its latest change. */
   rev: positionField,
-  kind: z.enum(['text', 'call_card', 'task_card', 'meeting_card', 'system']),
+  kind: z.enum(['text', 'call_card', 'text_card', 'task_card', 'meeting_card', 'system']),
   state: z.literal('sent'),
   body: z.string(),
   attachmentIds: z.array(idField),

@@ -23,7 +23,7 @@ export type AttentionEvent =
   | { type: 'away' }
   | {
       /** `callOver` is a call that has stopped ringing, and was not missed. */
-      type: 'call' | 'callOver' | 'missedCall' | 'voicemail';
+      type: 'call' | 'callOver' | 'missedCall' | 'voicemail' | 'text';
       /** The server has let it through to someone off duty: it is urgent, or from someone who always gets through. */
       through?: boolean;
     };

@@ -1,4 +1,4 @@
-import { parseInput, textField } from '@bpc/protocol';
+import { limits, parseInput, textField } from '@bpc/protocol';
 import { businessNumberField } from '@bpc/protocol/numbers';
 import * as z from 'zod';
 import type { Result } from './output';
@@ -10,6 +10,18 @@ const ringSchema = z.object({
   voicemail: z.string().optional(),
   hangUpAfter: z.coerce.number('Give a number of seconds.').positive().max(3600).optional(),
 });
+
+const textSchema = z.object({
+  from: textField,
+  to: businessNumberField,
+  body: textField.min(1, 'Give some text.').max(limits.textLength, `Use at most ${limits.textLength} characters.`),
+});
+
+export async function text(input: object): Promise<Result[]> {
+  const { from, to, body } = parseInput(textSchema, input);
+  const id = await withFeatures(({ textCarrier }) => textCarrier.deliver(from, to, body));
+  return [{ data: { id }, text: `Delivered to ${to} on the simulated line, as the text ${id}` }];
+}
 
 export async function ring(input: object): Promise<Result[]> {
   const { from, to, voicemail, hangUpAfter } = parseInput(ringSchema, input);

@@ -75,6 +75,13 @@ export function createProgram(webAppDir: string): Command {
     .option('--voicemail <file>', 'an audio file to leave if nobody answers')
     .option('--hang-up-after <seconds>', 'give up if nobody has answered by then')
     .action(printing(async (_, options) => (await carrierCommands()).ring(options)));
+  carrier
+    .command('text')
+    .description('deliver an inbound text')
+    .requiredOption('--from <number>', 'a number, a short code, a name, or Anonymous')
+    .requiredOption('--to <number>', 'a business number, such as +12025550100')
+    .requiredOption('--body <text>', 'what it says')
+    .action(printing(async (_, options) => (await carrierCommands()).text(options)));
 
   return program;
 }

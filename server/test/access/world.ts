@@ -5,13 +5,16 @@ import type { TestServer } from '../support';
 
 export const farFuture = '2099-01-01T00:00:00.000Z';
 
+let worlds = 0;
+
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
 /** An organisation with something to keep to itself, and the strangers who try to get at it. */
 export async function createWorld(server: TestServer) {
   const unique = (label: string) => `${label} ${randomUUID()}`;
   const org = await server.createOrg({ name: unique('Acme') });
-  const owner = await server.addPerson(org, unique('Owner'), { role: 'admin' });
+  const businessNumber = `+1303555${String(worlds++).padStart(4, '0')}`;
+  const owner = await server.addPerson(org, unique('Owner'), { role: 'admin', businessNumber });
   const member = await server.addPerson(org, unique('Member'));
   /** Someone for the owner to add or write to, who is not one of the strangers. */
   const newcomer = await server.addPerson(org, unique('Newcomer'));
@@ -61,11 +64,16 @@ export async function createWorld(server: TestServer) {
     body: { title: unique('Meeting'), inviteeIds: [member.id] },
   });
 
+  await server.running.features.textCarrier.deliver('+12025550166', businessNumber, unique('Text'));
+  const [text] = (await owner.call(routes.listTexts, { query: {} })).items;
+
   const roomSecrets = [
     meeting.title,
     meeting.roomName,
     webhook.id,
     call.id,
+    text.id,
+    text.body,
     customerLink.id,
     file.id,
     file.fileName,
@@ -103,6 +111,7 @@ export async function createWorld(server: TestServer) {
     scheduled,
     file,
     call,
+    text,
     contact,
     customerLink,
     spam,

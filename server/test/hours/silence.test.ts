@@ -98,6 +98,13 @@ const kinds: Kind[] = [
     cannotBeUrgent: true,
   },
   {
+    name: "a customer's text",
+    happen: ({ server }) => server.running.features.textCarrier.deliver(numbers.customer, numbers.ben, 'Are you open?'),
+    pass: 'contacts',
+    shows: /New work text/,
+    cannotBeUrgent: true,
+  },
+  {
     name: 'his own reminder',
     async happen({ ben, chat, clock }) {
       const params = await post(ben, chat, 'Order toner');

@@ -3,7 +3,7 @@ import type { CallTarget } from '@/hooks/calls/callTarget';
 import { useNumberText } from '@/hooks/contacts/useNumberText';
 import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
 import { CallerAvatar } from '../callList/CallerAvatar';
-import { Icon } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { ListRow } from '../conversations/ListRow';
 
@@ -11,11 +11,12 @@ interface CallTargetRowProps {
   target: CallTarget;
   /** Says what a press does, such as "Call Ana Silva". */
   action: string;
+  icon?: IconName;
   onPress: () => void;
 }
 
 /** A colleague, a contact or a number that a search has found. */
-export function CallTargetRow({ target, action, onPress }: CallTargetRowProps): ReactElement {
+export function CallTargetRow({ target, action, icon = 'call-outline', onPress }: CallTargetRowProps): ReactElement {
   const { name, number, extension = null, about, userId } = target;
   const numberText = useNumberText();
   const presence = usePresenceLine(userId);
@@ -26,7 +27,7 @@ export function CallTargetRow({ target, action, onPress }: CallTargetRowProps): 
     <ListRow
       aria-label={detail ? `${action}, ${detail}` : action}
       leading={<CallerAvatar userId={userId} name={isBare ? undefined : name} />}
-      trailing={<Icon name="call-outline" size="lg" />}
+      trailing={<Icon name={icon} size="lg" />}
       onPress={onPress}
     >
       <Text numberOfLines={1}>{name}</Text>

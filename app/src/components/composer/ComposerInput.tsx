@@ -5,9 +5,12 @@ import type { Editor } from '@/hooks/composer/useEditor';
 import type { Picker } from '@/hooks/composer/usePicker';
 import { makeStyles, useTheme } from '@/theme';
 
+/** As much of an editor as its field needs. */
+export type Typing = Pick<Editor, 'text' | 'marks' | 'onText' | 'onSelection'>;
+
 interface ComposerInputProps extends Pick<TextInputProps, 'placeholder' | 'onFocus' | 'onBlur'> {
   label: string;
-  editor: Editor;
+  editor: Typing;
   picker?: Picker;
   onKeys: KeyHandler;
   inputRef: RefObject<TextInput | null>;

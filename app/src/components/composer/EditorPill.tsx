@@ -1,16 +1,15 @@
 import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 import { keepsFocus, type KeyHandler } from '@/device/typing';
-import type { Editor } from '@/hooks/composer/useEditor';
 import type { Picker } from '@/hooks/composer/usePicker';
 import { makeStyles } from '@/theme';
-import { ComposerInput } from './ComposerInput';
+import { ComposerInput, type Typing } from './ComposerInput';
 import { SuggestionList } from './SuggestionList';
 
 interface EditorPillProps {
   label: string;
   placeholder?: string;
-  editor: Editor;
+  editor: Typing;
   picker?: Picker;
   /** Puts the picker under the pill, where there may be no room above. */
   pickerBelow?: boolean;

@@ -1,4 +1,5 @@
 import { useFeature } from '../session/useFeature';
+import { useTextSummary } from '../texts/useTextSummary';
 
 export type Channel = 'sms' | 'fax';
 
@@ -9,7 +10,7 @@ interface ChannelState {
 
 /** What the Texts/Fax tab shows: each channel that is in the plan, or that has records from when it was. */
 export function useChannels(): ChannelState[] {
-  const texts = { unseen: 0, any: false };
+  const texts = useTextSummary();
   const faxes = { unseen: 0, any: false };
   const states = [
     { channel: 'sms', offered: useFeature('sms'), ...texts },

@@ -16,6 +16,7 @@ export const contacts = {
     edit: 'Edit',
     phone: 'Phone',
     email: 'Email',
+    text: 'Text {{name}} on {{number}}',
     noNumbers: 'No number yet',
     call: 'Call {{name}} on {{number}}',
     openInCrm: 'Open in CRM',

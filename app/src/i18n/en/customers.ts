@@ -39,19 +39,21 @@ export const customers = {
     shared: 'Shared in {{room}}',
   },
   sharing: {
-    label: 'Share my calls with {{name}}',
-    inRoom: 'Share my calls with {{name}} in {{room}}',
-    detail: 'The room sees calls that you miss, and when you call back. Notes stay private.',
-    offer: 'Share your calls with {{name}} here?',
-    accept: 'Share my calls',
+    label: 'Share my calls and texts with {{name}}',
+    inRoom: 'Share my calls and texts with {{name}} in {{room}}',
+    detail:
+      'The room sees calls that you miss, when you call back, and the texts that they send you. Notes and your own texts stay private.',
+    offer: 'Share your calls and texts with {{name}} here?',
+    accept: 'Share calls and texts',
   },
   room: {
     title: 'Customers',
-    explanation: 'Link a customer, and members can share their missed calls and call notes here.',
+    explanation: 'Link a customer, and members can share their missed calls, call notes and texts here.',
     link: 'Link a contact or company',
     unlink: 'Unlink {{name}}',
     unlinkQuestion: 'Unlink {{name}}?',
-    unlinkDetail: 'Their calls stop appearing here, and everyone’s choice to share them ends. Earlier cards stay.',
+    unlinkDetail:
+      'Their calls and texts stop appearing here, and everyone’s choice to share them ends. Earlier cards stay.',
     unlinkAction: 'Unlink',
     company: 'Whole company',
     gone: 'No longer in contacts',

@@ -31,6 +31,8 @@ export const shell = {
     EditMeeting: 'Edit meeting',
     Texts: 'Texts/Fax',
     TextsAndFax: 'Texts/Fax',
+    NewText: 'New text',
+    TextThread: 'Texts',
     Tasks: 'Tasks',
     Settings: 'Settings',
     Profile: 'Profile',

@@ -77,6 +77,15 @@ export class Alerts {
     };
   }
 
+  /** Notes that a page to which notices lead is on screen, and takes them down. Returns a function for leaving it. */
+  showPage(path: string): () => void {
+    this.attendance.openPath = path;
+    this.outlet?.dismiss((note) => note.path === path);
+    return () => {
+      if (this.attendance.openPath === path) this.attendance.openPath = undefined;
+    };
+  }
+
   /** After a spell offline, each conversation's newest message stands for it. Opening the app alerts for nothing. */
   private considerMissed(): (() => void)[] {
     const { link, conversations, catchingUp, duty } = this.engine;

@@ -11,6 +11,8 @@ export class Attendance {
   private elsewhere = false;
   private idleTimer?: ReturnType<typeof setTimeout>;
   private readonly onScreen = new Set<Place>();
+  /** The page of the app that is on screen, if notices lead to it. */
+  openPath?: string;
 
   constructor(private readonly link: Link) {
     link.on('presence:elsewhere', ({ active }) => (this.elsewhere = active));

@@ -36,7 +36,8 @@ export function followNotices(
   async function decide(notice: Notice): Promise<void> {
     const { id, tag, event, callId = '', ringSeconds } = notice;
     const preferences = outlet.preferences();
-    const moment = { looking: false, activeElsewhere: attendance.activeElsewhere };
+    const looking = attendance.inFront && attendance.openPath === notice.path;
+    const moment = { looking, activeElsewhere: attendance.activeElsewhere };
     if (!preferences || attention({ id: userId, preferences, duty: duty.current() }, moment, event) === 'silent')
       return;
     if (!(await turns.take({ group: tag, key: id, mention: false, seq: 0 }, 0))) return;

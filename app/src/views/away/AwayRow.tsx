@@ -2,6 +2,7 @@ import type { AwayItem } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { AwayCallRow } from './AwayCallRow';
 import { AwayMessageRow } from './AwayMessageRow';
+import { AwayTextRow } from './AwayTextRow';
 
 interface AwayRowProps {
   item: AwayItem;
@@ -12,6 +13,8 @@ export function AwayRow({ item }: AwayRowProps): ReactElement {
   switch (item.type) {
     case 'message':
       return <AwayMessageRow item={item} />;
+    case 'text':
+      return <AwayTextRow item={item} />;
     case 'call':
       return <AwayCallRow item={item} />;
   }

@@ -7,6 +7,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { FormScroll } from '@/components/common/FormScroll';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Text } from '@/components/common/Text';
+import { TextButton } from '@/components/texts/TextButton';
 import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
 import { useDeleteContact } from '@/hooks/contacts/useDeleteContact';
 import { useNumberText } from '@/hooks/contacts/useNumberText';
@@ -51,6 +52,7 @@ export function ContactView({ contact }: ContactViewProps): ReactElement {
             label={numberText(entry)}
             detail={entry.label ?? t('phone')}
             onPress={() => placeCall(entry.number, name)}
+            beside={<TextButton number={entry.number} label={t('text', { name, number: numberText(entry) })} />}
           />
         ))}
         {email && (

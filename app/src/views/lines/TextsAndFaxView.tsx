@@ -7,6 +7,8 @@ import { tabIcons } from '@/config/screens';
 import { type Channel, useChannels } from '@/hooks/lines/useChannels';
 import { OfflineBar } from '@/views/shell/OfflineBar';
 import { TabTitleBar } from '@/views/shell/TabTitleBar';
+import { NewTextButton } from '../texts/NewTextButton';
+import { TextListView } from '../texts/TextListView';
 import { NoNumberNote } from './NoNumberNote';
 
 interface TextsAndFaxViewProps {
@@ -15,7 +17,7 @@ interface TextsAndFaxViewProps {
 }
 
 /** The lists of the Texts/Fax tab. A channel that the plan or the country lacks is absent. */
-export function TextsAndFaxView(_: TextsAndFaxViewProps): ReactElement {
+export function TextsAndFaxView({ open }: TextsAndFaxViewProps): ReactElement {
   const { t } = useTranslation(['lines', 'shell']);
   const channels = useChannels();
   const [chosen, choose] = useState<Channel>('sms');
@@ -27,11 +29,11 @@ export function TextsAndFaxView(_: TextsAndFaxViewProps): ReactElement {
   }));
   return (
     <>
-      <TabTitleBar title={t('shell:titles.Texts')} />
+      <TabTitleBar title={t('shell:titles.Texts')} actions={shown === 'sms' && <NewTextButton />} />
       {shown && <UnderlinedTabs label={t('channels')} options={options} value={shown} onChange={choose} />}
       <OfflineBar />
       {shown && <NoNumberNote channel={shown} />}
-      {shown === 'sms' && <EmptyState icon="chatbox-outline" message={t('none.sms')} />}
+      {shown === 'sms' && <TextListView open={open} />}
 
       {shown === 'fax' && <EmptyState icon="print-outline" message={t('none.fax')} />}
       {!shown && <EmptyState icon={tabIcons.Texts} message={t('neutral')} />}

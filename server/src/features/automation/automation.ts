@@ -4,10 +4,11 @@ import type { Calls } from '../calls';
 import type { Contacts } from '../contacts';
 import type { Integrations } from '../integrations';
 import type { Messaging } from '../messaging';
+import type { Texts } from '../texts';
 import { Inlet } from './incoming/inlet';
 import { Courier } from './outgoing/courier';
 import { Events } from './outgoing/events';
-import { followCalls, followContacts, followMessages } from './outgoing/sources';
+import { followCalls, followContacts, followMessages, followTexts } from './outgoing/sources';
 import { Tokens } from './tokens';
 import { Webhooks } from './webhooks';
 
@@ -17,6 +18,7 @@ interface Sources {
   contacts: Contacts;
   integrations: Integrations;
   calls: Calls;
+  texts: Texts;
 }
 
 export interface Automation {
@@ -31,6 +33,7 @@ export function createAutomation(platform: Platform, features: Sources): Automat
   const courier = new Courier(platform, integrations);
   const events = new Events(integrations, courier);
   followCalls(events, calls);
+  followTexts(events, features.texts);
   followContacts(events, contacts);
   followMessages(events, accounts, messaging);
 

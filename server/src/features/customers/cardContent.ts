@@ -1,4 +1,4 @@
-import type { CallCard, CallRecord } from '@bpc/protocol';
+import type { CallCard, CallRecord, CallRemote } from '@bpc/protocol';
 import { formatNumber } from '@bpc/protocol/numbers';
 import type { Customer } from './parties';
 
@@ -13,10 +13,16 @@ export function withBody(card: CallCard): { card: CallCard; body: string } {
   return { card, body };
 }
 
-export function cardOf(call: CallRecord, number: string, { contact }: Customer, note: string | null): CallCard {
+export type CardHeading = Pick<CallCard, 'name' | 'company' | 'number' | 'shownNumber'>;
+
+export function headingOf({ caller }: CallRemote, number: string, { contact }: Customer): CardHeading {
   const shownNumber = formatNumber(number);
-  const name = call.caller.name ?? shownNumber;
+  const name = caller.name ?? shownNumber;
   const company = contact?.company && contact.company !== name ? contact.company : null;
+  return { name, company, number, shownNumber };
+}
+
+export function cardOf(call: CallRecord, number: string, customer: Customer, note: string | null): CallCard {
   const { startedAt: at, simulated } = call;
-  return { type: 'call_card', name, company, number, shownNumber, at, simulated, note, calledBack: null };
+  return { type: 'call_card', ...headingOf(call, number, customer), at, simulated, note, calledBack: null };
 }

@@ -1,4 +1,4 @@
-import { type CallRecord, canDial, type ContactMatch } from '@bpc/protocol';
+import { type CallRemote, canDial, type ContactMatch } from '@bpc/protocol';
 import { spellingsOf } from '@bpc/protocol/numbers';
 import type { Handle } from '../../platform/database/database';
 import type { Contacts } from '../contacts';
@@ -15,11 +15,16 @@ export interface Customer {
   numbers: string[];
 }
 
-export function outsideNumberOf({ remoteUserId, remoteKind, remoteNumber }: CallRecord): string | null {
+export function outsideNumberOf({ remoteUserId, remoteKind, remoteNumber }: CallRemote): string | null {
   return !remoteUserId && canDial(remoteKind) ? remoteNumber : null;
 }
 
-export async function customerOf(db: Handle, { lookup }: Contacts, orgId: string, call: CallRecord): Promise<Customer> {
+export async function customerOf(
+  db: Handle,
+  { lookup }: Contacts,
+  orgId: string,
+  call: CallRemote & { contactId?: string | null },
+): Promise<Customer> {
   const number = outsideNumberOf(call);
   if (!number) return { matches: [], records: [], numbers: [] };
   const matches = (await lookup.match(db, orgId, number)).matches.filter(({ kind }) => kind !== 'colleague');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type CallCard, type CallRecord, type Message, Refusal } from '@bpc/protocol';
+import { type CallCard, type CallRecord, type CallRemote, type Message, Refusal } from '@bpc/protocol';
 import type { Caller } from '../../platform/caller';
 import type { Handle, Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
@@ -9,7 +9,7 @@ import type { Calls } from '../calls';
 import type { Contacts } from '../contacts';
 import { type Messaging, requireReadable } from '../messaging';
 import { type CardQuery, deleteCards, findCards, insertCard } from './callStore';
-import { cardOf, withBody } from './cardContent';
+import { type CardHeading, cardOf, headingOf, withBody } from './cardContent';
 import type { Links } from './links';
 import { customerOf, outsideNumberOf } from './parties';
 import type { Sharing } from './sharing';
@@ -63,6 +63,18 @@ export class RoomCards {
       const { card, senderId } = byId.get(row.messageId) ?? {};
       return card?.type === 'call_card' && senderId ? { ...row, card, senderId } : [];
     });
+  }
+
+  /** For other kinds of card: the rooms with which a person shares an outside party, and what to call the party. */
+  async audienceOf(
+    db: Handle,
+    orgId: string,
+    userId: string,
+    party: CallRemote,
+  ): Promise<{ roomIds: string[]; heading: CardHeading }> {
+    const customer = await customerOf(db, this.features.contacts, orgId, party);
+    const roomIds = await this.sharing.roomsFor(db, userId, customer.records);
+    return { roomIds, heading: headingOf(party, party.remoteNumber ?? '', customer) };
   }
 
   /** The room gets this text and no more: later typing stays private until it is shared in its turn. */

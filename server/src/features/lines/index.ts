@@ -15,9 +15,12 @@ export class Lines {
     db: Handle,
     feature: Feature,
     { from, to }: { from: string; to: string },
+    /** Takes it in place of whoever answers the number. */
+    addresseeId?: string,
   ): Promise<{ orgId: string; userId: string; sender: Party }> {
     const { lines, organisations } = this.features.accounts;
-    const { orgId, userId } = (await lines.whoAnswers(db, to)) ?? {};
+    const line = await lines.whoAnswers(db, to);
+    const [orgId, userId] = [line?.orgId, addresseeId ?? line?.userId];
     if (!orgId || !userId) throw new Refusal('not_found', `Nobody here answers ${to}.`);
     requireFeature(await organisations.entitlements(db, orgId), feature);
     return { orgId, userId, sender: parseSender(from, (await organisations.find(db, orgId)).country) };

@@ -11,6 +11,7 @@ import type { Accounts } from '../../accounts';
 import type { CallChange, Calls } from '../../calls';
 import type { Contacts } from '../../contacts';
 import type { Messaging } from '../../messaging';
+import type { Texts } from '../../texts';
 import type { Events } from './events';
 import { deleteOfMessages } from './store';
 
@@ -43,6 +44,16 @@ export function followCalls(events: Events, calls: Calls): void {
       const data = describeCall(change.callId, change.record);
       for (const type of callEvents(change)) await events.tellOrganisation(tx, change.orgId, type, data);
     }
+  });
+}
+
+export function followTexts(events: Events, texts: Texts): void {
+  texts.changed.listen(async (tx, { orgId, text }) => {
+    const { id, userId, direction, fromNumber, toNumber, body, segments, status, failure } = text;
+    if (status === 'queued') return;
+    const { autoReply, simulated, createdAt } = text;
+    const data = { id, userId, direction, fromNumber, toNumber, body, segments, status, failure };
+    await events.tellOrganisation(tx, orgId, `text.${status}`, { ...data, autoReply, simulated, createdAt });
   });
 }
 

@@ -21,6 +21,7 @@ import { createHoursTables } from './0020-hours';
 import { addAppLockColumn } from './0021-app-lock';
 import { createAwayTables } from './0022-away';
 import { createMeetingTables } from './0023-meetings';
+import { createTextTables } from './0024-texts';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -45,6 +46,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0021-app-lock': addAppLockColumn,
   '0022-away': createAwayTables,
   '0023-meetings': createMeetingTables,
+  '0024-texts': createTextTables,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {

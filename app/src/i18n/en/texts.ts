@@ -1,0 +1,47 @@
+export const texts = {
+  new: 'New text',
+  newShort: 'New',
+  emptyDetail: 'Texts to and from your business number show here.',
+  older: 'Show older',
+  mine: 'You: {{text}}',
+  draft: 'Draft: {{text}}',
+  notDelivered: 'Not delivered: {{text}}',
+  textName: 'Text {{name}}',
+  picker: {
+    field: 'Contact or number',
+    start: 'Who is it for?',
+    none: 'Nobody matches',
+    hint: 'Type a contact’s name, or a whole number.',
+    emergency: 'This app cannot text emergency or service numbers.',
+    emergencyHint: 'Use a phone of your own.',
+  },
+  thread: {
+    history: 'Texts with {{name}}',
+    empty: 'No texts with them yet.',
+    autoReply: 'Auto-reply',
+    retry: 'Retry',
+  },
+  status: { queued: 'Queued', sent: 'Sent', delivered: 'Delivered' },
+  failure: {
+    undeliverable: 'Failed: the network could not deliver it',
+    opted_out: 'Failed: this number opted out first',
+    not_in_plan: 'Failed: texts left your plan first',
+  },
+  composer: {
+    field: 'Text message',
+    segments_one: '1 segment',
+    segments_other: '{{count}} segments',
+    tooLong: 'Too long (max {{max}} segments)',
+    from: 'From {{number}}',
+    failed: 'Not sent. {{reason}}',
+  },
+  closed: {
+    optedOut:
+      'This number has opted out, so nobody in your organisation can text it. It can send START to opt back in.',
+    name: 'This sender has a name and no number, so it cannot take replies.',
+    withheld: 'These senders withheld their numbers, so they cannot take replies.',
+  },
+  card: { title: 'Text from {{name}}' },
+  away_one: 'Text from {{name}}',
+  away_other: '{{count}} texts from {{name}}',
+} as const;

@@ -1,0 +1,60 @@
+import { isEmergencyNumber } from '@bpc/protocol';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallTargetRow } from '@/components/calls/CallTargetRow';
+import { EmptyState } from '@/components/common/EmptyState';
+import { SearchField } from '@/components/common/SearchField';
+import { SideList } from '@/components/conversations/SideList';
+import { useCallTargets } from '@/hooks/calls/useCallTargets';
+import { useDialled } from '@/hooks/calls/useDialled';
+import { makeStyles } from '@/theme';
+
+interface RecipientPickerProps {
+  onPick: (number: string) => void;
+}
+
+/** Finds a contact's number, or takes a typed one. Colleagues are written to in Messages. */
+export function RecipientPicker({ onPick }: RecipientPickerProps): ReactElement {
+  const { t } = useTranslation('texts');
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const dialled = useDialled(query);
+  const targets = useCallTargets(query).flatMap(({ number, ...target }) =>
+    number && !isEmergencyNumber(number) && (!target.userId || number === dialled) ? { ...target, number } : [],
+  );
+  const nothing = isEmergencyNumber(query)
+    ? { message: t('picker.emergency'), detail: t('picker.emergencyHint') }
+    : { message: t(query.trim() ? 'picker.none' : 'picker.start'), detail: t('picker.hint') };
+  // Enter takes only what cannot be mistaken, since results for a name arrive late.
+  const pickTyped = (): void => {
+    if (dialled?.startsWith('+')) onPick(dialled);
+  };
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          autoFocus
+          label={t('picker.field')}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={pickTyped}
+        />
+      </View>
+      <SideList
+        data={targets}
+        renderItem={({ item }) => (
+          <CallTargetRow
+            target={item}
+            icon="chatbox-outline"
+            action={t('textName', { name: item.name })}
+            onPress={() => onPick(item.number)}
+          />
+        )}
+        ListEmptyComponent={<EmptyState icon="search-outline" {...nothing} />}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ search: { paddingHorizontal: space.lg, paddingVertical: space.sm } }));
