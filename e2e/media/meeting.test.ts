@@ -19,10 +19,13 @@ const [low, high] = [440, 1000];
 type Studio = Awaited<ReturnType<typeof openStudio>>;
 type Sender = Awaited<ReturnType<typeof connectSender>>;
 
-/** Sends a frame, and then an empty packet of sound, whose arrival shows that the frame has been taken. */
+/** Opus that says it has no frames. It is long, so that no straggling packet is mistaken for it. */
+const noSound = Buffer.alloc(1000).fill(3, 0, 1);
+
+/** Sends a frame, and then a packet on the sound track, whose arrival shows that the frame has been taken. */
 async function show({ clock }: Studio, sender: Sender, kind: 'camera' | 'screen', frame: Uint8Array, damaged = false) {
   await sender[kind].send(frame, clock.now().getTime(), { damaged });
-  await sender.send([Buffer.alloc(0)]);
+  await sender.send([noSound]);
 }
 
 async function openMeeting() {

@@ -27,9 +27,11 @@ export async function makeOffer(videos = 0) {
   return { connection, sender, videoSenders, sdp: connection.localDescription!.sdp };
 }
 
-export function capturedSizes(dataDir: string) {
+export function capturedSizes(dataDir: string, names = /./) {
   const folder = join(dataDir, 'recordings');
-  return readdirSync(folder).map((name) => statSync(join(folder, name), { throwIfNoEntry: false })?.size ?? 0);
+  return readdirSync(folder)
+    .filter((name) => names.test(name))
+    .map((name) => statSync(join(folder, name), { throwIfNoEntry: false })?.size ?? 0);
 }
 
 /** Connects to the recorder. Its clock stands still between calls of `send`, like that of a sender on hold. */
@@ -38,7 +40,7 @@ export async function connectSender(dataDir: string, answer: (offerSdp: string) 
   const answerSdp = await answer(sdp);
   await connection.setRemoteDescription({ type: 'answer', sdp: answerSdp });
   await expect.poll(() => connection.connectionState, { timeout: 15_000, interval: 10 }).toBe('connected');
-  const onDisk = () => capturedSizes(dataDir).reduce((sum, size) => sum + size, 0);
+  const onDisk = () => capturedSizes(dataDir, /^(?!camera|screen)/).reduce((sum, size) => sum + size, 0);
   let sequenceNumber = 0;
   const sendOne = (payload: Uint8Array) => {
     const header = new RtpHeader({ sequenceNumber: ++sequenceNumber, timestamp: 960 * sequenceNumber });
