@@ -1,8 +1,12 @@
+import { Agent as HttpAgent } from 'node:http';
+import { Agent as HttpsAgent } from 'node:https';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { useAgent } from 'request-filtering-agent';
 
 const timeoutMs = 10_000;
 const maxAnswerBytes = 2 ** 20;
+/** Node's own agents keep connections, and a request on one that the other end has just closed fails for no reason. */
+const plainAgents = { http: new HttpAgent({ keepAlive: false }), https: new HttpsAgent({ keepAlive: false }) };
 
 const operatorsList = 'ask whoever runs this server to add its host to OUTBOUND_ALLOW';
 
@@ -39,12 +43,13 @@ export function guardedRequest(
   const { hostname, protocol } = new URL(url);
   const listed = allowedHosts.includes(hostname);
   if (!listed && protocol !== 'https:') return Promise.reject(new Error('Only HTTPS addresses are allowed.'));
-  const agent = listed ? undefined : useAgent(url);
+  const agent = listed ? plainAgents.https : useAgent(url);
   return axios.request({
     maxContentLength: maxAnswerBytes,
     signal: AbortSignal.timeout(timeoutMs),
     ...request,
     url,
+    httpAgent: plainAgents.http,
     httpsAgent: agent,
     // A proxy would make the connection itself, out of the check's sight.
     proxy: false,
