@@ -47,7 +47,8 @@ export const contactRoutes = {
     method: 'POST',
     path: '/contacts',
     summary: 'Add a work contact',
-    body: contactFormSchema,
+    /** An id of the sender's choosing makes it safe to send again. */
+    body: contactFormSchema.extend({ id: idField.optional() }),
     response: contactSchema,
   },
   updateContact: {

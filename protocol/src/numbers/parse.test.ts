@@ -1,3 +1,4 @@
+import { getCountries, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { expect, test } from 'vitest';
 import { formatNumber, parseParty, parseSender, twinOf } from './parse';
 import { isEmergencyNumber } from './party';
@@ -37,6 +38,19 @@ test.each(['1.20256E+10', '4,42079E+11', 'ask reception', 'call 2025550143 after
 test.each(['US', 'DE', 'GB'])('short codes stay short in %s', (country) => {
   for (const number of ['911', '60600', '116117'])
     expect(parseParty(number, country)).toEqual({ kind: 'short', number });
+});
+
+test('the short cut for North American numbers agrees with libphonenumber in every country', () => {
+  getCountries().forEach((country, index) => {
+    for (let area = 200 + (index % 40); area < 1000; area += 40) {
+      for (const text of [`(${area}) 555-0143`, `1.${area}.011.0143`, `+1 ${area} 2000000`]) {
+        const parsed = parsePhoneNumberFromString(text, country);
+        const read = parseParty(text, country)?.number;
+        if ((read ?? parsed?.number)?.startsWith('+1'))
+          expect(read).toBe(parsed?.isPossible() ? parsed.number : undefined);
+      }
+    }
+  });
 });
 
 test('emergency numbers are told from others', () => {

@@ -1,4 +1,10 @@
-import { isSupportedCountry, parseDigits, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/min';
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parseDigits,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/min';
 import { limits } from '../limits';
 import type { Party } from './party';
 
@@ -30,6 +36,9 @@ export function spellingsOf(number: string): string[] {
   return twin ? [number, twin] : [number];
 }
 
+/** Ten digits as North America writes them, perhaps after its country code. */
+const northAmerican = /^(\+1|1)?[ .-]?\(?([2-9]\d\d)\)?[ .-]?(\d{3})[ .-]?(\d{4})$/;
+
 /** The one reader of numbers as people type them. Without a country it takes only those that carry a country code. */
 export function parseParty(typed: string, country?: string): Party | undefined {
   // Address books wrap numbers in invisible direction marks, and spreadsheets put an apostrophe first.
@@ -39,11 +48,15 @@ export function parseParty(typed: string, country?: string): Party | undefined {
     .replace(/^\s*(tel:|')/i, '')
     .trim();
   const defaultCountry = country && isSupportedCountry(country) ? country : undefined;
+  // The library would try each of the 25 countries that share this code, which a large import feels.
+  const [, code, ...groups] = northAmerican.exec(text) ?? [];
+  if (groups.length > 0 && (code === '+1' || (defaultCountry && getCountryCallingCode(defaultCountry) === '1')))
+    return { kind: 'number', number: `+1${groups.join('')}` };
   const read = (number: string): PhoneNumber | undefined =>
     parsePhoneNumberFromString(number, { defaultCountry, extract: false });
   const parsed = read(text.replace(/^\(\s*\+/, '+('));
-  const digits = parseDigits(text);
-  if (/^[\p{Nd} -]+$/u.test(text) && digits.length >= 2 && digits.length <= maxShortDigits) {
+  const digits = /^[\p{Nd} -]+$/u.test(text) ? parseDigits(text) : '';
+  if (digits.length >= 2 && digits.length <= maxShortDigits) {
     // A few small countries, which dial no 0 first, have whole numbers as short as this.
     const isWhole = digits.length > 4 && parsed?.isValid() && !read(`0${digits}`)?.isValid();
     if (!isWhole) return { kind: 'short', number: digits };

@@ -1,11 +1,14 @@
+const untidy = /[^!-~ ]|^ | $| {2}/;
+
 /** A cell as one line, without the invisible marks that come with pasted text. */
 export const tidyCell = (cell = ''): string =>
-  cell &&
-  cell
-    .normalize()
-    .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+  !untidy.test(cell)
+    ? cell
+    : cell
+        .normalize()
+        .replace(/[\u200B\uFEFF]/g, '')
+        .replace(/\s+/g, ' ')
+        .trim();
 
 /** A cell as a message shows it. */
 export const quoted = (cell: string): string => JSON.stringify(cell.length > 60 ? `${cell.slice(0, 60)}…` : cell);

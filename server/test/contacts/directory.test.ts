@@ -1,5 +1,7 @@
-import { type ContactPage, limits, routes } from '@bpc/protocol';
+import { randomUUID } from 'node:crypto';
+import { type ContactPage, limits, routes, tokenise } from '@bpc/protocol';
 import { beforeAll, expect, test } from 'vitest';
+import { wordsOf } from '../../src/features/contacts/rows';
 import { startTestServer, type TestPerson, type TestServer } from '../support';
 import { crm, lookUp, numbered, put, save } from './book';
 
@@ -121,4 +123,27 @@ test('a source keeps its ids, stores only safe text, and loses what it no longer
   expect(await found(ana, '')).toEqual(['Mei Lin', 'Work contact']);
   await database.write((tx) => directory.removeSource(tx, org.id, crm.id));
   expect([await found(ana, ''), removed]).toEqual([['Work contact'], [samId, meiId]]);
+});
+
+test('a contact that is sent twice with one id is made once, and replaces nobody else', async () => {
+  const { ana } = await office();
+  const id = randomUUID();
+  const send = (name: string, person = ana) => save(person, name, '020 7946 0018', { id });
+  const [first, second] = await Promise.all([send('Maria Lopes'), send('Maria Lopes')]);
+  expect([first.id, second]).toEqual([id, first]);
+  await expect(send('Stranger', (await office()).ana)).rejects.toMatchObject({ code: 'conflict' });
+  expect(await send('Maria Lopez')).toMatchObject({ id, rev: 2 });
+  await expect(send('Maria Lopes')).rejects.toMatchObject({ code: 'conflict' });
+  expect(await found(ana, '')).toEqual(['Maria Lopez']);
+});
+
+test("a contact's words are the tokeniser's", () => {
+  for (const text of [
+    "Zoë O'Brien-Smith, 3M",
+    'a.b@c_d.example',
+    '山田 太郎 😀x',
+    'Jo\u0308rg\u00A0“Ł”',
+    'A'.repeat(70),
+  ])
+    expect(wordsOf(text)).toEqual(tokenise(text).flatMap(({ term, kind }) => (kind === 'symbol' ? [] : term)));
 });

@@ -2,6 +2,7 @@ import { type Contact, contactFormSchema, namelessContact, notANumber, routes } 
 import { formatNumber, parseParty } from '@bpc/protocol/numbers';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { type Control, type Resolver, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -51,6 +52,7 @@ export function useContactEditor(contact: Contact | undefined, extraNumber: stri
   const api = useApi();
   const queries = useQueryClient();
   const [base, setBase] = useState(contact);
+  const [newId] = useState(() => randomUUID());
   const [news, setNews] = useState<string>();
   const [saved, setSaved] = useState<Contact>();
   const resolver = resolverFor(useMe()?.organisation.country);
@@ -68,6 +70,17 @@ export function useContactEditor(contact: Contact | undefined, extraNumber: stri
     setNews(t('changed'));
   }
 
+  /** The id stays the same, so saving again after a lost reply makes no second contact. */
+  async function create(body: Parsed): Promise<Contact | undefined> {
+    try {
+      return await api.call(routes.createContact, { body: { ...body, id: newId } });
+    } catch (error) {
+      if (!isRefusedAs(error, 'conflict')) throw error;
+      takeIn(await api.call(routes.getContact, { params: { id: newId } }));
+      return undefined;
+    }
+  }
+
   async function update({ id, rev }: Contact, body: Parsed): Promise<Contact | undefined> {
     try {
       return await api.call(routes.updateContact, { params: { id }, body: { ...body, rev } });
@@ -82,7 +95,7 @@ export function useContactEditor(contact: Contact | undefined, extraNumber: stri
   }
 
   const submission = useSubmit(form, async (body) => {
-    const stored = await (base ? update(base, body) : api.call(routes.createContact, { body }));
+    const stored = await (base ? update(base, body) : create(body));
     if (!stored) return;
     queries.setQueryData(keyOf(routes.getContact, { params: { id: stored.id } }), stored);
     void queries.invalidateQueries({ queryKey: keyOf(routes.listContacts) });

@@ -10,7 +10,12 @@ import type { ContactRow } from './tables';
 import { onlyShown } from './visibility';
 
 /** It replaces the source's contact that has this `id`, or else this `externalId`. With no such contact, it is new. */
-export type ContactEntry = GivenDetails & { id?: string; externalId?: string | null };
+export type ContactEntry = GivenDetails & {
+  id?: string;
+  externalId?: string | null;
+  /** The id to give it if it is new. Nothing else may have it. */
+  newId?: string;
+};
 
 export interface PutOutcome {
   /** One for each entry, in order. */
@@ -22,6 +27,7 @@ export interface PutOutcome {
 
 const numbersIn = (rows: ContactRow[]): string[] => rows.flatMap(numbersOf).map(({ number }) => number);
 const isSame = (before: ContactRow, row: ContactRow): boolean =>
+  before === row ||
   (Object.keys(row) as (keyof ContactRow)[]).every((key) => key === 'rev' || before[key] === row[key]);
 
 /** The one local index of work contacts and CRM records. */
@@ -53,7 +59,8 @@ export class Directory {
 
     const rows = new Map<string, ContactRow>();
     const ids = entries.map((entry) => {
-      const id = stored.get(entry.id ?? '')?.id ?? ((entry.externalId && idOf.get(entry.externalId)) || uuid());
+      const id =
+        stored.get(entry.id ?? '')?.id ?? ((entry.externalId && idOf.get(entry.externalId)) || entry.newId || uuid());
       const before = stored.get(id);
       const externalId = before ? before.externalId : entry.externalId || null;
       idOf.set(externalId, id);

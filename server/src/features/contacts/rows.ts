@@ -1,4 +1,5 @@
 import { type Contact, type ContactDetails, type ContactNumber, limits, type Provider, tokenise } from '@bpc/protocol';
+import { LRUCache } from 'lru-cache';
 import type { ContactRow } from './tables';
 
 /** The integration that a CRM record comes from. */
@@ -17,8 +18,24 @@ export type GivenDetails = Partial<Omit<ContactDetails, 'name' | 'numbers'>> & {
 const maxUrlLength = 2000;
 const sortKeyLength = 100;
 
-export const wordsOf = (text: string): string[] =>
-  tokenise(text).flatMap(({ term, kind }) => (kind === 'symbol' ? [] : term));
+/** The tokeniser is slow on accented and unspaced text, and in a long list of contacts such names repeat. */
+const knownWords = new LRUCache<string, string[]>({
+  max: 10_000,
+  memoMethod: (text) => tokenise(text).flatMap(({ term, kind }) => (kind === 'symbol' ? [] : term)),
+});
+
+/** The tokeniser's terms, without symbols. Those of plain ASCII are simply its runs of letters and digits. */
+export function wordsOf(text: string): string[] {
+  const words: string[] = [];
+  for (const piece of text.match(/[a-zA-Z0-9\u0080-\uFFFF]+/g) ?? []) {
+    if (/^[a-zA-Z0-9]{1,64}$/.test(piece)) words.push(piece.toLowerCase());
+    else words.push(...knownWords.memo(piece));
+  }
+  return words;
+}
+
+/** Digits backwards, behind a mark that begins no word, so that the index of words also finds how a number ends. */
+export const endingTerm = (number: string): string => `＋${number.replace('+', '').split('').reverse().join('')}`;
 
 /** One storable line, whatever a file or a CRM held. */
 function line(text: string | null | undefined, maxLength: number = limits.contactTextLength): string | null {
@@ -50,15 +67,23 @@ export function toRow(
   // "O'Brien" is found by "obrien" too.
   const joined = /['’]/.test(name) ? wordsOf(name.replace(/['’]/g, '')) : [];
   const otherWords = wordsOf([title, company, email].join(' '));
+  const endings = numbers.map(({ number }) => endingTerm(number));
   return {
-    ...{ id, orgId, externalId, rev, name, title, company, email },
+    id,
+    orgId,
+    externalId,
+    rev,
+    name,
+    title,
+    company,
+    email,
     sourceId: source?.id ?? '',
     sourceName: source?.name ?? null,
     provider: source?.provider ?? 'work',
     url: /^https?:\/\//i.test(given.url ?? '') ? line(given.url, maxUrlLength) : null,
     numbers: JSON.stringify(numbers),
     sortKey: sortKeyStart(nameWords) + id,
-    terms: [...new Set([...nameWords, ...joined, ...otherWords])].join(' '),
+    terms: [...new Set([...nameWords, ...joined, ...otherWords, ...endings])].join(' '),
   };
 }
 
@@ -73,5 +98,3 @@ export function toContact(row: ContactRow): Contact {
     numbers: numbersOf(row),
   };
 }
-
-export const backwards = (digits: string): string => [...digits].reverse().join('');

@@ -2,7 +2,7 @@ import { type ContactPage, type ContactQuery, limits } from '@bpc/protocol';
 import { searchedDigits } from '@bpc/protocol/numbers';
 import type { Handle } from '../../platform/database/database';
 import type { Accounts } from '../accounts';
-import { backwards, toContact, wordsOf } from './rows';
+import { endingTerm, toContact, wordsOf } from './rows';
 import { type Hit, hitsByDigits, hitsByName, hitsByWords, rowsAfter, type Scope } from './searchStore';
 import { findRows } from './store';
 import type { ContactRow } from './tables';
@@ -39,8 +39,8 @@ export class ContactSearch {
     const limit = limits.contactHits;
     const groups: Hit[][] = [];
     const digits = searchedDigits(text, country);
-    for (const start of digits?.starts ?? []) groups.push(await hitsByDigits(db, scope, ['number', start], limit));
-    if (digits?.end) groups.push(await hitsByDigits(db, scope, ['backwards', backwards(digits.end)], limit));
+    for (const start of digits?.starts ?? []) groups.push(await hitsByDigits(db, scope, start, limit));
+    if (digits?.end) groups.push(await hitsByWords(db, scope, [endingTerm(digits.end)], limit));
 
     const words = wordsOf(text).slice(0, maxWords);
     // One run of digits may begin a name, as in "3M". Several are a number.

@@ -55,17 +55,11 @@ export async function hitsByWords(db: Handle, scope: Scope, words: string[], lim
   return (await query.execute(db.sql)).rows;
 }
 
-export async function hitsByDigits(
-  db: Handle,
-  scope: Scope,
-  [column, start]: [column: 'number' | 'backwards', start: string],
-  limit: number,
-): Promise<Hit[]> {
-  const digits = fragment.ref(`held.${column}`);
+export async function hitsByDigits(db: Handle, scope: Scope, start: string, limit: number): Promise<Hit[]> {
   const query = fragment<Hit>`
     select id, "sortKey" from "contactNumbers" as held cross join contacts
-    where held."orgId" = ${scope.orgId} and ${digits} >= ${start} and ${digits} < ${start + lastCharacter}
+    where held."orgId" = ${scope.orgId} and number >= ${start} and number < ${start + lastCharacter}
       and id = "contactId" and ${within(db, scope)}
-    order by ${digits} limit ${limit}`;
+    order by number limit ${limit}`;
   return (await query.execute(db.sql)).rows;
 }

@@ -2,7 +2,7 @@ import { sql as fragment } from 'kysely';
 import { builtOnce } from '../../platform/database/builtOnce';
 import { among, insertRows, updateRows } from '../../platform/database/bulk';
 import type { Handle, Transaction } from '../../platform/database/database';
-import { backwards, numbersOf } from './rows';
+import { numbersOf } from './rows';
 import type { ContactRow } from './tables';
 
 /** Makes the writers of one source take turns. On SQLite, the transaction already holds the only write lock. */
@@ -18,6 +18,11 @@ export async function findRows(db: Handle, orgId: string, ids: string[]): Promis
     .selectAll()
     .where(among(db, 'id', ids));
   return (await rows.execute()).filter((row) => row.orgId === orgId);
+}
+
+/** In any organisation. */
+export async function isIdTaken({ sql }: Handle, id: string): Promise<boolean> {
+  return (await sql.selectFrom('contacts').select('id').where('id', '=', id).execute()).length > 0;
 }
 
 export function findByExternalId(db: Handle, orgId: string, sourceId: string, ids: string[]): Promise<ContactRow[]> {
@@ -69,9 +74,11 @@ export async function saveRows(tx: Transaction, added: ContactRow[], updated: Co
   await insertRows(tx, 'contacts', added);
   await updateRows(tx, 'contacts', updated);
   const numbers = rows.flatMap((row) =>
-    [...new Set(numbersOf(row).map(({ number }) => number))].map((number) => {
-      return { orgId: row.orgId, number, backwards: backwards(number), contactId: row.id };
-    }),
+    [...new Set(numbersOf(row).map(({ number }) => number))].map((number) => ({
+      orgId: row.orgId,
+      number,
+      contactId: row.id,
+    })),
   );
   await insertRows(tx, 'contactNumbers', numbers);
   if (tx.engine !== 'sqlite') return;

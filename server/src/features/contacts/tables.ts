@@ -8,7 +8,7 @@ export interface ContactRow extends Omit<Contact, 'sourceId' | 'numbers'> {
   numbers: string;
   /** The folded name and then the id, so that it alone marks a place in the list. */
   sortKey: string;
-  /** The words to search by, between spaces. */
+  /** The words and endings of numbers to search by, between spaces. */
   terms: string;
 }
 
@@ -17,7 +17,7 @@ export type SpamRow = SpamEntry & { orgId: string };
 declare module '../../platform/database/schema' {
   interface Tables {
     contacts: ContactRow;
-    contactNumbers: { orgId: string; number: string; backwards: string; contactId: string };
+    contactNumbers: { orgId: string; number: string; contactId: string };
     spamNumbers: SpamRow;
   }
 }

@@ -6,7 +6,7 @@ import { notFound } from '../../platform/refusals';
 import { Signal } from '../../platform/signal';
 import type { Accounts } from '../accounts';
 import type { Directory } from './directory';
-import { lockSource } from './store';
+import { isIdTaken, lockSource } from './store';
 
 /** The contacts that people keep by hand. Anyone in the organisation may change them. */
 export class WorkContacts {
@@ -25,8 +25,15 @@ export class WorkContacts {
     return contact;
   }
 
-  create(orgId: string, form: ContactForm): Promise<Contact> {
-    return this.platform.database.write((tx) => this.save(tx, orgId, form));
+  /** A repeat with the same `id` corrects the contact that the first made, unless it has been changed since. */
+  create(orgId: string, { id, ...form }: ContactForm & { id?: string }): Promise<Contact> {
+    return this.platform.database.write(async (tx) => {
+      await lockSource(tx, orgId, '');
+      if (!id || !(await isIdTaken(tx, id))) return this.save(tx, orgId, { ...form, newId: id });
+      const [made] = await this.directory.find(tx, orgId, [id]);
+      if (made?.rev !== 1 || made.externalId) throw new Refusal('conflict', 'A contact with this id exists already.');
+      return this.save(tx, orgId, form, made);
+    });
   }
 
   update(orgId: string, id: string, { rev, ...form }: ContactForm & { rev: number }): Promise<Contact> {
@@ -53,7 +60,12 @@ export class WorkContacts {
     return contact;
   }
 
-  private async save(tx: Transaction, orgId: string, form: ContactForm, before?: Contact): Promise<Contact> {
+  private async save(
+    tx: Transaction,
+    orgId: string,
+    form: ContactForm & { newId?: string },
+    before?: Contact,
+  ): Promise<Contact> {
     if (!form.name && !form.company) throw new Refusal('invalid', `name: ${namelessContact}`);
     const { country } = await this.accounts.organisations.find(tx, orgId);
     const numbers = form.numbers.map(({ number, extension, label }, index) => {
@@ -63,7 +75,7 @@ export class WorkContacts {
     });
     const { ids } = await this.directory.put(tx, orgId, null, [{ ...form, numbers, id: before?.id, url: before?.url }]);
     const contact = await this.get(tx, orgId, ids[0] ?? '');
-    await this.edited.emit(tx, { how: before ? 'updated' : 'created', contact });
+    if (contact.rev !== before?.rev) await this.edited.emit(tx, { how: before ? 'updated' : 'created', contact });
     return contact;
   }
 }

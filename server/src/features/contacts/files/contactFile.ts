@@ -46,7 +46,7 @@ function* cardsOf(text: string): Generator<FileRecord> {
       );
     }
     const fault = card.whole ? undefined : 'The file ends in the middle of this card.';
-    yield { ...card, row, fault, isOurs: card.producer === producerId };
+    yield { row, fault, isOurs: card.producer === producerId, ...card };
   }
 }
 

@@ -14,7 +14,7 @@ import type { ContactRow } from '../tables';
 import { type ContactFile, readContactFile } from './contactFile';
 import { type Details, tooManyNumbers } from './entry';
 import { filledIn, marksOf, Matcher, type Target, withinLimit } from './matching';
-import { eachBatch, eachInSlices } from './slices';
+import { eachBatch, eachInSlices, sortInSlices } from './slices';
 import { findByName } from './store';
 
 interface Options {
@@ -30,20 +30,10 @@ interface Plan {
 
 const exampleCount = 20;
 const progressSteps = 50;
-const sortedRun = 10_000;
 
 function detailsOf(row: ContactRow): Details {
   const { name, company, title, email } = row;
   return { name, company, title, email, numbers: numbersOf(row) };
-}
-
-/** Neighbours share pages of the indexes, so each commit writes far fewer. Sorting all at once would hold up chat. */
-async function roughlyByName(targets: Target[]): Promise<Target[]> {
-  const runs = Array.from({ length: Math.ceil(targets.length / sortedRun) }, (_, run) =>
-    targets.slice(run * sortedRun, (run + 1) * sortedRun),
-  );
-  await eachInSlices(runs, (run) => run.sort((a, b) => ((a.externalId ?? '') < (b.externalId ?? '') ? -1 : 1)));
-  return runs.flat();
 }
 
 /** Brings the contacts of a file into the work contacts. */
@@ -70,7 +60,9 @@ export class ContactImporter {
       const plan = await this.plan(orgId, file);
       const counts = { added: 0, updated: 0 };
       let told = -1;
-      await eachBatch(await roughlyByName(plan.targets), async (targets, partDone) => {
+      // Fingerprints begin with the name. Neighbours share pages of the indexes, so each commit writes far fewer.
+      const byName = await sortInSlices(plan.targets, ({ externalId }) => externalId ?? '');
+      await eachBatch(byName, async (targets, partDone) => {
         const part = Math.floor(partDone * progressSteps) / progressSteps;
         if (part > told) realtime.emit(channels.device(deviceId), 'contacts:importing', { part });
         told = part;
@@ -88,22 +80,23 @@ export class ContactImporter {
     const plan: Plan = { targets: [], unchanged: 0 };
     // Each is read once, however many rows share a number or a name.
     const seen = new Set<string>();
-    const isNew = (key: string): boolean => !seen.has(key) && Boolean(seen.add(key));
+    const unseen = (keys: string[]): string[] => [...new Set(keys)].filter((key) => !seen.has(key));
 
     await eachBatch(entries, async (batch) => {
-      const rows = batch.map((entry) => ({ ...entry, marks: marksOf(entry.details) }));
+      const rows = batch.map(({ row, details }) => ({ row, details, marks: marksOf(details) }));
       const numbers = rows.flatMap(({ details }) => details.numbers.flatMap(({ number }) => spellingsOf(number)));
       const names = rows.flatMap(({ details: { email, numbers }, marks }) =>
         email || numbers.length === 0 ? sortKeyStart(marks.words) : [],
       );
       const fingerprints = rows.map(({ marks }) => marks.fingerprint);
-      const held = [
-        ...(await findByExternalId(database, orgId, '', fingerprints)),
-        ...(await findByNumber(database, orgId, numbers.filter(isNew))),
-        ...(await findByName(database, orgId, names.filter(isNew))),
-      ];
+      const byNumber = await findByNumber(database, orgId, unseen(numbers));
+      const byName = await findByName(database, orgId, unseen(names));
+      for (const { number } of byNumber) seen.add(number);
+      for (const { sortKey, id } of byName) seen.add(sortKey.slice(0, -id.length));
+      const held = [...(await findByExternalId(database, orgId, '', fingerprints)), ...byNumber, ...byName];
       await eachInSlices(held, (row) => {
-        if (row.sourceId !== '' || !isNew(row.id)) return;
+        if (row.sourceId !== '' || seen.has(row.id)) return;
+        seen.add(row.id);
         const details = detailsOf(row);
         matcher.remember({ id: row.id, externalId: row.externalId, details, changed: false }, marksOf(details));
       });
@@ -143,7 +136,7 @@ export class ContactImporter {
     for (const row of await findByExternalId(tx, orgId, '', fingerprints)) current.set(row.externalId, row);
     const entries = targets.map(({ id, externalId, details }) => {
       const row = current.get(id ?? externalId);
-      return row ? { ...filledIn(detailsOf(row), details), id: row.id, url: row.url } : { ...details, externalId };
+      return row ? { ...filledIn(detailsOf(row), details), id: row.id, url: row.url } : { externalId, ...details };
     });
     return this.directory.put(tx, orgId, null, entries);
   }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { type ContactNumber, limits } from '@bpc/protocol';
 import { spellingsOf } from '@bpc/protocol/numbers';
 import { wordsOf } from '../rows';
@@ -23,12 +23,12 @@ export interface Marks {
   fingerprint: string;
 }
 
-const lineOf = (number: string): string => [...spellingsOf(number)].sort()[0] ?? number;
+const lineOf = (number: string): string => spellingsOf(number).sort()[0] ?? number;
 
 export function marksOf({ name, company, title, email, numbers }: Details): Marks {
   const words = wordsOf(name);
   const said = [name, company, title, email, numbers.map(({ number, extension }) => [number, extension])];
-  const digest = createHash('sha256').update(JSON.stringify(said)).digest('base64url').slice(0, 16);
+  const digest = hash('sha256', JSON.stringify(said), 'base64url').slice(0, 16);
   const start = words
     .join(' ')
     .slice(0, 16)
@@ -66,6 +66,12 @@ export const withinLimit = (details: Details): Details => ({
   numbers: details.numbers.slice(0, limits.contactNumbers),
 });
 
+function keysOf({ company, email, numbers }: Details): string[] {
+  const keys = numbers.flatMap(({ number, extension }) => [lineOf(number), `${lineOf(number)}x${extension ?? ''}`]);
+  if (numbers.length === 0) keys.push(`at ${company}`);
+  return email ? [...keys, email.toLowerCase()] : keys;
+}
+
 /**
  * Finds whom a row speaks of: someone of the same name who has one of its numbers, or its email.
  * A number alone is not enough, since a switchboard has many people behind it.
@@ -73,15 +79,16 @@ export const withinLimit = (details: Details): Details => ({
 export class Matcher {
   private readonly byFingerprint = new Map<string, Target>();
   private readonly byKey = new Map<string, Target>();
+  /** By name. Most names come only once, so a target gets its keys when a namesake is looked for. */
+  private readonly unkeyed = new Map<string, Target[]>();
 
   /** Call it again when the target has gained something. */
   remember(target: Target, { name, fingerprint }: Marks): void {
-    const { company, email, numbers } = target.details;
     this.byFingerprint.set(fingerprint, target);
     if (target.externalId) this.byFingerprint.set(target.externalId, target);
-    const keys = numbers.flatMap(({ number, extension }) => [lineOf(number), `${lineOf(number)}x${extension ?? ''}`]);
-    if (numbers.length === 0) keys.push(`at ${company}`);
-    for (const key of email ? [...keys, email.toLowerCase()] : keys) this.byKey.set(`${name}\n${key}`, target);
+    const namesakes = this.unkeyed.get(name);
+    if (namesakes) namesakes.push(target);
+    else this.unkeyed.set(name, [target]);
   }
 
   /** Whether this very row is here, or was imported once and has been edited by hand since. */
@@ -90,6 +97,10 @@ export class Matcher {
   }
 
   find({ company, email, numbers }: Details, { name }: Marks): Target | undefined {
+    const namesakes = this.unkeyed.get(name);
+    if (!namesakes) return undefined;
+    for (const target of namesakes.splice(0))
+      for (const key of keysOf(target.details)) this.byKey.set(`${name}\n${key}`, target);
     const holder = (key: string): Target | undefined => this.byKey.get(`${name}\n${key}`);
     const byNumber = ({ number, extension }: ContactNumber): Target | undefined => {
       const line = lineOf(number);

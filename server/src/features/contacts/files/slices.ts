@@ -13,6 +13,23 @@ export async function eachInSlices<Item>(items: Iterable<Item>, work: (item: Ite
   }
 }
 
+const sortedAtOnce = 2000;
+
+/** A merge sort, since sorting a long list in one go would hold up chat. */
+export async function sortInSlices<Item>(items: Item[], keyOf: (item: Item) => string): Promise<Item[]> {
+  await nextTurn();
+  if (items.length <= sortedAtOnce) return [...items].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+  const middle = items.length >> 1;
+  const halves = [await sortInSlices(items.slice(0, middle), keyOf), await sortInSlices(items.slice(middle), keyOf)];
+  const [left = [], right = []] = halves.map((half) => half.reverse());
+  const merged: Item[] = [];
+  while (left.length > 0 && right.length > 0) {
+    const from = keyOf(left.at(-1) as Item) < keyOf(right.at(-1) as Item) ? left : right;
+    if (merged.push(from.pop() as Item) % sortedAtOnce === 0) await nextTurn();
+  }
+  return merged.concat(left.reverse(), right.reverse());
+}
+
 /** Small enough that a query or a transaction keeps nobody waiting for long. */
 const batchSize = 250;
 

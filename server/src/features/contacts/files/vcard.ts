@@ -1,5 +1,6 @@
 // Written here because the maintained vCard libraries leave out version 2.1, which Android and Outlook still export.
 import iconv from 'iconv-lite';
+import { LRUCache } from 'lru-cache';
 
 /** What one card says, as it says it: any text may be empty, and numbers are not yet normalised. */
 export interface VCard {
@@ -51,6 +52,14 @@ function decodeQuotedPrintable(value: string, parameters: string): string {
   return iconv.decode(Buffer.from(bytes, 'latin1'), charset);
 }
 
+const unfolded = (lines: string): string => lines.replace(/[\r\n]+[ \t]?/g, '');
+
+/** Reads what stands before a value. */
+function readHead(head: string): Omit<Property, 'value'> & { isQuoted: boolean } {
+  const [, group = '', name = '', parameters = ''] = /^\s*(?:([\w-]+)\.)?([\w-]+)(.*):$/.exec(unfolded(head)) ?? [];
+  return { group, name: name.toUpperCase(), parameters, isQuoted: /quoted-printable/i.test(parameters) };
+}
+
 /** The properties that matter. Others, photos above all, are stepped over without being copied. */
 function* propertiesOf(text: string): Generator<Property> {
   const lineEnd = /[\r\n](?![ \t\r\n])|$/g;
@@ -58,19 +67,21 @@ function* propertiesOf(text: string): Generator<Property> {
     lineEnd.lastIndex = from;
     return Math.min(text.length, (lineEnd.exec(text)?.index ?? text.length) + 1);
   };
-  const unfolded = (lines: string): string => lines.replace(/[\r\n]+[ \t]?/g, '');
+  // The same few come on every card.
+  const heads = new LRUCache<string, ReturnType<typeof readHead>>({ max: 100 });
   for (let start = 0, end = 0; start < text.length; start = end) {
     end = endOfLine(start);
     const opening = text.slice(start, Math.min(end, start + headReach));
-    const [head = ''] = /^(?:[^:"]|"[^"]*")*:/.exec(opening) ?? [];
-    const [, group = '', given = '', parameters = ''] = /^\s*(?:([\w-]+)\.)?([\w-]+)(.*):$/.exec(unfolded(head)) ?? [];
-    const isQuoted = /quoted-printable/i.test(parameters);
+    const head = /^(?:[^:"]|"[^"]*")*:/.exec(opening)?.[0] ?? '';
+    const known = heads.get(head);
+    const parts = known ?? readHead(head);
+    if (!known) heads.set(head, parts);
+    const { group, name, parameters, isQuoted } = parts;
     // Quoted-printable has its own folding: an `=` at the end of a line.
     while (isQuoted && end < text.length && /=(\r*\n|\r)$/.test(text.slice(Math.max(0, end - 4), end))) {
       if (/^END:VCARD/i.test(text.slice(end, end + 9))) break;
       end = endOfLine(end);
     }
-    const name = given.toUpperCase();
     if (!wanted.has(name)) continue;
     const raw = text.slice(start + head.length, Math.min(end, start + valueReach));
     yield { group, name, parameters, value: isQuoted ? decodeQuotedPrintable(raw, parameters) : unfolded(raw) };
@@ -78,10 +89,15 @@ function* propertiesOf(text: string): Generator<Property> {
 }
 
 const unescaped = (value = ''): string =>
-  value.replace(/\\([\\,;:nN])/g, (_, mark: string) => (/n/i.test(mark) ? ' ' : mark)).trim();
+  (value.includes('\\')
+    ? value.replace(/\\([\\,;:nN])/g, (_, mark: string) => (/n/i.test(mark) ? ' ' : mark))
+    : value
+  ).trim();
 
 const partsOf = (value: string): string[] =>
-  Array.from(`${value};`.matchAll(/((?:\\.|[^;])*);/gs), ([, part = '']) => part);
+  !value.includes('\\')
+    ? value.split(';')
+    : Array.from(`${value};`.matchAll(/((?:\\.|[^;])*);/gs), ([, part = '']) => part);
 
 function nameFromParts(value: string): string {
   const [family, given, middle] = partsOf(value).map((part) => unescaped(part.replace(/(?<!\\),/g, ' ')));
@@ -96,7 +112,9 @@ function labelFrom(types: string[]): string {
 function toCard(properties: Property[], whole: boolean): VCard {
   const first = (wantedName: string): string =>
     properties.find(({ name, value }) => name === wantedName && value.trim())?.value ?? '';
-  const labels = new Map(properties.flatMap((each) => (each.name === 'X-ABLABEL' ? [[each.group, each.value]] : [])));
+  const labels = new Map(
+    properties.filter(({ name }) => name === 'X-ABLABEL').map(({ group, value }) => [group, value]),
+  );
   const phones = properties
     .filter(({ name, value }) => name === 'TEL' && value.trim())
     .map(({ group, parameters, value }) => {

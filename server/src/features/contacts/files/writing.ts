@@ -18,7 +18,7 @@ const toGuard = new RegExp(`(^|;)${formula}`, 'g');
 const guard = new RegExp(`(^|;)'${formula}`, 'g');
 
 const guarded = (text: string | null): string => text?.replace(toGuard, "$1'") ?? '';
-export const unguarded = (cell: string): string => cell.replace(guard, '$1');
+export const unguarded = (cell: string): string => (cell.includes("'") ? cell.replace(guard, '$1') : cell);
 
 const written = ({ number, extension }: ContactNumber): string => (extension ? `${number} ext. ${extension}` : number);
 

@@ -38,12 +38,10 @@ export function createContactTables(sql: Sql, engine: Engine): Promise<void> {
     create table "contactNumbers" (
       "orgId" text not null,
       number ${key} not null,
-      backwards ${key} not null,
       "contactId" text not null,
       primary key ("contactId", number)
     ) ${engine === 'sqlite' ? 'without rowid' : ''};
     create index contacts_by_number on "contactNumbers" ("orgId", number);
-    create index contacts_by_last_digits on "contactNumbers" ("orgId", backwards);
 
     create table "spamNumbers" (
       id text primary key,
