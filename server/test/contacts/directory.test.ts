@@ -119,9 +119,9 @@ test('a source keeps its ids, stores only safe text, and loses what it no longer
 
   await save(ana, 'Work contact', '020 7946 0018');
   expect((await ana.call(routes.listContacts, { query: { source: 'work' } })).items).toHaveLength(1);
-  await database.write((tx) => directory.removeMissing(tx, org.id, crm.id, ['b']));
+  await database.write((tx) => directory.removeExternal(tx, org.id, crm.id, ['a']));
   expect(await found(ana, '')).toEqual(['Mei Lin', 'Work contact']);
-  await database.write((tx) => directory.removeSource(tx, org.id, crm.id));
+  await database.write((tx) => directory.removeExternal(tx, org.id, crm.id, ['a', 'b']));
   expect([await found(ana, ''), removed]).toEqual([['Work contact'], [samId, meiId]]);
 });
 
