@@ -192,5 +192,5 @@ export async function holdMeeting(team: Team, browsers: Browsers) {
   const { path } = await ana.api(routes.linkAttachment, { params: (await recording())!.files[0]! });
   const played = await play(ana.page, path);
   expect(played.seconds).toBeGreaterThan(1);
-  return played;
+  expect(played.width).toBeGreaterThan(0);
 }

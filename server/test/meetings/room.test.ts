@@ -117,6 +117,7 @@ test('a dropped guest rejoins without the lobby, across a restart, and an abando
   await server.restart();
   await pass(31);
   expect(await stateNow()).toBe('live');
+  expect((await takeSeat(server, guest.ticket, guest.session)).status).toBe('left');
   const back = await takeSeat(server, guest.ticket);
   expect((await back.room()).participants).toMatchObject([{ name: 'Gus' }]);
   await back.send('leave', null);

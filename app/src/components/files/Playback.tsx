@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import type { Player, Playhead } from '@/device/Player';
 import { useFileSource } from '@/hooks/files/useFileSource';
 import { useCallStore } from '@/stores/callStore';
+import { useMeetingRoomStore } from '@/stores/meetingRoomStore';
 import { makeStyles, useTheme } from '@/theme';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
@@ -27,7 +28,8 @@ export function Playback({ id, onPlay, style }: PlaybackProps): ReactElement {
   const { colors } = useTheme();
   const me = useId();
   const inFront = useIsFocused();
-  const inCall = useCallStore(({ call }) => call !== undefined);
+  const inMeetingRoom = useMeetingRoomStore(({ meetingId, minimised }) => meetingId !== undefined && !minimised);
+  const inCall = useCallStore(({ call }) => call !== undefined) || inMeetingRoom;
   const myTurn = useTurn(({ holder }) => holder === me);
   const { uri, failure, renew, retry } = useFileSource(id, 'path');
   const [code, setCode] = useState<{ Player: typeof Player } | 'failed'>();

@@ -7,6 +7,7 @@ export const meetingRoom = {
   waiting: 'Waiting for the host to let you in',
   alone: 'Nobody else is here yet.',
   joinedMuted: 'This meeting is large, so you have joined with your microphone and camera off.',
+  underLock: 'You are still in a meeting, with your microphone and camera as you left them.',
   copyLink: 'Copy link',
   camera: 'Camera',
   share: 'Share screen',

@@ -26,7 +26,7 @@ interface Shown {
 const closeProblem = (): void => useCallStore.setState({ microphoneProblem: undefined });
 
 /** Runs calls and meetings, and shows the page that matters most. Mounted once, for as long as someone is signed in. */
-export function CallHost(): ReactElement | null {
+export function CallHost(): ReactElement {
   const { t } = useTranslation('liveCall');
   const engine = useCallEngine();
   const offer = useStore(engine.offers.store);
@@ -35,10 +35,17 @@ export function CallHost(): ReactElement | null {
   const meetingId = useMeetingRoomStore((state) => state.meetingId);
   useRinging(offer, call);
 
+  // A meeting goes on under the lock, so its key keeps it mounted on both paths.
+  const meeting = meetingId && <ColleagueVisit key={meetingId} meetingId={meetingId} />;
   if (locked) {
     // A call that my other device offers is not ringing, and can wait.
     const ringing = offer?.moving ? undefined : offer;
-    return ringing || call ? <LockedCallView offer={ringing} call={call} engine={engine} /> : null;
+    return (
+      <>
+        {meeting}
+        {(ringing ?? call) && <LockedCallView offer={ringing} call={call} engine={engine} />}
+      </>
+    );
   }
 
   function choose(): Shown | undefined {
@@ -64,7 +71,7 @@ export function CallHost(): ReactElement | null {
   return (
     <>
       {offDuty && !shown && <OffDutyCallSheet {...offDuty} />}
-      {meetingId && <ColleagueVisit key={meetingId} meetingId={meetingId} />}
+      {meeting}
       {call && minimised && !away && <CallBar call={call} />}
       {shown && (
         <CallCover label={shown.label} onLeave={() => shown.leave?.()}>

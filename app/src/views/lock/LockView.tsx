@@ -12,16 +12,18 @@ import { isInFront } from '@/device/activity';
 import { useUnlock } from '@/hooks/lock/useUnlock';
 import { useUnsentCount } from '@/hooks/session/useUnsentCount';
 import { useLock } from '@/stores/lockStore';
+import { showMeetingRoom, useMeetingRoomStore } from '@/stores/meetingRoomStore';
 import { signOut } from '@/sync/session';
 import { makeStyles } from '@/theme';
 
 /** The lock screen. It asks about signing out in place, since no sheet opens over it. */
 export function LockView(): ReactElement | null {
-  const { t } = useTranslation(['lock', 'account', 'common']);
+  const { t } = useTranslation(['lock', 'account', 'common', 'meetingRoom']);
   const styles = useStyles();
   const { away, showsCall } = useLock();
   const { unlock, lacksCode } = useUnlock();
   const count = useUnsentCount();
+  const meetingId = useMeetingRoomStore((state) => state.meetingId);
   const [leaving, setLeaving] = useState(false);
 
   // Once only: the system's prompt takes the app out of front and back, so asking at each return would never end.
@@ -47,6 +49,16 @@ export function LockView(): ReactElement | null {
             {t(lacksCode ? 'noCode.required' : 'callsRing')}
           </Text>
         </View>
+        {meetingId && (
+          <>
+            <Notice kind="warning" message={t('meetingRoom:underLock')} />
+            <Button
+              variant="secondary"
+              label={t('meetingRoom:leaveMeeting')}
+              onPress={() => showMeetingRoom(undefined)}
+            />
+          </>
+        )}
         {leaving ? (
           <>
             <Notice kind="warning" message={warning} />

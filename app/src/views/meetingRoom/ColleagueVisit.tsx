@@ -10,6 +10,7 @@ import { usePeople } from '@/hooks/session/usePeople';
 import { useRequest } from '@/hooks/session/useRequest';
 import { useApi, useMyId } from '@/hooks/session/useWorkspace';
 import { useCallStore } from '@/stores/callStore';
+import { isVeiled, useLock } from '@/stores/lockStore';
 import { showMeetingRoom, useMeetingRoomStore } from '@/stores/meetingRoomStore';
 import type { Ending } from '@/sync/meetings/visit';
 import { notify } from '@/utils/notify';
@@ -27,13 +28,14 @@ function conclude(ending: Ending): void {
 }
 
 /** A signed-in person's time in a meeting: the room, or the bar that leads back to it. */
-export function ColleagueVisit({ meetingId }: ColleagueVisitProps): ReactElement {
+export function ColleagueVisit({ meetingId }: ColleagueVisitProps): ReactElement | null {
   const { t } = useTranslation(['meetingRoom', 'liveCall']);
   const api = useApi();
   const params = { id: meetingId };
   const { title, joinUrl } = useRequest(routes.getMeeting, { params }).data ?? {};
   const myName = usePeople().get(useMyId())?.displayName ?? '';
   const minimised = useMeetingRoomStore((state) => state.minimised);
+  const veiled = useLock(isVeiled);
   const engine = useRoomEngine({
     serverUrl: api.serverUrl,
     getTicket: async () => (await api.call(routes.joinMeeting, { params })).ticket,
@@ -43,6 +45,7 @@ export function ColleagueVisit({ meetingId }: ColleagueVisitProps): ReactElement
   // The meeting must not hear a call that I have taken.
   useEffect(() => useCallStore.subscribe(({ call }) => call && engine.leave()), [engine]);
 
+  if (veiled) return null;
   if (!minimised) {
     const onMinimise = (): void => useMeetingRoomStore.setState({ minimised: true });
     return <MeetingRoomView {...{ engine, myName, title, joinUrl, onMinimise }} />;
