@@ -116,7 +116,7 @@ test('pins, saves, reminds, copies and marks unread, as far as the room allows @
   await hers.act('Over to you, then @Ana Silva', 'Copy text');
   await expect.poll(clipboard).toBe('Over to you, then @Ana Silva');
 
-  const reading = ['Forward', 'Remove from Saved', 'Remind me', 'Mark unread', 'Copy text', 'Copy link'];
+  const reading = ['Forward', 'Remove from Saved', 'Remind me', 'Assign task', 'Mark unread', 'Copy text', 'Copy link'];
   await ben.api(routes.updateRoom, { params: room.params, body: { announcement: true } });
   await expect(hers.input).toBeHidden();
   expect(await hers.offered('Keys are inside')).toEqual(['Reply in thread', ...reading]);

@@ -14,6 +14,7 @@ import type { Notice } from './notifications/notice';
 import type { PushServices } from './notifications/push';
 import type { PersonalList, SyncedDraft } from './personal/models';
 import { type Presence, presenceEvents } from './presence/presence';
+import type { Task } from './tasks/models';
 
 /** What a client may send. Each takes an optional callback, which gets an `EventAnswer`. */
 export const clientEvents = {
@@ -84,6 +85,10 @@ export interface ServerEvents {
   'seen:changed': { conversationId: string };
   /** Linked customers, my sharing choices and caller cards are worth fetching again. */
   'customers:changed': null;
+  /** A task that I may see is new or has changed. */
+  'task:updated': Task;
+  /** My tasks are worth fetching again: one was deleted, taken from me, or seen. */
+  'tasks:changed': null;
   'call:incoming': CallRecord;
   /** Any other news of a record of mine, live or past. */
   'call:state': CallRecord;

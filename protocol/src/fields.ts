@@ -3,6 +3,8 @@ import { limits } from './limits';
 
 export const idField = z.uuid('This is not a valid id.').toLowerCase();
 export const timestampField = z.iso.datetime();
+/** A calendar day, in no time zone. */
+export const dateField = z.iso.date('Give a date such as 2027-12-24.');
 /** A moment with any offset, as UTC. The server checks that it is ahead of its own clock. */
 export const futureField = z.iso
   .datetime({ offset: true, error: 'Give a time such as 2027-03-10T09:00:00Z.' })

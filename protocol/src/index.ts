@@ -53,3 +53,4 @@ export * from './search/tokens';
 export * from './texts/models';
 export * from './texts/routes';
 export * from './texts/segments';
+export * from './tasks/models';

@@ -24,6 +24,7 @@ export const limits = {
   unreadCount: 100,
   emojiPerMessage: 50,
   customersPerRoom: 20,
+  taskTitleLength: 200,
   pinsPerConversation: 100,
   /** UTF-16 units. A longer draft stays on its device. */
   draftLength: 20_000,

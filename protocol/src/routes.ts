@@ -23,6 +23,7 @@ import { personalRoutes } from './personal/routes';
 import { presenceRoutes } from './presence/presence';
 import { searchRoutes } from './search/routes';
 import { textRoutes } from './texts/routes';
+import { taskRoutes } from './tasks/routes';
 
 export const routes = {
   ...accountRoutes,
@@ -45,6 +46,7 @@ export const routes = {
   ...hoursRoutes,
   ...awayRoutes,
   ...customerRoutes,
+  ...taskRoutes,
   ...callRoutes,
   ...textRoutes,
   ...contactRoutes,

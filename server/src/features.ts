@@ -16,6 +16,7 @@ import { createPresence, type PresenceFeature, servePresence } from './features/
 import { Recordings } from './features/recordings';
 import { Search, serveSearch } from './features/search';
 import { createTexts, serveTexts, type Texts } from './features/texts';
+import { createTasks, serveTasks, type Tasks } from './features/tasks';
 import type { Api } from './platform/http/api';
 import type { Platform } from './platform/platform';
 import type { Sockets } from './platform/realtime/sockets';
@@ -39,6 +40,7 @@ export interface Features {
   search: Search;
   notifications: Notifications;
   away: Away;
+  tasks: Tasks;
   automation: Automation;
 }
 
@@ -63,6 +65,7 @@ export function createFeatures(platform: Platform): Features {
   const customers = createCustomers(platform, core);
   const textCarrier = new SimulatedTexts(platform);
   const texts = createTexts(platform, { ...core, textCarrier, customers, notifications, away });
+  const tasks = createTasks(platform, { ...core, notifications, away });
   return {
     ...core,
     integrations,
@@ -73,7 +76,8 @@ export function createFeatures(platform: Platform): Features {
     search: new Search(platform, accounts, messaging),
     notifications,
     away,
-    automation: createAutomation(platform, { ...core, integrations, texts }),
+    tasks,
+    automation: createAutomation(platform, { ...core, integrations, texts, tasks }),
   };
 }
 
@@ -93,5 +97,6 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveSearch(features.search, api);
   serveNotifications(features.notifications, api);
   serveAway(features.away, api);
+  serveTasks(features.tasks, platform, api);
   await serveAutomation(features.automation, platform, api);
 }

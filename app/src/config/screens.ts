@@ -42,6 +42,11 @@ export type MeetingsParams = {
   EditMeeting: { meetingId: string };
 };
 
+export type TasksParams = {
+  TaskList: undefined;
+  TaskDetail: { taskId: string };
+};
+
 export type AccountParams = {
   Settings: undefined;
   Profile: undefined;
@@ -69,10 +74,8 @@ export type AccountParams = {
   SpamList: undefined;
 };
 
-type SingleScreenTabs = Record<'Tasks', undefined>;
-
 /** The screens of a signed-in person. */
-export type HomeParams = MessagesParams & CallsParams & MeetingsParams & TextsParams & AccountParams & SingleScreenTabs;
+export type HomeParams = MessagesParams & CallsParams & MeetingsParams & TextsParams & TasksParams & AccountParams;
 
 /** The screens outside the tabs. */
 export type EntryParams = {
@@ -91,7 +94,7 @@ export interface ScreenProps<Name extends keyof ScreenParams> {
   route: RouteProp<ScreenParams, Name>;
 }
 
-export type TabName = 'Messages' | 'Calls' | 'Meetings' | 'Texts' | 'Account' | keyof SingleScreenTabs;
+export type TabName = 'Messages' | 'Calls' | 'Meetings' | 'Texts' | 'Tasks' | 'Account';
 
 /** The tab that holds each screen. */
 export const tabOf: Record<keyof HomeParams, TabName> = {
@@ -121,7 +124,8 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   TextsAndFax: 'Texts',
   NewText: 'Texts',
   TextThread: 'Texts',
-  Tasks: 'Tasks',
+  TaskList: 'Tasks',
+  TaskDetail: 'Tasks',
   Settings: 'Account',
   Profile: 'Account',
   Security: 'Account',
@@ -164,5 +168,5 @@ export const firstScreenOf = {
   Calls: 'CallList',
   Meetings: 'MeetingList',
   Texts: 'TextsAndFax',
-  Tasks: 'Tasks',
+  Tasks: 'TaskList',
 } as const satisfies Record<BarTab, keyof HomeParams>;

@@ -35,6 +35,7 @@ import { shell } from './en/shell';
 import { signIn } from './en/signIn';
 import { staff } from './en/staff';
 import { texts } from './en/texts';
+import { tasks } from './en/tasks';
 import { threads } from './en/threads';
 
 const en = {
@@ -46,6 +47,7 @@ const en = {
   texts,
   threads,
   staff,
+  tasks,
   common,
   actions,
   composer,

@@ -4,7 +4,6 @@ import { useEmojiPreload } from '@/hooks/session/useEmojiPreload';
 import { useKeptLists } from '@/hooks/activity/useKeptLists';
 import { useThemeSync } from '@/hooks/settings/useThemeSync';
 import { useLayout } from '@/hooks/shell/useLayout';
-import { EmptyTabScreen } from '@/screens/shell/EmptyTabScreen';
 import { MessageDialogHost } from '@/views/actions/MessageDialogHost';
 import { ViewerHost } from '@/views/files/ViewerHost';
 import { AlertHost } from '@/views/notifications/AlertHost';
@@ -17,9 +16,11 @@ import type { TabParams } from './linking';
 import { mainRegion } from './mainRegion';
 import { MeetingsStack } from './MeetingsStack';
 import { MessagesStack } from './MessagesStack';
+import { NewTaskHost } from './NewTaskHost';
 import { onDemand } from './onDemand';
 import { fetchParts } from './partsStore';
 import { TabBar } from './TabBar';
+import { TasksStack } from './TasksStack';
 import { TextsStack } from './TextsStack';
 import { WaitingForward } from './WaitingForward';
 
@@ -48,12 +49,13 @@ export function HomeTabs(): ReactElement {
           <Tabs.Screen name="Calls" component={CallsStack} />
           <Tabs.Screen name="Meetings" component={MeetingsStack} />
           <Tabs.Screen name="Texts" component={TextsStack} />
-          <Tabs.Screen name="Tasks" component={EmptyTabScreen} />
+          <Tabs.Screen name="Tasks" component={TasksStack} />
           <Tabs.Screen name="Account" component={AccountStack} options={{ popToTopOnBlur: true }} />
         </Tabs.Navigator>
       </CallFrame>
       <MessageDialogHost Forward={ForwardSheet} />
       <ProfileHost />
+      <NewTaskHost />
       <ViewerHost />
       <ShortcutHost />
     </AlertHost>

@@ -6,17 +6,18 @@ import type {
   EntryParams,
   MeetingsParams,
   MessagesParams,
-  TabName,
+  TasksParams,
   TextsParams,
 } from '@/config/screens';
 import { useDestination } from '@/stores/destinationStore';
 import { useSession } from '@/stores/sessionStore';
 
-export type TabParams = Record<Exclude<TabName, 'Messages' | 'Calls' | 'Meetings' | 'Texts' | 'Account'>, undefined> & {
+export type TabParams = {
   Messages: NavigatorScreenParams<MessagesParams>;
   Calls: NavigatorScreenParams<CallsParams>;
   Meetings: NavigatorScreenParams<MeetingsParams>;
   Texts: NavigatorScreenParams<TextsParams>;
+  Tasks: NavigatorScreenParams<TasksParams>;
   Account: NavigatorScreenParams<AccountParams>;
 };
 export type RootParams = EntryParams & { Home: NavigatorScreenParams<TabParams> };
@@ -72,7 +73,7 @@ const config: LinkingOptions<RootParams>['config'] = {
             TextThread: 'texts/thread',
           },
         },
-        Tasks: 'tasks',
+        Tasks: { initialRouteName: 'TaskList', screens: { TaskList: 'tasks', TaskDetail: 'tasks/:taskId' } },
         Account: {
           initialRouteName: 'Settings',
           screens: {

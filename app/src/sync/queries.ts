@@ -14,6 +14,7 @@ import type { SyncEngine } from './engine';
 import { followHeldMessages } from './heldMessages';
 import { followOrganisation } from './organisation';
 import { applyPerson } from './people';
+import { followTasks } from './tasks';
 
 const cacheKey = 'queries';
 const personalLists: Record<PersonalList, Route> = {
@@ -64,6 +65,7 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   followHeldMessages(client, engine);
   followAway(client, engine);
   followCustomers(client, engine);
+  followTasks(client, engine);
   followOrganisation(client, link);
 
   const refetch = (queryKey?: QueryKey): void => void client.invalidateQueries({ queryKey });

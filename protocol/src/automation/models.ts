@@ -19,7 +19,14 @@ export const organisationEvents = [
 export type OrganisationEvent = (typeof organisationEvents)[number];
 
 /** What only a room's own webhook can hear. */
-export const roomEvents = ['message.created', 'message.edited', 'message.deleted'] as const;
+export const roomEvents = [
+  'message.created',
+  'message.edited',
+  'message.deleted',
+  'task.created',
+  'task.updated',
+  'task.deleted',
+] as const;
 
 const eventSchema = z.enum([...organisationEvents, ...roomEvents]);
 export type WebhookEvent = z.infer<typeof eventSchema>;

@@ -3,6 +3,7 @@ import { callRecordSchema } from '../calls/models';
 import { timestampField } from '../fields';
 import { messageSchema } from '../messaging/message';
 import { textThreadSchema } from '../texts/models';
+import { taskSchema } from '../tasks/models';
 
 /** In the order shown. Only `needsYou` is worth a notification. */
 export const awaySections = ['needsYou', 'cover', 'rooms'] as const;
@@ -28,6 +29,7 @@ export const awayItemSchema = z.discriminatedUnion('type', [
     /** It, or another that it stands for, broke through to me. */
     urgent: z.boolean(),
   }),
+  itemSchema.extend({ type: z.literal('task'), task: taskSchema }),
   itemSchema.extend({ type: z.literal('call'), call: callRecordSchema }),
   itemSchema.extend({ type: z.literal('text'), thread: textThreadSchema }),
 ]);

@@ -1,10 +1,9 @@
 import * as z from 'zod';
-import { lineField, timeZoneField } from '../fields';
+import { dateField, lineField, timeZoneField } from '../fields';
 import { limits } from '../limits';
 import { dayMs, instantOf, minuteMs, wallClockAt } from './wallClock';
 
 const timeField = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give a time such as 09:00 or 22:30.');
-const dateField = z.iso.date('Give a date such as 2027-12-24.');
 
 /** Day 1 is Monday. A shift that ends at or before its start runs past midnight. */
 export const shiftSchema = z.object({

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idField, timestampField } from '../fields';
 import { meetingSchema } from '../meetings/meeting';
+import { taskGistSchema } from '../tasks/models';
 
 /** A customer's missed call, or a note about a call with them. The message's sender is whose call it was. */
 const callCardSchema = z.object({
@@ -23,7 +24,9 @@ const textCardSchema = callCardSchema
   .extend({ type: z.literal('text_card'), text: z.string() });
 export type TextCard = z.infer<typeof textCardSchema>;
 
-const taskCardSchema = z.object({ type: z.literal('task_card'), taskId: idField });
+/** `task` is null once it has been deleted. */
+const taskCardSchema = z.object({ type: z.literal('task_card'), taskId: idField, task: taskGistSchema.nullable() });
+export type TaskCard = z.infer<typeof taskCardSchema>;
 
 const meetingCardSchema = meetingSchema
   .pick({ title: true, startAt: true, durationMin: true, state: true })

@@ -19,6 +19,8 @@ export type AttentionEvent =
     }
   | { type: 'reminder' }
   | { type: 'meeting'; hostId: string }
+  /** A task was assigned to the person. `through` if its giver or its room always gets through. */
+  | { type: 'task'; through: boolean }
   /** The summary of an absence. */
   | { type: 'away' }
   | {
@@ -66,6 +68,8 @@ function matters(userId: string, preferences: Preferences, event: MessageEvent):
   const { message, before, notify, direct, following } = event;
   const { alertFor, alertThreads } = preferences;
   if (message.senderId === userId || message.kind === 'system' || message.deletedAt) return false;
+  // The task has an alert of its own.
+  if (message.card?.type === 'task_card' && message.card.task?.assigneeId === userId) return false;
   if (notify === 'off' || alertFor === 'nothing') return false;
   if (breaksThrough(userId, event)) return true;
   if (!before && message.heldFor?.includes(userId)) return false;

@@ -51,6 +51,12 @@ export async function createWorld(server: TestServer) {
 
   const customerLink = await owner.call(routes.linkCustomer, { params: room, body: { contactId: contact.id } });
 
+  const addTask = (conversationId?: string) =>
+    owner.call(routes.createTask, {
+      body: { title: unique('Task'), assigneeId: member.id, contactId: contact.id, conversationId },
+    });
+  const [roomTask, privateTask] = [await addTask(room.id), await addTask()];
+
   const webhook = await owner.call(routes.createRoomWebhook, {
     params: room,
     body: { direction: 'incoming', name: unique('App') },
@@ -68,6 +74,7 @@ export async function createWorld(server: TestServer) {
   const [text] = (await owner.call(routes.listTexts, { query: {} })).items;
 
   const roomSecrets = [
+    ...[roomTask, privateTask].flatMap(({ id, title }) => [id, title]),
     meeting.title,
     meeting.roomName,
     webhook.id,
@@ -114,6 +121,8 @@ export async function createWorld(server: TestServer) {
     text,
     contact,
     customerLink,
+    roomTask,
+    privateTask,
     spam,
     strangers,
   };

@@ -64,6 +64,21 @@ const kinds: Kind[] = [
     shows: /Mentioned you/,
   },
   {
+    name: 'a task',
+    happen: ({ ana, ben }) => ana.call(routes.createTask, { body: { title: 'Lock up', assigneeId: ben.id } }),
+    pass: 'people',
+    shows: /Assigned you a task/,
+    cannotBeUrgent: true,
+  },
+  {
+    name: 'a task in a room',
+    happen: ({ ana, ben, room }) =>
+      ana.call(routes.createTask, { body: { title: 'Lock up', assigneeId: ben.id, conversationId: room } }),
+    pass: 'rooms',
+    shows: /Assigned you a task/,
+    cannotBeUrgent: true,
+  },
+  {
     name: "a colleague's call",
     happen: ({ ana, ben }, anyway) => ana.call(routes.placeCall, { body: { to: ben.id, anyway } }),
     pass: 'people',

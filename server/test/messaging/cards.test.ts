@@ -10,7 +10,7 @@ test('a card comes only from a feature, mentions nobody, changes live, and stays
   const room = await ana.call(routes.createConversation, { body: { kind: 'room', name: 'Shop', memberIds: [ben.id] } });
   const { platform, features } = server.running;
   const { posting, revisions } = features.messaging;
-  const card: Card = { type: 'task_card', taskId: randomUUID() };
+  const card: Card = { type: 'task_card', taskId: randomUUID(), task: null };
 
   const forgery = { body: 'Mine', card, kind: card.type };
   const forged = await ana.call(routes.postMessage, { params: room, body: forgery });

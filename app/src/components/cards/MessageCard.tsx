@@ -5,6 +5,7 @@ import { CallCardView } from './CallCardView';
 import { CardFrame } from './CardFrame';
 import { MeetingCardView } from './MeetingCardView';
 import { TextCardView } from './TextCardView';
+import { TaskCardView } from './TaskCardView';
 
 interface MessageCardProps<Kind extends Card = Card> {
   card: Kind;
@@ -13,7 +14,12 @@ interface MessageCardProps<Kind extends Card = Card> {
 
 type Registry = { [Kind in Card as Kind['type']]?: ComponentType<MessageCardProps<Kind>> };
 
-const registry: Registry = { call_card: CallCardView, text_card: TextCardView, meeting_card: MeetingCardView };
+const registry: Registry = {
+  call_card: CallCardView,
+  text_card: TextCardView,
+  meeting_card: MeetingCardView,
+  task_card: TaskCardView,
+};
 
 /** Draws a card with the component for its type. A type that has none shows as the message's text. */
 export function MessageCard({ card, message }: MessageCardProps): ReactElement {

@@ -11,6 +11,8 @@ interface UnderlinedTabsProps<Value> {
   options: readonly { value: Value; label: string; mark?: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Each tab is as wide as its label needs, for labels that equal shares would cut. */
+  snug?: boolean;
 }
 
 /** Switches between views of one list. */
@@ -27,7 +29,7 @@ export function UnderlinedTabs<Value extends string>(props: UnderlinedTabsProps<
             aria-label={mark && `${label}, ${mark}`}
             aria-selected={chosen}
             onPress={() => props.onChange(value)}
-            style={[styles.tab, chosen && styles.chosen]}
+            style={[styles.tab, props.snug ? styles.snug : styles.equal, chosen && styles.chosen]}
           >
             <Text variant="label" tone={chosen ? 'primary' : 'secondary'} numberOfLines={1}>
               {label}
@@ -42,8 +44,9 @@ export function UnderlinedTabs<Value extends string>(props: UnderlinedTabsProps<
 
 const useStyles = makeStyles(({ colors, size, space, line }) => ({
   row: { flexDirection: 'row', paddingHorizontal: space.sm, borderBottomWidth: line.thin, borderColor: colors.border },
+  equal: { flex: 1 },
+  snug: { flexGrow: 1, flexShrink: 1 },
   tab: {
-    flex: 1,
     flexDirection: 'row',
     gap: space.xs,
     minHeight: size.touch,

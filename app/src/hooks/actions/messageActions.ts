@@ -58,6 +58,7 @@ export const messageActions = [
   { name: 'save', icon: 'bookmark-outline', keys: ['S'], applies: all(stored, not(saved)) },
   { name: 'unsave', icon: 'bookmark', keys: ['S'], applies: all(stored, saved) },
   { name: 'remind', icon: 'alarm-outline', keys: ['M'], applies: stored },
+  { name: 'task', icon: 'checkbox-outline', keys: ['A'], applies: all(stored, (c) => c.message.kind !== 'task_card') },
   { name: 'markUnread', icon: 'mail-unread-outline', keys: ['U'], applies: all(stored, not(mine), not(threadRoot)) },
   { name: 'pin', icon: 'pin-outline', keys: ['P'], applies: all(changeable, mayPost, not(pinned)) },
   { name: 'unpin', icon: 'pin', keys: ['P'], applies: all(changeable, mayPost, pinned) },

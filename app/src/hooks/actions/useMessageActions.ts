@@ -1,8 +1,9 @@
-import { isBlank, replaceReferences, routes } from '@bpc/protocol';
+import { isBlank, plainText, replaceReferences, routes } from '@bpc/protocol';
 import { useTranslation } from 'react-i18next';
 import { notifyFailure } from '@/api/describeFailure';
 import { copyText } from '@/device/clipboard';
 import { confirm } from '@/stores/confirmStore';
+import { openNewTask } from '@/stores/newTaskStore';
 import { writeMessageLink } from '@/utils/messageLinks';
 import type { Anchor } from '@/utils/rowInput';
 import { useComposerIntent } from '../composer/useComposerIntent';
@@ -56,6 +57,7 @@ export function useMessageActions(subject: Subject): MessageAction[] {
     save,
     unsave,
     remind: () => openMessageDialog('remind', subject),
+    task: () => openNewTask({ title: plainText(textOf(message), referenceLabel), conversationId, messageId: id }),
     markUnread: () => scope.markUnread(message),
     pin: () => api.call(routes.pinMessage, { params: { id } }),
     unpin: () => api.call(routes.unpinMessage, { params: { id } }),

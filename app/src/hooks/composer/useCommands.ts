@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { openNewTask } from '@/stores/newTaskStore';
 import { useGoTo } from '../shell/useGoTo';
 
 /** An entry of the `/` menu. What was typed to reach it is gone from the text by the time it runs. */
@@ -24,6 +25,7 @@ export function useCommands({ conversationId, sendLater, editLast, startCodeBloc
     { name: 'later', title: t('commands.later'), run: sendLater },
     { name: 'scheduled', title: t('commands.scheduled'), run: () => goTo('Scheduled') },
     { name: 'meeting', title: t('commands.meeting'), run: () => goTo('ConversationMeeting', { conversationId }) },
+    { name: 'task', title: t('commands.task'), run: () => openNewTask({ conversationId }) },
     { name: 'edit', title: t('commands.edit'), run: editLast },
     { name: 'code', title: t('commands.code'), run: startCodeBlock },
     { name: 'settings', title: t('commands.settings'), run: () => goTo('RoomSettings', { conversationId }) },

@@ -2,6 +2,7 @@ import { routes } from '@bpc/protocol';
 import type { BarTab } from '@/config/screens';
 import { useCallCounts } from '../callList/useCallCounts';
 import { useChannels } from '../lines/useChannels';
+import { useTaskSummary } from '../tasks/useTaskSummary';
 import { useMessagesBadge } from './useMessagesBadge';
 import { useRequest } from './useRequest';
 
@@ -13,5 +14,6 @@ export function useTabBadges(): Partial<Record<BarTab, number>> {
     Calls: calls.missed + calls.voicemail,
     Meetings: useRequest(routes.summariseMeetings, undefined, { staleTime: Infinity }).data?.live ?? 0,
     Texts: useChannels().reduce((sum, { unseen }) => sum + unseen, 0),
+    Tasks: useTaskSummary().unseen,
   };
 }

@@ -20,7 +20,7 @@ export function useGoTo(): (...destination: Destination) => void {
       const target = openTab?.name === tab ? openTab.state?.key : undefined;
       // Sent straight to the open stack, because nested parameters close a form without asking it.
       if (target) return navigation.dispatch({ ...CommonActions.navigate(name, params, { pop: true }), target });
-      const inner = tab === name ? params : { screen: name, params, initial: false, pop: true };
+      const inner = { screen: name, params, initial: false, pop: true };
       navigation.dispatch(CommonActions.navigate('Home', { screen: tab, params: inner }, { pop: true }));
     },
     [navigation, root],

@@ -11,6 +11,7 @@ export const actions = {
     save: 'Save',
     unsave: 'Remove from Saved',
     remind: 'Remind me',
+    task: 'Assign task',
     markUnread: 'Mark unread',
     pin: 'Pin',
     unpin: 'Unpin',

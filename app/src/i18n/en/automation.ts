@@ -17,6 +17,7 @@ export const automation = {
     text: { received: 'Text received', sent: 'Text sent', delivered: 'Text delivered', failed: 'Text failed' },
     contact: { created: 'Contact added', updated: 'Contact changed', deleted: 'Contact deleted' },
     message: { created: 'Message sent', edited: 'Message edited', deleted: 'Message deleted' },
+    task: { created: 'Task added', updated: 'Task changed', deleted: 'Task deleted' },
     test: 'Test event',
   },
   webhooks: {
@@ -39,7 +40,7 @@ export const automation = {
     add: 'Add an outgoing webhook',
     addDetail: 'Sends events to an address of yours',
     nameHint: 'What it is for, such as “Help desk”.',
-    roomNote: 'It receives new messages from this room, and the room is told.',
+    roomNote: 'It receives new messages and tasks from this room, and the room is told.',
     detail: 'Sends to {{host}}',
     roomDetail: 'Sends this room’s messages to {{host}}',
     secret: 'Signing secret',

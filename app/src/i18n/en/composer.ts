@@ -36,6 +36,7 @@ export const composer = {
     later: 'Send later',
     scheduled: 'Scheduled messages',
     meeting: 'Schedule meeting',
+    task: 'Assign task',
     edit: 'Edit my last message',
     code: 'Start a code block',
     settings: 'Members and settings',

@@ -28,12 +28,16 @@ export const privacy = {
       detail: 'Anyone can join a public room. Whoever joins or is added to a room can read its past.',
     },
     roomHooks: {
-      label: 'Send a room’s messages to another system',
+      label: 'Send a room’s messages and tasks to another system',
       detail: 'Only its owner can add such a webhook, and the room is told.',
     },
     contacts: {
       label: 'See the work contacts that you add',
       detail: 'Contacts are shared. A customer’s call or text shows in a linked room only if you choose that.',
+    },
+    tasks: {
+      label: 'See the tasks in their conversations',
+      detail: 'A task in no conversation is seen only by its creator and assignee, also on a caller’s card.',
     },
     recordings: {
       label: 'Record a call with you',

@@ -25,6 +25,7 @@ const groups: [name: keyof typeof privacy.groups, facts: Fact[]][] = [
     [
       ['profile', 'person-outline'],
       ['rooms', 'chatbubbles-outline'],
+      ['tasks', 'checkbox-outline'],
       ['roomHooks', 'git-network-outline'],
       ['contacts', 'people-outline'],
       ['recordings', 'radio-button-on'],

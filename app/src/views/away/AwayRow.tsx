@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AwayCallRow } from './AwayCallRow';
 import { AwayMessageRow } from './AwayMessageRow';
 import { AwayTextRow } from './AwayTextRow';
+import { AwayTaskRow } from './AwayTaskRow';
 
 interface AwayRowProps {
   item: AwayItem;
@@ -15,6 +16,8 @@ export function AwayRow({ item }: AwayRowProps): ReactElement {
       return <AwayMessageRow item={item} />;
     case 'text':
       return <AwayTextRow item={item} />;
+    case 'task':
+      return <AwayTaskRow item={item} />;
     case 'call':
       return <AwayCallRow item={item} />;
   }

@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FactRow } from '@/components/customers/FactRow';
 import { openOutside } from '@/device/openOutside';
+import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
 import { usePersonName } from '@/hooks/chat/usePersonName';
 import { useToday } from '@/hooks/conversations/useToday';
 import { useCallerCard } from '@/hooks/customers/useCallerCard';
 import { useLinkedRooms } from '@/hooks/customers/useLinkedRooms';
 import { useConversations } from '@/hooks/messaging/useConversations';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { useContactTasks } from '@/hooks/tasks/useContactTasks';
 import { minimiseCall } from '@/stores/callStore';
 import { makeStyles } from '@/theme';
 import { listTime } from '@/utils/listTime';
+import { CallerTasks } from '../tasks/CallerTasks';
 import { CallerChoice } from './CallerChoice';
 
 interface CallerCardViewProps {
@@ -33,6 +36,8 @@ export function CallerCardView({ record, ringing }: CallerCardViewProps): ReactE
   const conversations = useConversations();
   const { request, card, contact } = useCallerCard(record);
   const rooms = useLinkedRooms(card?.links);
+  const tasks = useContactTasks(card?.contactId);
+  const caller = useCallerTitle()(record);
   if (!card) {
     if (!request.isError || ringing) return null;
     const retry = (): void => void request.refetch();
@@ -85,6 +90,9 @@ export function CallerCardView({ record, ringing }: CallerCardViewProps): ReactE
         detail={page.sourceName ?? undefined}
         onPress={() => openOutside(page.url ?? '')}
       />
+    ),
+    (!ringing || tasks.length > 0) && (
+      <CallerTasks key="tasks" name={caller.title} contactId={card.contactId} {...{ tasks, ringing }} />
     ),
   ].filter(Boolean);
   if (rows.length === 0) return null;

@@ -4,17 +4,20 @@ import type { Calls } from '../calls';
 import type { Contacts } from '../contacts';
 import type { Integrations } from '../integrations';
 import type { Messaging } from '../messaging';
+import type { Tasks } from '../tasks';
 import type { Texts } from '../texts';
 import { Inlet } from './incoming/inlet';
 import { Courier } from './outgoing/courier';
 import { Events } from './outgoing/events';
 import { followCalls, followContacts, followMessages, followTexts } from './outgoing/sources';
+import { followTasks } from './outgoing/taskSource';
 import { Tokens } from './tokens';
 import { Webhooks } from './webhooks';
 
 interface Sources {
   accounts: Accounts;
   messaging: Messaging;
+  tasks: Tasks;
   contacts: Contacts;
   integrations: Integrations;
   calls: Calls;
@@ -36,6 +39,7 @@ export function createAutomation(platform: Platform, features: Sources): Automat
   followTexts(events, features.texts);
   followContacts(events, contacts);
   followMessages(events, accounts, messaging);
+  followTasks(events, features.tasks);
 
   const webhooks = new Webhooks(platform, features, courier);
   integrations.catalogue.register(async (db, caller) => {

@@ -7,6 +7,7 @@ import type { Messaging } from './messaging';
 import { serveReading } from './unread/routes';
 
 export {
+  checkMembers,
   conversationChannel,
   membersAmong,
   readableAmong,

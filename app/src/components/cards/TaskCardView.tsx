@@ -1,0 +1,62 @@
+import type { Message, TaskCard } from '@bpc/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMyId } from '@/hooks/session/useWorkspace';
+import { useGoTo } from '@/hooks/shell/useGoTo';
+import { useTaskStatus } from '@/hooks/tasks/useTaskStatus';
+import { joinFacts, useTaskWords } from '@/hooks/tasks/useTaskWords';
+import { makeStyles } from '@/theme';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import { statusLooks } from '../tasks/statusLooks';
+import { CardFrame } from './CardFrame';
+
+interface TaskCardViewProps {
+  card: TaskCard;
+  message: Pick<Message, 'senderId'>;
+}
+
+/** A task in its conversation. Its creator and assignee can finish it from here. */
+export function TaskCardView({ card: { taskId, task }, message }: TaskCardViewProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const styles = useStyles();
+  const goTo = useGoTo();
+  const myId = useMyId();
+  const wordsOf = useTaskWords();
+  const [status, setStatus] = useTaskStatus(taskId, task?.status ?? 'open');
+  if (!task) return <CardFrame icon="trash-outline" tone="secondary" title={t('card.deleted')} />;
+
+  const { title, assigneeId } = task;
+  const words = wordsOf({ ...task, status });
+  const isDone = status === 'done';
+  return (
+    <CardFrame {...statusLooks[status]} title={title} detail={joinFacts(words.assignee, words.due)}>
+      <View style={styles.foot}>
+        <Text variant="label" tone={words.overdue ? 'danger' : statusLooks[status].tone} style={styles.status}>
+          {words.status}
+        </Text>
+        <Button
+          compact
+          variant="link"
+          label={t('card.details')}
+          spokenLabel={t('card.detailsSpoken', { title })}
+          onPress={() => goTo('TaskDetail', { taskId })}
+        />
+        {[assigneeId, message.senderId].includes(myId) && (
+          <Button
+            compact
+            variant={assigneeId === myId && !isDone ? 'primary' : 'secondary'}
+            label={t(isDone ? 'card.reopen' : 'card.finish')}
+            onPress={() => setStatus(isDone ? 'open' : 'done')}
+          />
+        )}
+      </View>
+    </CardFrame>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginVertical: -space.xs },
+  status: { flexGrow: 1 },
+}));
