@@ -145,7 +145,11 @@ test.for(kinds)('$name reaches Ben only on duty, when urgent or when always allo
     const requests = gateway.requests;
     await kind.happen({ ...office, room }, urgent);
     // Long enough for any call to ring out, and then to end.
-    await pass(0, 2, 45, 60);
+    for (const seconds of [0, 2, 45, 60]) {
+      await pass(seconds);
+      // With no turn to take in its events between two jumps of the clock, the socket would count as stalled.
+      await desk.flush();
+    }
     const notes = await pushed();
     await desk.flush();
     const rang = desk.received('call:incoming').length > 0;
