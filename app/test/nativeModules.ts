@@ -102,7 +102,7 @@ jest.mock('expo-notifications', () => {
 
 jest.mock('react-native-webrtc', () => ({
   RTCPeerConnection: jest.fn(),
-  MediaStream: jest.fn(),
+  MediaStream: jest.fn(() => ({ toURL: () => '', release() {} })),
   RTCView: jest.requireActual('react-native').View,
   mediaDevices: { getUserMedia: jest.fn(), getDisplayMedia: jest.fn() },
 }));

@@ -13,6 +13,7 @@ import { storage } from '@/device/storage';
 import { tokenVault } from '@/device/tokenVault';
 import { confirm } from '@/stores/confirmStore';
 import { useLock } from '@/stores/lockStore';
+import { showMeetingRoom } from '@/stores/meetingRoomStore';
 import { session } from '@/sync/session';
 import { notify } from '@/utils/notify';
 import { ServerProcess } from '../../../../scripts/serverProcess';
@@ -160,7 +161,13 @@ test('a required lock comes at once, lets calls through, and tells a phone with 
   jest
     .mocked(mediaDevices.getUserMedia)
     .mockResolvedValue({ getTracks: tracks, getAudioTracks: tracks, release() {} } as never);
-  const connection = { addEventListener() {}, addTrack() {}, close() {}, createOffer: () => new Promise(() => {}) };
+  const connection = {
+    addEventListener() {},
+    addTransceiver() {},
+    getTransceivers: () => [],
+    close() {},
+    createOffer: () => new Promise(() => {}),
+  };
   jest.mocked(RTCPeerConnection).mockImplementation(() => connection as never);
   const states = async () => (await ben(routes.summariseCalls, undefined)).live.map(({ state }) => state);
   await ben(routes.placeCall, { body: { to: ana.id } });
@@ -188,4 +195,22 @@ test('a required lock comes at once, lets calls through, and tells a phone with 
   expect([leftover.exists, await Notifications.getPresentedNotificationsAsync()]).toEqual([false, []]);
   expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
   expect(useLock.getState()).toMatchObject({ locked: false, required: false });
+});
+
+test('a meeting goes on unseen under the lock, and can be left from there', async () => {
+  const { ana, ben } = await openApp();
+  const track = { stop: jest.fn(), addEventListener() {} };
+  jest.mocked(mediaDevices.getUserMedia).mockResolvedValue({ getTracks: () => [track], release() {} } as never);
+  const { id } = await ben(routes.createMeeting, { body: { title: 'Quote review', inviteeIds: [ana.id] } });
+  act(() => showMeetingRoom(id));
+  await screen.findByText('Nobody else is here yet.');
+  expect(screen.queryAllByRole('switch', { name: 'Share screen' })).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+
+  answer(false);
+  await ben(routes.requireAppLock, { body: { required: true } });
+  await screen.findByText(/You are still in a meeting/);
+  expect(screen.queryByText('Nobody else is here yet.', hidden)).toBeNull();
+  expect(track.stop).not.toHaveBeenCalled();
+  await press('Leave meeting');
+  await waitFor(() => expect(track.stop).toHaveBeenCalledTimes(2));
 });
