@@ -38,7 +38,7 @@ export default defineConfig({
       project('app', 'app/src/**/*.test.ts'),
       project('projects', 'e2e/phone/**/*.test.ts'),
       project('media', 'e2e/media/**/*.test.ts', withServer),
-      project('janus', 'e2e/janus/**/*.test.ts', withServer),
+      project('janus', 'e2e/janus/**/*.test.ts', onPostgres),
       project('carddav', 'e2e/carddav/**/*.test.ts', withServer),
       project('sync', 'e2e/sync/**/*.test.ts', withServer),
     ],

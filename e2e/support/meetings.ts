@@ -68,7 +68,7 @@ const decoded = (page: Page) =>
   });
 
 /** Waits until the page decodes new sound and pictures from these people, and their tiles play. */
-async function expectToGet(page: Page, names: string[]) {
+export async function expectToGet(page: Page, names: string[]) {
   const before = await decoded(page);
   const fewestStreams = async () => {
     const grown = Object.entries(await decoded(page)).filter(([key, sum]) => sum - (before[key] ?? 0) > audibleEnergy);

@@ -63,6 +63,21 @@ function vitestProject(name: string): Suite {
   };
 }
 
+function playwrightRun(...args: string[]): Suite {
+  return {
+    usesBuild: true,
+    command: (reportFile) => ({
+      path: tool('playwright'),
+      args: ['test', '--reporter=list,json', ...args],
+      cwd: root,
+      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
+    }),
+    count: countPlaywrightReport,
+  };
+}
+
+const forJanus = [janus, iproute, networkNamespaces];
+
 /** The parts of `npm test`, quickest first. */
 export const suites: Record<string, Suite> = {
   protocol: vitestProject('protocol'),
@@ -73,7 +88,7 @@ export const suites: Record<string, Suite> = {
   carddav: { ...vitestProject('carddav'), needs: [radicale] },
   projects: vitestProject('projects'),
   media: { ...vitestProject('media'), needs: [ffmpeg, flite, pocketsphinx] },
-  janus: { ...vitestProject('janus'), needs: [janus, iproute, networkNamespaces] },
+  janus: { ...vitestProject('janus'), needs: [postgres, redis, ...forJanus] },
   faults: { ...vitestProject('faults'), drill: true, usesBuild: true },
   cluster: { ...vitestProject('cluster'), drill: true, usesBuild: true, needs: [postgres, redis, seaweedFs] },
   native: {
@@ -81,15 +96,6 @@ export const suites: Record<string, Suite> = {
     command: (reportFile) => ({ path: tool('jest'), args: ['--json', `--outputFile=${reportFile}`], cwd: appDir }),
     count: countJestReport,
   },
-  browser: {
-    needs: [chromium, coturn, radicale],
-    usesBuild: true,
-    command: (reportFile) => ({
-      path: tool('playwright'),
-      args: ['test', '--reporter=list,json'],
-      cwd: root,
-      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
-    }),
-    count: countPlaywrightReport,
-  },
+  browser: { ...playwrightRun(), needs: [chromium, coturn, radicale] },
+  meetings: { ...playwrightRun('--config=e2e/janus'), drill: true, needs: [chromium, ffmpeg, ...forJanus] },
 };
