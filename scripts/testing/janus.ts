@@ -23,7 +23,7 @@ const unusedPlugins =
 const unusedTransports = ['http', 'mqtt', 'nanomsg', 'pfunix', 'rabbitmq'];
 const libraries = (names: string[]): string => names.map((name) => `libjanus_${name}.so`).join(',');
 
-/** What docs/meetings.md gives an operator. */
+/** That of docs/meetings.md, but for the addresses and ports. */
 const configuration = {
   'janus.jcfg': `
     general: { api_secret = "${secret}"; event_loops = 4 }

@@ -2,6 +2,7 @@ import { isIPv4 } from 'node:net';
 import { Refusal } from '@bpc/protocol';
 import type { RTCRtpReceiver, RtpPacket } from 'werift';
 import { type Clock, second } from '../../../platform/clock';
+import { withoutCandidates } from '../../../platform/sdp';
 import { type VideoKind, videoKinds } from '../tables';
 import type { Reach } from './reach';
 
@@ -26,14 +27,13 @@ const gatherLimitMs = 5 * second;
 const badOffer = (): Refusal => new Refusal('invalid', 'The recorder needs an offer that sends Opus sound.');
 const noPort = (): Refusal => new Refusal('unavailable', 'The recorder has no free port just now.', 2000);
 
-/** Without the addresses that it names, so that werift has none to look up or to try. */
 function cleanOffer(sdp: string): string {
   if (sdp.length > maxOfferLength) throw badOffer();
-  const lines = sdp.split(/[\r\n]+/).map((line) => line.trim());
-  const sections = lines.filter((line) => line.startsWith('m='));
+  const cleaned = withoutCandidates(sdp);
+  const sections = cleaned.split('\r\n').filter((line) => line.startsWith('m='));
   const isMediaOnly = sections.every((line) => /^m=(audio|video) /.test(line));
   if (sections.length > maxSections || !isMediaOnly || !/ opus\/48000/i.test(sdp)) throw badOffer();
-  return `${lines.filter((line) => line && !/^a=(candidate|end-of-candidates)/i.test(line)).join('\r\n')}\r\n`;
+  return cleaned;
 }
 
 /** Answers as an ICE-lite peer, which asks no STUN server and only ever replies to whoever reaches it. */
