@@ -50,6 +50,7 @@ jest.mock('expo-image', () => {
   const Image = (props: object) => jest.requireActual('react').createElement(View, props);
   return { Image: Object.assign(Image, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }) };
 });
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -98,6 +98,8 @@ export interface ServerEvents {
   'call:tones': { id: string; tones: string };
   /** My history and its counts are worth fetching again. */
   'calls:changed': null;
+  /** My faxes and their count are worth fetching again. */
+  'fax:changed': null;
   /** My texts, their threads and their count are worth fetching again. */
   'texts:changed': null;
   /** A meeting that I am invited to is worth fetching again. */

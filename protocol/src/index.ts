@@ -19,6 +19,7 @@ export * from './accounts/staff';
 export * from './customers/models';
 export * from './errors';
 export * from './events';
+export * from './fax/models';
 export * from './fields';
 export * from './integrations/connections';
 export * from './hours/models';

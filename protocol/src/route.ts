@@ -19,6 +19,8 @@ export interface Route {
   body?: z.ZodType;
   /** The request is one file, as the multipart field `file`. */
   multipart?: true;
+  /** The server works on files before it answers, so a client waits as long as for an upload. */
+  slow?: true;
   /** Left out, the answer is 204. */
   response?: z.ZodType;
   /** The answer is a file. */

@@ -11,6 +11,7 @@ import { callRoutes } from './calls/routes';
 import { contactFileRoutes } from './contacts/importing';
 import { contactRoutes } from './contacts/routes';
 import { staffRoutes } from './accounts/staff';
+import { faxRoutes } from './fax/routes';
 import { hoursRoutes } from './hours/routes';
 import { integrationRoutes } from './integrations/routes';
 import { customerRoutes } from './customers/routes';
@@ -48,6 +49,7 @@ export const routes = {
   ...customerRoutes,
   ...taskRoutes,
   ...callRoutes,
+  ...faxRoutes,
   ...textRoutes,
   ...contactRoutes,
   ...contactFileRoutes,

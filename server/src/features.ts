@@ -2,11 +2,12 @@ import { type Accounts, createAccounts, serveAccounts } from './features/account
 import { type Automation, createAutomation, serveAutomation } from './features/automation';
 import { type Away, createAway, serveAway } from './features/away';
 import { type Calls, createCalls, serveCalls } from './features/calls';
-import { SimulatedCarrier, SimulatedTexts } from './features/carrier';
+import { SimulatedCarrier, SimulatedFaxLine, SimulatedTexts } from './features/carrier';
 import { type Contacts, createContacts, serveContactFiles, serveContacts } from './features/contacts';
 import { createHours, type Hours, serveHours } from './features/hours';
 import { createIntegrations, type Integrations, serveIntegrations } from './features/integrations';
 import { createCustomers, type Customers, serveCustomers } from './features/customers';
+import { createFaxes, type Faxes, serveFaxes } from './features/fax';
 import { Lines } from './features/lines';
 import { alertOfMeetings, createMeetings, type Meetings, serveMeetings } from './features/meetings';
 import { createMessaging, type Messaging, serveMessaging } from './features/messaging';
@@ -34,6 +35,8 @@ export interface Features {
   lines: Lines;
   textCarrier: SimulatedTexts;
   texts: Texts;
+  faxLine: SimulatedFaxLine;
+  faxes: Faxes;
   calls: Calls;
   customers: Customers;
   meetings: Meetings;
@@ -66,10 +69,14 @@ export function createFeatures(platform: Platform): Features {
   const textCarrier = new SimulatedTexts(platform);
   const texts = createTexts(platform, { ...core, textCarrier, customers, notifications, away });
   const tasks = createTasks(platform, { ...core, notifications, away });
+  const faxLine = new SimulatedFaxLine(platform);
+  const faxes = createFaxes(platform, { ...core, faxLine, customers, notifications, away });
   return {
     ...core,
     integrations,
     customers,
+    faxLine,
+    faxes,
     textCarrier,
     texts,
     meetings,
@@ -77,7 +84,7 @@ export function createFeatures(platform: Platform): Features {
     notifications,
     away,
     tasks,
-    automation: createAutomation(platform, { ...core, integrations, texts, tasks }),
+    automation: createAutomation(platform, { ...core, integrations, faxes, texts, tasks }),
   };
 }
 
@@ -90,6 +97,7 @@ export async function serveFeatures(features: Features, platform: Platform, api:
   serveContacts(features.contacts, platform, api);
   serveContactFiles(features.contacts, platform, api);
   serveCalls(features.calls, api, sockets);
+  serveFaxes(features.faxes, api);
   serveTexts(features.texts, api);
   serveIntegrations(features.integrations, api);
   serveCustomers(features.customers, api);

@@ -35,7 +35,7 @@ export class Transport {
         url: fillPath(route, params),
         params: query,
         data: body ?? (route.method === 'GET' ? undefined : {}),
-        timeout: body instanceof FormData ? formTimeoutMs : timeoutMs,
+        timeout: body instanceof FormData || route.slow ? formTimeoutMs : timeoutMs,
         headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
       })
       .catch((error: unknown) => {

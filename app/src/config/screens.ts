@@ -30,6 +30,8 @@ export type CallsParams = {
 
 export type TextsParams = {
   TextsAndFax: undefined;
+  SendFax: undefined;
+  Fax: { faxId: string };
   NewText: undefined;
   /** A number, a sender's name, or `withheld`. */
   TextThread: { with: string };
@@ -122,6 +124,8 @@ export const tabOf: Record<keyof HomeParams, TabName> = {
   Meeting: 'Meetings',
   EditMeeting: 'Meetings',
   TextsAndFax: 'Texts',
+  SendFax: 'Texts',
+  Fax: 'Texts',
   NewText: 'Texts',
   TextThread: 'Texts',
   TaskList: 'Tasks',

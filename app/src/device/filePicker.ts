@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import { Alert, type AlertButton, Linking, Platform } from 'react-native';
 import type { PickedFile } from '@/utils/fileShelf';
 
-export type FileKind = 'documents' | 'pictures' | 'any';
+export type FileKind = 'documents' | 'pdf' | 'pictures' | 'photos' | 'any';
 
 function describe(uri: string, name?: string | null, mime?: string): PickedFile {
   const file = new File(uri);
@@ -20,13 +20,13 @@ function fromPictures({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
 }
 
 const sources = {
-  async files(): Promise<PickedFile[]> {
-    const { assets } = await getDocumentAsync({ multiple: true });
+  async files(kind: FileKind): Promise<PickedFile[]> {
+    const { assets } = await getDocumentAsync(kind === 'pdf' ? { type: 'application/pdf' } : { multiple: true });
     return (assets ?? []).map(({ uri, name, mimeType }) => describe(uri, name, mimeType));
   },
-  async library(): Promise<PickedFile[]> {
+  async library(kind: FileKind): Promise<PickedFile[]> {
     const result = await ImagePicker.launchImageLibraryAsync({
-      mediaTypes: ['images', 'videos'],
+      mediaTypes: kind === 'photos' ? ['images'] : ['images', 'videos'],
       allowsMultipleSelection: true,
       // JPEG rather than HEIC, which most browsers cannot show.
       preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
@@ -65,7 +65,7 @@ function askSource(choices: Source[]): Promise<Source | undefined> {
 
 /** Resolves with nothing if the person backs out. */
 export async function pickFiles(kind: FileKind): Promise<PickedFile[]> {
-  if (kind === 'documents') return sources.files();
+  if (kind === 'documents' || kind === 'pdf') return sources.files(kind);
   const source = await askSource(kind === 'any' ? [...pictureSources, 'files'] : pictureSources);
-  return source ? sources[source]() : [];
+  return source ? sources[source](kind) : [];
 }

@@ -5,8 +5,8 @@ import { shareAsync } from 'expo-sharing';
 /** A file whose size is unknown is made on request, so it is fetched each time. */
 export type SavedFile = Pick<SharedFile, 'id' | 'fileName' | 'mime'> & { sizeBytes?: number };
 
-/** Fetches a file into the app's own cache, and offers it in the share sheet, which can save or open it. */
-export async function saveFile(url: string, file: SavedFile, onProgress?: (part: number) => void): Promise<void> {
+/** Fetches a file into the app's own cache, unless it is there already. */
+export async function fetchToCache(url: string, file: SavedFile, onProgress?: (part: number) => void): Promise<File> {
   // A folder each, so that a file keeps its name beside another of the same name.
   const folder = new Directory(Paths.cache, 'downloads', file.id);
   folder.create({ intermediates: true, idempotent: true });
@@ -22,5 +22,11 @@ export async function saveFile(url: string, file: SavedFile, onProgress?: (part:
       throw error;
     }
   }
-  await shareAsync(target.uri, { mimeType: file.mime, dialogTitle: file.fileName });
+  return target;
+}
+
+/** Offers a file in the share sheet, which can save or open it. */
+export async function saveFile(url: string, file: SavedFile, onProgress?: (part: number) => void): Promise<void> {
+  const { uri } = await fetchToCache(url, file, onProgress);
+  await shareAsync(uri, { mimeType: file.mime, dialogTitle: file.fileName });
 }

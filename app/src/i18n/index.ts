@@ -15,6 +15,7 @@ import { contactFiles } from './en/contactFiles';
 import { contacts } from './en/contacts';
 import { conversations } from './en/conversations';
 import { customers } from './en/customers';
+import { fax } from './en/fax';
 import { files } from './en/files';
 import { hours } from './en/hours';
 import { inbox } from './en/inbox';
@@ -60,6 +61,7 @@ const en = {
   calls,
   chat,
   customers,
+  fax,
   files,
   hours,
   integrations,

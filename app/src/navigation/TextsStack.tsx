@@ -8,6 +8,8 @@ import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<TextsParams>();
 
+const SendFaxScreen = onDemand('SendFaxScreen');
+const FaxScreen = onDemand('FaxScreen');
 const TextsAndFaxView = onDemand('TextsAndFaxView', Page);
 const TextsAndFaxScreen = onDemand('TextsAndFaxScreen');
 const NewTextScreen = onDemand('NewTextScreen');
@@ -25,6 +27,8 @@ export function TextsStack(): ReactElement {
       <Stack.Screen name="TextsAndFax" component={TextsAndFaxScreen} />
       <Stack.Screen name="NewText" component={NewTextScreen} />
       <Stack.Screen name="TextThread" component={TextThreadScreen} />
+      <Stack.Screen name="SendFax" component={SendFaxScreen} />
+      <Stack.Screen name="Fax" component={FaxScreen} />
     </Stack.Navigator>
   );
 }

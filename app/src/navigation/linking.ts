@@ -69,6 +69,8 @@ const config: LinkingOptions<RootParams>['config'] = {
           initialRouteName: 'TextsAndFax',
           screens: {
             TextsAndFax: 'texts',
+            SendFax: 'texts/fax/new',
+            Fax: 'texts/fax/:faxId',
             NewText: 'texts/new',
             TextThread: 'texts/thread',
           },

@@ -57,6 +57,8 @@ export { NewTaskSheet } from '@/views/tasks/NewTaskSheet';
 export { TaskListView } from '@/views/tasks/TaskListView';
 export { ForwardSheet } from '@/views/actions/ForwardSheet';
 export { CallHost } from '@/views/calls/CallHost';
+export { FaxScreen } from '@/screens/fax/FaxScreen';
+export { SendFaxScreen } from '@/screens/fax/SendFaxScreen';
 export { TextsAndFaxScreen } from '@/screens/lines/TextsAndFaxScreen';
 export { NewTextScreen } from '@/screens/texts/NewTextScreen';
 export { TextThreadScreen } from '@/screens/texts/TextThreadScreen';

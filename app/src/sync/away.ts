@@ -20,6 +20,7 @@ export function followAway(client: QueryClient, { link }: SyncEngine): void {
     );
   }
   link.on('texts:changed', () => refetchFor(({ type }) => type === 'text'));
+  link.on('fax:changed', () => refetchFor(({ type }) => type === 'fax'));
   for (const event of ['call:state', 'calls:changed', 'contacts:changed'] as const) {
     link.on(event, () => refetchFor(({ type }) => type === 'call'));
   }

@@ -29,9 +29,11 @@ const aboutCalls: QueryFilters = { predicate: ({ queryKey }) => /^\/?calls\b/.te
 const aboutMeetings: QueryFilters = { predicate: ({ queryKey }) => /^\/meetings\b/.test(String(queryKey[0])) };
 const aboutTexts: QueryFilters = { predicate: ({ queryKey }) => String(queryKey[0]).startsWith('/sms') };
 
+const aboutFaxes: QueryFilters = { predicate: ({ queryKey }) => /^\/fax\b/.test(String(queryKey[0])) };
+
 /** Whatever shows a contact, or the name on a number. */
 const namingRequests: QueryFilters = {
-  predicate: ({ queryKey }) => /^\/?(calls|contacts|sms|spam)\b/.test(String(queryKey[0])),
+  predicate: ({ queryKey }) => /^\/?(calls|contacts|fax|sms|spam)\b/.test(String(queryKey[0])),
 };
 
 /** Server data other than messages. Queries marked `meta: { keep: true }` are saved for starting offline. */
@@ -88,6 +90,7 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
   for (const event of ['call:incoming', 'call:state', 'calls:changed'] as const) {
     link.on(event, () => refetchAll(aboutCalls));
   }
+  link.on('fax:changed', () => refetchAll(aboutFaxes));
   link.on('message:new', (messages) => {
     if (messages.some(({ urgent }) => urgent)) refetchAfresh(keyOf(routes.getUrgentAllowance));
   });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { callRecordSchema } from '../calls/models';
+import { faxSchema } from '../fax/models';
 import { timestampField } from '../fields';
 import { messageSchema } from '../messaging/message';
 import { textThreadSchema } from '../texts/models';
@@ -30,6 +31,7 @@ export const awayItemSchema = z.discriminatedUnion('type', [
     urgent: z.boolean(),
   }),
   itemSchema.extend({ type: z.literal('task'), task: taskSchema }),
+  itemSchema.extend({ type: z.literal('fax'), fax: faxSchema }),
   itemSchema.extend({ type: z.literal('call'), call: callRecordSchema }),
   itemSchema.extend({ type: z.literal('text'), thread: textThreadSchema }),
 ]);

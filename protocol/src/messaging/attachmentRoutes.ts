@@ -11,6 +11,7 @@ export const attachmentRoutes = {
     summary: 'Upload one file, as the multipart field `file`',
     /** Some clients escape a part's file name, so `name` can give it exactly. */
     query: z.object({ name: textField.max(1000).optional() }),
+    multipart: true,
     response: attachmentSchema,
   },
   downloadAttachment: {
@@ -29,6 +30,8 @@ export const attachmentRoutes = {
       path: z.string(),
       downloadPath: z.string(),
       thumbnailPath: z.string().optional(),
+      /** For a PDF: it opens in the browser's own viewer. */
+      viewPath: z.string().optional(),
       expiresInMs: z.int(),
     }),
   },
@@ -37,7 +40,7 @@ export const attachmentRoutes = {
     path: '/files',
     summary: 'The bytes behind a short-lived path. Access is checked again each time',
     access: 'public',
-    query: z.object({ ticket: z.string().max(400), as: z.enum(['thumbnail', 'download']).optional() }),
+    query: z.object({ ticket: z.string().max(400), as: z.enum(['thumbnail', 'download', 'view']).optional() }),
     bytes: true,
   },
   listFiles: {

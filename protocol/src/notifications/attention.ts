@@ -25,7 +25,7 @@ export type AttentionEvent =
   | { type: 'away' }
   | {
       /** `callOver` is a call that has stopped ringing, and was not missed. */
-      type: 'call' | 'callOver' | 'missedCall' | 'voicemail' | 'text';
+      type: 'call' | 'callOver' | 'missedCall' | 'voicemail' | 'fax' | 'text';
       /** The server has let it through to someone off duty: it is urgent, or from someone who always gets through. */
       through?: boolean;
     };

@@ -30,3 +30,9 @@ export async function ring(input: object): Promise<Result[]> {
   );
   return [{ data: { callId }, text: `Ringing ${to} on the simulated line, as the call ${callId}` }];
 }
+
+export async function fax(pdfPath: string, input: object): Promise<Result[]> {
+  const { from, to } = parseInput(ringSchema.pick({ from: true, to: true }), input);
+  const id = await withFeatures(({ faxLine }) => faxLine.deliver({ from, to, pdfPath }));
+  return [{ data: { id }, text: `Delivered to ${to} on the simulated line, as the fax ${id}` }];
+}

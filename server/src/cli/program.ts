@@ -82,6 +82,13 @@ export function createProgram(webAppDir: string): Command {
     .requiredOption('--to <number>', 'a business number, such as +12025550100')
     .requiredOption('--body <text>', 'what it says')
     .action(printing(async (_, options) => (await carrierCommands()).text(options)));
+  carrier
+    .command('fax')
+    .description('deliver an inbound fax')
+    .argument('<file>', 'a PDF')
+    .requiredOption('--from <number>', 'a number, a name, or Anonymous')
+    .requiredOption('--to <number>', 'a business number, such as +12025550100')
+    .action(printing(async ([file = ''], options) => (await carrierCommands()).fax(file, options)));
 
   return program;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@bpc/protocol';
+import { pastFax } from '../fax/papers';
 import { upload } from '../files/upload';
 import type { TestServer } from '../support';
 
@@ -73,7 +74,10 @@ export async function createWorld(server: TestServer) {
   await server.running.features.textCarrier.deliver('+12025550166', businessNumber, unique('Text'));
   const [text] = (await owner.call(routes.listTexts, { query: {} })).items;
 
+  const fax = await pastFax(server, org.id, owner.id);
+
   const roomSecrets = [
+    fax.id,
     ...[roomTask, privateTask].flatMap(({ id, title }) => [id, title]),
     meeting.title,
     meeting.roomName,
@@ -105,6 +109,7 @@ export async function createWorld(server: TestServer) {
     },
   };
   return {
+    fax,
     meeting,
     owner,
     member,

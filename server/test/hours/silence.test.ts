@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { hour, second, timestamp } from '../../src/platform/clock';
 import { act, numbers, talk } from '../calls/phones';
 import { silentWav } from '../calls/sounds';
+import { faxIn } from '../fax/papers';
 import { createRoom, post } from '../messaging/office';
 import { type Office, openAt, setHours, tap } from './evenings';
 
@@ -117,6 +118,13 @@ const kinds: Kind[] = [
     happen: ({ server }) => server.running.features.textCarrier.deliver(numbers.customer, numbers.ben, 'Are you open?'),
     pass: 'contacts',
     shows: /New work text/,
+    cannotBeUrgent: true,
+  },
+  {
+    name: "a customer's fax",
+    happen: ({ server }) => faxIn(server, numbers.customer, numbers.ben),
+    pass: 'contacts',
+    shows: /New work fax/,
     cannotBeUrgent: true,
   },
   {

@@ -1,3 +1,4 @@
+import { useFaxSummary } from '../fax/useFaxSummary';
 import { useFeature } from '../session/useFeature';
 import { useTextSummary } from '../texts/useTextSummary';
 
@@ -11,7 +12,7 @@ interface ChannelState {
 /** What the Texts/Fax tab shows: each channel that is in the plan, or that has records from when it was. */
 export function useChannels(): ChannelState[] {
   const texts = useTextSummary();
-  const faxes = { unseen: 0, any: false };
+  const faxes = useFaxSummary();
   const states = [
     { channel: 'sms', offered: useFeature('sms'), ...texts },
     { channel: 'fax', offered: useFeature('fax'), ...faxes },

@@ -15,6 +15,7 @@ export const automation = {
     call: { started: 'Call started', answered: 'Call answered', ended: 'Call ended', missed: 'Call missed' },
     voicemail: { received: 'Voicemail received' },
     text: { received: 'Text received', sent: 'Text sent', delivered: 'Text delivered', failed: 'Text failed' },
+    fax: { received: 'Fax received', delivered: 'Fax delivered', failed: 'Fax failed' },
     contact: { created: 'Contact added', updated: 'Contact changed', deleted: 'Contact deleted' },
     message: { created: 'Message sent', edited: 'Message edited', deleted: 'Message deleted' },
     task: { created: 'Task added', updated: 'Task changed', deleted: 'Task deleted' },
@@ -23,7 +24,7 @@ export const automation = {
   webhooks: {
     section: 'Webhooks',
     intro:
-      'Tell your other systems about outside calls, voicemail, texts and contacts. To send a room’s messages, its owner adds a webhook in Room settings.',
+      'Tell your other systems about outside calls, voicemail, texts, faxes and contacts. To send a room’s messages, its owner adds a webhook in Room settings.',
     adminsOnly: 'An administrator adds these. A room’s owner can add one in Room settings.',
     address: 'Address',
     addressHint: 'Only its host is shown afterwards.',

@@ -3,7 +3,7 @@ export const lines = {
   channel: { sms: 'Texts', fax: 'Fax' },
   unseen: '{{count}} new',
   neutral: 'Nothing to show here.',
-  none: { sms: 'No texts yet.', fax: 'No faxes yet.' },
+  none: { sms: 'No texts yet.' },
   pick: 'Choose one from the list to open it here.',
   noNumber: {
     title: 'You have no business number',

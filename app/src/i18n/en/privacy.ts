@@ -57,19 +57,19 @@ export const privacy = {
       detail: 'It lists what administrators and the operator have done, and holds no messages.',
     },
     outsideCalls: {
-      label: 'Send details of outside calls, and business texts, to other systems',
+      label: 'Send details of outside calls, business texts and faxes to other systems',
       detail:
-        'Webhooks tell of your calls and voicemail with outside numbers, and can carry every word of the texts on your business number. A CRM can be asked who is ringing or texting. Calls between colleagues are left out.',
+        'Webhooks tell of your calls and voicemail with outside numbers, and can carry every word of the texts on your business number. They tell of faxes too, without the pages. A CRM can be asked who is ringing, texting or faxing. Calls between colleagues are left out.',
     },
     leaving: {
       label: 'Hand your work on when you leave',
       detail:
-        'They can give your number to someone else. On deleting you, they choose who gets your outside calls, voicemail and texts, and can choose themselves. Your messages stay.',
+        'They can give your number to someone else. On deleting you, they choose who gets your outside calls, voicemail, texts and faxes, and can choose themselves. Your messages stay.',
     },
     database: {
       label: 'Read everything on it',
       detail:
-        'Direct messages, drafts, files, calls, texts, voicemail and recordings are not encrypted end to end. They can also act as you, and see the network addresses that you connect from.',
+        'Direct messages, drafts, files, calls, texts, faxes, voicemail and recordings are not encrypted end to end. They can also act as you, and see the network addresses that you connect from.',
     },
     copies: {
       label: 'Keep exports and backups',

@@ -31,6 +31,8 @@ export const shell = {
     EditMeeting: 'Edit meeting',
     Texts: 'Texts/Fax',
     TextsAndFax: 'Texts/Fax',
+    SendFax: 'Send fax',
+    Fax: 'Fax',
     NewText: 'New text',
     TextThread: 'Texts',
     Tasks: 'Tasks',

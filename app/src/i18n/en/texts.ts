@@ -12,7 +12,7 @@ export const texts = {
     start: 'Who is it for?',
     none: 'Nobody matches',
     hint: 'Type a contact’s name, or a whole number.',
-    emergency: 'This app cannot text emergency or service numbers.',
+    emergency: 'This app cannot reach emergency or service numbers.',
     emergencyHint: 'Use a phone of your own.',
   },
   thread: {

@@ -1,6 +1,7 @@
 import type { AwayItem } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { AwayCallRow } from './AwayCallRow';
+import { AwayFaxRow } from './AwayFaxRow';
 import { AwayMessageRow } from './AwayMessageRow';
 import { AwayTextRow } from './AwayTextRow';
 import { AwayTaskRow } from './AwayTaskRow';
@@ -18,6 +19,8 @@ export function AwayRow({ item }: AwayRowProps): ReactElement {
       return <AwayTextRow item={item} />;
     case 'task':
       return <AwayTaskRow item={item} />;
+    case 'fax':
+      return <AwayFaxRow item={item} />;
     case 'call':
       return <AwayCallRow item={item} />;
   }

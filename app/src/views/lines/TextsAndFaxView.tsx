@@ -9,6 +9,7 @@ import { OfflineBar } from '@/views/shell/OfflineBar';
 import { TabTitleBar } from '@/views/shell/TabTitleBar';
 import { NewTextButton } from '../texts/NewTextButton';
 import { TextListView } from '../texts/TextListView';
+import { FaxListView } from '../fax/FaxListView';
 import { NoNumberNote } from './NoNumberNote';
 
 interface TextsAndFaxViewProps {
@@ -16,11 +17,19 @@ interface TextsAndFaxViewProps {
   open?: Route<string>;
 }
 
+const channelOf: Record<string, Channel> = { NewText: 'sms', TextThread: 'sms', SendFax: 'fax', Fax: 'fax' };
+
 /** The lists of the Texts/Fax tab. A channel that the plan or the country lacks is absent. */
 export function TextsAndFaxView({ open }: TextsAndFaxViewProps): ReactElement {
   const { t } = useTranslation(['lines', 'shell']);
   const channels = useChannels();
   const [chosen, choose] = useState<Channel>('sms');
+  const [followed, follow] = useState<string>();
+  // The list turns to the channel of whatever opens beside it, as from a link.
+  if (open?.key !== followed) {
+    follow(open?.key);
+    choose(channelOf[open?.name ?? ''] ?? chosen);
+  }
   const shown = (channels.find(({ channel }) => channel === chosen) ?? channels[0])?.channel;
   const options = channels.map(({ channel, unseen }) => ({
     value: channel,
@@ -35,7 +44,7 @@ export function TextsAndFaxView({ open }: TextsAndFaxViewProps): ReactElement {
       {shown && <NoNumberNote channel={shown} />}
       {shown === 'sms' && <TextListView open={open} />}
 
-      {shown === 'fax' && <EmptyState icon="print-outline" message={t('none.fax')} />}
+      {shown === 'fax' && <FaxListView selectedId={(open?.params as { faxId?: string } | undefined)?.faxId} />}
       {!shown && <EmptyState icon={tabIcons.Texts} message={t('neutral')} />}
     </>
   );

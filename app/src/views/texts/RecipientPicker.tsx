@@ -8,15 +8,17 @@ import { SearchField } from '@/components/common/SearchField';
 import { SideList } from '@/components/conversations/SideList';
 import { useCallTargets } from '@/hooks/calls/useCallTargets';
 import { useDialled } from '@/hooks/calls/useDialled';
+import type { Channel } from '@/hooks/lines/useChannels';
 import { makeStyles } from '@/theme';
 
 interface RecipientPickerProps {
+  channel?: Channel;
   onPick: (number: string) => void;
 }
 
 /** Finds a contact's number, or takes a typed one. Colleagues are written to in Messages. */
-export function RecipientPicker({ onPick }: RecipientPickerProps): ReactElement {
-  const { t } = useTranslation('texts');
+export function RecipientPicker({ channel = 'sms', onPick }: RecipientPickerProps): ReactElement {
+  const { t } = useTranslation(['texts', 'fax']);
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const dialled = useDialled(query);
@@ -46,8 +48,8 @@ export function RecipientPicker({ onPick }: RecipientPickerProps): ReactElement 
         renderItem={({ item }) => (
           <CallTargetRow
             target={item}
-            icon="chatbox-outline"
-            action={t('textName', { name: item.name })}
+            icon={channel === 'fax' ? 'print-outline' : 'chatbox-outline'}
+            action={t(channel === 'fax' ? 'fax:faxName' : 'textName', { name: item.name })}
             onPress={() => onPick(item.number)}
           />
         )}

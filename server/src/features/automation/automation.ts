@@ -2,6 +2,7 @@ import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
 import type { Calls } from '../calls';
 import type { Contacts } from '../contacts';
+import type { Faxes } from '../fax';
 import type { Integrations } from '../integrations';
 import type { Messaging } from '../messaging';
 import type { Tasks } from '../tasks';
@@ -9,7 +10,7 @@ import type { Texts } from '../texts';
 import { Inlet } from './incoming/inlet';
 import { Courier } from './outgoing/courier';
 import { Events } from './outgoing/events';
-import { followCalls, followContacts, followMessages, followTexts } from './outgoing/sources';
+import { followCalls, followContacts, followFaxes, followMessages, followTexts } from './outgoing/sources';
 import { followTasks } from './outgoing/taskSource';
 import { Tokens } from './tokens';
 import { Webhooks } from './webhooks';
@@ -20,6 +21,7 @@ interface Sources {
   tasks: Tasks;
   contacts: Contacts;
   integrations: Integrations;
+  faxes: Faxes;
   calls: Calls;
   texts: Texts;
 }
@@ -38,6 +40,7 @@ export function createAutomation(platform: Platform, features: Sources): Automat
   followCalls(events, calls);
   followTexts(events, features.texts);
   followContacts(events, contacts);
+  followFaxes(events, features.faxes);
   followMessages(events, accounts, messaging);
   followTasks(events, features.tasks);
 

@@ -74,7 +74,7 @@ export function serveMeetings(meetings: Meetings, platform: Platform, api: Api, 
     return { id, title, startAt, state };
   });
   api.on(routes.downloadMeetingCalendar, async ({ params, request, reply }) =>
-    sendBytes(request, reply, calendarFile(platform, await door.describeLink(params.code)), true),
+    sendBytes(request, reply, calendarFile(platform, await door.describeLink(params.code)), 'download'),
   );
   api.on(routes.enterLobby, async ({ params, body, request }) => ({
     ticket: await door.guestTicket(params.code, body.name, request.ip),

@@ -19,7 +19,7 @@ export async function sendBytes(
   request: FastifyRequest,
   reply: FastifyReply,
   file: Bytes,
-  download: boolean,
+  purpose?: 'download' | 'view',
 ): Promise<Readable | string> {
   const { fileName, mime, sizeBytes } = file;
   const { range: header } = request.headers;
@@ -30,14 +30,16 @@ export async function sendBytes(
   }
   const range = typeof ranges === 'object' && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
   const stream = await file.read(range);
+  const viewsPdf = purpose === 'view' && mime === 'application/pdf';
   void reply.headers({
     'content-type': passive.test(mime) || mime === 'application/pdf' ? mime : 'application/octet-stream',
     'content-disposition': contentDisposition(fileName, {
-      type: passive.test(mime) && !download ? 'inline' : 'attachment',
+      type: viewsPdf || (passive.test(mime) && purpose !== 'download') ? 'inline' : 'attachment',
       // Without this, a Latin-1 name goes as raw bytes, which browsers read in different ways.
       fallback: fileName.replace(/[^ -~]/g, '_'),
     }),
-    'content-security-policy': "sandbox; default-src 'none'",
+    // A sandbox turns off some browsers' PDF viewers, which keep a document apart from its origin by themselves.
+    'content-security-policy': viewsPdf ? "script-src 'none'; frame-ancestors 'none'" : "sandbox; default-src 'none'",
   });
   if (sizeBytes !== undefined) {
     void reply.headers({ 'accept-ranges': 'bytes', 'content-length': range ? range.end - range.start + 1 : sizeBytes });

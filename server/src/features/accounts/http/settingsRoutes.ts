@@ -15,7 +15,7 @@ export function serveSettings({ profiles, photos, resets, devices }: Accounts, {
   );
   api.on(routes.removePhoto, ({ caller }) => photos.replace(caller.userId, null));
   api.on(routes.getPhoto, async ({ caller, params, request, reply }) =>
-    sendBytes(request, reply, await photos.open(caller.orgId, params.id, params.photoId), false),
+    sendBytes(request, reply, await photos.open(caller.orgId, params.id, params.photoId)),
   );
 
   api.on(routes.getSecurity, ({ caller }) => resets.securityOf(caller.userId));

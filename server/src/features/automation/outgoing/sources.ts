@@ -10,6 +10,7 @@ import {
 import type { Accounts } from '../../accounts';
 import type { CallChange, Calls } from '../../calls';
 import type { Contacts } from '../../contacts';
+import type { Faxes } from '../../fax';
 import type { Messaging } from '../../messaging';
 import type { Texts } from '../../texts';
 import type { Events } from './events';
@@ -61,6 +62,17 @@ export function followContacts(events: Events, contacts: Contacts): void {
   contacts.work.edited.listen((tx, { how, contact: { orgId, id, name, title, company, email, numbers } }) =>
     events.tellOrganisation(tx, orgId, `contact.${how}`, { id, name, title, company, email, numbers }),
   );
+}
+
+/** The pages, and the name of their file, are not sent. */
+export function followFaxes(events: Events, faxes: Faxes): void {
+  faxes.traffic.changed.listen(async (tx, { orgId, fax }) => {
+    const { id, userId, direction, localNumber, remoteNumber, caller, pages, status, error, attempts } = fax;
+    if (status === 'queued' || status === 'sending') return;
+    const parties = { userId, direction, localNumber, remoteNumber, remoteName: caller.name };
+    const data = { id, ...parties, pages, status, error, attempts, simulated: fax.simulated, createdAt: fax.createdAt };
+    await events.tellOrganisation(tx, orgId, `fax.${status}`, data);
+  });
 }
 
 /** What an incoming webhook posts is never sent out, so two webhooks cannot feed each other. Nor are cards. */

@@ -23,6 +23,6 @@ export function serveContactFiles({ importer, exporter }: Contacts, platform: Pl
     return exporter.link(caller, body.format);
   });
   api.on(routes.downloadContacts, async ({ query, request, reply }) =>
-    sendBytes(request, reply, await exporter.open(query.ticket), true),
+    sendBytes(request, reply, await exporter.open(query.ticket), 'download'),
   );
 }

@@ -37,13 +37,14 @@ export class Downloads {
 
   /** The ticket names one file for one device. It opens nothing else, and nothing once that device is signed out. */
   async link({ userId, deviceId }: Caller, id: string): Promise<RouteAnswer<typeof routes.linkAttachment>> {
-    const { width } = await this.requireReadable(userId, id);
+    const { width, mime } = await this.requireReadable(userId, id);
     const ticket = seal(this.key, [id, userId, deviceId, this.platform.clock.now().getTime() + linkLifeMs].join('.'));
     const path = `${routes.openLink.path}?ticket=${ticket}`;
     return {
       path,
       downloadPath: `${path}&as=download`,
       thumbnailPath: width ? `${path}&as=thumbnail` : undefined,
+      viewPath: mime === 'application/pdf' ? `${path}&as=view` : undefined,
       expiresInMs: linkLifeMs,
     };
   }

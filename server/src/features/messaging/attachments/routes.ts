@@ -14,7 +14,7 @@ export function serveAttachments({ uploads, downloads }: Messaging, api: Api): v
     ),
   );
   api.on(routes.downloadAttachment, async ({ caller, params, request, reply }) =>
-    sendBytes(request, reply, await downloads.open(caller.userId, params.id), false),
+    sendBytes(request, reply, await downloads.open(caller.userId, params.id)),
   );
   api.on(routes.linkAttachment, ({ caller, params }) => downloads.link(caller, params.id));
   api.on(routes.openLink, async ({ query, request, reply }) =>
@@ -22,7 +22,7 @@ export function serveAttachments({ uploads, downloads }: Messaging, api: Api): v
       request,
       reply,
       await downloads.openLink(query.ticket, query.as === 'thumbnail'),
-      query.as === 'download',
+      query.as === 'thumbnail' ? undefined : query.as,
     ),
   );
   api.on(routes.listFiles, ({ caller, params, query }) => downloads.list(caller.userId, params.id, query.before));

@@ -22,6 +22,7 @@ import { addAppLockColumn } from './0021-app-lock';
 import { createAwayTables } from './0022-away';
 import { createMeetingTables } from './0023-meetings';
 import { createTextTables } from './0024-texts';
+import { createFaxTables } from './0025-fax';
 import { createTaskTables } from './0026-tasks';
 
 /** Applied in name order. A released migration never changes: add another. */
@@ -48,6 +49,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0022-away': createAwayTables,
   '0023-meetings': createMeetingTables,
   '0024-texts': createTextTables,
+  '0025-fax': createFaxTables,
   '0026-tasks': createTaskTables,
 };
 
