@@ -22,7 +22,7 @@ export function TextCardView({ card }: TextCardViewProps): ReactElement {
       tone="secondary"
       title={t('card.title', { name })}
       detail={[company, shownNumber !== name && shownNumber].filter(Boolean).join(' · ')}
-      action={<TextButton number={number} label={t('textName', { name })} />}
+      action={<TextButton icon="arrow-undo-outline" number={number} label={t('textName', { name })} />}
     >
       <Text variant="message" selectable={!byTouch}>
         {text}

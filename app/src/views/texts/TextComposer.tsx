@@ -42,7 +42,8 @@ export function TextComposer({ line, onSent }: TextComposerProps): ReactElement 
         label={t('composer.field')}
         placeholder={t('composer.field')}
         editor={{ text: body, marks: [], onText: type, onSelection: () => {} }}
-        {...{ onKeys, inputRef }}
+        onKeys={onKeys}
+        inputRef={inputRef}
       >
         <SendButton enabled={ready} saves={false} onPress={send} />
       </EditorPill>

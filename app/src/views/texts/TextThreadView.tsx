@@ -58,7 +58,7 @@ export function TextThreadView({ party }: TextThreadViewProps): ReactElement {
   return (
     <AboveKeyboard style={styles.pane}>
       <ScreenTop title={title} subtitle={detail || undefined} actions={actions} />
-      <TextHistory name={title} canRetry={open} {...{ party, listRef }} />
+      <TextHistory name={title} canRetry={open} party={party} listRef={listRef} />
       <View style={{ paddingBottom: bottom }}>
         <Column style={styles.dock}>
           {open ? (

@@ -1,4 +1,4 @@
-import { canDial, isLiveCall } from '@bpc/protocol';
+import { isLiveCall } from '@bpc/protocol';
 import type { Handle, Transaction } from '../../platform/database/database';
 import type { Contacts } from '../contacts';
 import type { Hours } from '../hours';
@@ -37,8 +37,7 @@ export class Reach {
 
   private async isAmong(db: Handle, orgId: string, party: Leg, contactIds: string[]): Promise<boolean> {
     const { userId, remoteKind, remoteNumber } = party;
-    if (userId || !remoteNumber || !canDial(remoteKind) || contactIds.length === 0) return false;
-    const { matches } = await this.features.contacts.lookup.match(db, orgId, remoteNumber);
-    return matches.some(({ id }) => contactIds.includes(id));
+    if (userId || !remoteNumber) return false;
+    return this.features.contacts.lookup.isAmong(db, orgId, { kind: remoteKind, number: remoteNumber }, contactIds);
   }
 }

@@ -1,4 +1,4 @@
-import { type CallerId, canDial, type ContactMatch, type LookupAnswer, unknownCaller } from '@bpc/protocol';
+import { type CallerId, canDial, type ContactMatch, type LookupAnswer, type Party, unknownCaller } from '@bpc/protocol';
 import { parseSender, spellingsOf } from '@bpc/protocol/numbers';
 import { second } from '../../platform/clock';
 import type { Handle, Transaction } from '../../platform/database/database';
@@ -71,6 +71,12 @@ export class Lookup {
   /** Takes a normalised number, and reads the local index alone. */
   async match(db: Handle, orgId: string, number: string): Promise<LookupAnswer> {
     return (await this.matchAll(db, orgId, [number])).get(number) ?? { ...unknownCaller, matches: [] };
+  }
+
+  /** Whether an outside party is one of these contacts. */
+  async isAmong(db: Handle, orgId: string, { kind, number }: Party, contactIds: string[]): Promise<boolean> {
+    if (!canDial(kind) || contactIds.length === 0) return false;
+    return (await this.match(db, orgId, number)).matches.some(({ id }) => contactIds.includes(id));
   }
 
   /** Takes a number in any form. If the local index has no name for it, live sources get a moment to find one. */

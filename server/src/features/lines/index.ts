@@ -1,4 +1,4 @@
-import { canDial, type Feature, isEmergencyNumber, notANumber, type Party, Refusal } from '@bpc/protocol';
+import { type Feature, isEmergencyNumber, notANumber, type Party, Refusal } from '@bpc/protocol';
 import { parseParty, parseSender } from '@bpc/protocol/numbers';
 import type { Handle } from '../../platform/database/database';
 import { requireFeature } from '../../platform/refusals';
@@ -44,10 +44,8 @@ export class Lines {
   }
 
   /** Whether a sender is a contact whom this person lets through while off duty. */
-  async getsThrough(db: Handle, orgId: string, userId: string, { kind, number }: Party): Promise<boolean> {
+  async getsThrough(db: Handle, orgId: string, userId: string, sender: Party): Promise<boolean> {
     const { contacts: allowed } = (await this.features.hours.rota.ofOne(db, userId)).alwaysThrough;
-    if (allowed.length === 0 || !canDial(kind)) return false;
-    const { matches } = await this.features.contacts.lookup.match(db, orgId, number);
-    return matches.some(({ id }) => allowed.includes(id));
+    return this.features.contacts.lookup.isAmong(db, orgId, sender, allowed);
   }
 }

@@ -12,6 +12,7 @@ import type { Inbox } from './inbox';
 import type { Journal } from './journal';
 import { partyKey } from './rules';
 import { countUnseen, findText, findTexts } from './store';
+import type { TextRow } from './tables';
 
 interface Parts {
   journal: Journal;
@@ -76,7 +77,7 @@ export function listWhileAway(away: Away, inbox: Inbox): void {
 
 export function tellCallerCards({ callerCards }: Customers): void {
   callerCards.addLastContactSource(async (db, { userId, startedAt }, numbers) => {
-    const texts = [];
+    const texts: TextRow[] = [];
     for (const party of new Set(numbers.map(partyKey)))
       texts.push(...(await findTexts(db, { userId, party }, recentTexts)));
     const [last] = texts

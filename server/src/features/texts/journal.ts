@@ -10,7 +10,7 @@ import type { TextRow } from './tables';
 import { touchThread } from './threadStore';
 
 /** A text is new, or has a new status. */
-export interface TextChange {
+interface TextChange {
   orgId: string;
   text: SmsMessage;
 }

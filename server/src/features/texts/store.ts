@@ -59,7 +59,7 @@ export async function markSeen({ sql }: Transaction, userId: string, party: stri
   return numUpdatedRows > 0;
 }
 
-export interface UnseenCount {
+interface UnseenCount {
   userId: string;
   party: string;
   count: number;
