@@ -41,3 +41,8 @@ export const cardSchema = z.discriminatedUnion('type', [
   meetingCardSchema,
 ]);
 export type Card = z.infer<typeof cardSchema>;
+
+/** Such a card needs no alert or reminder of its own, since its task has them. */
+export function isTaskCardFor(card: Card | undefined, userId: string): boolean {
+  return card?.type === 'task_card' && card.task?.assigneeId === userId;
+}

@@ -1,5 +1,6 @@
 import type { Preferences } from '../accounts/models';
 import type { MyDuty } from '../hours/models';
+import { isTaskCardFor } from '../messaging/card';
 import type { Notify } from '../messaging/conversation';
 import { type Addressing, type Message, showsInRoom } from '../messaging/message';
 
@@ -68,8 +69,7 @@ function matters(userId: string, preferences: Preferences, event: MessageEvent):
   const { message, before, notify, direct, following } = event;
   const { alertFor, alertThreads } = preferences;
   if (message.senderId === userId || message.kind === 'system' || message.deletedAt) return false;
-  // The task has an alert of its own.
-  if (message.card?.type === 'task_card' && message.card.task?.assigneeId === userId) return false;
+  if (isTaskCardFor(message.card, userId)) return false;
   if (notify === 'off' || alertFor === 'nothing') return false;
   if (breaksThrough(userId, event)) return true;
   if (!before && message.heldFor?.includes(userId)) return false;

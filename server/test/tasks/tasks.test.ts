@@ -154,7 +154,7 @@ test('a new task alerts once and counts until seen; off duty it waits in the sum
   const { newestAt } = await ben.call(routes.summariseTasks);
 
   await passTo('2027-01-04T20:00Z');
-  const late = await add(ana, 'Lock the van', { assigneeId: ben.id });
+  const late = await add(ana, 'Lock the van', { conversationId: chat, assigneeId: ben.id });
   await ben.call(routes.markTasksSeen, { body: { upTo: newestAt! } });
   expect([await pushed(), await unseen(ben)]).toEqual([[], 1]);
   await passTo('2027-01-05T09:01Z');

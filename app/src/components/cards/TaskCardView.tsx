@@ -34,7 +34,7 @@ export function TaskCardView({ card: { taskId, task }, message }: TaskCardViewPr
     <CardFrame {...statusLooks[status]} title={title} detail={joinFacts(words.assignee, words.due)}>
       <View style={styles.foot}>
         <Text variant="label" tone={words.overdue ? 'danger' : statusLooks[status].tone} style={styles.status}>
-          {words.status}
+          {joinFacts(words.status, words.overdue && t('card.overdue'))}
         </Text>
         <Button
           compact

@@ -13,6 +13,7 @@ interface UnderlinedTabsProps<Value> {
   onChange: (value: Value) => void;
   /** Each tab is as wide as its label needs, for labels that equal shares would cut. */
   snug?: boolean;
+  small?: boolean;
 }
 
 /** Switches between views of one list. */
@@ -31,7 +32,12 @@ export function UnderlinedTabs<Value extends string>(props: UnderlinedTabsProps<
             onPress={() => props.onChange(value)}
             style={[styles.tab, props.snug ? styles.snug : styles.equal, chosen && styles.chosen]}
           >
-            <Text variant="label" tone={chosen ? 'primary' : 'secondary'} numberOfLines={1}>
+            <Text
+              variant={props.small ? 'caption' : 'label'}
+              weight="medium"
+              tone={chosen ? 'primary' : 'secondary'}
+              numberOfLines={1}
+            >
               {label}
             </Text>
             {mark ? <Dot /> : null}

@@ -60,6 +60,7 @@ export const tasks = {
   },
   card: {
     deleted: 'Task deleted',
+    overdue: 'Overdue',
     finish: 'Mark done',
     reopen: 'Reopen',
     details: 'Details',

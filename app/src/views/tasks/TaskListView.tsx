@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { UnderlinedTabs } from '@/components/common/UnderlinedTabs';
+import { useLayout } from '@/hooks/shell/useLayout';
 import { useTaskSummary } from '@/hooks/tasks/useTaskSummary';
 import { openNewTask } from '@/stores/newTaskStore';
 import { OfflineBar } from '../shell/OfflineBar';
@@ -19,6 +20,7 @@ export function TaskListView({ selectedId }: TaskListViewProps): ReactElement {
   const { t } = useTranslation(['tasks', 'shell']);
   const [list, setList] = useState<TaskList>('assigned');
   const { unseen } = useTaskSummary();
+  const { wide } = useLayout();
   const options = taskLists.map((value) => ({
     value,
     label: t(`lists.${value}`),
@@ -39,7 +41,7 @@ export function TaskListView({ selectedId }: TaskListViewProps): ReactElement {
           />
         }
       />
-      <UnderlinedTabs snug label={t('lists.label')} options={options} value={list} onChange={setList} />
+      <UnderlinedTabs snug small={wide} label={t('lists.label')} options={options} value={list} onChange={setList} />
       <OfflineBar />
       <TaskRows key={list} list={list} selectedId={selectedId} />
     </>

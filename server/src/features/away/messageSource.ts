@@ -1,4 +1,4 @@
-import { type AwayItemOf, countsIn, type Message } from '@bpc/protocol';
+import { type AwayItemOf, countsIn, isTaskCardFor, type Message } from '@bpc/protocol';
 import type { Accounts } from '../accounts';
 import type { Messaging } from '../messaging';
 import type { AwaySource } from './away';
@@ -18,6 +18,7 @@ export function messageSource(accounts: Accounts, { lookups }: Messaging): AwayS
     if (places.length === 0) return [];
     const preferences = (await accounts.people.preferences(db, [userId])).get(userId);
     return places.flatMap(({ direct, notify, isThread, newest, count, urgent, mentions }) => {
+      if (count === 1 && isTaskCardFor(newest.card, userId)) return [];
       if (direct && !isThread && notify === 'all') return toItem('direct', newest, count, urgent);
       const named = mentions
         .filter(({ mentionIds }) => mentionIds?.includes(userId) || preferences?.alertRoomMentions)
