@@ -21,3 +21,9 @@ export type Fault =
 export type PressAnswer = { pages: number } | Fault;
 
 export type PressJob = PressOrder & { maxPages: number };
+
+export interface PressReport {
+  answer: PressAnswer;
+  /** The process holds so much memory by now that the next document should get a new one. */
+  spent: boolean;
+}

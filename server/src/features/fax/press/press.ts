@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { faxRefusals, limits, Refusal } from '@bpc/protocol';
 import { second } from '../../../platform/clock';
 import { Turns } from '../../../platform/turns';
-import type { Fault, PressAnswer, PressJob, PressOrder } from './order';
+import type { Fault, PressAnswer, PressJob, PressOrder, PressReport } from './order';
 
 const timeLimitMs = 30 * second;
 const idleMs = 60 * second;
@@ -44,7 +44,10 @@ function run(job: PressJob): Promise<PressAnswer> {
   const stop = (): void => void running.kill('SIGKILL');
   const deadline = setTimeout(stop, timeLimitMs);
   return new Promise<PressAnswer>((resolve, reject) => {
-    running.once('message', resolve).once('error', reject);
+    running.once('error', reject).once('message', ({ answer, spent }: PressReport) => {
+      if (spent) stop();
+      resolve(answer);
+    });
     running.once('exit', (code, signal) =>
       signal === 'SIGKILL'
         ? resolve({ cause: 'tooComplex' })

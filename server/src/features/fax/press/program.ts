@@ -3,7 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { Worker } from 'node:worker_threads';
 import { PageSizes, ParseSpeeds, PDFDocument, PDFInvalidObject } from '@cantoo/pdf-lib';
 import { addCover } from './cover';
-import type { Fault, PressAnswer, PressJob } from './order';
+import type { Fault, PressAnswer, PressJob, PressReport } from './order';
 
 const maxMemoryBytes = 512 * 2 ** 20;
 const photoMargin = 18;
@@ -55,4 +55,8 @@ async function carryOut(job: PressJob): Promise<PressAnswer> {
   return { pages };
 }
 
-process.on('message', (job: PressJob) => void carryOut(job).then((answer) => process.send?.(answer)));
+function report(answer: PressAnswer): void {
+  process.send?.({ answer, spent: process.memoryUsage.rss() > maxMemoryBytes / 2 } satisfies PressReport);
+}
+
+process.on('message', (job: PressJob) => void carryOut(job).then(report));
