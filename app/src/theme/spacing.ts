@@ -21,6 +21,7 @@ export const size = {
   form: 400,
   dialog: 440,
   menu: 256,
+  callDialog: 800,
   callKey: 64,
   callControl: 56,
   qrCode: 192,

@@ -31,13 +31,14 @@ export function CallCover({ label, onLeave, children }: CallCoverProps): ReactEl
   );
 }
 
-const useStyles = makeStyles(({ colors, size, radius }) => ({
+const useStyles = makeStyles(({ colors, size, space, radius }) => ({
   ground: { flex: 1, backgroundColor: colors.page },
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   page: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   card: {
     width: size.dialog,
-    maxHeight: size.column,
+    maxHeight: size.callDialog,
+    marginVertical: space.lg,
     overflow: 'hidden',
     borderRadius: radius.lg,
     backgroundColor: colors.page,

@@ -38,7 +38,7 @@ export function TaskCardView({ card: { taskId, task }, message }: TaskCardViewPr
         </Text>
         <Button
           compact
-          variant="link"
+          variant="secondary"
           label={t('card.details')}
           spokenLabel={t('card.detailsSpoken', { title })}
           onPress={() => goTo('TaskDetail', { taskId })}
@@ -57,6 +57,6 @@ export function TaskCardView({ card: { taskId, task }, message }: TaskCardViewPr
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginVertical: -space.xs },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginVertical: -space.xs },
   status: { flexGrow: 1 },
 }));

@@ -92,8 +92,8 @@ export function ActiveCallView({ call, engine }: ActiveCallViewProps): ReactElem
           onOpen={setPanel}
         />
       )}
-      {!panel && record && <CallNoteView record={record} />}
       {!panel && record && <CallerCardView record={record} />}
+      {!panel && record && <CallNoteView record={record} />}
       {panel === 'keypad' && (
         <View style={styles.low}>
           <Keypad onKey={(key) => void attempt(actions.pressKey(key))} />
