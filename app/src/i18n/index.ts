@@ -4,14 +4,11 @@ import { account } from './en/account';
 import { actions } from './en/actions';
 import { admin } from './en/admin';
 import { attaching } from './en/attaching';
-import { audit } from './en/audit';
-import { automation } from './en/automation';
 import { away } from './en/away';
 import { calls } from './en/calls';
 import { chat } from './en/chat';
 import { common } from './en/common';
 import { composer } from './en/composer';
-import { contactFiles } from './en/contactFiles';
 import { contacts } from './en/contacts';
 import { conversations } from './en/conversations';
 import { customers } from './en/customers';
@@ -19,7 +16,6 @@ import { fax } from './en/fax';
 import { files } from './en/files';
 import { hours } from './en/hours';
 import { inbox } from './en/inbox';
-import { integrations } from './en/integrations';
 import { lines } from './en/lines';
 import { liveCall } from './en/liveCall';
 import { meetingRoom } from './en/meetingRoom';
@@ -28,35 +24,28 @@ import { meetings } from './en/meetings';
 import { notifications } from './en/notifications';
 import { people } from './en/people';
 import { plans } from './en/plans';
-import { privacy } from './en/privacy';
 import { rooms } from './en/rooms';
 import { search } from './en/search';
 import { settings } from './en/settings';
 import { shell } from './en/shell';
-import { signIn } from './en/signIn';
-import { staff } from './en/staff';
 import { texts } from './en/texts';
 import { tasks } from './en/tasks';
 import { threads } from './en/threads';
+import type { OnDemandTexts } from './onDemandTexts';
 
 const en = {
   admin,
   attaching,
-  audit,
-  automation,
   away,
   texts,
   threads,
-  staff,
   tasks,
   common,
   actions,
   composer,
   account,
   shell,
-  signIn,
   contacts,
-  contactFiles,
   conversations,
   calls,
   chat,
@@ -64,7 +53,6 @@ const en = {
   fax,
   files,
   hours,
-  integrations,
   lines,
   liveCall,
   meetingRoom,
@@ -73,7 +61,6 @@ const en = {
   notifications,
   people,
   plans,
-  privacy,
   rooms,
   search,
   settings,
@@ -83,7 +70,7 @@ const en = {
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    resources: typeof en & OnDemandTexts;
   }
 }
 

@@ -1,5 +1,7 @@
 // What neither the Messages list nor a conversation needs. In a browser, these are one script that comes later.
 // One, because Metro moves whatever two such scripts share back into the first load.
+import '@/i18n/onDemandTexts';
+
 export { InvitationScreen } from '@/screens/account/InvitationScreen';
 export { SetUpScreen } from '@/screens/account/SetUpScreen';
 export { SignedInScreen } from '@/screens/account/SignedInScreen';

@@ -57,6 +57,12 @@ export function TaskCardView({ card: { taskId, task }, message }: TaskCardViewPr
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginVertical: -space.xs },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginVertical: -space.xs,
+  },
   status: { flexGrow: 1 },
 }));
