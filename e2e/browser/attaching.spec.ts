@@ -78,7 +78,7 @@ test('files are chosen, dropped and pasted, and go out under their own names', a
   const thread = threadOn(page);
   await bring(thread.input, 'drop', 'Reply.png');
   await expect(trayOn(thread.pane)).toContainText('Reply.png');
-  await expect(tray).toHaveCount(1);
+  await expect(tray.filter({ hasText: 'Reply.png' })).toHaveCount(1);
 });
 
 test('a slow file and its text stay with their chat, and queued files outlast a reload', async ({

@@ -65,7 +65,7 @@ test('I sign a device out, am told of a reset, and change my password @phone', a
   const { page } = await team.anotherDevice(ben);
   await button(page, 'Settings').click();
   await page.getByRole('button', { name: /^Devices/ }).click();
-  await expect(page.getByText('This device')).toBeVisible();
+  await expect(page.getByText('This device', { exact: true })).toBeVisible();
   await button(page, 'Sign out Chromium').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(ben.page.getByText('This device was signed out.')).toBeVisible();

@@ -29,7 +29,7 @@ async function mailingOffice(settings = {}) {
         .toString()
         .replace(/\r?\n /g, '');
       const field = (name: string) => new RegExp(`^${name}:(.*?)\r?$`, 'm').exec(ics)?.[1];
-      return { line: `${recipients} ${field('METHOD')} ${field('SEQUENCE')} ${subject}`, text, ics, field };
+      return { line: `${recipients.join()} ${field('METHOD')} ${field('SEQUENCE')} ${subject}`, text, ics, field };
     });
     return entries.sort((a, b) => a.line.localeCompare(b.line));
   }

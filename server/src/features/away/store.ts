@@ -1,6 +1,13 @@
 import type { Absence } from '@bpc/protocol';
 import type { Handle, Transaction } from '../../platform/database/database';
 
+declare module '../../platform/database/schema' {
+  interface Tables {
+    /** The span that a person's summary covers. Its items are worked out when asked for, so they cannot go stale. */
+    absences: Absence & { userId: string };
+  }
+}
+
 export function findAbsence({ sql }: Handle, userId: string): Promise<Absence | undefined> {
   return sql.selectFrom('absences').select(['since', 'until']).where('userId', '=', userId).executeTakeFirst();
 }

@@ -50,7 +50,7 @@ export async function giveThreads({ sql }: Transaction, userId: string, heirId: 
   if (heirId) {
     const theirs = sql
       .selectFrom('textThreads')
-      .select(({ val }) => [val(heirId).as('userId'), 'party', 'kind', 'lastId'])
+      .select((thread) => [thread.val(heirId).as('userId'), 'party', 'kind', 'lastId'])
       .where('userId', '=', userId);
     await sql
       .insertInto('textThreads')

@@ -115,8 +115,8 @@ export class Gateway {
   private checkSeats(): void {
     for (const attendee of [...this.gatherings.values()].flatMap(({ attendees }) => [...attendees])) {
       this.floor.requireSeat(attendee.seat).catch((error: unknown) => {
-if (error instanceof Refusal) void attendee.cutOff();
-});
+        if (error instanceof Refusal) void attendee.cutOff();
+      });
     }
   }
 }
