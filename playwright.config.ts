@@ -19,8 +19,13 @@ const chromiumFlags = [
   '--allow-loopback-in-peer-connection',
 ];
 
+/** Each feature's main way through, which is what fits into a quick run. */
+const mainSpecs =
+  /\/(shell|chat\w+|threads|rooms|roomsList|search|files|staff|liveCall|contacts|customers|workingHours|meetingRoom|texts|fax|tasks)\.spec/;
+
 export default defineConfig({
   testDir: 'e2e/browser',
+  testMatch: process.env.QUICK_RUN ? mainSpecs : '*.spec.ts',
   outputDir: 'test-results/browser',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,

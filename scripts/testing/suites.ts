@@ -86,9 +86,9 @@ export const suites: Record<string, Suite> = {
   postgres: { ...vitestProject('postgres'), needs: [postgres] },
   sync: vitestProject('sync'),
   carddav: { ...vitestProject('carddav'), needs: [radicale] },
-  projects: vitestProject('projects'),
+  projects: { ...vitestProject('projects'), drill: true },
   media: { ...vitestProject('media'), needs: [ffmpeg, flite, pocketsphinx] },
-  janus: { ...vitestProject('janus'), needs: [postgres, redis, ...forJanus] },
+  janus: { ...vitestProject('janus'), drill: true, needs: [postgres, redis, ...forJanus] },
   faults: { ...vitestProject('faults'), drill: true, usesBuild: true },
   cluster: { ...vitestProject('cluster'), drill: true, usesBuild: true, needs: [postgres, redis, seaweedFs] },
   native: {
