@@ -12,7 +12,7 @@ test.for([
   ['*Bold*, _slanted_ and ~gone~', '**Bold**, _slanted_ and ~~gone~~'],
   ['*<https://ci.example/7?a=1&amp;b=2|Build [7]>*', '**[Build \\[7\\]](<https://ci.example/7?a=1&b=2>)**'],
   ['<mailto:ana@example.com|Ana> https://example.com/~a_b', '[Ana](<mailto:ana@example.com>) https://example.com/~a_b'],
-  ['<!here> <@U012|bob> <#C1|ops> <!date^1^{date}|1 May>', '<!room> @bob \\#ops 1 May'],
+  ['<!here> <@U012|bob> <#C1|ops> <!date^1^{date}|1 May>', '<!room> @bob #ops 1 May'],
   ['&lt;!room&gt; &amp;lt; 2 * 3 * 4', '\\<!room> &lt; 2 \\* 3 \\* 4'],
   ['&gt; Quoted', '> Quoted'],
   ['`a *b* &lt;` ```x\ny```', '`a *b* <` \n```\nx\ny\n```'],
