@@ -1,4 +1,4 @@
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -32,6 +32,8 @@ test('Android gets only the permissions that work needs, and refuses personal on
     'BLUETOOTH',
     'CAMERA',
     'DETECT_SCREEN_CAPTURE',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MEDIA_PROJECTION',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
@@ -56,6 +58,14 @@ test('Android gets only the permissions that work needs, and refuses personal on
       'READ_MEDIA_VIDEO',
     ]),
   );
+});
+
+test('Android has the service that sharing a screen needs', () => {
+  const folder = join(app, 'android/app/src/main/java');
+  const path = readdirSync(folder, { recursive: true, encoding: 'utf8' }).find((name) =>
+    name.endsWith('MainApplication.kt'),
+  );
+  expect(readFileSync(join(folder, path!), 'utf8')).toContain('enableMediaProjectionService = true');
 });
 
 test('Android neither backs the app up nor copies it to a new phone', () => {
