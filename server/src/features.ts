@@ -58,8 +58,8 @@ export function createFeatures(platform: Platform): Features {
   const contacts = createContacts(platform, accounts);
   const integrations = createIntegrations(platform, accounts, contacts);
   const carrier = new SimulatedCarrier(platform);
-  const calls = createCalls(platform, { accounts, hours, presence, contacts, carrier, recordings });
   const lines = new Lines({ accounts, hours, contacts });
+  const calls = createCalls(platform, { accounts, hours, presence, contacts, lines, carrier, recordings });
   const core = { accounts, hours, messaging, personal, presence, recordings, contacts, carrier, calls, lines };
   const notifications = createNotifications(platform, core);
   const away = createAway(platform, { ...core, notifications });

@@ -54,7 +54,9 @@ test('the short cut for North American numbers agrees with libphonenumber in eve
 });
 
 test('emergency numbers are told from others', () => {
-  expect(['911', '9 1 1', 'tel:112', '000', '15', '10111'].filter((text) => !isEmergencyNumber(text))).toEqual([]);
+  expect(['911', '9 1 1', 'tel:112', '000', '15', '٩١١', '10111'].filter((text) => !isEmergencyNumber(text))).toEqual(
+    [],
+  );
   expect(['60600', '+19115550100', '9'].filter(isEmergencyNumber)).toEqual([]);
 });
 

@@ -22,5 +22,5 @@ const longEmergencyNumbers = new Set(['10111', '10177', '1122', '1414', '1415', 
  */
 export function isEmergencyNumber(text: string): boolean {
   const digits = text.normalize('NFKC').replace(/^\s*tel:|[\s().+-]/gi, '');
-  return /^\d{2,3}$/.test(digits) || longEmergencyNumbers.has(digits);
+  return /^\p{Nd}{2,3}$/u.test(digits) || longEmergencyNumbers.has(digits);
 }

@@ -69,7 +69,7 @@ test('a repeated request makes one call, and bad targets get their cause', async
   const body = { id: randomUUID(), to: numbers.customer };
   await Promise.all([1, 2].map(() => ana.call(routes.placeCall, { body })));
   await expect(ben.call(routes.placeCall, { body })).rejects.toMatchObject({ code: 'not_found' });
-  await expect(dial(ana, '911')).rejects.toThrow("phone's own dialler");
+  for (const typed of ['911', '٩١١', "'112"]) await expect(dial(ana, typed)).rejects.toThrow('emergency');
   await expect(dial(ana, 'reception')).rejects.toThrow('not a phone number');
   await expect(dial(ana, numbers.ana)).rejects.toThrow('yourself');
   await expect(dial(ana, await server.addPerson(await server.createOrg(), 'Zed'))).rejects.toThrow('does not exist');

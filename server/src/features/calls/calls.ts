@@ -4,6 +4,7 @@ import type { Accounts } from '../accounts';
 import type { Carrier } from '../carrier';
 import type { Contacts } from '../contacts';
 import type { Hours } from '../hours';
+import type { Lines } from '../lines';
 import type { PresenceFeature } from '../presence';
 import type { Recordings } from '../recordings';
 import { CallRecording } from './callRecording';
@@ -37,6 +38,7 @@ interface Needs {
   hours: Hours;
   presence: PresenceFeature;
   contacts: Contacts;
+  lines: Lines;
   carrier: Carrier;
   recordings: Recordings;
 }

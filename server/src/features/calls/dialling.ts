@@ -1,14 +1,5 @@
-import {
-  type CallRecord,
-  type CallTarget,
-  idField,
-  isEmergencyNumber,
-  notANumber,
-  type PlaceCall,
-  Refusal,
-  type Party,
-} from '@bpc/protocol';
-import { parseParty, parseSender } from '@bpc/protocol/numbers';
+import { type CallRecord, type CallTarget, idField, type PlaceCall, Refusal, type Party } from '@bpc/protocol';
+import { parseSender } from '@bpc/protocol/numbers';
 import { v4 as randomId, v7 as orderedId } from 'uuid';
 import type { Caller } from '../../platform/caller';
 import type { Transaction } from '../../platform/database/database';
@@ -16,6 +7,7 @@ import type { Platform } from '../../platform/platform';
 import type { RateLimit } from '../../platform/rateLimits';
 import type { Accounts } from '../accounts';
 import type { Carrier } from '../carrier';
+import type { Lines } from '../lines';
 import type { Approach, Reach } from './reach';
 import { asRemote } from './records';
 import { advanceLine, divert, invite, isPresent, type NewLeg, requireTalking, start } from './rules';
@@ -38,7 +30,7 @@ export class Dialling {
 
   constructor(
     private readonly platform: Platform,
-    private readonly features: { accounts: Accounts; carrier: Carrier },
+    private readonly features: { accounts: Accounts; carrier: Carrier; lines: Lines },
     private readonly switchboard: Switchboard,
     private readonly reach: Reach,
   ) {
@@ -146,17 +138,13 @@ export class Dialling {
 
   /** A colleague's business number reaches them directly, without the carrier. */
   private async resolve(tx: Transaction, orgId: string, to: string): Promise<Target> {
-    const { people, lines, organisations } = this.features.accounts;
+    const { people, lines } = this.features.accounts;
     const userId = idField.safeParse(to).data;
     if (userId) {
       await people.requireColleagues(tx, orgId, [userId]);
       return { userId, number: await lines.callsFrom(tx, userId) };
     }
-    if (isEmergencyNumber(to)) {
-      throw new Refusal('invalid', "This app cannot call emergency or service numbers. Use a phone's own dialler.");
-    }
-    const party = parseParty(to, (await organisations.find(tx, orgId)).country);
-    if (!party) throw new Refusal('invalid', notANumber);
+    const party = await this.features.lines.recipient(tx, orgId, to);
     const line = await lines.whoAnswers(tx, party.number);
     return line?.orgId === orgId && line.userId ? { userId: line.userId, number: party.number } : party;
   }

@@ -6,7 +6,7 @@ import type { Accounts } from '../accounts';
 import type { Contacts } from '../contacts';
 import type { Hours } from '../hours';
 
-/** The rules that texts and faxes share about business numbers and the outside parties at their far ends. */
+/** The rules that calls, texts and faxes share about business numbers and the outside parties at their far ends. */
 export class Lines {
   constructor(private readonly features: { accounts: Accounts; hours: Hours; contacts: Contacts }) {}
 
