@@ -6,6 +6,7 @@ import { keyOf } from '@/api/queryKeys';
 import { localTimeZone } from '@/utils/places';
 import { useOffline } from '../session/useOffline';
 import { useApi, useEngine } from '../session/useWorkspace';
+import { useLoadMore } from '../shell/useLoadMore';
 import type { ReadSearch } from './readSearch';
 
 interface Matches {
@@ -73,7 +74,8 @@ export function useFoundMessages({ q: wanted, query }: ReadSearch): FoundMessage
     staleTime: 0,
     gcTime: 0,
   });
-  const { data, error, isFetching, isFetchingNextPage, hasNextPage } = request;
+  const { data, error, isFetchingNextPage } = request;
+  const loadMore = useLoadMore(request);
   const local = offline || (error instanceof Unreachable && !data);
   const answered = useMemo(() => stillMatching(data?.pages), [data]);
   const held = useMemo((): Matches => {
@@ -86,7 +88,6 @@ export function useFoundMessages({ q: wanted, query }: ReadSearch): FoundMessage
   if (local || !wanted) return { ...held, local, pending: false, retry };
   const failure = q === wanted ? error : null;
   const pending = data?.pages[0]?.q !== wanted && !failure;
-  const canLoadMore = hasNextPage && !pending && !isFetching && !error;
   return {
     ...answered,
     local,
@@ -94,6 +95,6 @@ export function useFoundMessages({ q: wanted, query }: ReadSearch): FoundMessage
     retry,
     error: failure,
     loadingMore: isFetchingNextPage,
-    loadMore: canLoadMore ? () => void request.fetchNextPage() : undefined,
+    loadMore: pending || error ? undefined : loadMore,
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { SideList } from '@/components/conversations/SideList';
 import { useActivity } from '@/hooks/activity/useActivity';
+import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { ListPlaceholder } from '../conversations/ListPlaceholder';
 import { ActivityRow } from './ActivityRow';
 
@@ -10,10 +11,8 @@ import { ActivityRow } from './ActivityRow';
 export function ActivityView(): ReactElement {
   const { t } = useTranslation('inbox', { keyPrefix: 'activity' });
   const request = useActivity();
-  const { data, hasNextPage, isFetching, fetchNextPage } = request;
-  const loadOlder = (): void => {
-    if (hasNextPage && !isFetching) void fetchNextPage();
-  };
+  const { data, hasNextPage, isFetching } = request;
+  const loadOlder = useLoadMore(request);
   return (
     <SideList
       data={data}

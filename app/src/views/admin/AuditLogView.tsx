@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { SettingRow } from '@/components/common/SettingRow';
 import { useAuditLog } from '@/hooks/admin/useAuditLog';
 import { useAuditSentence } from '@/hooks/admin/useAuditSentence';
+import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { makeStyles } from '@/theme';
 import { fullTime } from '@/utils/listTime';
 import { ListPlaceholder } from '../conversations/ListPlaceholder';
@@ -18,9 +19,7 @@ export function AuditLogView(): ReactElement {
   const request = useAuditLog();
   const sentenceOf = useAuditSentence();
   const { data, hasNextPage, isFetchingNextPage, isFetchNextPageError } = request;
-  const loadMore = (): void => {
-    if (hasNextPage) void request.fetchNextPage({ cancelRefetch: false });
-  };
+  const loadMore = useLoadMore(request);
   const label = t(isFetchNextPageError ? 'olderFailed' : 'older');
   return (
     <FlatList

@@ -6,6 +6,7 @@ import { useCallHistory } from '@/hooks/callList/useCallHistory';
 import type { CallView } from '@/hooks/callList/useCallPages';
 import { useMarkCallsSeen } from '@/hooks/callList/useMarkCallsSeen';
 import { useToday } from '@/hooks/conversations/useToday';
+import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { ListPlaceholder } from '../conversations/ListPlaceholder';
 import { HistoryItem } from './HistoryItem';
 
@@ -19,11 +20,9 @@ export function HistoryView({ view, selectedId }: HistoryViewProps): ReactElemen
   const { t } = useTranslation('calls');
   const today = useToday();
   const { records, request } = useCallHistory(view);
-  const { hasNextPage, isFetching, isFetchingNextPage, fetchNextPage, error, refetch } = request;
+  const { hasNextPage, isFetchingNextPage, error, refetch } = request;
   useMarkCallsSeen(view === 'voicemail' ? undefined : records?.[0]?.position);
-  const loadOlder = (): void => {
-    if (hasNextPage && !isFetching) void fetchNextPage();
-  };
+  const loadOlder = useLoadMore(request);
   return (
     <SideList
       data={records}

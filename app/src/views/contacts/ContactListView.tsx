@@ -9,6 +9,7 @@ import { Text } from '@/components/common/Text';
 import { ContactRow } from '@/components/contacts/ContactRow';
 import { SideList } from '@/components/conversations/SideList';
 import { useContactPages } from '@/hooks/contacts/useContactPages';
+import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { makeStyles } from '@/theme';
 import { ListPlaceholder } from '../conversations/ListPlaceholder';
 
@@ -27,10 +28,8 @@ export function ContactListView({ onPick, source, emptyAction, children }: Conta
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const request = useContactPages(query, { source });
-  const { data, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = request;
-  const loadMore = (): void => {
-    if (hasNextPage && !isFetching) void fetchNextPage();
-  };
+  const { data, hasNextPage, isFetchingNextPage, isFetchNextPageError } = request;
+  const loadMore = useLoadMore(request);
   const empty = query.trim()
     ? ({ icon: 'search-outline', message: t('none'), detail: t('noneDetail') } as const)
     : ({ icon: 'people-outline', message: t('empty'), detail: t('emptyDetail'), action: emptyAction } as const);

@@ -9,6 +9,7 @@ import { useToday } from '@/hooks/conversations/useToday';
 import { useFaxPages } from '@/hooks/fax/useFaxPages';
 import { useCanSend } from '@/hooks/lines/useCanSend';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { useFaxBox } from '@/stores/faxBoxStore';
 import { makeStyles } from '@/theme';
 import { ListPlaceholder } from '../conversations/ListPlaceholder';
@@ -26,10 +27,8 @@ export function FaxListView({ selectedId }: FaxListViewProps): ReactElement {
   const canSend = useCanSend('fax');
   const { box: shown } = useFaxBox();
   const request = { inbox: useFaxPages('inbox'), outbox: useFaxPages('outbox') }[shown];
-  const { data, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = request;
-  const loadOlder = (): void => {
-    if (hasNextPage && !isFetching) void fetchNextPage();
-  };
+  const { data, hasNextPage, isFetchingNextPage } = request;
+  const loadOlder = useLoadMore(request);
   return (
     <>
       <View style={styles.bar}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PageEdge } from '@/components/chat/PageEdge';
 import { SideList } from '@/components/conversations/SideList';
 import { useFileList } from '@/hooks/files/useFileList';
+import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { ListPlaceholder } from '../conversations/ListPlaceholder';
 import { FileRow } from './FileRow';
 
@@ -15,9 +16,7 @@ export function FilesView({ conversationId }: FilesViewProps): ReactElement {
   const { t } = useTranslation('files');
   const request = useFileList(conversationId);
   const { data, hasNextPage, isFetchNextPageError } = request;
-  const loadMore = (): void => {
-    if (hasNextPage) void request.fetchNextPage({ cancelRefetch: false });
-  };
+  const loadMore = useLoadMore(request);
   return (
     <SideList
       data={data}

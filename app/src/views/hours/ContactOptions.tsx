@@ -8,6 +8,7 @@ import { LoadingState } from '@/components/common/LoadingState';
 import { SearchField } from '@/components/common/SearchField';
 import { SettingRow } from '@/components/common/SettingRow';
 import { useContactPages } from '@/hooks/contacts/useContactPages';
+import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { makeStyles } from '@/theme';
 
 interface ContactOptionsProps {
@@ -19,7 +20,9 @@ export function ContactOptions({ onPick }: ContactOptionsProps): ReactElement {
   const { t } = useTranslation(['hours', 'common']);
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useContactPages(query, { source: 'work' });
+  const request = useContactPages(query, { source: 'work' });
+  const { data, error, refetch } = request;
+  const loadMore = useLoadMore(request);
   const waiting = error ? (
     <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} />
   ) : (
@@ -31,7 +34,7 @@ export function ContactOptions({ onPick }: ContactOptionsProps): ReactElement {
       <FlatList
         data={data?.contacts}
         keyboardShouldPersistTaps="handled"
-        onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
+        onEndReached={loadMore}
         ListEmptyComponent={
           data ? <EmptyState message={t(query ? 'common:noMatches' : 'through.noContacts')} /> : waiting
         }

@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/conversations/useToday';
 import { useMeetingPages } from '@/hooks/meetings/useMeetingPages';
 import { useStartMeeting } from '@/hooks/meetings/useStartMeeting';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { makeStyles } from '@/theme';
 import { ListPlaceholder } from '../conversations/ListPlaceholder';
 import { OfflineBar } from '../shell/OfflineBar';
@@ -32,9 +33,7 @@ export function MeetingListView({ selectedId }: MeetingListViewProps): ReactElem
   const [view, setView] = useState<MeetingQuery['view']>('upcoming');
   // Both are fetched, so that either can be read offline.
   const request = { upcoming: useMeetingPages('upcoming'), past: useMeetingPages('past') }[view];
-  const loadMore = (): void => {
-    if (request.hasNextPage && !request.isFetching) void request.fetchNextPage();
-  };
+  const loadMore = useLoadMore(request);
   const options = views.map((value) => ({ value, label: t(`list.${value}`) }));
   return (
     <View style={styles.pane}>

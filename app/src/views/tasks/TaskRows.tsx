@@ -6,6 +6,7 @@ import { SideList } from '@/components/conversations/SideList';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { useMarkListSeen } from '@/hooks/tasks/useMarkSeen';
 import { useTaskPages } from '@/hooks/tasks/useTaskPages';
+import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { ListPlaceholder } from '../conversations/ListPlaceholder';
 
 interface TaskRowsProps {
@@ -19,7 +20,7 @@ export function TaskRows({ list, selectedId }: TaskRowsProps): ReactElement {
   const request = useTaskPages(list);
   const newIds = useMarkListSeen(list === 'assigned' ? request.data : undefined);
   const hasMore = request.hasNextPage;
-  const more = (): void => void (hasMore && request.fetchNextPage({ cancelRefetch: false }));
+  const more = useLoadMore(request);
   return (
     <SideList
       data={request.data}

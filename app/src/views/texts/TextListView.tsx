@@ -7,6 +7,7 @@ import { TextThreadRow } from '@/components/texts/TextThreadRow';
 import { useToday } from '@/hooks/conversations/useToday';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useTextThreads } from '@/hooks/texts/useTextPages';
+import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { ListPlaceholder } from '../conversations/ListPlaceholder';
 
 interface TextListViewProps {
@@ -19,11 +20,9 @@ export function TextListView({ open }: TextListViewProps): ReactElement {
   const goTo = useGoTo();
   const today = useToday();
   const request = useTextThreads();
-  const { data, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = request;
+  const { data, hasNextPage, isFetchingNextPage } = request;
   const openWith = open?.params && 'with' in open.params ? open.params.with : undefined;
-  const loadOlder = (): void => {
-    if (hasNextPage && !isFetching) void fetchNextPage();
-  };
+  const loadOlder = useLoadMore(request);
   return (
     <SideList
       data={data}
