@@ -1,6 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { routes } from '@bpc/protocol';
 import { expect, test } from 'vitest';
+import { timestamp } from '../../src/platform/clock';
 import { act, dial, historyOf, numbers, openPhones, reaches, recordOf, talk } from './phones';
 
 test('every device rings, the first to answer wins, and each person gets one row with the time talked', async () => {
@@ -112,12 +113,21 @@ test('a withheld caller rings, and a number that nobody has does not', async () 
 });
 
 test('a call lasts while its socket does, and ends by itself once a party has vanished', async () => {
-  const { ana, ben, pass } = await openPhones();
+  const { server, ana, ben, clock, pass } = await openPhones();
   const call = await talk(ana, ben);
   const sockets = [await ana.connect(), await ben.connect()];
   for (const [index, person] of [ana, ben].entries())
     await sockets[index].send('call:attend', await recordOf(person, call));
-  await pass(...Array<number>(9).fill(10));
+  const leasedLegs = () =>
+    server.running.platform.database.sql
+      .selectFrom('callLegs')
+      .select('id')
+      .where('dueAt', '>=', timestamp(clock, 30_000))
+      .execute();
+  for (let turn = 0; turn < 9; turn++) {
+    await pass(10);
+    await expect.poll(leasedLegs).toHaveLength(2);
+  }
   expect((await recordOf(ana, call)).state).toBe('active');
   sockets[1].close();
   await sockets[0].flush();

@@ -9,17 +9,14 @@ export const leaseMs = 3 * renewMs;
  * in a pocket runs no timers but keeps its socket. Returns the function to call when the socket closes.
  */
 export function keepLeased({ clock, log }: Platform, renew: (dueAt: string) => Promise<boolean>): () => void {
-  let isOpen = true;
   let cancel = clock.after(renewMs, () => void again());
   async function again(): Promise<void> {
-    const stands = await renew(timestamp(clock, leaseMs)).catch((err: unknown) => {
+    cancel = clock.after(renewMs, () => void again());
+    try {
+      if (!(await renew(timestamp(clock, leaseMs)))) cancel();
+    } catch (err) {
       log.warn({ err }, 'could not renew a lease');
-      return true;
-    });
-    if (stands && isOpen) cancel = clock.after(renewMs, () => void again());
+    }
   }
-  return () => {
-    isOpen = false;
-    cancel();
-  };
+  return () => cancel();
 }
