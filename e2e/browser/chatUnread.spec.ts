@@ -1,5 +1,6 @@
 import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
+import { storedIn } from '../support/browsers';
 import { chatOn, roomOf } from '../support/chat';
 import { test } from '../support/fixtures';
 import { actionsOn } from '../support/messageActions';
@@ -13,12 +14,13 @@ test('what I read on another device is not new after a cold start @wide', async 
   await ana.page.goto(room.path);
   await expect(chat.line('New')).toBeInViewport();
   await expect.poll(() => room.unreadOf(ana)).toBeLessThan(45);
+  await expect.poll(storedIn(ana.context)).toMatch(/^(?=.*unreadCount)(?=.*Note 44)/);
   await ana.page.goto('about:blank');
   await ana.api(routes.markAllRead);
 
   let answer = () => {};
   const answered = new Promise<void>((resolve) => (answer = resolve));
-  await ana.page.route(/\/conversations$/, (route) => answered.then(() => route.continue()));
+  await ana.page.route(`**${routes.compareConversations.path}`, (route) => answered.then(() => route.continue()));
   await ana.page.goto(room.path);
   await expect(chat.line('New')).toBeInViewport();
   answer();
