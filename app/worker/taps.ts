@@ -11,17 +11,19 @@ export function followTaps(worker: ServiceWorkerGlobalScope): void {
   const home = `${location.origin}/app/`;
   // Kept here and not put in the address, so that no link can answer a call.
   let waiting: { tapped: Tap; until: number } | undefined;
+  const listeningIds = new Set<string>();
 
   async function follow(tapped: Tap): Promise<unknown> {
     // The most recently used comes first.
     const pages = await clients.matchAll({ type: 'window', includeUncontrolled: true });
     const page = pages.find(({ url }) => url.startsWith(home));
+    // A tab that is still starting would miss the message.
+    if (tapped.action && !(page && listeningIds.has(page.id))) waiting = { tapped, until: Date.now() + handOverMs };
     if (page) {
       page.postMessage({ tapped });
       return tapped.action === 'decline' || page.focus();
     }
     const { message, path = '/app/' } = tapped.note;
-    if (tapped.action) waiting = { tapped, until: Date.now() + handOverMs };
     return clients.openWindow(message ? writeMessageLink(location.origin, message) : location.origin + path);
   }
 
@@ -32,6 +34,7 @@ export function followTaps(worker: ServiceWorkerGlobalScope): void {
   worker.addEventListener('message', ({ data, source }) => {
     if (data === 'forget') waiting = undefined;
     if (data !== 'listening') return;
+    if (source && 'id' in source) listeningIds.add(source.id);
     if (waiting && Date.now() < waiting.until) source?.postMessage({ tapped: waiting.tapped });
     waiting = undefined;
   });

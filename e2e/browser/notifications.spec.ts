@@ -162,6 +162,9 @@ test('a call rings in a hidden tab, is answered from its notification, or is mis
   const answered = await ring();
   // With no tab on the app, the worker keeps the answer for the one that opens.
   await page.goto('about:blank');
+  const openTabs =
+    "clients.matchAll({ includeUncontrolled: true }).then((all) => all.filter(({ url }) => url.includes('/app/')).length)";
+  await expect.poll(() => context.serviceWorkers()[0]!.evaluate(openTabs)).toBe(0);
   await tap(context, answered.data, 'accept');
   await page.goto('/app/');
   await expect.poll(() => stateOf(answered)).toBe('active');
