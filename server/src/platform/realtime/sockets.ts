@@ -1,10 +1,11 @@
-import { type ClientEvent, clientEvents, type EventAnswer, parseInput, type Problem, Refusal } from '@bpc/protocol';
+import { type ClientEvent, clientEvents, parseInput, type Problem, Refusal } from '@bpc/protocol';
 import type { Server, Socket } from 'socket.io';
 import type * as z from 'zod';
 import type { Authenticate, Caller } from '../caller';
 import type { Platform } from '../platform';
 import type { RateLimit } from '../rateLimits';
 import { asConnectError, asRefusal } from '../refusals';
+import { takeAnswer } from './answers';
 import { Connection } from './connection';
 import { channels } from './realtime';
 
@@ -122,7 +123,7 @@ export class Sockets {
   }
 
   private async receive(connection: Connection, event: string, args: unknown[]): Promise<void> {
-    const answer = typeof args.at(-1) === 'function' ? (args.pop() as (answer: EventAnswer) => void) : undefined;
+    const answer = takeAnswer(args);
     const handler = this.handlers.get(event);
     try {
       if (this.draining) throw stopping();

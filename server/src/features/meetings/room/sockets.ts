@@ -1,14 +1,7 @@
-import {
-  type EventAnswer,
-  parseInput,
-  Refusal,
-  roomAuthSchema,
-  type RoomPayload,
-  type RoomRequest,
-  roomRequests,
-} from '@bpc/protocol';
+import { parseInput, Refusal, roomAuthSchema, type RoomPayload, type RoomRequest, roomRequests } from '@bpc/protocol';
 import type { Namespace, Socket } from 'socket.io';
 import type { Platform } from '../../../platform/platform';
+import { takeAnswer } from '../../../platform/realtime/answers';
 import { keepLeased } from '../../../platform/realtime/lease';
 import { asConnectError, asRefusal } from '../../../platform/refusals';
 import type { Attendee } from '../janus/attendee';
@@ -99,7 +92,7 @@ export function serveRoom(
     socket.on('disconnect', leave);
     const handlers = handlersFor(floor, socket, seat, attendee);
     socket.onAny((request: string, ...args: unknown[]) => {
-      const answer = typeof args.at(-1) === 'function' ? (args.pop() as (answer: EventAnswer) => void) : undefined;
+      const answer = takeAnswer(args);
       receive(handlers, seat, request, args[0]).then(
         () => answer?.({}),
         (error: unknown) => answer?.({ error: asRefusal(error, log).toProblem() }),
