@@ -54,6 +54,11 @@ export default defineConfig(
           message: 'Import what you need by its own path.',
           allowTypeImports: true,
         })),
+        {
+          name: 'react-i18next',
+          importNames: ['Trans', 'TransWithoutContext', 'IcuTrans', 'IcuTransWithoutContext'],
+          message: 'app/metro.config.js leaves it out of the bundle. Use t().',
+        },
         { name: 'react-native', importNames: ['Modal'], message: 'Use Overlay, which obeys the app lock.' },
       ],
     },

@@ -19,9 +19,9 @@ const chromiumFlags = [
   '--allow-loopback-in-peer-connection',
 ];
 
-/** Each feature's main way through, which is what fits into a quick run. */
+/** The main ways through that fit into a quick run. */
 const mainSpecs =
-  /\/(shell|chat\w+|threads|rooms|roomsList|search|files|staff|liveCall|contacts|customers|workingHours|meetingRoom|texts|fax|tasks)\.spec/;
+  /\/(shell|chat\w+|threads|rooms|roomsList|search|files|staff|liveCall|contacts|customers|workingHours|tasks)\.spec/;
 
 export default defineConfig({
   testDir: 'e2e/browser',

@@ -3,7 +3,7 @@ import { spawn, type SpawnOptions } from 'node:child_process';
 import { createServer, type IncomingMessage } from 'node:http';
 import { createProxyServer } from 'http-proxy-3';
 import { appDir, expoEnvironment, root, tool } from './commands';
-import { freePort } from './services';
+import { freePort } from './freePort';
 
 const port = Number(process.env.PORT || 4000);
 const [serverPort, bundlerPort] = await Promise.all([freePort(), freePort()]);

@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { root } from './commands';
-import { freePort, type Service, startService } from './services';
+import { freePort } from './freePort';
+import { type Service, startService } from './services';
 
 const program = join(root, 'dist/server/main.mjs');
 
@@ -70,7 +71,7 @@ export class ServerProcess {
   }
 
   async start(): Promise<void> {
-    const ready = new RegExp(this.url);
+    const ready = /is running at/;
     this.service = await startService(process.execPath, [program, 'start'], { env: this.settings, ready });
   }
 

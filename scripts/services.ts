@@ -1,6 +1,5 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
 
 export interface Service {
   pid: number | undefined;
@@ -15,14 +14,6 @@ export interface Service {
 export interface ServiceOptions extends SpawnOptions {
   /** What it prints once it takes connections. */
   ready: RegExp;
-}
-
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
 }
 
 /** Starts a server program and waits until it is ready. It never outlives this process's own exit. */

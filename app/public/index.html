@@ -28,6 +28,13 @@
       * {
         scrollbar-width: thin;
       }
+      input {
+        text-overflow: ellipsis;
+      }
+      /* Each paragraph takes the direction of its own first letter, as on a phone. */
+      [dir='auto'] {
+        unicode-bidi: plaintext;
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #242424;

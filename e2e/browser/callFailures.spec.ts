@@ -11,7 +11,7 @@ import {
   press,
 } from '../support/calls';
 import { test } from '../support/fixtures';
-import { untilLive } from '../support/network';
+import { holdRequests, untilLive } from '../support/network';
 import { holdToasts } from '../support/toasts';
 
 test('End works before the microphone and the server have answered, and with dead media @phone', async ({
@@ -29,12 +29,7 @@ test('End works before the microphone and the server have answered, and with dea
   await expectReleased(ana.page);
   expect(await states()).toEqual([]);
 
-  let letThrough = () => {};
-  const held = new Promise<void>((resolve) => (letThrough = resolve));
-  await ana.page.route('**/calls', async (route) => {
-    if (route.request().method() === 'POST') await held;
-    await route.continue();
-  });
+  const letThrough = await holdRequests(ana.page, 'POST', '**/calls');
   const placing = ana.page.waitForRequest((request) => request.method() === 'POST' && request.url().endsWith('/calls'));
   await dial(ana.page, '2025550143');
   await placing;

@@ -14,7 +14,6 @@ const ownExchange = () => `415${randomInt(200, 1000)}`;
 const squareWave = Array.from({ length: 96 }, (_, index) => (index < 48 ? 96 : 160));
 const view = (page: Page, name: string) =>
   page.getByRole('tablist', { name: 'Call history' }).getByRole('tab', { name });
-const row = (page: Page, name: RegExp) => page.getByRole('button', { name });
 
 /** Waits until a card's player is under way, then decodes what it plays. */
 async function expectPlaysSound(card: Locator) {
@@ -58,7 +57,7 @@ test('missed calls count on every device until seen, page, stay offline and call
     await expect(device).toHaveTitle(/^\(2\) /);
   }
   await tab(page, 'Calls').click();
-  const missed = row(page, /^Ben Okafor, \+1 415 \d+ 0148, Missed, \d/);
+  const missed = button(page, /^Ben Okafor, \+1 415 \d+ 0148, Missed, \d/);
   await expect(missed).toHaveCount(2);
   await expect(desk.page).toHaveTitle('Messages · Business Phone Chat');
   await expectAccessible(page);
@@ -66,16 +65,16 @@ test('missed calls count on every device until seen, page, stay offline and call
   await button(page, 'Call Ben Okafor').first().click();
   await expect(callScreen(page)).toContainText('Ringing…');
   await press(page, 'End call');
-  const placed = row(page, /^Ben Okafor, .*Outgoing/);
+  const placed = button(page, /^Ben Okafor, .*Outgoing/);
   await expect(placed).toBeVisible();
 
   const search = page.getByRole('searchbox', { name: 'Name or number' });
   for (const query of ['okafro', `${exchange}0148`, `${exchange}01`]) {
     await search.fill(query);
-    await expect(row(page, /^Call /)).toHaveText([/Ben Okafor/]);
+    await expect(button(page, /^Call /)).toHaveText([/Ben Okafor/]);
   }
   await search.fill(`${exchange}0143`);
-  await expect(row(page, /^Call /)).toHaveText([/\+1 415 \d+ 0143/]);
+  await expect(button(page, /^Call /)).toHaveText([/\+1 415 \d+ 0143/]);
   await search.clear();
 
   await ana.goOffline();
@@ -122,7 +121,7 @@ test('the dialpad takes a link, keys and a held 0, and its call leaves a row @ph
   await field.press('Enter');
   await expect(callScreen(page).getByRole('timer')).toBeVisible();
   await press(page, 'End call');
-  await expect(row(page, /^\+1 202 555 0143, Unknown · Simulated line, Outgoing, .*, 0:\d\d$/)).toBeVisible();
+  await expect(button(page, /^\+1 202 555 0143, Unknown · Simulated line, Outgoing, .*, 0:\d\d$/)).toBeVisible();
 });
 
 test('a withheld caller’s voicemail plays with sound, is heard and is deleted @wide', async ({ person, server }, {
@@ -140,8 +139,8 @@ test('a withheld caller’s voicemail plays with sound, is heard and is deleted 
 
   await tab(page, 'Calls').click();
   await view(page, 'Voicemail, 1 new').click();
-  await expect(row(page, /^Number withheld, Simulated line, Missed/)).toBeVisible();
-  await expect(row(page, /^Call Number/)).toBeHidden();
+  await expect(button(page, /^Number withheld, Simulated line, Missed/)).toBeVisible();
+  await expect(button(page, /^Call Number/)).toBeHidden();
   await expect(tab(page, 'Calls, 1 unread')).toBeVisible();
   const name = 'voicemail from Number withheld';
   await expectAccessible(page);
@@ -173,7 +172,7 @@ test('a call from a profile shows in presence, and its recording plays with soun
   await press(page, 'End call');
 
   await tab(page, 'Calls').click();
-  await row(page, /^Ben Okafor, Outgoing, .*Recorded$/).click();
+  await button(page, /^Ben Okafor, Outgoing, .*Recorded$/).click();
   await button(page, 'Play recording 1').click();
   const card = page.getByRole('group', { name: 'recording 1' });
   await expectPlaysSound(card);
@@ -184,5 +183,5 @@ test('a call from a profile shows in presence, and its recording plays with soun
   await button(page, 'Delete recording 1').click();
   await press(page, 'Delete');
   await expect(card).toBeHidden();
-  await expect(row(page, /^Ben Okafor, Outgoing, .*, 0:\d\d$/)).toBeVisible();
+  await expect(button(page, /^Ben Okafor, Outgoing, .*, 0:\d\d$/)).toBeVisible();
 });

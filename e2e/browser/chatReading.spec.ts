@@ -1,7 +1,8 @@
 import { routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
-import { chatOn, roomOf } from '../support/chat';
+import { chatOn, roomOf, threadOn } from '../support/chat';
 import { test } from '../support/fixtures';
+import { untilLive } from '../support/network';
 
 /** Headless pages are always visible, so this tells the app what a browser would. */
 function setVisibility(page: Page, state: DocumentVisibilityState) {
@@ -116,3 +117,55 @@ test('a hidden tab reads nothing, and reading clears the badge on my other devic
   await expect(chat.line('Note 1')).toBeInViewport();
   expect(await room.unreadOf(ana)).toBeGreaterThan(20);
 });
+
+test('a lone message that came while I was away is on screen when I return @wide', async ({ person, colleague }) => {
+  const ana = await person('Ana Silva', { blank: true });
+  const ben = await colleague('Ben Okafor');
+  const room = await roomOf(ana, ben);
+  const chat = chatOn(ana.page);
+  await room.postNotes(ben, 30);
+  await ana.api(routes.markAllRead);
+  await ana.page.goto(room.path);
+  await untilLive(ana.page);
+  await expect(chat.line('Note 30')).toBeInViewport();
+
+  await setVisibility(ana.page, 'hidden');
+  await room.post(ben, 'Only this');
+  await expect(chat.line('New')).toBeInViewport();
+  await setVisibility(ana.page, 'visible');
+  await expect.poll(() => room.unreadOf(ana)).toBe(0);
+  await expect(chat.line('Only this')).toBeInViewport({ ratio: 1 });
+});
+
+for (const place of ['room', 'thread']) {
+  test(`long messages that a ${place} got while I was offline are read only as I see them @phone`, async ({
+    person,
+    colleague,
+  }) => {
+    const ana = await person('Ana Silva', { blank: true });
+    const ben = await colleague('Ben Okafor');
+    const room = await roomOf(ana, ben);
+    const root = place === 'thread' && (await room.post(ana, 'Root'));
+    const post = (body: string) => (root ? room.reply(ben, root, body) : room.post(ben, body));
+    const { line } = (root ? threadOn : chatOn)(ana.page);
+    for (let number = 1; number <= 25; number++) await post(`Old ${number}`);
+    await ana.api(routes.markAllRead);
+    await ana.page.goto(root ? `${room.path}?thread=${root.id}` : room.path);
+    await untilLive(ana.page);
+    await expect(line('Old 25')).toBeInViewport();
+
+    await ana.goOffline();
+    for (let number = 1; number <= 9; number++) await post(`Long ${number}\n\n${'line\n'.repeat(8)}`);
+    await ana.goOnline();
+    await expect.poll(() => room.unreadOf(ana)).toBeLessThan(9);
+    const { jump } = chatOn(ana.page);
+    await expect(jump).toHaveAccessibleName(/[5-8] unread/);
+    await expect(line('Long 1')).toBeInViewport();
+
+    await jump.click();
+    await expect(line('Long 9')).toBeInViewport();
+    await expect.poll(() => room.unreadOf(ana)).toBe(0);
+    await post('News');
+    await expect(line('News')).toBeInViewport();
+  });
+}

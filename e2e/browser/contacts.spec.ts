@@ -2,13 +2,13 @@ import { randomInt } from 'node:crypto';
 import { routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
+import { storedIn } from '../support/browsers';
 import { caller, callScreen, incomingCall, press } from '../support/calls';
 import { button, heading } from '../support/entry';
 import { test } from '../support/fixtures';
 import { untilLive } from '../support/network';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const row = (page: Page, name: RegExp) => page.getByRole('button', { name });
 
 test('a caller is saved, edited by two at once, called from the search and marked as spam @phone', async ({
   team,
@@ -55,18 +55,47 @@ test('a caller is saved, edited by two at once, called from the search and marke
   await page.goto('/app/calls');
   await untilLive(page);
   await page.getByRole('searchbox', { name: 'Name or number' }).fill('harb');
-  await row(page, /^Call Sam Lee, \+1 202 555 0144/).click();
+  await button(page, /^Call Sam Lee, \+1 202 555 0144/).click();
   await expect(callScreen(page)).toContainText('Simulated line');
+  await expect(callScreen(page)).toContainText('ext. 12');
   await press(page, 'End call');
-  await row(page, /^Sam Lee, \+1 202 555 0143.*Incoming/).click();
+  await button(page, /^Sam Lee, \+1 202 555 0143.*Incoming/).click();
   await button(page, 'Mark as spam').click();
   await expect(button(page, 'Not spam')).toBeVisible();
   await button(page, 'Back').click();
   await ben.api(routes.deleteContact, { params: sam! });
-  await expect(row(page, /^\+1 202 555 0143, Possible spam/)).toBeVisible();
+  await expect(button(page, /^\+1 202 555 0143, Possible spam/)).toBeVisible();
 
   await page.goto('/app/admin/spam');
   await button(page, 'Remove +1 202 555 0143').click();
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(page.getByText('No numbers on the spam list.')).toBeVisible();
+  await page.goto('/app/admin/audit');
+  await expect(page.getByText(/the spam list\.$/)).toHaveText([/took \+1 202 555 0143 off/, /put \+1 202 555 0143 on/]);
+});
+
+test('a slow search never says that nobody matches, and contacts stay for a start without the server @phone', async ({
+  person,
+}) => {
+  const ana = await person('Ana Silva', { blank: true });
+  const { page, context } = ana;
+  await ana.api(routes.createContact, { body: { name: 'Jörg Müller', numbers: [{ number: '+12025550143' }] } });
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  const isContacts = ({ pathname }: URL) => pathname.startsWith('/contacts');
+  await page.route(isContacts, (request) => held.then(() => request.continue()));
+  await page.goto('/app/calls');
+  await page.getByRole('searchbox', { name: 'Name or number' }).fill('jorg');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(page.getByText('No colleague or contact matches.')).toBeHidden();
+  release();
+  await expect(button(page, /^Call Jörg Müller/)).toBeVisible();
+
+  await expect.poll(storedIn(context)).toContain('Jörg Müller');
+  await page.route(isContacts, (request) => request.abort());
+  await page.goto('/app/contacts');
+  await expect(page.getByText('These are the contacts saved on this device.')).toBeVisible();
+  await page.getByRole('searchbox', { name: 'Search contacts' }).fill('0143');
+  await button(page, /^Jörg Müller/).click();
+  await expect(button(page, 'Call Jörg Müller on +1 202 555 0143')).toBeVisible();
 });

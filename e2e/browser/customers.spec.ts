@@ -2,9 +2,10 @@ import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { caller, callScreen, incomingCall, press } from '../support/calls';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
 import { untilLive } from '../support/network';
-import { button, createRoom, listRow } from '../support/rooms';
+import { createRoom, listRow } from '../support/rooms';
 
 test('a linked customer rings: the card, a note, a missed call and a call back @phone', async ({
   privateServer,

@@ -1,22 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import { routes } from '@bpc/protocol';
-import { PDFDocument } from '@cantoo/pdf-lib';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { storedIn } from '../support/browsers';
 import { button } from '../support/entry';
+import { choosePdf, threePages } from '../support/fax';
 import { test } from '../support/fixtures';
-
-async function threePages() {
-  const pdf = await PDFDocument.create();
-  for (const text of ['One', 'Two', 'Three']) pdf.addPage().drawText(text);
-  return Buffer.from(await pdf.save());
-}
-
-async function choosePdf(page: Page, buffer: Buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a PDF').click()]);
-  await chooser.setFiles({ name: 'Order.pdf', mimeType: 'application/pdf', buffer });
-}
+import { holdRequests } from '../support/network';
 
 test('fax is absent on Basic, and on Standard three pages go from queued to delivered @phone', async ({ person }) => {
   const { page, api, id } = await person('Ana Silva', { blank: true });
@@ -37,9 +27,7 @@ test('fax is absent on Basic, and on Standard three pages go from queued to deli
   await expectAccessible(page);
 
   // News of the fax is held back until its first state has been seen.
-  let release = () => {};
-  const held = new Promise<void>((resolve) => (release = resolve));
-  await page.route(/\/fax\/[\da-f-]{36}$/, (route) => held.then(() => route.continue()));
+  const release = await holdRequests(page, 'GET', /\/fax\/[\da-f-]{36}$/);
   await choosePdf(page, await threePages());
   await button(page, 'Send fax').click();
   await expect(page.getByText('Queued', { exact: true })).toBeVisible();

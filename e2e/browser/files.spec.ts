@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { type Attachment, routes } from '@bpc/protocol';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import sharp from 'sharp';
 import { expectAccessible } from '../support/accessibility';
 import type { ApiCaller } from '../support/api';
 import { chatOn, roomOf } from '../support/chat';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
 import { clip, photo, tone } from '../support/media';
 import { actionsOn, holdFingerOn } from '../support/messageActions';
@@ -21,8 +22,6 @@ async function share(sender: Sender, { id }: { id: string }, files: Record<strin
     body: { body, attachmentIds: uploads.map((file) => file.id) },
   });
 }
-
-const button = (area: Page | Locator, name: string | RegExp) => area.getByRole('button', { name });
 
 async function expectUpright(picture: Locator) {
   await expect(picture).toHaveJSProperty('complete', true);
@@ -174,7 +173,10 @@ test('files download under their own names, and gather in a live list', async ({
   const first = await share(ben, room, files, 'The paperwork');
   await page.goto(room.path);
   for (const [name, bytes] of Object.entries(files)) {
-    const [download] = await Promise.all([page.waitForEvent('download'), button(history, `Download ${name}`).click()]);
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      button(history, new RegExp(`^Download ${name}`)).click(),
+    ]);
     expect(download.suggestedFilename()).toBe(name);
     expect(await readFile(await download.path())).toEqual(bytes);
   }
@@ -188,7 +190,7 @@ test('files download under their own names, and gather in a live list', async ({
   await page.goto(`${room.path}/settings`);
   await button(page, /^Files/).click();
   await expect(page).toHaveURL(`${room.path}/files`);
-  const row = (name: string) => button(page, `Show the message with ${name}`);
+  const row = (name: string) => button(page, new RegExp(`^Show the message with ${name}`));
   await row('Order 50.pdf').waitFor();
   const latest = await share(ben, room, { 'van.jpg': await photo(400, 300) });
   await expect(row('van.jpg')).toBeVisible();
@@ -202,5 +204,5 @@ test('files download under their own names, and gather in a live list', async ({
   await row('Résumé.pdf').click();
   await expect(history.getByText('The paperwork')).toBeInViewport();
   await ben.api(routes.deleteMessage, { params: { id: first.id } });
-  await expect(button(history, 'Download Résumé.pdf')).toBeHidden();
+  await expect(button(history, /^Download Résumé\.pdf/)).toBeHidden();
 });

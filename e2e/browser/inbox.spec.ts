@@ -4,10 +4,11 @@ import { expectAccessible } from '../support/accessibility';
 import type { ApiCaller } from '../support/api';
 import { storedIn } from '../support/browsers';
 import { chatOn } from '../support/chat';
+import { button } from '../support/entry';
 import { test as base } from '../support/fixtures';
 import { holdFingerOn } from '../support/messageActions';
 import { untilLive } from '../support/network';
-import { button, createRoom, listRow, post } from '../support/rooms';
+import { createRoom, listRow, post } from '../support/rooms';
 import type { Team } from '../support/team';
 
 const test = base.extend<{ ana: Awaited<ReturnType<Team['person']>>; ben: Awaited<ReturnType<Team['colleague']>> }>({
@@ -16,7 +17,6 @@ const test = base.extend<{ ana: Awaited<ReturnType<Team['person']>>; ben: Awaite
 });
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
-const summary = (page: Page, name: RegExp) => page.getByRole('button', { name });
 const reply = (sender: { api: ApiCaller }, root: { id: string; conversationId: string }, body: string) =>
   sender.api(routes.postMessage, { params: { id: root.conversationId }, body: { body, threadId: root.id } });
 
@@ -115,28 +115,28 @@ test('Activity gathers what concerns me, page by page, and opens it in context @
   const room = await createRoom(ben, 'Dispatch', ana);
   const root = await post(ana, room, 'Who has the ladder?');
   await ben.api(routes.addReaction, { params: { id: root.id, emoji: '👍' } });
-  await expect(summary(page, /^Ben Okafor, Reacted 👍 in Dispatch, Who has the ladder/)).toBeVisible();
+  await expect(button(page, /^Ben Okafor, Reacted 👍 in Dispatch, Who has the ladder/)).toBeVisible();
   await expect(tab(page, 'Activity')).toHaveAccessibleName('Activity');
 
   await post(ben, room, `<@${ana.id}> call the bakery`);
   await expect(tab(page, 'Activity')).toHaveAccessibleName('Activity, something new');
-  await summary(page, /new, Mentioned you in Dispatch, @Ana Silva call the bakery/).click();
+  await button(page, /new, Mentioned you in Dispatch, @Ana Silva call the bakery/).click();
   await expect(chatOn(page).history.getByText('call the bakery')).toBeVisible();
   await expect.poll(async () => (await ana.api(routes.listConversations)).items[0]?.unreadCount).toBe(0);
   await button(page, 'Back').click();
   await expect(tab(page, 'Activity')).toHaveAccessibleName('Activity');
 
   await reply(ben, root, 'It is in van 2');
-  const replied = summary(page, /new, Replied in Dispatch to “Who has the ladder\?”, It is in van 2/);
+  const replied = button(page, /new, Replied in Dispatch to “Who has the ladder\?”, It is in van 2/);
   await expect(replied).toBeVisible();
   await expectAccessible(page);
 
   for (let number = 1; number <= 50; number++) await post(ben, room, `<@${ana.id}> job ${number}`);
   await page.reload();
   await tab(page, 'Activity').click();
-  await expect(summary(page, /Mentioned you.*job 50,/)).toBeVisible();
+  await expect(button(page, /Mentioned you.*job 50,/)).toBeVisible();
   await expect(async () => {
-    await summary(page, /^Ben Okafor, .*in Dispatch/)
+    await button(page, /^Ben Okafor, .*in Dispatch/)
       .last()
       .scrollIntoViewIfNeeded();
     await expect(replied).toBeVisible({ timeout: 500 });
@@ -169,7 +169,7 @@ test('a reminder is announced, snoozed and done @phone', async ({ ana, ben }) =>
   await button(page, 'Set time').click();
   await expect(page.getByText('Nothing for you yet.')).toBeVisible();
   await tab(page, 'Saved').click();
-  await expect(summary(page, /^Reminder Fri, Mar 10, 2090 at 2:30/)).toBeVisible();
+  await expect(button(page, /^Reminder Fri, Mar 10, 2090 at 2:30/)).toBeVisible();
 
   await remindSoon();
   await expect(tab(page, 'Activity')).toHaveAccessibleName('Activity, something new');
@@ -192,7 +192,7 @@ test('Saved and Activity follow edits, keep no deleted text, and open offline @w
   await tab(page, 'Saved').click();
   const stored = storedIn(context);
   await expect.poll(stored).toContain('gate code');
-  await expect(summary(page, /In Payroll, Overtime rates/)).toBeVisible();
+  await expect(button(page, /In Payroll, Overtime rates/)).toBeVisible();
   await expectAccessible(page);
 
   await ben.api(routes.editMessage, { params: { id: parking.id }, body: { body: `<@${ana.id}> park in bay 5` } });
@@ -200,7 +200,7 @@ test('Saved and Activity follow edits, keep no deleted text, and open offline @w
   await ben.api(routes.removeMember, { params: { id: lost.id, userId: ana.id } });
   await expect(button(page, 'Remove from Saved')).toHaveCount(2);
   await button(page, 'Remove from Saved').first().click();
-  await expect(summary(page, /Spare keys/)).toBeHidden();
+  await expect(button(page, /Spare keys/)).toBeHidden();
   await expect.poll(stored).not.toMatch(/gate code|bay 3|Overtime/);
   await expect.poll(stored).toContain('bay 5');
 
@@ -210,7 +210,7 @@ test('Saved and Activity follow edits, keep no deleted text, and open offline @w
   );
   await page.reload();
   await tab(page, 'Saved').click();
-  await expect(summary(page, /In Dispatch, @Ana Silva park in bay 5/)).toBeVisible();
+  await expect(button(page, /In Dispatch, @Ana Silva park in bay 5/)).toBeVisible();
   await tab(page, 'Activity').click();
-  await expect(summary(page, /Mentioned you in Dispatch, @Ana Silva park in bay 5/)).toBeVisible();
+  await expect(button(page, /Mentioned you in Dispatch, @Ana Silva park in bay 5/)).toBeVisible();
 });

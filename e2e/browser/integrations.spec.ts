@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { startRadicale } from '../../scripts/testing/radicale';
 import { expectAccessible } from '../support/accessibility';
 import { caller, incomingCall, press } from '../support/calls';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
 
 test('an address book names a call and its card, also in an outage @phone', async ({ privateServer, newTeam }) => {
@@ -10,7 +11,6 @@ test('an address book names a call and its card, also in an outage @phone', asyn
   const server = await privateServer({ settings: { OUTBOUND_ALLOW: '127.0.0.1' } });
   const ana = await caller(newTeam(server), 'Ana Silva', { path: '/app/settings' });
   const { page } = ana;
-  const button = (name: string | RegExp) => page.getByRole('button', { name });
   const field = (name: string) => page.getByLabel(name, { exact: true });
   async function ringAndDecline() {
     await server.cli('carrier', 'ring', '--from', from, '--to', to);
@@ -24,18 +24,18 @@ test('an address book names a call and its card, also in an outage @phone', asyn
   const radicale = await startRadicale();
   try {
     await radicale.put('dana', { name: 'Dana Whitfield', number: '(202) 555-0143', company: 'Harbour Bakery' });
-    await button(/^Integrations/).click();
-    await button('Connect CardDAV').click();
+    await button(page, /^Integrations/).click();
+    await button(page, 'Connect CardDAV').click();
     await field('Address').fill(radicale.connection.url);
     await field('User name').fill(radicale.connection.username);
     await field('Password').fill('wrong');
-    await button('Test and connect').click();
+    await button(page, 'Test and connect').click();
     await expect(page.getByRole('alert')).toContainText('did not accept the user name, password or key');
     await field('Password').fill(radicale.connection.password);
-    await button('Test and connect').click();
+    await button(page, 'Test and connect').click();
     await expect(page.getByText(/^1 contact, synced/).filter({ visible: true })).toBeVisible();
     await field('Try a number').fill('202 555 0143');
-    await button('Look up').click();
+    await button(page, 'Look up').click();
     await expect(page.getByText('Harbour Bakery')).toBeVisible();
 
     const [dana] = (await ana.api(routes.lookUpNumber, { query: { number: from } })).matches;
@@ -46,14 +46,14 @@ test('an address book names a call and its card, also in an outage @phone', asyn
     await radicale.stop();
   }
 
-  await button('Sync now').click();
+  await button(page, 'Sync now').click();
   await expect(page.getByRole('alert')).toContainText('The names that it gave before still show.');
   await expectAccessible(page);
   await ringAndDecline();
 
-  await button('Disconnect').click();
+  await button(page, 'Disconnect').click();
   await press(page, 'Disconnect');
-  await expect(button('Connect CardDAV')).toBeVisible();
+  await expect(button(page, 'Connect CardDAV')).toBeVisible();
   expect((await ana.api(routes.lookUpNumber, { query: { number: from } })).name).toBeNull();
 
   await page.goto(`/app/messages/${room.id}`);

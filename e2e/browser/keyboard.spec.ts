@@ -1,8 +1,10 @@
+import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { chatOn } from '../support/chat';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
-import { button, createRoom, listRow, post } from '../support/rooms';
+import { createRoom, listRow, post } from '../support/rooms';
 
 test('I get around without a mouse @wide', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');
@@ -71,4 +73,67 @@ test('I get around without a mouse @wide', async ({ person, colleague }) => {
   await keyboard.type('sal');
   await keyboard.press('Enter');
   await expectOpen('Sales');
+});
+
+test('the focus follows me into a screen and back, and Esc is Back', async ({ person }) => {
+  const { page } = await person('Ana Silva');
+  const { keyboard } = page;
+  const heading = (name: string) => page.getByRole('heading', { name, exact: true, level: 1 });
+
+  await button(page, 'Settings').press('Enter');
+  await expect(heading('Settings')).toBeFocused();
+  await expect(heading('Settings')).toHaveCSS('outline-style', 'auto');
+  await button(page, /^Devices/).press('Enter');
+  await expect(heading('Devices')).toBeFocused();
+  await keyboard.press('Escape');
+  await expect(button(page, /^Devices/)).toBeFocused();
+
+  await button(page, /Ana Silva/).click();
+  await expect(heading('Profile')).toBeFocused();
+  await expect(heading('Profile')).toHaveCSS('outline-style', 'none');
+  const name = page.getByLabel('Your name');
+  await name.fill('Ana Sousa');
+  await keyboard.press('Escape');
+  await expect(button(page.getByRole('dialog'), 'Discard')).toBeVisible();
+  await keyboard.press('Escape');
+  await expect(name).toBeFocused();
+  await expect(name).toHaveValue('Ana Sousa');
+  await keyboard.press('Escape');
+  await button(page, 'Discard').press('Enter');
+  await expect(button(page, /Ana Silva/)).toBeFocused();
+
+  await keyboard.press('Escape');
+  await expect(heading('Messages')).toBeVisible();
+  await expect(button(page, 'Settings')).toBeFocused();
+  await keyboard.press('Enter');
+  await expect(heading('Settings')).toBeFocused();
+});
+
+test('beside a list, the focus returns to the row or the button that I left @wide', async ({ person }) => {
+  const ana = await person('Ana Silva');
+  const { page } = ana;
+  const { keyboard } = page;
+  await createRoom(ana, 'Lunch');
+  for (const title of ['Order toner', 'Book the van']) {
+    await ana.api(routes.createTask, { body: { title, assigneeId: ana.id } });
+  }
+
+  await listRow(page, 'Lunch').press('Enter');
+  await expect(chatOn(page).input).toBeFocused();
+  await keyboard.press('Escape');
+  await button(page, /^Room settings/).press('Enter');
+  await expect(page.getByRole('heading', { name: 'Room settings' })).toBeFocused();
+  await keyboard.press('Escape');
+  await expect(button(page, /^Room settings/)).toBeFocused();
+
+  await page.getByRole('tab', { name: /^Tasks/ }).press('Enter');
+  await expect(button(page, /^Order toner/)).toBeVisible();
+  await expect(page.getByRole('tab', { name: /^Tasks/ })).toBeFocused();
+  for (const title of ['Order toner', 'Book the van']) {
+    await button(page, new RegExp(`^${title}`)).press('Enter');
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Task', exact: true })).toBeFocused();
+  }
+  await keyboard.press('Escape');
+  await expect(button(page, /^Book the van/)).toBeFocused();
 });

@@ -139,3 +139,33 @@ test('an outside call is labelled, timed on a wrong clock, takes keys, and leave
   await expect(ana.page.getByText('The line is busy')).toBeVisible();
   await expectReleased(ana.page);
 });
+
+test('adding or transferring to someone who is off duty asks first, and Esc goes back one step @wide', async ({
+  team,
+  colleague,
+}) => {
+  const { page, id } = await caller(team, 'Ana Silva');
+  const [ben, priya] = await Promise.all([colleague('Ben Okafor'), colleague('Priya Nair')]);
+  await priya.api(routes.tapDuty, { body: { action: 'end' } });
+  const pick = (name: RegExp) => callScreen(page).getByRole('button', { name }).click();
+  await untilLive(page);
+  await ben.api(routes.placeCall, { body: { to: id } });
+  await press(page, 'Accept');
+
+  await press(page, 'Add participant');
+  await pick(/^Add Priya Nair/);
+  await expect(callScreen(page)).toContainText('there is nobody else to ring');
+  await page.keyboard.press('Escape');
+  await expect(callScreen(page).getByRole('button', { name: 'Add participant' })).toBeFocused();
+  await press(page, 'Keypad');
+  await page.keyboard.type('42#');
+  await expect(callScreen(page)).toContainText('Keys pressed: 42#');
+  await page.keyboard.press('Escape');
+  await press(page, 'Transfer');
+  await pick(/^Transfer to Priya Nair/);
+  await expect(callScreen(page)).toContainText('the caller would get their voicemail');
+  expect((await priya.api(routes.listCalls, { query: {} })).items).toEqual([]);
+  await press(page, 'Transfer anyway');
+  await expect(callScreen(page)).toBeHidden();
+  expect((await priya.api(routes.summariseCalls)).live).toMatchObject([{ state: 'ringing', through: 'urgent' }]);
+});

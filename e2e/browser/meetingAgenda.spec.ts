@@ -3,8 +3,8 @@ import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
-import { button } from '../support/rooms';
 
 const inZone = (timezoneId: string) => ({ blank: true, browser: { timezoneId, locale: 'en-GB' } });
 

@@ -68,7 +68,7 @@ test('on Basic nobody can record, and a guest chats, reloads, is removed and is 
     const field = guest.getByRole('textbox', { name: 'Message everyone' });
     await roomButton(guest, 'Chat').click();
     await field.fill('Is <i>Thursday</i> fine?');
-    await field.press('Enter');
+    await roomButton(guest, 'Send').click();
     await expect(field).toHaveValue('');
     await roomButton(host, 'Chat, 1 new').click();
     await expect(meetingRoom(host).getByRole('log')).toContainText('Is <i>Thursday</i> fine?');
@@ -85,6 +85,10 @@ test('on Basic nobody can record, and a guest chats, reloads, is removed and is 
     await roomButton(host, 'Refuse Gus again').click();
     await expect(guest.getByText('The host did not let you in.')).toBeVisible();
     await roomButton(host, 'Leave').click();
+    await host.keyboard.press('Escape');
+    await expect(roomButton(host, 'Leave meeting')).toBeHidden();
+    await expect(roomButton(host, 'Leave')).toBeFocused();
+    await host.keyboard.press('Enter');
     await roomButton(host, 'Leave meeting').click();
     await expectReleased(host);
 

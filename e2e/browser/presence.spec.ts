@@ -2,9 +2,10 @@ import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
 import { untilLive } from '../support/network';
-import { button, listRow } from '../support/rooms';
+import { listRow } from '../support/rooms';
 
 test('a profile card follows presence across two devices, and leads to a chat @wide', async ({ person, team }) => {
   const ana = await person('Ana Silva', { blank: true });

@@ -4,10 +4,10 @@ import { expectAccessible } from '../support/accessibility';
 import { storedIn } from '../support/browsers';
 import { press } from '../support/calls';
 import { chatOn, roomOf } from '../support/chat';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
 import { untilLive } from '../support/network';
 import { notificationsOn, setHidden, withNotifications } from '../support/notifications';
-import { button } from '../support/rooms';
 
 test.use(withNotifications);
 

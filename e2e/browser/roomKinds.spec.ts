@@ -2,8 +2,9 @@ import { routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
-import { button, createRoom, listRow } from '../support/rooms';
+import { createRoom, listRow } from '../support/rooms';
 
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name });
 

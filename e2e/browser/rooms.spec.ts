@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { limits, routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
-import { button, createRoom, listRow } from '../support/rooms';
+import { createRoom, listRow } from '../support/rooms';
 
 const tick = (page: Page, name: string) => page.getByRole('checkbox', { name });
 const answer = (page: Page, verb: string) =>

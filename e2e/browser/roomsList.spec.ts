@@ -2,8 +2,9 @@ import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { storedIn } from '../support/browsers';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
-import { button, createRoom, listRow, post } from '../support/rooms';
+import { createRoom, listRow, post } from '../support/rooms';
 
 test('rows follow activity, and the badge is the sum of their counts', async ({ person, colleague }) => {
   const ana = await person('Ana Silva');

@@ -2,8 +2,9 @@ import { routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
-import { button, createRoom, listRow, post } from '../support/rooms';
+import { createRoom, listRow, post } from '../support/rooms';
 
 const searchOn = (page: Page) => ({
   field: page.getByRole('searchbox', { name: 'Search', exact: true }),
@@ -113,7 +114,9 @@ test('chips narrow a search, which pages, opens in context, and works offline', 
   await expect(button(page, 'Remove In: Dispatch')).toBeVisible();
   await ana.goOffline();
   await field.fill('note the');
-  await expect(page.getByText('You are offline, so this covers only the messages on this device.')).toBeVisible();
+  await expect(
+    page.getByText('The server is out of reach, so this covers only the messages on this device.'),
+  ).toBeVisible();
   await expect(result('')).toHaveText([/the map/]);
   await expectAccessible(page);
   await field.press('Escape');

@@ -1,9 +1,9 @@
 import { routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const dialog = (page: Page, name: string) => page.getByRole('dialog', { name });
 
 test('an administrator imports people, gives a number, and hands it on when its owner leaves @wide', async ({
@@ -30,7 +30,7 @@ test('an administrator imports people, gives a number, and hands it on when its 
   await expect(button(page, /Zoë Hart/)).toContainText('Invited');
   await expectAccessible(page);
 
-  await page.getByRole('searchbox', { name: /name, email or number/ }).fill('okafor');
+  await page.getByRole('searchbox', { name: /^Name, email or number/ }).fill('okafor');
   await button(page, /Ben Okafor/).click();
   await button(page, /^Business number/).click();
   await page.getByLabel('Phone number').fill('555');

@@ -2,10 +2,11 @@ import { routes } from '@bpc/protocol';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { roomOf } from '../support/chat';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
 import { actionsOn } from '../support/messageActions';
 import { untilLive } from '../support/network';
-import { button, listRow } from '../support/rooms';
+import { listRow } from '../support/rooms';
 
 const titleField = (page: Page) => page.getByRole('textbox', { name: 'Title' });
 const tasksTab = (page: Page) => page.getByRole('navigation').getByRole('tab', { name: /^Tasks/ });
@@ -30,7 +31,9 @@ test('a task assigned in a room shows there and in the assignee’s list, and is
     await expect(chat.dialog.getByText('Say what is to be done.')).toBeVisible();
     await titleField(ana.page).fill('Order toner');
     await button(ana.page, 'Assignee: Nobody').click();
+    await expect(ana.page.getByRole('dialog', { name: 'Assignee' }).getByRole('searchbox')).toBeFocused();
     await ana.page.getByRole('dialog', { name: 'Assignee' }).getByText('Ben Okafor').click();
+    await expect(button(ana.page, 'Assignee: Ben Okafor')).toBeFocused();
     await button(ana.page, 'Add a due date').click();
     await ana.page.getByLabel('Due date', { exact: true }).fill('2099-03-10');
     await button(ana.page, 'Assign').click();
@@ -43,7 +46,16 @@ test('a task assigned in a room shows there and in the assignee’s list, and is
     await tasksTab(ben.page).click();
     await expect(ben.page.getByRole('button', { name: /^Order toner.*Due 10 Mar 2099.*Dispatch/ })).toBeVisible();
     await expect(tasksTab(ben.page)).toHaveAccessibleName('Tasks');
-    await ben.page.getByRole('checkbox', { name: 'Done: Order toner' }).click();
+    const circle = ben.page.getByRole('checkbox', { name: 'Done: Order toner' });
+    const busy = { status: 503, body: '' };
+    await ben.page.route('**/tasks/*', (route) =>
+      route.request().method() === 'PATCH' ? route.fulfill(busy) : route.continue(),
+    );
+    await circle.click();
+    await expect(ben.page.getByText('Not saved as Done. Try again.')).toBeVisible();
+    await expect(circle).not.toBeChecked();
+    await ben.page.unrouteAll();
+    await circle.click();
     await expect(card(ana.page, 'Order toner')).toContainText(/Done.*Reopen/);
     await ben.page.getByRole('button', { name: /^Order toner · Done/ }).click();
     await expect(ben.page.getByRole('radio', { name: 'Done' })).toBeChecked();
@@ -60,6 +72,9 @@ test('a task assigned in a room shows there and in the assignee’s list, and is
     await button(ana.page, 'Details of The van needs tyres').click();
     await expect(button(ana.page, 'Open the message that it came from')).toBeVisible();
     await titleField(ana.page).fill('Fit winter tyres');
+    await ana.page.getByRole('tab', { name: 'Created by me' }).click();
+    await ana.page.getByRole('button', { name: /^Order toner/ }).click();
+    await chat.answer('Cancel');
     await button(ana.page, 'Save').click();
     await ben.page.getByRole('tab', { name: 'Room tasks' }).click();
     await expect(ben.page.getByRole('checkbox', { name: 'Done: Fit winter tyres' })).toBeDisabled();

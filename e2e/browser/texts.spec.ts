@@ -2,9 +2,9 @@ import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { storedIn } from '../support/browsers';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
 import { untilLive } from '../support/network';
-import { button } from '../support/rooms';
 
 test('texts: the length limit, delivery, an answer, an opt-out and a downgrade @phone', async ({
   privateServer,
@@ -49,7 +49,16 @@ test('texts: the length limit, delivery, an answer, an opt-out and a downgrade @
     await untilLive(page);
     await ana.goOffline();
     await button(page, 'Send').click();
-    await expect(page.getByText(/^Not sent/)).toBeVisible();
+    await expect(page.getByRole('alert').filter({ hasText: /Not sent/ })).toBeVisible();
+    // There is no thread yet, so only this row leads back to it.
+    await button(page, 'Back').click();
+    await expect(row('Dana Whitfield')).toContainText('Not sent: Your order is ready');
+    await button(page, 'Settings').click();
+    await button(page, 'Sign out').click();
+    await expect(page.getByText(/^One message or change has not reached the server/)).toBeVisible();
+    await button(page, 'Cancel').click();
+    await button(page, 'Back').click();
+    await row('Dana Whitfield').click();
     await ana.goOnline();
     await untilLive(page);
     await button(page, 'Send').click();
@@ -80,10 +89,12 @@ test('texts: the length limit, delivery, an answer, an opt-out and a downgrade @
   });
 
   await test.step('a named sender counts in the badge, and takes no reply', async () => {
-    await receive('ACMEBANK', 'Your code is <b>4417</b>');
+    await receive('ACMEBANK', 'Your code is <b>4417</b>. See https://example.com/a?b=1, not ftp://example.com');
     await expect(tab).toHaveAccessibleName('Texts/Fax, 1 unread');
     await expectAccessible(page);
+    await expect(page.getByText(/^Simulated line:/)).toBeVisible();
     await row('ACMEBANK').click();
+    await expect(thread.getByRole('link')).toHaveAttribute('href', 'https://example.com/a?b=1');
     await expect(thread.getByText('Your code is <b>4417</b>')).toBeVisible();
     await expect(page.getByText(/cannot take replies/)).toBeVisible();
     await button(page, 'Back').click();

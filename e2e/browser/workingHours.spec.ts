@@ -3,10 +3,10 @@ import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { callScreen, incomingCall, press } from '../support/calls';
 import { chatOn, roomOf } from '../support/chat';
+import { button } from '../support/entry';
 import { dawnSettings, evening, offDutyNote } from '../support/evening';
 import { test } from '../support/fixtures';
 import { untilLive } from '../support/network';
-import { button } from '../support/rooms';
 
 test('set the usual hours and my own, then end, start and pause work @phone', async ({ person, colleague }) => {
   const ada = await person('Ada Okafor', { blank: true });
@@ -146,18 +146,17 @@ test('an evening and a morning: quiet, held and urgent messages, a covered call,
   await expect.poll(async () => (await priya.api(routes.listActivity, { query: {} })).items).toHaveLength(1);
 
   const { page } = priya;
-  const row = (name: RegExp) => page.getByRole('button', { name });
-  const link = row(/^While you were away/);
+  const link = button(page, /^While you were away/);
   await page.goto('/app/messages');
   await untilLive(page);
   await expect(link).toBeHidden();
   await played.dawn(server);
   await expect(link).toContainText('3 things need you');
   await link.click();
-  const direct = row(/^Ada Okafor · 3 messages, Urgent, Can you look at the quote\?/);
-  const mention = row(/^Ada Okafor in Dispatch, .*the van is back/);
-  const missed = row(/^Ada Okafor · missed call/);
-  const covered = row(/^Ada Okafor, Answered by Sam Reyes/);
+  const direct = button(page, /^Ada Okafor · 3 messages, Urgent, Can you look at the quote\?/);
+  const mention = button(page, /^Ada Okafor in Dispatch, .*the van is back/);
+  const missed = button(page, /^Ada Okafor · missed call/);
+  const covered = button(page, /^Ada Okafor, Answered by Sam Reyes/);
   for (const item of [direct, mention, missed, covered]) await expect(item).toBeVisible();
   await expectAccessible(page);
 
@@ -171,7 +170,7 @@ test('an evening and a morning: quiet, held and urgent messages, a covered call,
   // Read on another device.
   await priya.api(routes.markAllRead);
   await expect(mention).toBeHidden();
-  await expect(row(/^Call back Ada Okafor/)).toBeVisible();
+  await expect(button(page, /^Call back Ada Okafor/)).toBeVisible();
   await button(page, 'Done').click();
   await expect(link).toBeHidden();
   expect((await priya.api(routes.getAway)).items).toEqual([]);

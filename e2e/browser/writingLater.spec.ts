@@ -2,8 +2,9 @@ import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf } from '../support/chat';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
-import { holdFingerOn } from '../support/messageActions';
+import { holdFingerOn, holdMouseOn } from '../support/messageActions';
 
 test('messages are scheduled, changed, sent early and deleted', async ({ person, hasTouch }) => {
   const ana = await person('Ana Silva', { blank: true });
@@ -11,7 +12,6 @@ test('messages are scheduled, changed, sent early and deleted', async ({ person,
   const room = await roomOf(ana, ben);
   const { page } = ana;
   const { input, sendButton } = chatOn(page);
-  const button = (name: string) => page.getByRole('button', { name, exact: true });
   const choose = (time: string) => page.getByRole('dialog').getByText(time, { exact: true }).click();
   const scheduled = async () => (await ana.api(routes.listScheduled)).items;
   await Promise.all([page.goto(room.path), ben.page.goto(room.path)]);
@@ -20,12 +20,12 @@ test('messages are scheduled, changed, sent early and deleted', async ({ person,
   await page.getByRole('option').click();
   await ana.goOffline();
   await expect(page.getByText(/^Offline/).last()).toBeVisible();
-  await button('Formatting and more').click();
-  await button('Send later').click();
+  await button(page, 'Formatting and more').click();
+  await button(page, 'Send later').click();
   await expect(page.getByText('Scheduling needs a connection. Your text is kept.')).toBeVisible();
   await ana.goOnline();
   await expect(page.getByText(/^Offline/)).toHaveCount(0);
-  await (hasTouch ? holdFingerOn(sendButton) : sendButton.click({ delay: 700 }));
+  await (hasTouch ? holdFingerOn(sendButton) : holdMouseOn(sendButton));
   await choose('In an hour');
   await expect(input).toHaveValue('');
   await input.pressSequentially('Never mind /la');
@@ -36,18 +36,18 @@ test('messages are scheduled, changed, sent early and deleted', async ({ person,
   await expect(page).toHaveURL(/\/app\/messages\/scheduled$/);
   await expectAccessible(page);
 
-  await button('Delete').first().click();
+  await button(page, 'Delete').first().click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
-  await expect(button('Edit')).toHaveCount(1);
-  await button('Edit').click();
+  await expect(button(page, 'Edit')).toHaveCount(1);
+  await button(page, 'Edit').click();
   await page.keyboard.type(', call me');
-  await button('Save').click();
+  await button(page, 'Save').click();
   const [before] = await scheduled();
-  await button('Change time').click();
+  await button(page, 'Change time').click();
   await choose('In 20 minutes');
   await expect.poll(async () => (await scheduled())[0]!.sendAt < before!.sendAt).toBe(true);
   expect(await room.bodies()).toEqual([]);
-  await button('Send now').click();
+  await button(page, 'Send now').click();
   await expect(page.getByText('Nothing is scheduled.')).toBeVisible();
   await expect(chatOn(ben.page).line('Morning @Ben Okafor, call me')).toBeVisible();
   expect(await room.bodies()).toEqual([`Morning <@${ben.id}>, call me`]);

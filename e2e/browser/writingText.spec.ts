@@ -2,6 +2,7 @@ import { routes } from '@bpc/protocol';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
 import { chatOn, roomOf, threadOn } from '../support/chat';
+import { button } from '../support/entry';
 import { test } from '../support/fixtures';
 import { actionsOn } from '../support/messageActions';
 
@@ -84,16 +85,15 @@ test('the toolbar formats, and the draft follows me with its mention @phone', as
   const other = await team.anotherDevice(ana, { blank: true });
   const { page } = ana;
   const { input } = chatOn(page);
-  const button = (name: string) => page.getByRole('button', { name, exact: true });
   await Promise.all([page.goto(room.path), other.page.goto(room.path)]);
 
   await input.pressSequentially('@mei');
   await page.getByRole('option').click();
-  await button('Formatting and more').click();
-  await button('Bold').click();
+  await button(page, 'Formatting and more').click();
+  await button(page, 'Bold').click();
   await page.keyboard.type('urgent');
-  await button('Bold').click();
-  await button('Insert an emoji').click();
+  await button(page, 'Bold').click();
+  await button(page, 'Insert an emoji').click();
   await page
     .getByRole('dialog')
     .getByRole('searchbox')

@@ -4,6 +4,7 @@ import { ServerProcess } from '../../scripts/serverProcess';
 import { type RedisServer, startRedis } from '../../scripts/testing/redis';
 import { startS3 } from '../../scripts/testing/s3';
 import { minute, second, timestamp } from '../../server/src/platform/clock';
+import { exportFrom } from '../../server/test/export/archive';
 import { upload } from '../../server/test/files/upload';
 import { bodies, openOffice, post } from '../../server/test/messaging/office';
 import { startTestServer, TestClock } from '../../server/test/support';
@@ -19,7 +20,7 @@ beforeAll(async () => {
   const [s3] = await Promise.all([startS3(), startRedis().then((started) => (redis = started))]);
   cleanUp(() => Promise.all([s3.stop(), redis.stop()]));
   shared = { ...s3.settings, REDIS_URL: redis.url, SECRET_KEY: 'one key for all of these servers, 32+' };
-}, 120_000);
+});
 
 /** Two servers with a data folder each. Ana is on the first, and `benThere` is Ben's device on the second. */
 async function twoServers(settings: Record<string, string> = {}) {
@@ -96,17 +97,6 @@ test('rate limits are shared, and a job runs once', async () => {
   expect(await bodies(ben, room)).toEqual(['once']);
 });
 
-test('a file sent to one server is served by the other, and goes with its message', async () => {
-  const { server, ana, benThere, room } = await twoServers();
-  const file = await upload(ana, 'notes.txt', '0123456789');
-  const message = await post(ana, room, '', { attachmentIds: [file.id] });
-  expect((await benThere.request('GET', `/attachments/${file.id}`, undefined, { range: 'bytes=3-5' })).body).toBe(
-    '345',
-  );
-  await ana.call(routes.deleteMessage, { params: message });
-  await expect.poll(() => server.running.platform.files.read(file.id).catch(({ name }) => name)).toBe('NoSuchKey');
-});
-
 test('a server with another key refuses to start', async () => {
   const { DATABASE_URL } = await twoServers();
   const settings = { ...shared, DATABASE_URL, SECRET_KEY: 'another key, which is as long as the first' };
@@ -129,4 +119,26 @@ test('the fault run holds with a server killed and Redis restarted', { timeout: 
   const servers = await Promise.all([1, 2].map(() => ServerProcess.launch({ settings })));
   cleanUp(() => Promise.all(servers.map((server) => server.dispose())));
   await faultRun(servers, () => redis.stop().then(() => redis.start()));
+});
+
+// These come last, since SeaweedFS holds uploads back for its first 15 s.
+test('an export from either server has the files in the bucket, and names one that is gone', async () => {
+  const { server, other, ana, room } = await twoServers();
+  const [kept, lost] = [await upload(ana, 'kept.txt', 'Kept'), await upload(ana, 'lost.txt', 'Lost')];
+  await post(ana, room, '', { attachmentIds: [kept.id, lost.id] });
+  await server.running.platform.files.remove(lost.id);
+  const { text, manifest } = await exportFrom(other, ana.orgId);
+  expect(text(`files/${kept.id}-kept.txt`)).toBe('Kept');
+  expect(manifest).toMatchObject({ files: 1, missingFiles: [`files/${lost.id}-lost.txt`] });
+});
+
+test('a file sent to one server is served by the other, and goes with its message', async () => {
+  const { server, ana, benThere, room } = await twoServers();
+  const file = await upload(ana, 'notes.txt', '0123456789');
+  const message = await post(ana, room, '', { attachmentIds: [file.id] });
+  expect((await benThere.request('GET', `/attachments/${file.id}`, undefined, { range: 'bytes=3-5' })).body).toBe(
+    '345',
+  );
+  await ana.call(routes.deleteMessage, { params: message });
+  await expect.poll(() => server.running.platform.files.read(file.id).catch(({ name }) => name)).toBe('NoSuchKey');
 });

@@ -6,6 +6,7 @@ import { SyntheticMedia } from '../../scripts/testing/syntheticMedia';
 import { JanusSession } from '../../server/src/features/meetings/janus/session';
 import { keysOf } from '../../server/src/features/meetings/janus/stage';
 import { join, knock, takeSeat } from '../../server/test/meetings/seats';
+import { findings } from '../../server/test/operating/findings';
 import { startTestServer } from '../../server/test/support';
 import { cleanUp } from '../../server/test/support/cleanUp';
 
@@ -151,4 +152,9 @@ test('a Janus that is down says so, and one that is back carries the meeting aga
 test('Janus refuses a server with the wrong secret', async () => {
   const { member, mic } = await openMeeting({ JANUS_SECRET: 'a guess' });
   expect((await member.media.watch([mic])).error?.message).toBe('The media server refused the connection.');
+});
+
+test('the doctor knows the right secret from a wrong one', async () => {
+  expect((await findings(janus.settings)).Janus).toMatch(/^ok/);
+  expect((await findings({ ...janus.settings, JANUS_SECRET: 'a guess' })).Janus).toMatch(/^broken: Janus refused/);
 });

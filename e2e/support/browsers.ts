@@ -9,6 +9,8 @@ export const storedIn = (context: BrowserContext) => async () =>
 export class Browsers {
   /** Uncaught errors and Content-Security-Policy violations. Any that remain at the end fail the test. */
   readonly faults: string[] = [];
+  /** Each is given every later browser, before it has a page. */
+  readonly watchers: ((context: BrowserContext) => Promise<void>)[] = [];
   private readonly contexts: BrowserContext[] = [];
 
   constructor(private readonly browser: Browser) {}
@@ -37,6 +39,7 @@ export class Browsers {
         console.error(label, event.violatedDirective, event.blockedURI, `${event.sourceFile}:${event.lineNumber}`);
       });
     }, prefix);
+    for (const watcher of this.watchers) await watcher(context);
   }
 
   async close() {

@@ -1,6 +1,7 @@
 import { routes } from '@bpc/protocol';
 import type { Page } from '@playwright/test';
 import type { ApiCaller } from './api';
+import { button } from './entry';
 
 interface Member {
   id: string;
@@ -58,19 +59,18 @@ export function chatOn(page: Page) {
 /** The parts of the open thread. */
 export function threadOn(page: Page) {
   const pane = page.getByRole('region', { name: 'Thread', exact: true });
-  const button = (name: string | RegExp) => pane.getByRole('button', { name, exact: true });
   const line = (text: string) => pane.getByRole('region', { name: 'Replies' }).getByText(text, { exact: true });
   const input = pane.getByRole('textbox');
   return {
     pane,
     input,
     line,
-    follow: button('Follow'),
-    unfollow: button('Unfollow'),
-    close: button(/^(Back|Close thread)$/),
+    follow: button(pane, 'Follow'),
+    unfollow: button(pane, 'Unfollow'),
+    close: button(pane, /^(Back|Close thread)$/),
     async send(text: string) {
       await input.fill(text);
-      await button('Send').click();
+      await button(pane, 'Send').click();
       await line(text).waitFor();
     },
   };

@@ -1,7 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export const tab = (page: Page, name: string) => page.getByRole('navigation').getByRole('tab', { name });
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const button = (area: Page | Locator, name: string | RegExp) => area.getByRole('button', { name, exact: true });
 export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 /** From the sign-in screen, through the server's password page. */

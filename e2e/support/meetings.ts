@@ -39,7 +39,7 @@ export const tileOf = (page: Page, name: string) => meetingRoom(page).getByRole(
 export const roomButton = (page: Page, name: string | RegExp) =>
   meetingRoom(page).getByRole('button', { name, exact: true });
 export const roomSwitch = (page: Page, name: string) => meetingRoom(page).getByRole('switch', { name, exact: true });
-const recordingMark = (page: Page) => meetingRoom(page).getByRole('status').filter({ hasText: 'Recording' });
+export const recordingMark = (page: Page) => meetingRoom(page).getByRole('status').filter({ hasText: 'Recording' });
 
 export async function joinByLink(page: Page, { joinUrl }: Meeting) {
   await page.goto(joinUrl);

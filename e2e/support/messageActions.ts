@@ -13,6 +13,16 @@ export async function holdFingerOn(target: Locator) {
   await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** The same with the mouse's main button. */
+export async function holdMouseOn(target: Locator) {
+  const page = target.page();
+  await target.click({ trial: true });
+  await target.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+}
+
 /** Fails if a control inside is smaller than a fingertip. */
 export async function expectFingerSized(area: Locator) {
   const small = await area

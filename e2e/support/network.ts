@@ -54,3 +54,14 @@ export class Network {
     await this.context.setOffline(false);
   }
 }
+
+/** Keeps a page's matching requests from the server, until the returned function is called. */
+export async function holdRequests(page: Page, method: string, url: string | RegExp) {
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  await page.route(url, async (route) => {
+    if (route.request().method() === method) await held;
+    await route.continue();
+  });
+  return release;
+}

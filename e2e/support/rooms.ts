@@ -5,8 +5,6 @@ import type { ApiCaller } from './api';
 /** A row of the Messages list. Its name reads: title, counts, preview, time. */
 export const listRow = (page: Page, title: string) => page.getByRole('button', { name: new RegExp(`^${title}, `) });
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
 export function createRoom(owner: { api: ApiCaller }, name: string, ...members: { id: string }[]) {
   const memberIds = members.map(({ id }) => id);
   return owner.api(routes.createConversation, { body: { kind: 'room', name, memberIds } });

@@ -113,6 +113,21 @@ test('reading offline clears the count at once, and reaches my other device late
   await expect.poll(() => laptop.engine.conversations.get(room)?.unreadCount).toBe(0);
 });
 
+test('a thread read offline in steps is unread until its last reply, and every step counts', async () => {
+  const { server, ana, ben, room } = await openOffice();
+  const { id: threadId } = await post(ana, room, 'root');
+  const [first, second] = [await post(ben, room, 'one', { threadId }), await post(ben, room, 'two', { threadId })];
+  const app = await appOf(server, ana);
+  const { readMarks, conversations } = app.engine;
+  await app.goOffline();
+  readMarks.markRead({ conversationId: room, threadId }, first.seq);
+  expect(conversations.get(room)?.unreadThreads).toMatchObject([{ threadId, readSeq: first.seq }]);
+  readMarks.markRead({ conversationId: room, threadId }, second.seq);
+  expect(conversations.get(room)?.unreadCount).toBe(0);
+  await app.goOnline();
+  await expect.poll(async () => (await view(ana, room)).unreadCount).toBe(0);
+});
+
 test('a room that I was removed from while offline leaves the device, and my unsent text stays', async () => {
   const { server, ana, ben, room } = await openOffice();
   await post(ana, room, 'confidential');

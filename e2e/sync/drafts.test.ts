@@ -6,7 +6,7 @@ async function twoDevices() {
   const { server, ana, room } = await openOffice();
   const place = { conversationId: room };
   const [phone, laptop] = [await appOf(server, ana), await appOf(server, ana)];
-  for (const { engine } of [phone, laptop]) await engine.drafts.reconcile();
+  for (const { engine } of [phone, laptop]) await engine.drafts.reconcile(server.running.platform.identity.epoch);
   const type = async ({ engine }: App, body: string) => {
     await engine.drafts.set({ ...place, body });
     await engine.drafts.flush();

@@ -1,5 +1,5 @@
 import { limits, routes } from '@bpc/protocol';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import type { RefusedFile } from '@/utils/fileShelf';
 import { day } from '../../server/src/platform/clock';
 import { type TestPerson, TestClock } from '../../server/test/support';
@@ -145,6 +145,27 @@ test('a file that cannot go fails its message with the cause, and Retry sends on
   await app.drained();
   expect(await sentNames(ben, room)).toEqual(['fine', 'lost']);
   expect(uploadsBy(app)).toEqual(['fine', 'lost']);
+});
+
+test('on a nearly full server a file fails with the cause, text goes past it, and Retry works once there is room', async () => {
+  const { server, ana, ben, room } = await openOffice({ settings: { LOG_LEVEL: 'silent' } });
+  const app = await appOf(server, ana);
+  const timeline = await app.open(room);
+  const full = vi.spyOn(server.running.platform.space, 'freeBytes').mockReturnValue(0);
+  await app.goOffline();
+  await attach(app, room, picked('plan', 'x'.repeat(2 ** 23)));
+  await send(app, room, 'The plan');
+  await app.send(room, 'Next');
+  await app.goOnline();
+  await app.drained();
+  expect(rows(timeline).sort()).toEqual(['Next', 'The plan [failed]']);
+  const [entry] = app.engine.outbox.entries();
+  expect(entry.failure?.message).toMatch(/^plan: The server is out of storage space/);
+
+  full.mockRestore();
+  await app.engine.outbox.retry(entry.id);
+  await app.drained();
+  expect([await bodies(ben, room), await sentNames(ben, room)]).toEqual([['Next', 'The plan'], ['plan']]);
 });
 
 test("the server's refusal of a file is shown, and is not tried again by itself", async () => {

@@ -1,6 +1,7 @@
-import { routes } from '@bpc/protocol';
+import { routes, type ServerEvents } from '@bpc/protocol';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { holdRateWindows } from '../../server/test/support/rateWindows';
 import { appOf, bodies, createRoom, openOffice, page, post, rows, until, view } from './support';
 
 test('a lost ack and a restart give one message, with the same id', async () => {
@@ -163,19 +164,25 @@ test('a full device gives up its cache, never its outbox', async () => {
 });
 
 test('a queue longer than the rate limit waits its turn and drains in order', async () => {
+  const endWindows = holdRateWindows();
   const { server, ana, ben, room } = await openOffice({ settings: { RATE_LIMITS: 'on' } });
   const app = await appOf(server, ana);
   await app.goOffline();
   const texts = Array.from({ length: 320 }, (_, n) => String(n));
   for (const text of texts) await app.send(room, text);
-  onTestFinished(() => void vi.useRealTimers());
-  vi.useFakeTimers({ toFake: ['Date'] });
-  const refused = new Promise((resolve) => app.engine.link.on('message:refused', resolve));
+  const timers = vi.spyOn(globalThis, 'setTimeout');
+  onTestFinished(() => timers.mockRestore());
+  const refused = new Promise<ServerEvents['message:refused']>((resolve) => {
+    app.engine.link.on('message:refused', resolve);
+  });
   await app.goOnline();
-  expect(await refused).toMatchObject({ clientId: app.engine.outbox.entries()[0].id, error: { code: 'rate_limited' } });
+  const { clientId, error } = await refused;
+  expect([clientId, error.code]).toEqual([app.engine.outbox.entries()[0].id, 'rate_limited']);
 
-  vi.setSystemTime(Date.now() + 11_000);
-  await app.goOnline();
+  const [endPause] = await vi.waitUntil(() => timers.mock.calls.find(([, ms]) => ms === error.retryAfterMs), 30_000);
+  expect(app.engine.outbox.entries()).toHaveLength(20);
+  await endWindows();
+  endPause();
   await app.drained();
   expect([
     ...(await bodies(ben, room, { before: 201, limit: 200 })),

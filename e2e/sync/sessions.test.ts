@@ -1,5 +1,6 @@
 import { routes } from '@bpc/protocol';
 import { expect, test, vi } from 'vitest';
+import { cacheVersion } from '@/sync/cache';
 import { day, hour } from '../../server/src/platform/clock';
 import { TestClock } from '../../server/test/support';
 import { appOf, bodies, openOffice, post, rows, until } from './support';
@@ -150,4 +151,30 @@ test('unsent work that waits after a session expired goes at the first start aft
   await device.launch();
   expect([...device.disk.keys()]).toEqual(['session']);
   expect(device.refreshToken).toBeUndefined();
+});
+
+test('caches of an unknown version are dropped, and unsent work is not', async () => {
+  const { server, ana, ben, room } = await openOffice();
+  const first = await appOf(server, ana);
+  await first.open(room);
+  await first.goOffline();
+  await first.send(room, 'Queued');
+  await first.engine.drafts.set({ conversationId: room, body: 'Half a thought' });
+  await first.quit();
+  const { disk } = first.device;
+  const cached = () => [...disk.keys()].filter((key) => key.includes('/cache/'));
+  expect(cached()).not.toEqual([]);
+  for (const key of cached()) {
+    disk.delete(key);
+    disk.set(key.replace(`/cache/${cacheVersion}/`, '/cache/v999/'), '"A shape from another build"');
+  }
+
+  const app = await first.device.launch();
+  expect(cached().filter((key) => key.includes('v999'))).toEqual([]);
+  expect(app.engine.conversations.store.getState().loaded).toBe(false);
+  expect(app.engine.drafts.get({ conversationId: room })?.body).toBe('Half a thought');
+  await app.goOnline();
+  await app.drained();
+  expect(await bodies(ben, room)).toEqual(['Queued']);
+  expect(rows(await app.open(room))).toEqual(['Queued']);
 });

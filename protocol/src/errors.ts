@@ -19,6 +19,8 @@ export const errorStatus = {
   rate_limited: 429,
   internal: 500,
   unavailable: 503,
+  /** Files wait for the operator to make room. Messages still go. */
+  no_space: 507,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatus;

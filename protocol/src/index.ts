@@ -55,3 +55,17 @@ export * from './texts/models';
 export * from './texts/routes';
 export * from './texts/segments';
 export * from './tasks/models';
+
+// Types alone, so that the app bundles none of their schemas.
+export type { WebhookData } from './automation/payloads';
+export type { ChatLine, Mark, Participant, Room, RoomChange, RoomEvents, SeatStatus } from './meetings/roomEvents';
+export type { Addressing, AttentionEvent, Notice } from './notifications/noticeSchema';
+export type {
+  EventAnswer,
+  MentionEdit,
+  MessageAck,
+  NewMessage,
+  PersonalList,
+  ServerEvent,
+  ServerEvents,
+} from './serverEvents';

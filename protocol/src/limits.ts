@@ -8,6 +8,7 @@ export const limits = {
   passkeys: 20,
   passwordMinLength: 10,
   passwordMaxLength: 256,
+  secondFactorCodeLength: 100,
   /** Code points, with a mention counting as one. */
   messageLength: 4000,
   attachmentsPerMessage: 10,

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { appDir, expoEnvironment, root, run, tool } from '../commands';
 import { filesAt } from './files';
+import { takeMappedModules, writeNotices } from './notices';
 
 export interface Target {
   title: string;
@@ -12,7 +13,7 @@ export interface Target {
   build(outDir: string): Promise<void>;
 }
 
-const sharedSources = ['package-lock.json', 'tsconfig.base.json', 'protocol/src', 'scripts/build'];
+const sharedSources = ['package-lock.json', 'tsconfig.base.json', 'protocol/src', 'scripts/build', 'NOTICES.md'];
 
 /** Writes `.br` and `.gz` beside a file, so that the server never compresses while someone waits. */
 async function precompress(file: string): Promise<void> {
@@ -67,7 +68,11 @@ export const targets: Record<string, Target> = {
     sources: [...sharedSources, 'package.json', 'tsdown.config.ts', 'server/src'],
     async build(outDir) {
       const { build } = await import('tsdown');
-      await build({ cwd: root, outDir, logLevel: 'warn' });
+      const chunks = (await build({ cwd: root, outDir, logLevel: 'warn' })).flatMap((bundle) => bundle.chunks);
+      writeNotices(
+        outDir,
+        chunks.flatMap((chunk) => (chunk.type === 'chunk' ? chunk.moduleIds : [])),
+      );
     },
   },
   web: {
@@ -78,13 +83,14 @@ export const targets: Record<string, Target> = {
       ...['app.json', 'tsconfig.json', 'babel.config.js', 'metro.config.js'].map((name) => `app/${name}`),
     ],
     async build(outDir) {
-      await run(tool('expo'), ['export', '--platform', 'web', '--output-dir', outDir], {
+      await run(tool('expo'), ['export', '--platform', 'web', '--source-maps', 'external', '--output-dir', outDir], {
         cwd: appDir,
         env: expoEnvironment,
       });
+      writeNotices(outDir, takeMappedModules(outDir));
       await preloadFonts(outDir);
       await buildServiceWorker(outDir);
-      const compressible = filesAt(outDir).filter((file) => /\.(html|js|css|json|svg|ttf|ico)$/.test(file));
+      const compressible = filesAt(outDir).filter((file) => /\.(html|js|css|json|svg|ttf|ico|txt)$/.test(file));
       await Promise.all(compressible.map(precompress));
     },
   },

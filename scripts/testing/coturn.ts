@@ -1,7 +1,8 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { freePort, startService } from '../services';
+import { freePort } from '../freePort';
+import { startService } from '../services';
 import { coturn, pathOf } from './programs';
 
 export interface TurnServer {

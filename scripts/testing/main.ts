@@ -3,11 +3,12 @@ import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { root, run, succeeds } from '../commands';
 import { provide } from './programs';
-import { type Counts, type Suite, suites } from './suites';
+import type { Outcome } from './reports';
+import { type Suite, suites } from './suites';
 
 const reportsDir = join(root, 'test-results');
 
-async function runSuite(name: string, suite: Suite, extraArgs: string[], quick: boolean): Promise<Counts> {
+async function runSuite(name: string, suite: Suite, extraArgs: string[], quick: boolean): Promise<Outcome> {
   if (suite.usesBuild) await run('npm', ['run', '--silent', 'build']);
   const reportFile = join(reportsDir, `${name}.json`);
   rmSync(reportFile, { force: true });
@@ -16,9 +17,11 @@ async function runSuite(name: string, suite: Suite, extraArgs: string[], quick: 
     cwd,
     env: { ...process.env, ...env, QUICK_RUN: quick ? 'true' : '' },
   });
-  const counts = existsSync(reportFile) ? suite.count(readFileSync(reportFile, 'utf8')) : { passed: 0, failed: 0 };
-  // A runner can fail with no failed test, as when a file does not load.
-  return succeeded ? counts : { ...counts, failed: Math.max(counts.failed, 1) };
+  const outcome: Outcome = existsSync(reportFile)
+    ? suite.read(readFileSync(reportFile, 'utf8'))
+    : { passed: 0, failures: [], retries: [] };
+  if (!succeeded && outcome.failures.length === 0) outcome.failures.push('The runner failed outside any test.');
+  return outcome;
 }
 
 const [only, ...extraArgs] = process.argv.slice(2);
@@ -30,7 +33,7 @@ if (chosen.length === 0) {
 }
 
 mkdirSync(reportsDir, { recursive: true });
-const total: Counts = { passed: 0, failed: 0 };
+const total = { passed: 0, failed: 0 };
 const summary: string[] = [];
 for (const [name, suite] of chosen) {
   console.log(`\n── ${name} ──`);
@@ -42,15 +45,16 @@ for (const [name, suite] of chosen) {
     continue;
   }
   const startedAt = Date.now();
-  const { passed, failed, retried = [] } = await runSuite(name, suite, extraArgs, !thorough);
+  const { passed, failures, retries } = await runSuite(name, suite, extraArgs, !thorough);
+  const failed = failures.length;
   total.passed += passed;
   total.failed += failed;
   const seconds = Math.round((Date.now() - startedAt) / 1000);
   summary.push(
     `${name.padEnd(10)}${failed ? `FAILED (${failed} of ${passed + failed})` : `ok (${passed})`} in ${seconds} s`,
   );
-  if (retried.length > 0)
-    summary.push(`  ${retried.length} passed only on a second try:`, ...retried.map((title) => `    ${title}`));
+  // A long run's log is often cut to its end.
+  summary.push(...failures.map((text) => `  Failed: ${text}`), ...retries.map((text) => `  Second try: ${text}`));
 }
 
 console.log(`\n${summary.join('\n')}\n\n${total.passed} passed, ${total.failed} failed`);

@@ -3,7 +3,8 @@ import { chownSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { freePort, startService } from '../services';
+import { freePort } from '../freePort';
+import { startService } from '../services';
 import { isRoot, pathOf, postgres } from './programs';
 
 declare module 'vitest' {

@@ -1,7 +1,8 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { freePort, startService } from '../services';
+import { freePort } from '../freePort';
+import { startService } from '../services';
 import { pathOf, radicale } from './programs';
 
 interface Card {

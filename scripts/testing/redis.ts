@@ -1,5 +1,6 @@
 import { tmpdir } from 'node:os';
-import { freePort, type Service, startService } from '../services';
+import { freePort } from '../freePort';
+import { type Service, startService } from '../services';
 import { pathOf, redis } from './programs';
 
 export interface RedisServer {

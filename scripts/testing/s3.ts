@@ -2,7 +2,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
-import { freePort, startService } from '../services';
+import { freePort } from '../freePort';
+import { startService } from '../services';
 import { pathOf, seaweedFs } from './programs';
 
 /** A throwaway SeaweedFS on loopback, with one bucket, and the settings that lead to it. */

@@ -1,7 +1,8 @@
-import type { JSONReport, JSONReportSuite } from '@playwright/test/reporter';
 import { appDir, root, tool } from '../commands';
 import {
+  caddy,
   chromium,
+  clamd,
   coturn,
   ffmpeg,
   flite,
@@ -15,13 +16,7 @@ import {
   redis,
   seaweedFs,
 } from './programs';
-
-export interface Counts {
-  passed: number;
-  failed: number;
-  /** Those among the passed that failed at first. */
-  retried?: string[];
-}
+import { type Outcome, readJestReport, readPlaywrightReport } from './reports';
 
 export interface Suite {
   needs?: Program[];
@@ -31,25 +26,7 @@ export interface Suite {
   usesBuild?: boolean;
   /** How to run it so that it also leaves a JSON report in the given file. */
   command(reportFile: string): { path: string; args: string[]; cwd: string; env?: Record<string, string> };
-  count(report: string): Counts;
-}
-
-/** Vitest writes Jest's format too. */
-function countJestReport(report: string): Counts {
-  const totals = JSON.parse(report) as { numPassedTests: number; numFailedTests: number };
-  return { passed: totals.numPassedTests, failed: totals.numFailedTests };
-}
-
-function retriedIn({ specs, suites: inner = [] }: JSONReportSuite): string[] {
-  const own = specs.flatMap(({ file, title, tests }) =>
-    tests.filter(({ status }) => status === 'flaky').map(({ projectName }) => `${file}: ${title} (${projectName})`),
-  );
-  return [...own, ...inner.flatMap(retriedIn)];
-}
-
-function countPlaywrightReport(report: string): Counts {
-  const { stats, suites: files } = JSON.parse(report) as JSONReport;
-  return { passed: stats.expected + stats.flaky, failed: stats.unexpected, retried: files.flatMap(retriedIn) };
+  read(report: string): Outcome;
 }
 
 function vitestProject(name: string): Suite {
@@ -59,7 +36,7 @@ function vitestProject(name: string): Suite {
       args: ['run', `--project=${name}`, '--reporter=default', '--reporter=json', `--outputFile=${reportFile}`],
       cwd: root,
     }),
-    count: countJestReport,
+    read: readJestReport,
   };
 }
 
@@ -72,7 +49,7 @@ function playwrightRun(...args: string[]): Suite {
       cwd: root,
       env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
     }),
-    count: countPlaywrightReport,
+    read: readPlaywrightReport,
   };
 }
 
@@ -85,17 +62,26 @@ export const suites: Record<string, Suite> = {
   sqlite: vitestProject('sqlite'),
   postgres: { ...vitestProject('postgres'), needs: [postgres] },
   sync: vitestProject('sync'),
+  releases: vitestProject('releases'),
   carddav: { ...vitestProject('carddav'), needs: [radicale] },
   projects: { ...vitestProject('projects'), drill: true },
   media: { ...vitestProject('media'), needs: [ffmpeg, flite, pocketsphinx] },
   janus: { ...vitestProject('janus'), drill: true, needs: [postgres, redis, ...forJanus] },
+  demo: { ...vitestProject('demo'), drill: true, usesBuild: true },
   faults: { ...vitestProject('faults'), drill: true, usesBuild: true },
   cluster: { ...vitestProject('cluster'), drill: true, usesBuild: true, needs: [postgres, redis, seaweedFs] },
+  doctor: {
+    ...vitestProject('doctor'),
+    drill: true,
+    needs: [postgres, redis, seaweedFs, coturn, ffmpeg, pocketsphinx, clamd],
+  },
+  backup: { ...vitestProject('backup'), drill: true, usesBuild: true, needs: [postgres, seaweedFs] },
   native: {
     usesBuild: true,
     command: (reportFile) => ({ path: tool('jest'), args: ['--json', `--outputFile=${reportFile}`], cwd: appDir }),
-    count: countJestReport,
+    read: readJestReport,
   },
   browser: { ...playwrightRun(), needs: [chromium, coturn, radicale] },
+  caddy: { ...playwrightRun('--config=e2e/deploy'), drill: true, needs: [chromium, caddy] },
   meetings: { ...playwrightRun('--config=e2e/janus'), drill: true, needs: [chromium, ffmpeg, ...forJanus] },
 };

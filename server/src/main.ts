@@ -2,6 +2,9 @@
 import { fileURLToPath } from 'node:url';
 import { createProgram } from './cli/program';
 
+// All that this writes is private, even inside a folder that others may read.
+process.umask(0o077);
+
 try {
   await createProgram(fileURLToPath(new URL('../web', import.meta.url))).parseAsync();
 } catch (error) {

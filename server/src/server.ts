@@ -2,17 +2,25 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import type { Server } from 'socket.io';
 import { createFeatures, type Features, serveFeatures } from './features';
+import { refreshCookie } from './features/accounts';
 import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import { sweepScratch } from './platform/files/scratch';
 import { keepHouse } from './platform/housekeeping';
 import { Api } from './platform/http/api';
 import { createHttpServer } from './platform/http/httpServer';
+import { serveOpenApi } from './platform/http/openApi';
 import { serveWebApp } from './platform/http/webApp';
 import { openPlatform, type Platform } from './platform/platform';
 import { defineRelay } from './platform/realtime/relay';
 import { Sockets } from './platform/realtime/sockets';
-import { askToReconnect, createSocketServer, deliverThrough, dropStalledClients } from './platform/realtime/transport';
+import {
+  askToReconnect,
+  attachSockets,
+  createSocketServer,
+  deliverThrough,
+  dropStalledClients,
+} from './platform/realtime/transport';
 
 export interface RunningServer {
   platform: Platform;
@@ -35,7 +43,7 @@ async function addMetrics({ fastify, platform, features }: Omit<RunningServer, '
 }
 
 export async function startServer(config: Config, clock: Clock, webAppDir: string): Promise<RunningServer> {
-  const io = createSocketServer();
+  const io = createSocketServer(config);
   const platform = await openPlatform(config, clock, deliverThrough(io));
   try {
     defineRelay(platform.jobs, (dispatch) => platform.realtime.send(dispatch));
@@ -46,8 +54,9 @@ export async function startServer(config: Config, clock: Clock, webAppDir: strin
     await addMetrics({ fastify, platform, features }, io);
     const sockets = new Sockets(io, platform, authenticate);
     await serveFeatures(features, platform, new Api(fastify, platform, authenticate), sockets);
+    serveOpenApi(fastify, refreshCookie.nameFor(config.publicUrl.startsWith('https:')));
     await serveWebApp(fastify, webAppDir);
-    io.attach(fastify.server);
+    attachSockets(io, fastify.server, config);
     // After a restart every client comes back at once.
     await fastify.listen({ port: config.port, host: config.host, backlog: 4096 });
     // With PORT=0 the system picks the port, which is known only now.

@@ -64,6 +64,16 @@ describe('the command line', { timeout: 120_000 }, () => {
     });
   });
 
+  test('exports an organisation, and says why when it cannot', async () => {
+    const server = await startTestServer();
+    const { id } = await server.createOrg();
+    const file = join(scratchDir(), 'acme.tar');
+    expect(await results(server.settings, `export --org ${id} ${file} --quiet`)).toMatchObject([
+      { file, organisation: { id, name: 'Acme' }, records: { organisation: 1, messages: 0 } },
+    ]);
+    await expectFailures([[server.settings, `export --org ${id} ${file}`, /exists already/]]);
+  });
+
   test('runs an organisation while the server runs, and open apps hear of it', async () => {
     const server = await startTestServer();
     const cli = (line: string) => results(server.settings, line);
@@ -146,9 +156,24 @@ describe('the command line', { timeout: 120_000 }, () => {
       [
         { ...settings, TLS_CERT: import.meta.filename, TLS_KEY: import.meta.filename },
         'start',
-        /^TLS_CERT and TLS_KEY must/,
+        /^TLS_CERT is .*, which is not a PEM certificate/,
       ],
       [{ ...settings, SECRET_KEY: 'k'.repeat(32) }, 'start', /^SECRET_KEY is not the key/],
     ]);
+  });
+
+  test('doctor prints a line for each part, and fails only when one is broken', async () => {
+    const settings = { ...(await freshStorage()), WEB_APP_DIR: scratchDir() };
+    expect(await run(settings, 'doctor')).toEqual({
+      code: 1,
+      stdout: expect.stringMatching(/^broken +Web app +WEB_APP_DIR/m),
+      stderr: '',
+    });
+    writeFileSync(join(settings.WEB_APP_DIR, 'index.html'), '');
+    expect(await results(settings, 'doctor')).toContainEqual({
+      part: 'Web app',
+      status: 'ok',
+      message: 'It is built.',
+    });
   });
 });

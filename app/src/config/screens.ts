@@ -174,3 +174,5 @@ export const firstScreenOf = {
   Texts: 'TextsAndFax',
   Tasks: 'TaskList',
 } as const satisfies Record<BarTab, keyof HomeParams>;
+
+export const isFirstScreen = (name: string): boolean => Object.values<string>(firstScreenOf).includes(name);

@@ -16,6 +16,7 @@ const stored = {
   createdAt: '2027-03-10T09:00:00.000Z',
   fileName: '50% off.pdf',
   mime: 'application/pdf',
+  storageKey: crypto.randomUUID(),
   sizeBytes: 5,
 };
 

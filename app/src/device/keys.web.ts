@@ -1,8 +1,8 @@
 import type { KeyboardEvent as ReactKeyboardEvent, SyntheticEvent } from 'react';
 import type { Stroke } from './keys';
+import { isCovered, isField } from './pageState';
 
 const isMac = /Mac|iPhone|iPad/.test(navigator.userAgent);
-const isCovered = (): boolean => document.querySelector('[aria-modal="true"]') !== null;
 
 export const modifierNames = isMac ? { command: '⌘', alt: '⌥' } : { command: 'Ctrl', alt: 'Alt' };
 
@@ -21,7 +21,7 @@ export function watchStrokes(take: (stroke: Stroke) => boolean): () => void {
       command: isMac ? event.metaKey : event.ctrlKey,
       alt: event.altKey,
       shift: event.shiftKey,
-      typing: event.target instanceof Element && event.target.matches('input, textarea'),
+      typing: isField(event.target),
       covered: isCovered(),
     });
     if (!taken) return;

@@ -1,4 +1,5 @@
 import { appScheme, type NewDevice } from '@bpc/protocol';
+import { joinFacts } from '@/i18n/direction';
 import { localTimeZone } from '@/utils/places';
 
 // In this order, since each also claims to be the ones after it.
@@ -17,7 +18,7 @@ const firstClaimed = (names: Record<string, string>): string | undefined =>
   Object.entries(names).find(([mark]) => navigator.userAgent.includes(mark))?.[1];
 
 export function describeDevice(): NewDevice {
-  const name = [firstClaimed(browsers), firstClaimed(systems)].filter(Boolean).join(' · ');
+  const name = joinFacts([firstClaimed(browsers), firstClaimed(systems)]);
   return { platform: 'web', name, timeZone: localTimeZone() };
 }
 

@@ -1,22 +1,19 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { setApart } from './direction';
 import { account } from './en/account';
 import { actions } from './en/actions';
-import { admin } from './en/admin';
 import { attaching } from './en/attaching';
 import { away } from './en/away';
 import { calls } from './en/calls';
 import { chat } from './en/chat';
 import { common } from './en/common';
 import { composer } from './en/composer';
-import { contacts } from './en/contacts';
 import { conversations } from './en/conversations';
 import { customers } from './en/customers';
-import { fax } from './en/fax';
 import { files } from './en/files';
 import { hours } from './en/hours';
 import { inbox } from './en/inbox';
-import { lines } from './en/lines';
 import { liveCall } from './en/liveCall';
 import { meetingRoom } from './en/meetingRoom';
 import { lock } from './en/lock';
@@ -34,7 +31,6 @@ import { threads } from './en/threads';
 import type { OnDemandTexts } from './onDemandTexts';
 
 const en = {
-  admin,
   attaching,
   away,
   texts,
@@ -45,15 +41,12 @@ const en = {
   composer,
   account,
   shell,
-  contacts,
   conversations,
   calls,
   chat,
   customers,
-  fax,
   files,
   hours,
-  lines,
   liveCall,
   meetingRoom,
   lock,
@@ -81,7 +74,7 @@ export function startTranslations(): void {
     resources: { en },
     defaultNS: 'common',
     initAsync: false,
-    // React never reads text as markup.
-    interpolation: { escapeValue: false },
+    // React never reads text as markup, so a value needs guarding only against lending the sentence its direction.
+    interpolation: { escape: setApart },
   });
 }

@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import type { AccountParams } from '@/config/screens';
+import { framed } from './framed';
 import { onDemand } from './onDemand';
 import { useStackOptions } from './useStackOptions';
 
@@ -34,7 +35,7 @@ const SettingsScreen = onDemand('SettingsScreen');
 /** Settings and the screens under it. */
 export function AccountStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()}>
+    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={framed}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />

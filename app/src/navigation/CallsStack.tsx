@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/common/Page';
 import { ListBeside } from '@/components/shell/ListBeside';
 import type { CallsParams } from '@/config/screens';
+import { framed } from './framed';
 import { onDemand } from './onDemand';
 import { useStackOptions } from './useStackOptions';
 
@@ -24,6 +25,7 @@ export function CallsStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={useStackOptions()}
+      screenLayout={framed}
       layout={({ state, children }) => {
         const open = state.routes.at(-1)?.params;
         const selectedId = open && 'callId' in open ? open.callId : undefined;

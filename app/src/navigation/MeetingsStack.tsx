@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/common/Page';
 import { ListBeside } from '@/components/shell/ListBeside';
 import type { MeetingsParams } from '@/config/screens';
+import { framed } from './framed';
 import { onDemand } from './onDemand';
 import { useStackOptions } from './useStackOptions';
 
@@ -19,6 +20,7 @@ export function MeetingsStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={useStackOptions()}
+      screenLayout={framed}
       layout={({ state, children }) => (
         <ListBeside list={<MeetingListView selectedId={state.routes.at(-1)?.params?.meetingId} />}>
           {children}

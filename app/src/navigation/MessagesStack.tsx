@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { MessagesParams } from '@/config/screens';
 import { ConversationScreen } from '@/screens/chat/ConversationScreen';
 import { ConversationListScreen } from '@/screens/conversations/ConversationListScreen';
+import { framed } from './framed';
 import { MessagesNavigator } from './MessagesNavigator';
 import { onDemand } from './onDemand';
 import { useStackOptions } from './useStackOptions';
@@ -22,7 +23,7 @@ const ScheduledScreen = onDemand('ScheduledScreen');
 /** The screens of the Messages tab. */
 export function MessagesStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()}>
+    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={framed}>
       <Stack.Screen name="ConversationList" component={ConversationListScreen} />
       <Stack.Screen name="NewConversation" component={NewConversationScreen} />
       <Stack.Screen name="Directory" component={DirectoryScreen} />

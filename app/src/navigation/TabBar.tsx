@@ -4,14 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { TabButton } from '@/components/shell/TabButton';
-import { type BarTab, firstScreenOf, tabIcons } from '@/config/screens';
+import { type BarTab, firstScreenOf, isFirstScreen, tabIcons } from '@/config/screens';
 import { useTabBadges } from '@/hooks/session/useTabBadges';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { makeStyles } from '@/theme';
 import { MyAvatarButton } from '@/views/shell/MyAvatarButton';
-
-const firstScreens: string[] = Object.values(firstScreenOf);
 
 /** A bar at the bottom of a phone's top-level screens, and a rail at the left when wide. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
@@ -22,7 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const badges = useTabBadges();
   const current = state.routes[state.index];
   const inner = current && getFocusedRouteNameFromRoute(current);
-  if (!wide && (current?.name === 'Account' || (inner && !firstScreens.includes(inner)))) return null;
+  if (!wide && (current?.name === 'Account' || (inner && !isFirstScreen(inner)))) return null;
 
   function open(tab: BarTab): void {
     if (tab !== current?.name) navigation.navigate(tab);

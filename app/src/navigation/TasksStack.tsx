@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/common/Page';
 import { ListBeside } from '@/components/shell/ListBeside';
 import type { TasksParams } from '@/config/screens';
+import { framed } from './framed';
 import { onDemand } from './onDemand';
+import { tasksRouter } from './tasksRouter';
 import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<TasksParams>();
@@ -16,7 +18,9 @@ const TaskDetailScreen = onDemand('TaskDetailScreen');
 export function TasksStack(): ReactElement {
   return (
     <Stack.Navigator
+      UNSTABLE_router={tasksRouter}
       screenOptions={useStackOptions()}
+      screenLayout={framed}
       layout={({ state, children }) => (
         <ListBeside list={<TaskListView selectedId={state.routes.at(-1)?.params?.taskId} />}>{children}</ListBeside>
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/common/Page';
 import { ListBeside } from '@/components/shell/ListBeside';
 import type { TextsParams } from '@/config/screens';
+import { framed } from './framed';
 import { onDemand } from './onDemand';
 import { useStackOptions } from './useStackOptions';
 
@@ -20,6 +21,7 @@ export function TextsStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={useStackOptions()}
+      screenLayout={framed}
       layout={({ state, children }) => (
         <ListBeside list={<TextsAndFaxView open={state.routes.at(-1)} />}>{children}</ListBeside>
       )}

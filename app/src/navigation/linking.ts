@@ -1,120 +1,8 @@
 import { appScheme } from '@bpc/protocol';
-import { getStateFromPath, type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native';
-import type {
-  AccountParams,
-  CallsParams,
-  EntryParams,
-  MeetingsParams,
-  MessagesParams,
-  TasksParams,
-  TextsParams,
-} from '@/config/screens';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { useDestination } from '@/stores/destinationStore';
 import { useSession } from '@/stores/sessionStore';
-
-export type TabParams = {
-  Messages: NavigatorScreenParams<MessagesParams>;
-  Calls: NavigatorScreenParams<CallsParams>;
-  Meetings: NavigatorScreenParams<MeetingsParams>;
-  Texts: NavigatorScreenParams<TextsParams>;
-  Tasks: NavigatorScreenParams<TasksParams>;
-  Account: NavigatorScreenParams<AccountParams>;
-};
-export type RootParams = EntryParams & { Home: NavigatorScreenParams<TabParams> };
-
-const config: LinkingOptions<RootParams>['config'] = {
-  path: 'app',
-  screens: {
-    Home: {
-      screens: {
-        Messages: {
-          initialRouteName: 'ConversationList',
-          screens: {
-            ConversationList: 'messages',
-            NewConversation: 'messages/new',
-            Directory: 'messages/directory',
-            NewRoom: 'messages/new-room',
-            Scheduled: 'messages/scheduled',
-            Away: 'messages/away',
-            Conversation: 'messages/:conversationId',
-            RoomSettings: 'messages/:conversationId/settings',
-            Files: 'messages/:conversationId/files',
-            ConversationMeeting: 'messages/:conversationId/new-meeting',
-          },
-        },
-        Calls: {
-          initialRouteName: 'CallList',
-          screens: {
-            CallList: 'calls',
-            Dialpad: 'calls/dial',
-            CallDetail: 'calls/:callId',
-            Contacts: 'contacts',
-            NewContact: 'contacts/new',
-            ImportContacts: 'contacts/import',
-            SaveNumber: 'contacts/save/:number',
-            Contact: 'contacts/:contactId',
-            EditContact: 'contacts/:contactId/edit',
-          },
-        },
-        Meetings: {
-          initialRouteName: 'MeetingList',
-          screens: {
-            MeetingList: 'meetings',
-            NewMeeting: 'meetings/new',
-            Meeting: 'meetings/:meetingId',
-            EditMeeting: 'meetings/:meetingId/edit',
-          },
-        },
-        Texts: {
-          initialRouteName: 'TextsAndFax',
-          screens: {
-            TextsAndFax: 'texts',
-            SendFax: 'texts/fax/new',
-            Fax: 'texts/fax/:faxId',
-            NewText: 'texts/new',
-            TextThread: 'texts/thread',
-          },
-        },
-        Tasks: { initialRouteName: 'TaskList', screens: { TaskList: 'tasks', TaskDetail: 'tasks/:taskId' } },
-        Account: {
-          initialRouteName: 'Settings',
-          screens: {
-            Settings: 'settings',
-            Profile: 'settings/profile',
-            Security: 'settings/security',
-            Devices: 'settings/devices',
-            Webhooks: 'settings/webhooks',
-            ApiTokens: 'settings/api-tokens',
-            Privacy: 'settings/privacy',
-            Integrations: 'settings/integrations',
-            ConnectCrm: 'settings/integrations/connect/:provider',
-            Crm: 'settings/integrations/crm/:integrationId',
-            Notifications: 'settings/notifications',
-            WorkingHours: 'settings/hours',
-            UsualHours: 'admin/hours',
-            Users: 'admin/users',
-            InvitePeople: 'admin/users/invite',
-            ImportPeople: 'admin/users/import',
-            Person: 'admin/users/:userId',
-            Numbers: 'admin/numbers',
-            Admin: 'admin',
-            SignInSettings: 'admin/sign-in',
-            AdminPlan: 'admin/plan',
-            AllowList: 'admin/integrations',
-            AuditLog: 'admin/audit',
-            SpamList: 'admin/spam',
-          },
-        },
-      },
-    },
-    SignIn: 'sign-in',
-    SignedIn: 'signed-in',
-    SetUp: 'setup/:token',
-    Invitation: 'invite/:token',
-    Join: 'join/:code',
-    NotFound: '*',
-  },
-};
+import { addresses, type RootParams } from './addresses';
 
 const homePath = '/app/messages';
 const signInPath = '/app/sign-in';
@@ -122,9 +10,9 @@ const signInPath = '/app/sign-in';
 /** The screens for an address. A signed-out person is sent to sign in, and the address is kept for afterwards. */
 export function stateForPath(path = '/app'): ReturnType<typeof getStateFromPath> {
   const signedIn = useSession.getState().phase === 'signedIn';
-  const start = getStateFromPath(signedIn ? homePath : signInPath, config);
+  const start = getStateFromPath(signedIn ? homePath : signInPath, addresses);
   if (/^\/?app\/?(\?|$)/.test(path)) return start;
-  const state = getStateFromPath(path, config);
+  const state = getStateFromPath(path, addresses);
   const name = state?.routes[0]?.name;
   if (signedIn) return name === 'SignIn' || name === 'SignedIn' ? start : state;
   if (name !== 'Home') return state;
@@ -134,6 +22,6 @@ export function stateForPath(path = '/app'): ReturnType<typeof getStateFromPath>
 
 export const linking: LinkingOptions<RootParams> = {
   prefixes: [`${appScheme}://`],
-  config,
+  config: addresses,
   getStateFromPath: stateForPath,
 };

@@ -47,6 +47,8 @@ interface CallScreenState {
   call?: OwnCall;
   /** True while the call is behind its bar. */
   minimised?: boolean;
+  /** The call that I last hung up, which is over for me whether or not the server has heard. */
+  hungUp?: CallRecord;
   voicemail?: VoicemailDraft;
   microphoneProblem?: MicrophoneProblem;
 }

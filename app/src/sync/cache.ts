@@ -1,16 +1,30 @@
 import { Chore } from '@/utils/chore';
-import { clearAll, type KeyValueStore } from '@/utils/keyValueStore';
+import { clearAll, type KeyValueStore, scoped } from '@/utils/keyValueStore';
 
 const saveDelayMs = 300;
 
+/**
+ * Raise it when a cached value changes its shape. It is part of each key, so that a tab which still runs
+ * another build can never write what this one reads.
+ */
+export const cacheVersion = 'v1';
+
 /** Copies of what the server holds, saved a moment after they change. Losing one costs only a fetch. */
 export class Cache {
+  readonly store: KeyValueStore;
   private readonly unsaved = new Map<string, () => unknown>();
   private readonly saving = new Chore(() => this.save());
   private timer?: ReturnType<typeof setTimeout>;
   private closed = false;
 
-  constructor(readonly store: KeyValueStore) {}
+  constructor(private readonly everyVersion: KeyValueStore) {
+    this.store = scoped(everyVersion, cacheVersion);
+  }
+
+  async dropOtherVersions(): Promise<void> {
+    const keys = await this.everyVersion.keys();
+    await this.everyVersion.remove(keys.filter((key) => !key.startsWith(`${cacheVersion}/`)));
+  }
 
   /** `read` is called at the time of saving. Undefined removes the key. */
   put(key: string, read: () => unknown): void {

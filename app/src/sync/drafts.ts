@@ -17,6 +17,8 @@ export interface Draft extends Place {
   synced?: string;
   /** A write is on its way, or its answer was lost, so the server may hold something else again. */
   inDoubt?: boolean;
+  /** The server's epoch, for which alone `synced` holds. */
+  epoch?: string;
 }
 
 export const placeKey = ({ conversationId, threadId }: Place): string => threadId ?? conversationId;
@@ -31,6 +33,7 @@ export class Drafts {
   /** Places that changed while the server's list was on its way, for which that list may be the older news. */
   private touched = new Set<string>();
   private reconciled = false;
+  private epoch?: string;
 
   constructor(
     readonly records: UnsentRecords<Draft>,
@@ -58,8 +61,12 @@ export class Drafts {
   }
 
   /** After time offline. Where two devices both typed, both texts are kept. */
-  async reconcile(): Promise<void> {
+  async reconcile(epoch: string): Promise<void> {
     this.reconciled = false;
+    this.epoch = epoch;
+    // A server that was restored from a backup has forgotten these drafts, which is not the same as their being sent.
+    const forgotten = this.records.values().filter((draft) => (draft.epoch ?? epoch) !== epoch);
+    await Promise.all(forgotten.map((draft) => this.store({ ...draft, synced: undefined })));
     await this.flush();
     this.touched = new Set();
     const remotes = new Map((await this.api.call(routes.listDrafts)).items.map((draft) => [placeKey(draft), draft]));
@@ -112,6 +119,7 @@ export class Drafts {
   }
 
   private store(draft: Draft): Promise<void> {
-    return this.records.writeBehind(placeKey(draft), draft.body || isWaiting(draft) ? draft : undefined);
+    const stamped = { ...draft, epoch: this.epoch ?? this.get(draft)?.epoch };
+    return this.records.writeBehind(placeKey(draft), draft.body || isWaiting(draft) ? stamped : undefined);
   }
 }

@@ -23,6 +23,13 @@ import { PresenceWatch } from './presence/presenceWatch';
 import { Typists } from './presence/typists';
 import { UnsentRecords } from './unsentRecords';
 
+export interface TextDraft {
+  body: string;
+  clientId: string;
+  /** Send was pressed, and the server has not said that it has the text. */
+  tried?: boolean;
+}
+
 export interface EngineParts {
   api: ApiClient;
   userId: string;
@@ -55,7 +62,7 @@ export class SyncEngine {
   readonly calls: LiveCalls;
   readonly callNotes: CallNotes;
   /** Texts that are being typed, by their party. A text's id stays until it changes, so trying again sends once. */
-  readonly textDrafts: UnsentRecords<{ body: string; clientId: string }>;
+  readonly textDrafts: UnsentRecords<TextDraft>;
   /** True from connecting until what was missed meanwhile is in. */
   readonly catchingUp = createStore<boolean>(() => false);
   private epoch?: string;
@@ -90,6 +97,8 @@ export class SyncEngine {
   async start(): Promise<void> {
     [this.epoch] = await Promise.all([
       this.cache.store.get<string>('epoch'),
+      // What cannot be removed now is never read, and is removed at the next start.
+      this.cache.dropOtherVersions().catch(() => {}),
       this.conversations.open(),
       this.histories.open(),
       this.duty.open(),
@@ -101,7 +110,7 @@ export class SyncEngine {
       this.textDrafts.open(),
       this.callNotes.records.open(),
     ]);
-    this.trays.start();
+    await this.trays.start();
     this.link.start();
     this.checkTimer = setInterval(() => void this.check(), checkEveryMs);
   }
@@ -153,7 +162,7 @@ export class SyncEngine {
       this.catchingUp.setState(true);
       this.inBackground(
         this.catchUp(() =>
-          Promise.all([conversations.refresh(), this.drafts.reconcile(), this.duty.refresh()]),
+          Promise.all([conversations.refresh(), this.drafts.reconcile(epoch), this.duty.refresh()]),
         ).finally(() => this.catchingUp.setState(false)),
       );
     });

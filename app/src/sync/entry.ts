@@ -1,4 +1,4 @@
-import { routes, type RouteInput, type Tokens } from '@bpc/protocol';
+import { type RouteAnswer, routes, type RouteInput, type Tokens } from '@bpc/protocol';
 import { Transport } from '@/api/transport';
 import { handOff } from '@/device/handOff';
 import { describeDevice } from '@/device/thisDevice';
@@ -35,6 +35,10 @@ export async function resumeSignIn(serverUrl: string, answer: { code?: string; s
   useDestination.setState({ path: kept.destination });
   await redeem(serverUrl, { code: answer.code, codeVerifier: kept.codeVerifier });
   return true;
+}
+
+export function describeLink(serverUrl: string, token: string): Promise<RouteAnswer<typeof routes.describeLink>> {
+  return new Transport(serverUrl).send(routes.describeLink, { body: { token } });
 }
 
 async function beginByLink(serverUrl: string, tokens: Tokens): Promise<void> {

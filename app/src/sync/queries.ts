@@ -3,6 +3,7 @@ import {
   dehydrate,
   type DehydratedState,
   hydrate,
+  type InfiniteData,
   QueryClient,
   type QueryFilters,
   type QueryKey,
@@ -33,8 +34,16 @@ const aboutFaxes: QueryFilters = { predicate: ({ queryKey }) => /^\/fax\b/.test(
 
 /** Whatever shows a contact, or the name on a number. */
 const namingRequests: QueryFilters = {
-  predicate: ({ queryKey }) => /^\/?(calls|contacts|fax|sms|spam)\b/.test(String(queryKey[0])),
+  predicate: ({ queryKey }) => /^\/?(calls|contacts|fax|sms|spam|tasks)\b/.test(String(queryKey[0])),
 };
+
+const keptPages = 4;
+
+/** However far a list was scrolled, only its start is saved. */
+function firstPages(data: Partial<InfiniteData<unknown>> | null): unknown {
+  if (!Array.isArray(data?.pages)) return data;
+  return { pages: data.pages.slice(0, keptPages), pageParams: data.pageParams?.slice(0, keptPages) };
+}
 
 /** Server data other than messages. Queries marked `meta: { keep: true }` are saved for starting offline. */
 export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
@@ -60,6 +69,7 @@ export async function openQueries(engine: SyncEngine): Promise<QueryClient> {
       dehydrate(client, {
         shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.keep) && state.data !== undefined,
         shouldDehydrateMutation: () => false,
+        serializeData: firstPages,
       }),
     );
   });

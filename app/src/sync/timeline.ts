@@ -1,4 +1,4 @@
-import { showsInRoom } from '@bpc/protocol';
+import { type Message, showsInRoom } from '@bpc/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Place } from './drafts';
 import type { SyncEngine } from './engine';
@@ -28,6 +28,8 @@ export class Timeline implements Viewer {
   readonly timeline: TimelineId;
   private keeper: HistoryKeeper;
   private loading?: Promise<void>;
+  /** What I sent before any history had come, which would otherwise leave the screen once it is delivered. */
+  private readonly sentEarly = new Map<string, Message>();
 
   /** `focus` is the `seq` to start at, or null for the newest end. */
   constructor(
@@ -48,6 +50,8 @@ export class Timeline implements Viewer {
     this.keeper.viewers.add(this);
     const stops = [
       outbox.records.store.subscribe(() => this.historyChanged()),
+      link.on('message:new', (messages) => this.keepEarly(messages)),
+      link.on('message:updated', (messages) => this.keepEarly(messages.filter(({ id }) => this.sentEarly.has(id)))),
       link.on('ready', () => void this.reload()),
       conversations.store.subscribe(({ byId }, before) => {
         if (byId.has(conversationId) && !before.byId.has(conversationId)) void this.reload();
@@ -123,6 +127,18 @@ export class Timeline implements Viewer {
     return this.loading;
   }
 
+  private keepEarly(messages: Message[]): void {
+    if (this.store.getState().loaded) return;
+    const mine = messages.filter((message) => message.senderId === this.engine.userId && this.holds(message));
+    for (const message of mine) this.sentEarly.set(message.id, message);
+    if (mine.length > 0) this.historyChanged();
+  }
+
+  private holds(message: ShownMessage): boolean {
+    if (message.conversationId !== this.place.conversationId) return false;
+    return this.timeline ? message.threadId === this.timeline : showsInRoom(message);
+  }
+
   private stretch(): Stretch | undefined {
     return this.keeper.history.stretchAt(this.timeline, this.focus);
   }
@@ -133,7 +149,8 @@ export class Timeline implements Viewer {
     const entries = outbox.entries(this.place.conversationId);
     const overlay = (message: ShownMessage): ShownMessage =>
       entries.reduce((shown, entry) => withUnsentChange(shown, entry, userId), message);
-    const held = stretch?.messages ?? [];
+    if (stretch) this.sentEarly.clear();
+    const held = stretch?.messages ?? [...this.sentEarly.values()];
     const hasNewer = typeof stretch?.span.toSeq === 'number';
     const root = this.timeline ? this.keeper.history.get(this.timeline) : undefined;
     return {
@@ -151,6 +168,6 @@ export class Timeline implements Viewer {
     const stored = new Set(held.filter(({ senderId }) => senderId === userId).map(({ clientId }) => clientId));
     return entries
       .flatMap((entry) => (stored.has(entry.id) ? [] : (showUnsent(entry, userId) ?? [])))
-      .filter((message) => (this.timeline ? message.threadId === this.timeline : showsInRoom(message)));
+      .filter((message) => this.holds(message));
   }
 }

@@ -50,6 +50,12 @@ export class UnsentRecords<Value> {
     await this.persist(key, value);
   }
 
+  /** Removes a record before it shows as gone, so that no reload brings it back. If storage fails, it still goes. */
+  async discard(key: string): Promise<void> {
+    await this.persist(key, undefined).catch(() => {});
+    this.show(key, undefined);
+  }
+
   private async persist(key: string, value: Value | undefined): Promise<void> {
     // A late write would put data back on a device that has just been wiped.
     if (!this.stopListening) throw new Error('You are signed out.');

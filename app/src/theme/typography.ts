@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { textScale, themeTextScale } from './textScale';
 
 /** Each weight is a family of its own, so styles never set `fontWeight`. */
 export const fonts = {
@@ -13,7 +14,7 @@ export const fonts = {
 };
 export type Weight = keyof typeof fonts;
 
-export const typography = {
+const usual = {
   wordmark: { fontFamily: fonts.bold, fontSize: 48, lineHeight: 48, letterSpacing: -1.5 },
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 36, letterSpacing: -0.3 },
   heading: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 28 },
@@ -32,7 +33,33 @@ export const typography = {
   /** A message of emoji alone. */
   largeEmoji: { fontFamily: fonts.emoji, fontSize: 40, lineHeight: 52 },
 } as const;
-export type TextVariant = keyof typeof typography;
+export type TextVariant = keyof typeof usual;
+
+type Sizes = { fontSize: number; lineHeight: number };
+type Typography = { [Variant in TextVariant]: Omit<(typeof usual)[Variant], keyof Sizes> & Sizes };
+
+function sizesAt(variant: TextVariant, scale: number): Sizes {
+  const { fontSize, lineHeight } = usual[variant];
+  return { fontSize: fontSize * scale, lineHeight: Math.round(lineHeight * scale) };
+}
+
+export const typography = Object.fromEntries(
+  Object.entries(usual).map(([variant, look]) => [
+    variant,
+    { ...look, ...sizesAt(variant as TextVariant, themeTextScale) },
+  ]),
+) as Typography;
+
+/** What is large already grows less with the system's text size. */
+export const largestScales: Partial<Record<TextVariant, number>> = { title: 1.3, heading: 1.7, largeEmoji: 1.5 };
+
+/** The smaller sizes for text that may not grow as far as the theme has enlarged it. */
+export function sizeHeldTo(variant: TextVariant, largest = Infinity): Sizes | undefined {
+  return largest < themeTextScale ? sizesAt(variant, largest) : undefined;
+}
+
+/** From here on, parts that usually share a line take one each. */
+export const largeText = textScale >= 1.5;
 
 /** How far the system's text size may enlarge text that sits in a fixed shape, such as a badge. */
 export const fixedShapeTextScale = 1.2;

@@ -53,7 +53,7 @@ export class Device {
     this.network.close();
   }
 
-  private storage(): KeyValueStore {
+  storage(): KeyValueStore {
     return {
       get: async (key) => (this.disk.has(key) ? JSON.parse(this.disk.get(key)!) : undefined),
       set: async (key, value) => {

@@ -24,6 +24,8 @@ export const personSchema = z.object({
   timeZone: z.string().nullable(),
   /** `invited` until the first sign-in. */
   account: z.enum(['invited', 'active', 'deactivated', 'deleted']),
+  /** There, and true, for someone whose invitation could not be mailed. */
+  invitationFailed: z.boolean().optional(),
 });
 export type Person = z.infer<typeof personSchema>;
 

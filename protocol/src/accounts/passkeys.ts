@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { idField, idParams, lineField, listOf, textField, timestampField } from '../fields';
 import { limits } from '../limits';
 import type { Route } from '../route';
+import { passwordAgainSchema } from './routes';
 
 const passkeySchema = z.object({
   id: idField,
@@ -47,18 +48,16 @@ export const passkeyRoutes = {
     method: 'DELETE',
     path: '/passkeys/:id',
     inPerson: true,
-    summary: 'Remove one of my passkeys',
+    summary: 'Remove one of my passkeys. Forbidden without my password, unless I have just signed in',
     params: idParams,
+    body: passwordAgainSchema.prefault({}),
   },
   issuePasskeyTicket: {
     method: 'POST',
     path: '/passkeys/tickets',
     inPerson: true,
     summary: 'Get leave to add one passkey. Forbidden without my password, unless I have just signed in',
-    body: z.object({
-      name: lineField(limits.nameLength).default(''),
-      password: textField.max(limits.passwordMaxLength).optional(),
-    }),
+    body: passwordAgainSchema.extend({ name: lineField(limits.nameLength).default('') }),
     /** `url` is a page that does the rest, for the phone app. */
     response: z.object({ ticket: z.string(), url: z.string() }),
   },

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { emailField, idParams, lineField, listOf, nameField, positionParam, textField, timeZoneField } from '../fields';
 import { usualHoursSchema } from '../hours/models';
 import { limits } from '../limits';
+import { presenceSchema } from '../presence/presence';
 import type { Route } from '../route';
 import { countryField } from './countries';
 import {
@@ -26,6 +27,22 @@ export const webRedirectPath = '/app/signed-in';
 export const passwordField = textField
   .min(limits.passwordMinLength, `Use at least ${limits.passwordMinLength} characters.`)
   .max(limits.passwordMaxLength, `Use at most ${limits.passwordMaxLength} characters.`);
+
+/** For a request that changes the ways into an account. Just after signing in, it can be left out. */
+export const passwordAgainSchema = z.object({ password: textField.max(limits.passwordMaxLength).optional() });
+
+/** From an authenticator app, or a recovery code. Spaces and dashes do not count. */
+export const secondFactorCodeField = textField.max(limits.secondFactorCodeLength);
+
+export const factorTicketField = textField.max(1024);
+
+/** `uri` holds the key for a QR code. */
+export const authenticatorSetUpSchema = z.object({ key: z.string(), uri: z.string(), ticket: z.string() });
+export type AuthenticatorSetUp = z.infer<typeof authenticatorSetUpSchema>;
+
+/** For someone who must set a second factor up to get in. Nothing in it works until a code from its key is given. */
+const factorOfferSchema = authenticatorSetUpSchema.extend({ recoveryCodes: z.array(z.string()) });
+export type FactorOffer = z.infer<typeof factorOfferSchema>;
 
 const secretField = textField.min(1).max(512);
 
@@ -114,6 +131,10 @@ export const accountRoutes = {
         organisationName: z.string(),
         /** The link sets no password: its holder goes through single sign-on. */
         ssoOnly: z.boolean(),
+        /** The link works only with a `code` from the person's second factor. */
+        needsCode: z.boolean(),
+        /** The link works only with this offer's `ticket`, and a `code` from its key. */
+        offer: factorOfferSchema.nullable(),
       }),
     ]),
   },
@@ -142,6 +163,8 @@ export const accountRoutes = {
       token: secretField,
       password: passwordField,
       displayName: nameField.optional(),
+      code: secondFactorCodeField.optional(),
+      ticket: factorTicketField.optional(),
       device: newDeviceSchema.prefault({}),
     }),
     response: tokensSchema,
@@ -149,9 +172,9 @@ export const accountRoutes = {
   getMe: {
     method: 'GET',
     path: '/me',
-    summary: 'My profile, organisation and features',
+    summary: 'My profile and presence, organisation and features',
     withoutPlan: true,
-    response: meSchema,
+    response: meSchema.extend({ user: meSchema.shape.user.extend({ presence: presenceSchema.shape.presence }) }),
   },
   updateMe: {
     method: 'PATCH',

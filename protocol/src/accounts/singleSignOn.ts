@@ -24,6 +24,8 @@ const ssoSettingsSchema = z.object({
       clientId: z.string(),
       /** It is the only way to sign in. */
       required: z.boolean(),
+      /** The client secret was lost in a restore under another key, and has to be entered again. */
+      needsSecret: z.boolean(),
       /** The caller has been through `trialUrl` with these settings, and so may make it the only way. */
       tried: z.boolean(),
       /** A page that signs the caller in at the provider and opens no session. Add `&app=phone` in the phone app. */

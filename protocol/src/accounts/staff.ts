@@ -37,6 +37,8 @@ const peopleImportSchema = z.object({
   existing: z.array(z.object({ row: rowField, email: z.string() })),
   skipped: z.array(z.object({ row: rowField, reason: z.string() })),
   ignoredColumns: z.array(z.string()),
+  /** What to check, if the file is in a code page and its letters had to be guessed. */
+  doubt: z.string().nullable(),
 });
 export type PeopleImport = z.infer<typeof peopleImportSchema>;
 

@@ -68,6 +68,10 @@ export const outgoingWebhookSchema = namedSchema.extend({
 });
 export type OutgoingWebhook = z.infer<typeof outgoingWebhookSchema>;
 
+/** What is left out stays as it is. An incoming webhook has only its name. */
+export const webhookChangesSchema = outgoingWebhookSchema.partial();
+export type WebhookChanges = z.infer<typeof webhookChangesSchema>;
+
 export const newRoomWebhookSchema = z.discriminatedUnion('direction', [
   outgoingWebhookSchema.extend({ direction: z.literal('outgoing') }),
   namedSchema.extend({ direction: z.literal('incoming') }),

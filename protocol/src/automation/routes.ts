@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { passwordAgainSchema } from '../accounts/routes';
 import { idField, idParams, listOf } from '../fields';
 import type { Route } from '../route';
 import {
@@ -8,6 +9,7 @@ import {
   namedSchema,
   newRoomWebhookSchema,
   outgoingWebhookSchema,
+  webhookChangesSchema,
   webhookSchema,
 } from './models';
 
@@ -44,6 +46,16 @@ export const automationRoutes = {
     params: idParams,
     body: newRoomWebhookSchema,
     response: createdWebhookSchema,
+  },
+  updateWebhook: {
+    method: 'PATCH',
+    path: '/webhooks/:id',
+    summary: "Change a webhook's name, address or events. Its secret stays the same",
+    feature: 'integrations',
+    inPerson: true,
+    params: idParams,
+    body: webhookChangesSchema,
+    response: webhookSchema,
   },
   removeWebhook: {
     method: 'DELETE',
@@ -84,10 +96,11 @@ export const automationRoutes = {
   createApiToken: {
     method: 'POST',
     path: '/api-tokens',
-    summary: 'Make a bearer token, which is given only this once. Removing its device revokes it',
+    summary:
+      'Make a bearer token, which is given only this once. Removing its device revokes it. Forbidden without my password, unless I have just signed in',
     feature: 'integrations',
     inPerson: true,
-    body: namedSchema,
+    body: namedSchema.extend(passwordAgainSchema.shape),
     response: apiTokenSchema.extend({ secret: z.string() }),
   },
 } as const satisfies Record<string, Route>;

@@ -45,8 +45,10 @@ export const callRecordSchema = remoteSchema.extend({
   userId: idField,
   direction: z.enum(['inbound', 'outbound']),
   label: callerLabelSchema,
-  /** The contact that I chose from several with this number, whose name the call goes by. */
+  /** The one of several contacts with this number whose name the call goes by: my choice, or the extension's. */
   contactId: idField.optional(),
+  /** What I dialled after the number. */
+  extension: z.string().optional(),
   /** The business number that was called, or that the call shows. */
   localNumber: z.string().nullable(),
   /** The colleague through whom the call reached me. With `cover`, it is their call, and they are off duty. */

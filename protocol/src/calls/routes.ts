@@ -5,6 +5,7 @@ import type { Route } from '../route';
 import { callRecordSchema, callSummarySchema } from './models';
 
 const target = z.object({
+  /** A user id, or a number. Its extension, as in `+12025550143 x12`, is keyed in once the call is answered. */
   to: lineField(100).min(1, 'Give a number or a user id.'),
   /** Rings a colleague who is off duty, if I have an urgent use left. Otherwise the call goes its usual way. */
   anyway: z.boolean().optional(),

@@ -44,6 +44,8 @@ const contactImportSchema = z.object({
   format: contactFileFormatSchema,
   /** How each column of a CSV file was read. If they do not describe contacts, a preview reads no row. */
   columns: z.array(z.object({ heading: z.string(), example: z.string(), role: columnRoleSchema })),
+  /** What to check, if the file is in a code page and its letters had to be guessed. */
+  doubt: z.string().nullable(),
   /** The first few new contacts. */
   examples: z.array(z.object({ name: z.string(), company: z.string().nullable(), numbers: z.array(z.string()) })),
 });

@@ -18,6 +18,7 @@ export type CustomerLink = z.infer<typeof customerLinkSchema>;
 export const roomCustomerSchema = customerLinkSchema.extend({
   /** True when no contact stands behind the link any more. */
   gone: z.boolean(),
+  /** `number` and `shown` both hold any extension. */
   numbers: z.array(z.object({ name: z.string(), number: z.string(), shown: z.string(), label: z.string().nullable() })),
 });
 export type RoomCustomer = z.infer<typeof roomCustomerSchema>;

@@ -54,6 +54,7 @@ function spansOn({ shifts }: Schedule, midnight: number): Span[] {
 }
 
 function isDayOff({ daysOff = [] }: Schedule, midnight: number): boolean {
+  if (daysOff.length === 0) return false;
   const date = new Date(midnight).toISOString().slice(0, 10);
   return daysOff.some(({ from, to }) => from <= date && date <= to);
 }
@@ -78,7 +79,8 @@ function* edgesAfter(schedule: Schedule, wall: number): Generator<number> {
 }
 
 export function scheduledAt(schedule: Schedule, at: Date): Availability {
-  const { timeZone } = schedule;
+  const { timeZone, shifts, daysOff = [] } = schedule;
+  if (shifts.length + daysOff.length === 0) return { onDuty: true, changesAt: null };
   const wall = wallClockAt(timeZone, at.getTime());
   const onDuty = isWorking(schedule, wall);
   for (const edge of edgesAfter(schedule, wall)) {

@@ -13,7 +13,7 @@ export const mediaLinkSchema = z.object({
 });
 export type MediaLink = z.infer<typeof mediaLinkSchema>;
 
-const iceServerSchema = z.object({ urls: z.array(z.string()), username: z.string(), credential: z.string() });
+export const iceServerSchema = z.object({ urls: z.array(z.string()), username: z.string(), credential: z.string() });
 export type IceServer = z.infer<typeof iceServerSchema>;
 
 export const mediaPlanSchema = z.object({ links: z.array(mediaLinkSchema), iceServers: z.array(iceServerSchema) });

@@ -10,6 +10,8 @@ export const recordingSchema = z.object({
   durationSec: z.int(),
   /** None until it is ready. Then one, or on a server without ffmpeg one for each track. */
   files: z.array(attachmentSchema),
+  /** That of the first file. */
+  storageKey: idField.nullable(),
   transcript: z.string().nullable(),
 });
 export type Recording = z.infer<typeof recordingSchema>;

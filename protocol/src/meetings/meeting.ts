@@ -23,10 +23,15 @@ export const meetingSchema = z.object({
   state: meetingStateSchema,
   inviteeIds: z.array(idField),
   guestEmails: z.array(z.string()),
+  /** The addresses that the latest mail about it did not reach. */
+  failedMails: z.array(z.string()),
   conversationId: idField.nullable(),
   recordings: z.array(recordingSchema),
 });
 export type Meeting = z.infer<typeof meetingSchema>;
+
+/** A cancellation that did not arrive matters too. */
+export const hasFailedMail = ({ state, failedMails }: Meeting): boolean => state !== 'ended' && failedMails.length > 0;
 
 const durationMessage = 'A meeting lasts from 15 to 480 minutes.';
 const tooMany = `Invite at most ${limits.meetingInvites}.`;

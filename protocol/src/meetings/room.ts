@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { idField, textField } from '../fields';
 import { limits } from '../limits';
-import { type IceServer, linkSignalSchema } from '../media/links';
+import { linkSignalSchema } from '../media/links';
 
 export const roomNamespace = '/meeting';
 
@@ -12,26 +12,6 @@ export const roomAuthSchema = z.object({ ticket: z.string().max(200), session: i
 export const mediaSwitchesSchema = z.object({ mic: z.boolean(), camera: z.boolean(), screen: z.boolean() });
 export type MediaSwitches = z.infer<typeof mediaSwitchesSchema>;
 
-/** `left` may come back with the same ticket and a new session. `full` and the last three may not. */
-export type SeatStatus = 'lobby' | 'in' | 'left' | 'full' | 'refused' | 'removed' | 'ended';
-
-export interface Participant extends MediaSwitches {
-  id: string;
-  name: string;
-  /** Null for a guest. */
-  userId: string | null;
-  host: boolean;
-  session: string;
-}
-
-export interface ChatLine {
-  id: string;
-  seatId: string;
-  name: string;
-  body: string;
-  createdAt: string;
-}
-
 /** Points are fractions of the shared picture's width and height, so they fit any window. */
 export const markSchema = z.object({
   id: idField,
@@ -40,32 +20,10 @@ export const markSchema = z.object({
     .min(1)
     .max(500),
 });
-export type Mark = z.infer<typeof markSchema> & { seatId: string };
-
-/** One step from the room at the `rev` before. After a gap, an app sends `sync`. */
-export interface RoomChange {
-  rev: number;
-  /** New or changed. */
-  participants: Participant[];
-  goneIds: string[];
-  recordingId: string | null;
-  chat: ChatLine[];
-  /** The marks so far are gone. */
-  cleared: boolean;
-  marks: Mark[];
-}
-
-export interface Room extends Omit<RoomChange, 'goneIds' | 'cleared'> {
-  title: string;
-  myId: string;
-  mayRecord: boolean;
-  media: 'peers' | 'janus';
-  iceServers: IceServer[];
-}
 
 /** What a link to Janus publishes, in the order of its offer. */
 export const feedSources = ['mic', 'camera', 'screen'] as const;
-const feedNameSchema = z.object({ seatId: idField, source: z.enum(feedSources) });
+export const feedNameSchema = z.object({ seatId: idField, source: z.enum(feedSources) });
 export type FeedName = z.infer<typeof feedNameSchema>;
 
 /** The other end of a link: a participant's id, the server's recorder, or Janus. */
@@ -92,19 +50,3 @@ export const roomRequests = {
 } as const;
 export type RoomRequest = keyof typeof roomRequests;
 export type RoomPayload<Request extends RoomRequest> = z.output<(typeof roomRequests)[Request]>;
-
-/** What the server sends. A guest in the lobby gets only `status`. */
-export interface RoomEvents {
-  /** On `in`, an app sends `sync`. */
-  status: SeatStatus;
-  room: Room;
-  change: RoomChange;
-  /** For the host. */
-  lobby: { id: string; name: string }[];
-  signal: RoomPayload<'signal'> & {
-    /** With an offer from Janus: what each of its sections carries. */
-    tracks?: (FeedName & { index: number })[];
-    /** Janus no longer holds this link, so an app that still needs it opens another. */
-    lost?: true;
-  };
-}

@@ -13,7 +13,12 @@ export const sharedFileSchema = z.object({
 });
 export type SharedFile = z.infer<typeof sharedFileSchema>;
 
-export const attachmentSchema = sharedFileSchema.extend({ ownerId: idField, createdAt: timestampField });
+export const attachmentSchema = sharedFileSchema.extend({
+  ownerId: idField,
+  /** What its bytes are stored under, and fetched by at `/attachments/:id`. */
+  storageKey: idField,
+  createdAt: timestampField,
+});
 export type Attachment = z.infer<typeof attachmentSchema>;
 
 interface Holder {

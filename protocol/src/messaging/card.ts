@@ -28,7 +28,7 @@ export type TextCard = z.infer<typeof textCardSchema>;
 const taskCardSchema = z.object({ type: z.literal('task_card'), taskId: idField, task: taskGistSchema.nullable() });
 export type TaskCard = z.infer<typeof taskCardSchema>;
 
-const meetingCardSchema = meetingSchema
+export const meetingCardSchema = meetingSchema
   .pick({ title: true, startAt: true, durationMin: true, state: true })
   .extend({ type: z.literal('meeting_card'), meetingId: idField });
 export type MeetingCard = z.infer<typeof meetingCardSchema>;

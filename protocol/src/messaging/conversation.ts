@@ -42,7 +42,12 @@ export function totalCounts(parts: Counts[]): Counts {
   return { unreadCount: sum('unreadCount'), mentionCount: sum('mentionCount') };
 }
 
-export const unreadThreadSchema = countsSchema.extend({ threadId: idField, readSeq: positionField });
+export const unreadThreadSchema = countsSchema.extend({
+  threadId: idField,
+  readSeq: positionField,
+  /** The newest reply that counts. */
+  lastSeq: positionField,
+});
 export type UnreadThread = z.infer<typeof unreadThreadSchema>;
 
 /** One member's own side of a conversation. The counts include followed threads. */

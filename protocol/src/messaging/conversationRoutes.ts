@@ -45,9 +45,9 @@ export const readMarkSchema = z.object({
 });
 export type ReadMark = z.infer<typeof readMarkSchema>;
 
-/** The `rev`, `version` and `stamp` that a client holds, by conversation id. */
-const knownHeadsSchema = z.record(z.string(), z.tuple([z.number(), z.number(), z.number()]));
-export type KnownHeads = z.infer<typeof knownHeadsSchema>;
+/** What a client holds of a conversation. They come as a list, since an object with ids for keys is slow to parse. */
+const knownHeadSchema = z.object({ id: z.string(), rev: z.number(), version: z.number(), stamp: z.number() });
+export type KnownHead = z.infer<typeof knownHeadSchema>;
 
 export const conversationRoutes = {
   listConversations: {
@@ -60,7 +60,7 @@ export const conversationRoutes = {
     method: 'POST',
     path: '/conversations/changes',
     summary: 'Those of my conversations that are new or have changed, and the ids of those that are gone',
-    body: z.object({ known: knownHeadsSchema }),
+    body: z.object({ known: z.array(knownHeadSchema) }),
     response: listOf(conversationSchema).extend({ goneIds: z.array(z.string()) }),
   },
   getConversation: {

@@ -18,6 +18,7 @@ export const systemEventSchema = z.object({
     'unarchived',
     'owner_changed',
     'webhook_added',
+    'webhook_changed',
     'webhook_removed',
     'webhook_dropped',
     'app_added',
@@ -92,9 +93,6 @@ export const messageSchema = messageExtrasSchema.extend({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-/** In `message:new`, a reply also says who followed its thread, so that each app can count it. */
-export type NewMessage = Message & { followerIds?: string[] };
-
 /** True for what the conversation's own timeline shows, as against replies that stay in their thread. */
 export function showsInRoom(message: Pick<Message, 'threadId' | 'alsoToRoom'>): boolean {
   return !message.threadId || message.alsoToRoom === true;
@@ -108,9 +106,6 @@ export function countsIn(message: Pick<Message, 'conversationId' | 'threadId' | 
 export function mentionsPerson(message: MessageExtras, userId: string): boolean {
   return message.mentionsRoom === true || (message.mentionIds?.includes(userId) ?? false);
 }
-
-/** Whom a message calls on. */
-export type Addressing = Pick<Message, 'mentionIds' | 'mentionsRoom' | 'urgentFor'>;
 
 /** Only what is for particular people can be urgent, so nobody wakes a whole room. */
 export function canBeUrgent(

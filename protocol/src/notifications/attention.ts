@@ -1,35 +1,10 @@
 import type { Preferences } from '../accounts/models';
 import type { MyDuty } from '../hours/models';
 import { isTaskCardFor } from '../messaging/card';
-import type { Notify } from '../messaging/conversation';
-import { type Addressing, type Message, showsInRoom } from '../messaging/message';
+import { showsInRoom } from '../messaging/message';
+import type { AttentionEvent } from './noticeSchema';
 
 export type Attention = 'ring' | 'alert' | 'silent';
-
-export type AttentionEvent =
-  | {
-      type: 'message';
-      message: Message;
-      /** For an edit, the message as it was. */
-      before?: Addressing;
-      /** The person's setting for the conversation. */
-      notify: Notify;
-      direct: boolean;
-      /** Whether they follow the message's thread. */
-      following: boolean;
-    }
-  | { type: 'reminder' }
-  | { type: 'meeting'; hostId: string }
-  /** A task was assigned to the person. `through` if its giver or its room always gets through. */
-  | { type: 'task'; through: boolean }
-  /** The summary of an absence. */
-  | { type: 'away' }
-  | {
-      /** `callOver` is a call that has stopped ringing, and was not missed. */
-      type: 'call' | 'callOver' | 'missedCall' | 'voicemail' | 'fax' | 'text';
-      /** The server has let it through to someone off duty: it is urgent, or from someone who always gets through. */
-      through?: boolean;
-    };
 
 /** The person who might be interrupted. */
 export interface Listener {

@@ -52,7 +52,7 @@ export const pushTargetSchema = z.discriminatedUnion('service', [
 ]);
 export type PushTarget = z.infer<typeof pushTargetSchema>;
 
-const pushServicesSchema = z.object({
+export const pushServicesSchema = z.object({
   /** The key that a browser subscribes with, or null while Web Push is off. */
   webPushKey: z.string().nullable(),
   apns: z.boolean(),

@@ -78,7 +78,7 @@ export function nationalDigits(number: string): string {
   return parsePhoneNumberFromString(number)?.nationalNumber ?? number;
 }
 
-/** A full number, spaced for reading. Anything else is returned as it is. */
+/** A full number with any extension, spaced for reading. Anything else is returned as it is. */
 export function formatNumber(number: string): string {
   return parsePhoneNumberFromString(number, { extract: false })?.formatInternational() ?? number;
 }

@@ -13,6 +13,11 @@ export interface Party {
 
 export const canDial = (kind: PartyKind): boolean => kind === 'number' || kind === 'short';
 
+/** A number with its extension, as a call takes it. A short code has none. */
+export function dialString({ number, extension }: { number: string; extension?: string | null }): string {
+  return extension && number.startsWith('+') ? `${number};ext=${extension}` : number;
+}
+
 /** The emergency numbers that have more than three digits. */
 const longEmergencyNumbers = new Set(['10111', '10177', '1122', '1414', '1415', '1554', '1669', '1990']);
 

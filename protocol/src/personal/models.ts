@@ -39,6 +39,3 @@ export const activityItemSchema = z.object({
   root: messageSchema.optional(),
 });
 export type ActivityItem = z.infer<typeof activityItemSchema>;
-
-/** The lists that `personal:changed` can name. */
-export type PersonalList = 'activity' | 'saved' | 'scheduled';

@@ -16,7 +16,7 @@ export const smsMessageSchema = z.object({
   body: z.string(),
   segments: z.int(),
   status: z.enum(['queued', 'sent', 'delivered', 'failed', 'received']),
-  failure: z.enum(['undeliverable', 'opted_out', 'not_in_plan']).nullable(),
+  failure: z.enum(['undeliverable', 'opted_out', 'not_in_plan', 'restored']).nullable(),
   autoReply: z.boolean(),
   seen: z.boolean(),
   simulated: z.boolean(),

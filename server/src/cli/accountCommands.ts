@@ -63,9 +63,10 @@ export async function importUsers(input: object): Promise<Result[]> {
   const bytes = await readFile(file).catch(() => {
     throw new Refusal('invalid', `${file} is not a file that can be read.`);
   });
-  const { added, invitations, existing, skipped, ignoredColumns } = await withFeatures(({ accounts: { importer } }) =>
-    preview ? importer.preview(org, bytes) : importer.run(org, bytes),
+  const { added, invitations, existing, skipped, ignoredColumns, doubt } = await withFeatures(
+    ({ accounts: { importer } }) => (preview ? importer.preview(org, bytes) : importer.run(org, bytes)),
   );
+  if (doubt) console.error(doubt);
   if (ignoredColumns.length > 0) console.error(`Columns not read: ${ignoredColumns.join(', ')}.`);
   if (existing.length > 0) console.error(`Already in the organisation, and left as they are: ${existing.length}.`);
   for (const { row, reason } of skipped) console.error(`Row ${row} is skipped. ${reason}`);

@@ -1,8 +1,10 @@
 import { Command } from 'commander';
+import { version } from '../../../package.json';
 import { print, type Result } from './output';
 
 // Each command loads its code when it runs, so that none pays for the others.
 const accountCommands = (): Promise<typeof import('./accountCommands')> => import('./accountCommands');
+const backupCommands = (): Promise<typeof import('./backupCommands')> => import('./backupCommands');
 const carrierCommands = (): Promise<typeof import('./carrierCommands')> => import('./carrierCommands');
 
 /** An action that is given its command's arguments and options, and whose results are printed. */
@@ -15,6 +17,7 @@ function printing(run: (args: string[], options: object) => Promise<Result[]>): 
 export function createProgram(webAppDir: string): Command {
   const program = new Command('business-phone-chat')
     .description('Self-hosted team messaging. Settings come from the environment: see docs/running.md.')
+    .version(version)
     .option('--json', 'print one JSON object a line')
     .configureHelp({ showGlobalOptions: true });
 
@@ -22,6 +25,11 @@ export function createProgram(webAppDir: string): Command {
     .command('start')
     .description('run the server')
     .action(printing(async () => (await import('./start')).start(webAppDir)));
+
+  program
+    .command('doctor')
+    .description('check the settings and each part, change nothing, and say what to do')
+    .action(printing(async () => (await import('./doctor')).doctor(webAppDir)));
 
   const org = program.command('org').description('create and change organisations');
   org
@@ -58,7 +66,7 @@ export function createProgram(webAppDir: string): Command {
     .action(printing(async ([file], options) => (await accountCommands()).importUsers({ file, ...options })));
   user
     .command('reset <email>')
-    .description('print a link with which a person chooses a new password')
+    .description('print a link with which a person chooses a new password, and which turns their two-step sign-in off')
     .action(printing(async ([email]) => (await accountCommands()).resetUser({ email })));
 
   program
@@ -89,6 +97,34 @@ export function createProgram(webAppDir: string): Command {
     .requiredOption('--from <number>', 'a number, a name, or Anonymous')
     .requiredOption('--to <number>', 'a business number, such as +12025550100')
     .action(printing(async ([file = ''], options) => (await carrierCommands()).fax(file, options)));
+
+  program
+    .command('backup <file>')
+    .description('write all data into one archive, while the server runs')
+    .option('--replace', 'overwrite the file if it exists')
+    .option('--quiet', 'show no progress')
+    .action(printing(async ([file = ''], options) => (await backupCommands()).backup(file, options)));
+  program
+    .command('restore <file>')
+    .description('bring a backup into the database and file store that the settings name')
+    .option('--replace', 'set aside the data that is there')
+    .option('--quiet', 'show no progress')
+    .action(printing(async ([file = ''], options) => (await backupCommands()).restore(file, options)));
+
+  program
+    .command('key')
+    .description('look after SECRET_KEY')
+    .command('rotate')
+    .description('put the stored secrets under a new key, while every server is stopped')
+    .action(printing(async () => (await import('./keyCommands')).rotate()));
+
+  program
+    .command('export <file>')
+    .description("write one organisation's data in an open form, while the server runs")
+    .requiredOption('--org <org-id>', 'the organisation')
+    .option('--replace', 'overwrite the file if it exists')
+    .option('--quiet', 'show no progress')
+    .action(printing(async ([file = ''], options) => (await import('./exportCommand')).exportData(file, options)));
 
   return program;
 }

@@ -1,18 +1,20 @@
 import { systemClock } from '../platform/clock';
 import { type Config, readConfig } from '../platform/config';
 import { type RunningServer, startServer } from '../server';
+import { requireEssentials } from './doctor/essentials';
+import { exitDespiteSockets } from './doctor/finding';
 import type { Result } from './output';
 
 function explain(error: NodeJS.ErrnoException, { port, host, dataDir }: Config): Error {
+  const unknownHost = `HOST is ${host}, which is not an address of this machine.`;
   const sentences: Record<string, string> = {
-    listen: `The server may not listen on port ${port} of ${host} (${error.code}): check HOST and PORT.`,
-    getaddrinfo: `HOST is ${host}, which is not an address of this machine.`,
+    'listen EADDRINUSE': `Port ${port} is in use: stop what is using it, or set PORT to another.`,
+    'listen EACCES': `This user may not listen on port ${port}: set PORT to 1024 or above, and put a proxy in front.`,
+    listen: unknownHost,
+    getaddrinfo: unknownHost,
     mkdir: `The data folder ${dataDir} cannot be created (${error.code}): check DATA_DIR.`,
   };
-  const sentence =
-    error.code === 'EADDRINUSE'
-      ? `Port ${port} is in use: stop what is using it, or set PORT to another.`
-      : sentences[error.syscall ?? ''];
+  const sentence = sentences[`${error.syscall} ${error.code}`] ?? sentences[error.syscall ?? ''];
   return sentence ? new Error(sentence, { cause: error }) : error;
 }
 
@@ -28,6 +30,10 @@ function stopOnSignal(server: RunningServer): void {
 
 export async function start(builtWebAppDir: string): Promise<Result[]> {
   const config = readConfig(process.env);
+  await requireEssentials(config).catch((error: unknown) => {
+    exitDespiteSockets();
+    throw error;
+  });
   const server = await startServer(config, systemClock, config.webAppDir ?? builtWebAppDir).catch((error: Error) => {
     throw explain(error, config);
   });

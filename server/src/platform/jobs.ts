@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Refusal } from '@bpc/protocol';
 import { type Clock, hour, minute, second, timestamp } from './clock';
 import type { Database, Transaction } from './database/database';
 import type { Log } from './log';
@@ -25,6 +26,8 @@ export interface JobKind<Payload> {
   cancel(tx: Transaction, key: string): Promise<void>;
 }
 
+type Handler<Payload> = (payload: Payload, isLastTry: boolean) => Promise<void>;
+
 const pollMs = second;
 /** A job whose server died runs again after this long. */
 const leaseMs = minute;
@@ -33,7 +36,7 @@ const maxAttempts = 12;
 
 /** Durable work, claimed by one server at a time. A crash can repeat a job, so handlers are idempotent. */
 export class Jobs {
-  private readonly handlers = new Map<string, (payload: never) => Promise<void>>();
+  private readonly handlers = new Map<string, Handler<never>>();
   private readonly longKinds = new Set<string>();
   private readonly running = new Set<Promise<void>>();
   private claiming: Promise<number> = Promise.resolve(0);
@@ -46,7 +49,7 @@ export class Jobs {
   ) {}
 
   /** A `long` job may take more than a minute, so its lease is renewed while it runs. */
-  define<Payload>(kind: string, handler: (payload: Payload) => Promise<void>, { long = false } = {}): JobKind<Payload> {
+  define<Payload>(kind: string, handler: Handler<Payload>, { long = false } = {}): JobKind<Payload> {
     this.handlers.set(kind, handler);
     if (long) this.longKinds.add(kind);
     return {
@@ -165,11 +168,13 @@ export class Jobs {
     try {
       const handler = this.handlers.get(kind);
       if (!handler) throw new Error('This server has no handler for the job.');
-      const work = handler(JSON.parse(payload) as never);
+      const work = handler(JSON.parse(payload) as never, attempts >= maxAttempts);
       await (this.longKinds.has(kind) ? this.holdLease(job, work) : work);
     } catch (err) {
       this.log.warn({ err, kind, attempts }, 'job failed');
-      if (attempts < maxAttempts) return this.postpone(job, Math.min(hour, 2 ** attempts * second));
+      // A recording waits for room, however long that takes.
+      const awaitsRoom = err instanceof Refusal && err.code === 'no_space';
+      if (attempts < maxAttempts || awaitsRoom) return this.postpone(job, Math.min(hour, 2 ** attempts * second));
     }
     await sql.deleteFrom('jobs').where('id', '=', id).where('claim', '=', claim).execute();
   }

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { Transporter } from 'nodemailer';
 import { type Clock, second, timestamp } from './clock';
 import type { MailSettings } from './config';
-import type { Transaction } from './database/database';
+import type { Database, Transaction } from './database/database';
 import type { Identity } from './identity';
 import type { JobKind, Jobs } from './jobs';
 import type { Log } from './log';
+import { sealed } from './sealed';
 import { decrypt, encrypt } from './secrets';
+import { Signal } from './signal';
 
 /** Plain text only, so that nothing which people typed can become markup. */
 export interface Mail {
@@ -23,8 +25,17 @@ export function zonedTime(moment: string, timeZone: string): string {
   return `${format.format(new Date(moment))} (${timeZone})`;
 }
 
+/** What a mail was for: a link by its hash, or a meeting by its id. */
+interface Topic {
+  kind: 'link' | 'meeting';
+  id: string;
+  /** The recipient, if they have an account. */
+  userId?: string;
+}
+
 interface Queued {
   id: string;
+  topic?: Topic;
   /** Encrypted, since a mail may hold a link that opens an account. */
   mail: string;
 }
@@ -33,7 +44,7 @@ interface Queued {
 const bulkGapMs = 250;
 const bulkAtOnce = 10;
 
-async function connect({ url }: MailSettings): Promise<Transporter> {
+export async function createMailTransport({ url }: MailSettings): Promise<Transporter> {
   const { createTransport } = await import('nodemailer');
   const { password, hostname } = new URL(url);
   return createTransport({
@@ -51,6 +62,8 @@ async function connect({ url }: MailSettings): Promise<Transporter> {
 
 /** Mail through the operator's SMTP server, as jobs that outlast a restart and are tried again. */
 export class Mailer {
+  /** Emitted when a mail that has a topic is given up. */
+  readonly failed = new Signal<Topic & { address: string }>();
   private readonly job: JobKind<Queued>;
   private readonly key: Uint8Array;
   private transport?: Promise<Transporter>;
@@ -58,10 +71,10 @@ export class Mailer {
 
   constructor(
     private readonly settings: MailSettings | undefined,
-    private readonly parts: { jobs: Jobs; identity: Identity; clock: Clock; log: Log },
+    private readonly parts: { database: Database; jobs: Jobs; identity: Identity; clock: Clock; log: Log },
   ) {
-    this.key = parts.identity.keyFor('queued mail');
-    this.job = parts.jobs.define('mail', (queued: Queued) => this.deliver(queued));
+    this.key = parts.identity.keyFor(sealed.mail.purpose);
+    this.job = parts.jobs.define('mail', (queued: Queued, isLastTry) => this.attempt(queued, isLastTry));
   }
 
   get enabled(): boolean {
@@ -69,10 +82,14 @@ export class Mailer {
   }
 
   /** Sends a mail if `tx` commits. Returns false, having done nothing, while mail is not set up. */
-  async send(tx: Transaction, mail: Mail, { bulk = false } = {}): Promise<boolean> {
+  async send(tx: Transaction, mail: Mail, { bulk, topic }: { bulk?: boolean; topic?: Topic } = {}): Promise<boolean> {
     if (!this.enabled) return false;
     const encrypted = await encrypt(this.key, JSON.stringify(mail));
-    await this.job.schedule(tx, { id: randomUUID(), mail: encrypted }, { at: bulk ? this.nextBulkTurn() : undefined });
+    await this.job.schedule(
+      tx,
+      { id: randomUUID(), topic, mail: encrypted },
+      { at: bulk ? this.nextBulkTurn() : undefined },
+    );
     return true;
   }
 
@@ -88,24 +105,30 @@ export class Mailer {
     return waitMs > 0 ? timestamp(clock, waitMs) : undefined;
   }
 
-  private async deliver(queued: Queued): Promise<void> {
-    const { settings } = this;
-    if (!settings) throw new Error('A mail is waiting, but this server has no SMTP_URL.');
-    const mail = JSON.parse(await decrypt(this.key, queued.mail)) as Mail;
-    const transport = await (this.transport ??= connect(settings));
+  private async attempt({ id, topic, mail: encrypted }: Queued, isLastTry: boolean): Promise<void> {
+    const { database, log } = this.parts;
+    const mail = JSON.parse(await decrypt(this.key, encrypted)) as Mail;
     try {
-      await transport.sendMail({
-        ...mail,
-        from: settings.from,
-        // The same at each try, so that a mailbox can drop a repeat.
-        messageId: `<${queued.id}@${settings.from.address.split('@').at(-1)}>`,
-        headers: { 'Auto-Submitted': 'auto-generated' },
-      });
+      await this.deliver(id, mail);
     } catch (err) {
       const { command, responseCode = 0 } = err as { command?: string; responseCode?: number };
-      // Only an unknown recipient is final. A wrong setting may yet be put right.
-      if (command !== 'RCPT TO' || responseCode < 500) throw err;
-      this.parts.log.warn({ err }, 'the mail server refused a recipient');
+      // Only an unknown recipient is final at once. A wrong setting may yet be put right.
+      if (!isLastTry && (command !== 'RCPT TO' || responseCode < 500)) throw err;
+      log.warn({ err }, 'a mail could not be delivered');
+      if (topic) await database.write((tx) => this.failed.emit(tx, { ...topic, address: mail.to.address }));
     }
+  }
+
+  private async deliver(id: string, mail: Mail): Promise<void> {
+    const { settings } = this;
+    if (!settings) throw new Error('A mail is waiting, but this server has no SMTP_URL.');
+    const transport = await (this.transport ??= createMailTransport(settings));
+    await transport.sendMail({
+      ...mail,
+      from: settings.from,
+      // The same at each try, so that a mailbox can drop a repeat.
+      messageId: `<${id}@${settings.from.address.split('@').at(-1)}>`,
+      headers: { 'Auto-Submitted': 'auto-generated' },
+    });
   }
 }

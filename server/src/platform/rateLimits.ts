@@ -3,10 +3,10 @@ import type { Redis } from 'ioredis';
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 
 export interface RateLimit {
-  /** Counts one use by `key`, or throws a refusal that says when to come back. */
-  use(key: string): Promise<void>;
-  /** Takes back one use that turned out not to count. */
-  refund(key: string): Promise<void>;
+  /** Counts one use by `key`, or as many as given, or throws a refusal that says when to come back. */
+  use(key: string, uses?: number): Promise<void>;
+  /** Takes back what turned out not to count. */
+  refund(key: string, uses?: number): Promise<void>;
   forget(key: string): Promise<void>;
 }
 
@@ -34,16 +34,16 @@ export const rateLimitIn =
       ? new RateLimiterRedis({ ...rule, storeClient: redis, insuranceLimiter: local, rejectIfRedisNotReady: true })
       : local;
     return {
-      async use(key) {
+      async use(key, count = 1) {
         try {
-          await limiter.consume(key);
+          await limiter.consume(key, count);
         } catch (outcome) {
           if (!(outcome instanceof RateLimiterRes)) throw outcome;
           throw new Refusal('rate_limited', 'Too many attempts. Wait a little and try again.', outcome.msBeforeNext);
         }
       },
-      async refund(key) {
-        await limiter.reward(key);
+      async refund(key, count = 1) {
+        await limiter.reward(key, count);
       },
       async forget(key) {
         await limiter.delete(key);

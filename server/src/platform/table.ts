@@ -1,15 +1,10 @@
 import { Refusal } from '@bpc/protocol';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
-/** A list of names is too little text to tell more of them apart. */
-const encodings = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'cp1250', 'cp1251', 'cp1253'];
 export const separators = [',', ';', '\t', '|'];
 /** How many rows of titles and notes may stand above the header. */
 const headerDepth = 50;
 const headerReach = 2 ** 16;
-const detectionReach = 2 ** 18;
 const rowsAtOnce = 200;
 const rowReach = 2 ** 18;
 /** A spreadsheet may save every row that it has, however many are empty. */
@@ -43,17 +38,6 @@ export interface Layout<Field> extends Pick<Table<Field>, 'columns'> {
   delimiter: string;
   /** From 1, or 0 for a file with no header. */
   headerRow: number;
-}
-
-export function decodeText(bytes: Buffer): string {
-  // From near the first accent, which may be in the last row. All of a large file would take seconds.
-  const start = Math.max(0, bytes.toString('latin1').search(/[\x80-\xff]/) - 1000) & ~1;
-  const { encoding } = chardet.detect(bytes.subarray(start, start + 2 * detectionReach), {
-    includeEncodings: encodings,
-    maxBytes: detectionReach,
-  });
-  if (!encoding) throw new Refusal('invalid', 'This file is not text that can be read. Save it as CSV UTF-8.');
-  return iconv.decode(bytes, encoding);
 }
 
 export const withPlainLines = (text: string): string => text.replaceAll('\uFEFF', '').replace(/\r\n?/g, '\n');
@@ -133,8 +117,8 @@ export function* tableRows<Field>(text: string, layout: Layout<Field>, maxRows: 
 }
 
 /** Reads a CSV file as spreadsheets save it. */
-export function readTable<Field>(bytes: Buffer, shape: TableShape<Field>): Table<Field> {
-  const text = withPlainLines(decodeText(bytes));
+export function readTable<Field>(saved: string, shape: TableShape<Field>): Table<Field> {
+  const text = withPlainLines(saved);
   const layout = findHeader(text, shape);
   if (!layout)
     throw new Refusal('invalid', `The file must be saved as CSV, and needs a header row with ${shape.needs}.`);

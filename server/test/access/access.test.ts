@@ -3,6 +3,7 @@ import { clientEvents, errorStatus, type Refusal, type Route } from '@bpc/protoc
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { expectDescribedAnswer, expectDescribedEvents } from '../api/conformance';
 import { type RecordingSocket, startTestServer, type TestClient, TestClock, type TestServer } from '../support';
 import { nameOf, type Row, type Stranger } from './table';
 import { createWorld, type World } from './world';
@@ -21,7 +22,11 @@ async function storedRows(server: TestServer, tableNames: string[]) {
 }
 
 async function attempt(row: Row, world: World, client: TestClient) {
-  if ('route' in row) return client.attempt(row.route as Route, row.input?.(world));
+  if ('route' in row) {
+    const answer = await client.attempt(row.route as Route, row.input?.(world));
+    expectDescribedAnswer(row.route, answer.status, answer.body);
+    return answer;
+  }
   const body = await client.connect().then(
     (socket) => socket.send(row.event, row.payload(world)),
     (refusal: Refusal) => ({ error: refusal.toProblem() }),
@@ -80,6 +85,7 @@ async function tryAsStrangers(row: Row, server: TestServer, tableNames: string[]
 
   const { status, body } = await attempt(row, world, world.owner);
   expect(status >= 400, JSON.stringify(body)).toBe(row.ownerIsRefused ?? false);
+  for (const socket of insiders) expectDescribedEvents(socket.events);
   for (const { name, secrets, socket } of strangers) {
     if (socket) expect(leaked(secrets, await heardBy(socket)), name).toEqual([]);
   }

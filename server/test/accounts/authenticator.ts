@@ -1,19 +1,36 @@
-import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
+import { createHash, createPrivateKey, generateKeyPairSync, type JsonWebKey, randomBytes, sign } from 'node:crypto';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 
 type Cbor = Parameters<typeof isoCBOR.encode>[0];
+
+export interface SavedPasskey {
+  id: string;
+  key: JsonWebKey;
+}
 
 const sha256 = (data: string | Buffer) => createHash('sha256').update(data).digest();
 const flags = { present: 0x01, verified: 0x04, withKey: 0x40 };
 
 /** One passkey with the browser around it, by the byte layouts in the WebAuthn standard. Its fields can be spoilt. */
 export class Authenticator {
-  readonly id = randomBytes(16);
+  id = randomBytes(16);
   keys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   counter = 0;
   verifiesUser = true;
 
-  constructor(public origin: string) {}
+  constructor(
+    public origin: string,
+    saved?: SavedPasskey,
+  ) {
+    if (!saved) return;
+    this.id = Buffer.from(saved.id, 'base64url');
+    this.keys.privateKey = createPrivateKey({ key: saved.key, format: 'jwk' });
+  }
+
+  /** Enough to sign in with it later. */
+  saved(): SavedPasskey {
+    return { id: this.id.toString('base64url'), key: this.keys.privateKey.export({ format: 'jwk' }) };
+  }
 
   create(options: unknown) {
     const { x, y } = this.keys.publicKey.export({ format: 'jwk' });

@@ -13,7 +13,7 @@ import { join, submitPassword } from './signInSteps';
 const host = 'chat.example.test';
 const publicUrl = `https://${host}`;
 
-test('serves HTTPS itself, with a secure cookie', async () => {
+test('serves HTTPS itself, with a cookie that is this host’s alone and opens nothing outside /auth', async () => {
   const pair = await generate([{ name: 'commonName', value: host }], {
     keyType: 'ec',
     algorithm: 'sha256',
@@ -27,11 +27,20 @@ test('serves HTTPS itself, with a secure cookie', async () => {
   const ana = await server.addPerson(await server.createOrg(), 'Ana');
   const { refreshToken } = await server.running.features.accounts.sessions.open(ana.id, { platform: 'web', name: '' });
 
-  const headers = { host, cookie: `bpc_refresh=${refreshToken}` };
-  const options = { method: 'POST', ca: pair.cert, servername: host, agent: false, headers };
-  const [response] = await once(request(`${server.url}/auth/token`, options).end(), 'response');
-  expect(await json(response)).toEqual({ accessToken: expect.any(String) });
-  expect(response.headers['set-cookie'][0]).toContain('; Secure');
+  async function send(method: string, path: string, name: string) {
+    const headers = { host, cookie: `${name}=${refreshToken}` };
+    const options = { method, ca: pair.cert, servername: host, agent: false, headers };
+    const [response] = await once(request(server.url + path, options).end(), 'response');
+    return { status: response.statusCode, headers: response.headers, body: await json(response) };
+  }
+  for (const planted of ['bpc_refresh', '__Secure-bpc_refresh'])
+    expect((await send('POST', '/auth/token', planted)).status).toBe(401);
+  expect((await send('GET', '/me', '__Host-bpc_refresh')).status).toBe(401);
+  const response = await send('POST', '/auth/token', '__Host-bpc_refresh');
+  expect(response.body).toEqual({ accessToken: expect.any(String) });
+  expect(response.headers['set-cookie'][0]).toMatch(
+    /^__Host-bpc_refresh=[^;]+; Max-Age=\d+; Path=\/; HttpOnly; Secure; SameSite=Strict$/,
+  );
   expect(response.headers['strict-transport-security']).toContain('max-age');
 });
 
@@ -53,7 +62,8 @@ test.each([
   const page = await submitPassword(server, { email }, undefined, headers);
   const code = new URL(page.headers.get('location')!, publicUrl).searchParams.get('code');
   const tokens = await server.anonymous.request('POST', '/auth/token', { code, device: { platform: 'web' } }, headers);
-  expect(tokens.headers.get('set-cookie')).toContain('; Secure');
+  for (const answer of [page, tokens])
+    expect(answer.headers.get('set-cookie')).toMatch(/^__Host-.*; Path=\/;.*; Secure/);
 
   const admin = await server.addPerson(await server.createOrg(), 'Ada', { role: 'admin' });
   const invitation = await admin.request('POST', '/users', { email: 'ben@example.com', displayName: 'Ben' }, headers);

@@ -77,6 +77,8 @@ describe('invitations', () => {
     expect(await describeLink(inviteUrl)).toEqual({
       purpose: 'invite',
       ssoOnly: false,
+      offer: null,
+      needsCode: false,
       email: 'ben@example.com',
       displayName: 'Ben',
       organisationName: 'Acme',

@@ -1,5 +1,6 @@
 import { routes } from '@bpc/protocol';
 import { describe, expect, test } from 'vitest';
+import type { Caller } from '../../src/platform/caller';
 import { hour, minute } from '../../src/platform/clock';
 import { readConfig } from '../../src/platform/config';
 import { fileForm } from '../files/upload';
@@ -75,6 +76,41 @@ describe('an invitation', () => {
     expect(await delivered()).toEqual([]);
   });
 
+  test('that is refused, or never taken, shows as failed until it is renewed', async () => {
+    const { server, clock, smtp, delivered } = await startMailingServer();
+    const ada = await server.addPerson(await server.createOrg(), 'Ada', { role: 'admin' });
+    const { people } = server.running.features.accounts;
+    const invite = () => people.inviteOrRenew({ orgId: ada.orgId, userId: ada.id } as Caller, ben, server.url);
+    async function hasFailed() {
+      await delivered();
+      return (await people.list(ada.orgId)).items.some(({ invitationFailed }) => invitationFailed);
+    }
+    expect(await hasFailed()).toBe(false);
+    const socket = await ada.connect();
+    smtp.refuseWith = 550;
+    const { id } = await invite();
+    expect(await socket.next('user:updated', ({ invitationFailed }) => invitationFailed === true)).toMatchObject({
+      id,
+    });
+
+    smtp.refuseWith = 451;
+    await invite();
+    for (let tries = 1; tries < 12; tries++) {
+      expect(await hasFailed()).toBe(false);
+      clock.advance(hour);
+    }
+    expect(await hasFailed()).toBe(true);
+
+    await invite();
+    await delivered();
+    smtp.refuseWith = undefined;
+    await invite();
+    expect(await delivered()).toHaveLength(1);
+    smtp.refuseWith = 550;
+    clock.advance(hour);
+    expect(await hasFailed(), 'by the mail of a replaced link').toBe(false);
+  });
+
   test('from an import goes out at a steady pace, each once', async () => {
     const { server, clock, delivered } = await startMailingServer();
     const ada = await server.addPerson(await server.createOrg(), 'Ada', { role: 'admin' });
@@ -94,6 +130,17 @@ describe('an invitation', () => {
 });
 
 describe('a forgotten password', () => {
+  test('whose link cannot be mailed is in the audit log', async () => {
+    const { server, smtp, delivered } = await startMailingServer();
+    const ada = await server.addPerson(await server.createOrg(), 'Ada', { role: 'admin' });
+    await delivered();
+    smtp.refuseWith = 550;
+    await forgot(server, ada.email);
+    await delivered();
+    const { items } = await ada.call(routes.listAudit, { query: {} });
+    expect(items[0]).toMatchObject({ action: 'user.mailFailed', subjectId: ada.id });
+  });
+
   test('is reset by a mailed link to PUBLIC_URL, once, and strangers get the same answer', async () => {
     const { server, delivered } = await startMailingServer({ TRUST_PROXY: 'loopback' });
     const ana = await join(server);

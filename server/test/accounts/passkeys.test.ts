@@ -5,7 +5,7 @@ import { minute } from '../../src/platform/clock';
 import { supportsPasskeys } from '../../src/features/accounts/passkeys/webAuthn';
 import { startTestServer, TestClock, TestPerson } from '../support';
 import { Authenticator } from './authenticator';
-import { codeChallenge, imposeSso, join, password, tokenOf, verifier } from './signInSteps';
+import { codeChallenge, imposeSso, join, password, tokenOf, turnOnSecondFactor, verifier } from './signInSteps';
 
 const site = 'https://chat.example.com';
 
@@ -56,6 +56,19 @@ describe('passkeys', () => {
     const colleague = await server.addPerson({ id: ana.orgId }, 'Ada', { role: 'admin' });
     expect((await colleague.attempt(routes.removePasskey, { params: items[0] })).status).toBe(404);
     await ana.call(routes.removePasskey, { params: items[0] });
+    expect(await signIn(key)).toBe(401);
+  });
+
+  test('one needs no code, and removing it needs the password once the sign-in is old', async () => {
+    const { clock, ana, key, add, signIn } = await withAna();
+    await add(key);
+    await turnOnSecondFactor(ana, clock);
+    clock.advance(10 * minute);
+    const params = (await ana.call(routes.listPasskeys)).items[0]!;
+    for (const body of [undefined, { password: 'a guess' }])
+      expect((await ana.attempt(routes.removePasskey, { params, body })).status).toBe(403);
+    expect(await signIn(key)).toBe(303);
+    await ana.call(routes.removePasskey, { params, body: { password } });
     expect(await signIn(key)).toBe(401);
   });
 

@@ -117,6 +117,24 @@ describe('devices', () => {
     expect((await laptop.call(routes.listDevices)).items).toMatchObject([{ id: laptop.deviceId, current: true }]);
   });
 
+  test('devices whose requests come together each get their own verdict', async () => {
+    const { server, clock, ana } = await signedIn();
+    const [laptop, lost] = [await server.addDevice(ana), await server.addDevice(ana)];
+    await server.anonymous.call(routes.signOut, { body: { refreshToken: lost.tokens.refreshToken } });
+    clock.advance(11 * minute);
+    const { sessions } = server.running.features.accounts;
+    const verdicts = await Promise.allSettled(
+      [ana, lost, laptop].map(({ deviceId }) => sessions.admit({ sub: ana.id, org: 'any', dev: deviceId })),
+    );
+    expect(verdicts).toMatchObject([
+      { value: { deviceId: ana.deviceId } },
+      { reason: { code: 'revoked' } },
+      { value: { deviceId: laptop.deviceId } },
+    ]);
+    const lastSeenAt = clock.now().toISOString();
+    expect((await ana.call(routes.listDevices)).items).toMatchObject([{ lastSeenAt }, { lastSeenAt }]);
+  });
+
   test('the time last seen is written now and then, not on every request', async () => {
     const { clock, ana } = await signedIn();
     const lastSeen = async () => (await ana.call(routes.listDevices)).items[0]!.lastSeenAt;

@@ -67,7 +67,12 @@ describe("an administrator's reset link", () => {
       { recipients: [ana.email], text: expect.stringContaining('that Ada made on 4 January 2027 at 09:00') },
     ]);
     expect((await (await server.addDevice(ana)).call(routes.getSecurity)).resets).toEqual([
-      { madeById: ada.id, madeAt: '2027-01-04T09:00:00.000Z', usedAt: '2027-01-04T09:05:00.000Z' },
+      {
+        madeById: ada.id,
+        madeAt: '2027-01-04T09:00:00.000Z',
+        usedAt: '2027-01-04T09:05:00.000Z',
+        clearedFactor: false,
+      },
     ]);
     expect((await audited()).slice(0, 2)).toMatchObject([
       { action: 'user.resetUsed', subjectId: ana.id },

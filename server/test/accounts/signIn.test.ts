@@ -2,7 +2,7 @@ import { phoneRedirectUri, routes, webRedirectPath } from '@bpc/protocol';
 import { describe, expect, test } from 'vitest';
 import { minute } from '../../src/platform/clock';
 import { startTestServer, TestClock } from '../support';
-import { codeChallenge, codeFor, join, password, submitPassword, verifier } from './signInSteps';
+import { codeChallenge, codeFor, join, password, submitPassword, tokenOf, verifier } from './signInSteps';
 
 async function withAna(settings = {}) {
   const clock = new TestClock();
@@ -44,6 +44,30 @@ describe('signing in', () => {
     expect((await withCookie('/auth/token', rotated)).body.error.code).toBe('revoked');
   });
 
+  test('a browser’s new sign-in ends the session that its cookie held, without a wipe', async () => {
+    const { server, email } = await withAna();
+    const post = (path: string, body: object, cookie: string) =>
+      server.anonymous.request('POST', path, body, { cookie });
+    const signIn = async (cookie: string, platform = 'web') =>
+      post('/auth/token', { code: await codeFor(server, { email }), device: { platform } }, cookie);
+    const cookieOf = ({ headers }: { headers: Headers }) => headers.get('set-cookie')!.split(';')[0]!;
+    const refusalOf = async (cookie: string) => (await post('/auth/token', {}, cookie)).body.error?.code;
+    const [first, elsewhere] = [await signIn(''), await signIn('bpc_refresh=nonsense')];
+
+    await post('/auth/token', { code: 'expired', device: { platform: 'web' } }, cookieOf(first));
+    await signIn(cookieOf(first), 'ios');
+    expect(await refusalOf(cookieOf(first))).toBeUndefined();
+    const second = cookieOf(await signIn(cookieOf(first)));
+    expect([await refusalOf(cookieOf(first)), await refusalOf(second)]).toEqual(['unauthenticated', undefined]);
+    const authorization = `Bearer ${first.body.accessToken}`;
+    expect((await server.anonymous.request('GET', '/me', undefined, { authorization })).status).toBe(401);
+
+    const ben = { email: 'ben@example.com', displayName: 'Ben', role: 'member' } as const;
+    const { inviteUrl } = await server.running.features.accounts.people.invite((await server.createOrg()).id, ben);
+    await post('/auth/accept', { token: tokenOf(inviteUrl), password, device: { platform: 'web' } }, second);
+    expect([await refusalOf(second), await refusalOf(cookieOf(elsewhere))]).toEqual(['unauthenticated', undefined]);
+  });
+
   test('a code works once, briefly, and only with its own verifier', async () => {
     const { clock, server, email, trade } = await withAna();
     const code = await codeFor(server, { email });
@@ -69,7 +93,8 @@ describe('signing in', () => {
       server.anonymous.request('POST', '/auth/start', { email, ...body }, headers);
     const elsewhere = 'https://elsewhere.example';
     for (const redirectUri of [elsewhere + webRedirectPath, `${server.url}/app/other`, `${phoneRedirectUri}/x`]) {
-      expect((await start({ redirectUri, codeChallenge }, { origin: elsewhere })).status).toBe(400);
+      expect((await start({ redirectUri, codeChallenge })).status).toBe(400);
+      expect((await start({ redirectUri, codeChallenge }, { origin: elsewhere })).status).toBe(403);
     }
     expect((await start({ redirectUri: phoneRedirectUri })).body.error.message).toContain('codeChallenge');
     // The server's public address is localhost, and both of its names work.
@@ -147,6 +172,13 @@ describe('guessing', () => {
     expect(await statuses(51, (index) => from(index, 'wrong'))).toEqual([...Array(50).fill(401), 429]);
     expect((await from(200, password, undefined, `${cookie}x`)).status).toBe(429);
     expect((await from(200, password, undefined, cookie)).status).toBe(303);
+  });
+
+  test('counts the addresses of one IPv6 subscriber as one', async () => {
+    const { server, email } = await withAna({ RATE_LIMITS: 'on', TRUST_PROXY: 'loopback' });
+    const from = (address: string) => submitPassword(server, { email }, 'wrong', { 'x-forwarded-for': address });
+    await Promise.all(Array.from({ length: 10 }, (_, index) => from(`2001:db8::${index}`)));
+    expect([(await from('2001:db8::ff')).status, (await from('2001:db8:0:1::1')).status]).toEqual([429, 401]);
   });
 
   test('stops one address that tries many emails, counting only its failures', async () => {

@@ -3,9 +3,9 @@ import { phoneRedirectUri, routes, signInSettingsPath, webRedirectPath } from '@
 import { decodeJwt, decodeProtectedHeader, SignJWT } from 'jose';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { minute } from '../../src/platform/clock';
-import { startTestServer, TestClock, type TestPerson } from '../support';
+import { startTestServer, TestClock, TestPerson } from '../support';
 import { signingKey, startIdentityProvider } from '../support/identityProvider';
-import { codeChallenge, password, submitPassword, tokenOf, verifier } from './signInSteps';
+import { codeChallenge, password, submitPassword, tokenOf, turnOnSecondFactor, verifier } from './signInSteps';
 
 /** Keeps cookies and follows redirects, as far as signing in needs. */
 class Browser {
@@ -79,7 +79,7 @@ describe('single sign-on', () => {
     const body = { code: await codeOf(), codeVerifier: verifier };
     expect(decodeJwt((await server.anonymous.call(routes.issueTokens, { body })).accessToken).sub).toBe(id);
     expect((await server.anonymous.attempt(routes.issueTokens, { body })).status).toBe(401);
-    expect((await signIn('ben@acme.example')).next!.pathname).toBe(webRedirectPath);
+    expect((await signIn('ben@acme.example', 'Ben@Acme.example')).next!.pathname).toBe(webRedirectPath);
 
     // The invitation must not stay behind as a way to set a password on the account.
     const late = server.anonymous.call(routes.acceptLink, { body: { token: tokenOf(inviteUrl), password } });
@@ -99,6 +99,45 @@ describe('single sign-on', () => {
     const foreigner = await server.addPerson(await server.createOrg(), 'Fay', { email: 'fay@other.example' });
     expect(await signIn(admin.email, foreigner.email)).toMatchObject(refused('signed you in as'));
     await expect(signIn(foreigner.email)).rejects.toThrow('not set up for this email');
+  });
+
+  test('another account with the same email is refused, until an administrator resets the first', async () => {
+    const { server, org, admin, provider, signIn } = await withProvider();
+    const ben = await server.addPerson(org, 'Ben', { email: 'ben@acme.example' });
+    // This provider's subject is the login as typed, so these are two accounts with one email.
+    const [first, second] = [() => signIn(ben.email), () => signIn(ben.email, 'Ben@acme.example')];
+    const admitted = { next: expect.objectContaining({ pathname: webRedirectPath }) };
+    expect(await first()).toMatchObject(admitted);
+    await admin.call(routes.connectSso, { body: provider.connection });
+    expect(await second()).toMatchObject(refused('another account at the provider'));
+    expect(await first()).toMatchObject(admitted);
+
+    await admin.call(routes.resetSsoAccount, { params: ben });
+    expect((await admin.call(routes.listAudit)).items[0]).toMatchObject({ action: 'user.ssoReset', subjectId: ben.id });
+    expect(await second()).toMatchObject(admitted);
+    expect(await first()).toMatchObject(refused('another account at the provider'));
+
+    const { resetUrl } = await admin.call(routes.createResetLink, { params: ben });
+    await server.anonymous.call(routes.acceptLink, { body: { token: tokenOf(resetUrl), password } });
+    expect(await first()).toMatchObject(admitted);
+
+    const moved = await startIdentityProvider((await admin.call(routes.getSso)).redirectUri);
+    onTestFinished(moved.stop);
+    await admin.call(routes.connectSso, { body: moved.connection });
+    expect(await second()).toMatchObject(admitted);
+
+    await admin.call(routes.deletePerson, { params: ben });
+    expect(await server.running.platform.database.sql.selectFrom('ssoSubjects').selectAll().execute()).toEqual([]);
+  });
+
+  test('it asks for no code beside the provider’s word, even where a second factor is required', async () => {
+    const { server, clock, admin, invite, signIn } = await withProvider();
+    const token = tokenOf((await invite('ben@acme.example')).inviteUrl);
+    const tokens = await server.anonymous.call(routes.acceptLink, { body: { token, password } });
+    await turnOnSecondFactor(new TestPerson(server.url, clock, 'ben@acme.example', tokens), clock);
+    await admin.call(routes.requireTwoStep, { body: { required: true } });
+    for (const email of ['ben@acme.example', admin.email])
+      expect((await signIn(email)).next!.pathname).toBe(webRedirectPath);
   });
 
   test('someone who leaves, or joins another organisation, while at the provider is refused', async () => {

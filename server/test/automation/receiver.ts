@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { Webhook } from 'standardwebhooks';
+import { expectDescribedDelivery } from '../api/conformance';
 
 /** Takes webhooks on loopback. With `status` at 0 it never answers. */
 export async function startReceiver() {
@@ -18,11 +19,13 @@ export async function startReceiver() {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/hook?key=hidden`,
     status: 204,
     requests,
-    /** What has come since last asked, each checked by the library. */
+    /** What has come since last asked, each checked by the library and against the API's description. */
     verified: (secret: string) =>
-      requests
-        .splice(0)
-        .map(({ headers, body }) => new Webhook(secret).verify(body, headers) as ReturnType<typeof JSON.parse>),
+      requests.splice(0).map(({ headers, body }) => {
+        const delivery = new Webhook(secret).verify(body, headers) as ReturnType<typeof JSON.parse>;
+        expectDescribedDelivery(delivery);
+        return delivery;
+      }),
     close() {
       server.close();
       server.closeAllConnections();

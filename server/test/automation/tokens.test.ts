@@ -22,7 +22,7 @@ test('a token works for requests and the socket, outlasts sessions, and is revok
   expect(await socket.next('message:new')).toMatchObject([{ body: 'Hello' }]);
   expect((await ben.call(routes.listApiTokens)).items[0].lastUsedAt).not.toBeNull();
 
-  const spare = await scriptOf(server, ben);
+  const spare = await scriptOf(server, await server.addDevice(ben));
   await ben.call(routes.removeDevice, { params: script });
   await socket.next('disconnect');
   await expect(script.call(routes.getMe)).rejects.toMatchObject({ code: 'revoked' });
@@ -39,6 +39,7 @@ test("an administrator's token makes no credential and changes no sign-in settin
   const barred: Route[] = [
     ...[routes.createApiToken, routes.createRoomWebhook, routes.changePassword, routes.removeDevice],
     ...[routes.issuePasskeyTicket, routes.removePasskey, routes.setPushTarget],
+    ...[routes.startSecondFactor, routes.finishSecondFactor, routes.removeSecondFactor],
     ...Object.values<Route>(routes).filter(({ access }) => access === 'admin'),
   ];
   for (const route of barred) {

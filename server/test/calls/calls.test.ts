@@ -1,6 +1,6 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { routes } from '@bpc/protocol';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { timestamp } from '../../src/platform/clock';
 import { act, dial, historyOf, numbers, openPhones, reaches, recordOf, talk } from './phones';
 
@@ -193,4 +193,28 @@ test('the history pages without a gap', async () => {
   const rest = await ana.call(routes.listCalls, { query: { before: first.items.at(-1)!.position } });
   expect([first.more, rest.more]).toEqual([true, false]);
   expect([...first.items, ...rest.items].map(({ id }) => id)).toEqual(ids);
+});
+
+test('an extension is keyed in once its line answers, and says who behind a switchboard is called', async () => {
+  const { server, ana, ben, pass } = await openPhones();
+  const keyed = vi.spyOn(server.running.features.carrier, 'sendTones');
+  for (const [name, extension] of [
+    ['Dana Cruz', '11'],
+    ['Sam Lee', '12'],
+  ]) {
+    await ana.call(routes.createContact, {
+      body: { name, company: 'Harbour', numbers: [{ number: numbers.customer, extension }] },
+    });
+  }
+  const call = await dial(ana, `${numbers.customer};ext=12`);
+  expect(call).toMatchObject({ remoteNumber: numbers.customer, extension: '12', caller: { name: 'Sam Lee' } });
+  await pass(0.5);
+  expect(keyed).not.toHaveBeenCalled();
+  await pass(2);
+  await act(ana, routes.holdCall, call, { on: true });
+  await act(ana, routes.endCall, call);
+
+  await act(ana, routes.addToCall, await talk(ana, ben), { to: `${numbers.customer} x11` });
+  await pass(0.5, 2);
+  expect(keyed.mock.calls.map(([, , tones]) => tones)).toEqual(['12', '11']);
 });

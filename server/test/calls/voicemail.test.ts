@@ -1,27 +1,13 @@
 import { type Recording, routes } from '@bpc/protocol';
 import { expect, test } from 'vitest';
 import { onDisk } from '../files/upload';
-import { connectSender } from '../recordings/sender';
-import type { TestPerson, TestServer } from '../support';
+import type { TestPerson } from '../support';
 import { act, dial, historyOf, numbers, openPhones, recordOf, talk } from './phones';
 import { fileOf, silentWav } from './sounds';
+import { speak, whenReady } from './speaking';
 
 // Sound is framed here, not decoded: the browser tests listen to it.
 const noFfmpeg = { FFMPEG_PATH: 'no-such-program' };
-
-async function speak(server: TestServer, person: TestPerson, id: string, linkId: string) {
-  const socket = await person.connect();
-  const { send } = await connectSender(server.settings.DATA_DIR, async (sdp) => {
-    expect(await socket.send('call:signal', { id, linkId, description: { type: 'offer', sdp } })).toEqual({});
-    return (await socket.next('call:signal')).description!.sdp;
-  });
-  await send(Array.from({ length: 50 }, () => Buffer.alloc(40, 0xf8)));
-}
-
-async function whenReady(server: TestServer, read: () => Promise<Recording | null | undefined>) {
-  await expect.poll(() => server.running.platform.jobs.settle().then(async () => (await read())?.state)).toBe('ready');
-  return (await read())!;
-}
 
 const fetchers = (people: TestPerson[], { files }: Recording) =>
   Promise.all(people.map(async (who) => (await who.attempt(routes.downloadAttachment, { params: files[0] })).status));

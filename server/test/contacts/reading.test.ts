@@ -17,6 +17,7 @@ const plain =
 test.for(
   Object.entries({
     'home-made': plain,
+    'full-width digits': plain.replace(/12$/, '１２'),
     'Windows-1252': Buffer.from(plain, 'latin1'),
     'UTF-16 with tabs and a title': Buffer.from(`\uFEFFCustomers\r\n\r\n${plain.replaceAll(',', '\t')}`, 'utf16le'),
     'old Google':
@@ -58,6 +59,7 @@ test.for(
 
 test.for([
   [card('FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:J=C3=B6rg', 'TEL;CELL:+12025550143'), 'Jörg', 1],
+  [card('FN;ENCODING=QUOTED-PRINTABLE:J=C3=B6rg =  ', 'Lee', 'TEL:+12025550143'), 'Jörg Lee', 1],
   [iconv.encode(card('FN;CHARSET=Shift_JIS:山田', 'TEL:+12025550143'), 'shiftjis'), '山田', 1],
   ['\uFEFFphone;name\r\n+12025550143;"Lee, Sam"\r\n', 'Lee, Sam', 1],
   ['Name,Phone 1 - Value\nSam,+1 202 555 0143 ::: +1 202 555 0144', 'Sam', 2],
@@ -66,6 +68,16 @@ test.for([
 ] as const)('one contact is read (%#)', async ([file, name, count]) => {
   const numbers = [{ number: '+12025550143' }, { number: '+12025550144' }].slice(0, count);
   expect(await contactsIn(file)).toMatchObject([{ name, numbers }]);
+});
+
+test('a code page is that of the country, and its letters are put to the person', async () => {
+  const file = await readContactFile(iconv.encode('Name,Phone\nDvořák,+12025550143', 'cp1250'), 'CZ');
+  expect(file).toMatchObject({ entries: [{ details: { name: 'Dvořák' } }], doubt: expect.stringContaining('Dvořák') });
+});
+
+test('a name that has lost a letter is reported, not stored', async () => {
+  const file = await read(card('FN;ENCODING=QUOTED-PRINTABLE:J=F6rg', 'TEL:+12025550143'));
+  expect(file).toMatchObject({ entries: [], skipped: [{ reason: expect.stringContaining('wrong encoding') }] });
 });
 
 test('rows and numbers that cannot be read are reported, and nothing is guessed', async () => {

@@ -49,6 +49,8 @@ test('three retries make four attempts, and each failure is told', async () => {
     if (attempts < 4) await Promise.all([1, 2].map(() => ben.call(routes.retryFax, { params })));
   }
   await expect(ben.call(routes.retryFax, { params })).rejects.toThrow(/retried 3 times/);
+  await ben.call(routes.deleteFax, { params });
+  expect(await pushed()).toMatchObject([{ type: 'clear' }]);
 });
 
 test('sending needs a number, a recipient and the plan, and old faxes outlast the plan', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type Meeting, type RoomEvents, roomNamespace, routes } from '@bpc/protocol';
 import { io } from 'socket.io-client';
+import { expectDescribedEvents } from '../api/conformance';
 import type { TestPerson, TestServer } from '../support';
 import { cleanUp } from '../support/cleanUp';
 import { RecordingSocket } from '../support/recordingSocket';
@@ -15,6 +16,7 @@ export async function takeSeat({ url }: Pick<TestServer, 'url'>, ticket: string,
   const room = async () => {
     const { error } = await socket.send('sync', null);
     if (error) throw new Error(error.message);
+    expectDescribedEvents(socket.events, roomNamespace);
     return socket.received('room').at(-1)!;
   };
   return Object.assign(socket, { status, ticket, session, room });

@@ -170,3 +170,24 @@ test('someone who is removed while their socket is connecting hears nothing more
   await socket.flush();
   expect(socket.received('message:new')).toEqual([]);
 });
+
+test('comparing gives the conversations that are new or have changed, and names those that are gone', async () => {
+  const { ana, ben, room } = await openOffice();
+  const [renamed, starred, left] = [
+    await createRoom(ana, [ben]),
+    await createRoom(ana, [ben]),
+    await createRoom(ana, [ben]),
+  ];
+  const { items: held } = await ben.call(routes.listConversations);
+  const known = held.map(({ id, rev, version, stamp }) => ({ id, rev, version, stamp }));
+  const compare = () => ben.call(routes.compareConversations, { body: { known } });
+  expect(await compare()).toMatchObject({ items: [], goneIds: [] });
+
+  await post(ana, room, 'News');
+  await ana.call(routes.updateRoom, { params: { id: renamed }, body: { name: 'Yard' } });
+  await ben.call(routes.updateMembership, { params: { id: starred }, body: { favourite: true } });
+  await ana.call(routes.removeMember, { params: { id: left, userId: ben.id } });
+  const joined = await createRoom(ana, [ben]);
+  const { items, goneIds } = await compare();
+  expect([new Set(items.map(({ id }) => id)), goneIds]).toEqual([new Set([room, renamed, starred, joined]), [left]]);
+});

@@ -120,8 +120,7 @@ export async function apnsGateway(clock: Clock) {
 
 const googleKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
-export async function fcmGateway(clock: Clock) {
-  const token = `instance:${randomBytes(32).toString('base64url')}`;
+export async function fcmGateway(clock: Clock, token = `instance:${randomBytes(32).toString('base64url')}`) {
   let accessToken = '';
   const url: string = await serve(createServer(), async ({ url: path, headers }, bytes) => {
     if (path === '/token') {

@@ -28,6 +28,20 @@ test('presence is combined across devices, and goes only to those who watch', as
   expect(bystander.received('presence')).toEqual([]);
 });
 
+test('changes in the same second reach a socket as one event, with only those whom it watches', async () => {
+  const clock = new TestClock();
+  const { ana, ben, cleo } = await openOffice({ clock });
+  const [ofBoth, ofOne] = [await ana.connect(), await ana.connect()];
+  await ofBoth.send('presence:watch', { userIds: [ben.id, cleo.id] });
+  await ofOne.send('presence:watch', { userIds: [cleo.id] });
+  await ben.connect();
+  await cleo.connect();
+  clock.advance(second);
+  const arrivals = async (watcher: typeof ofOne) =>
+    (await watcher.next('presence', ([{ presence }]) => presence === 'available')).map(({ userId }) => userId);
+  expect([await arrivals(ofBoth), await arrivals(ofOne)]).toEqual([[ben.id, cleo.id], [cleo.id]]);
+});
+
 test('a status clears itself', async () => {
   const clock = new TestClock();
   const { ana, ben } = await openOffice({ clock });

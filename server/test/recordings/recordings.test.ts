@@ -30,7 +30,7 @@ test('without ffmpeg the tracks are offered as they are, to their owner alone, u
   expect(await studio.describe(id)).toMatchObject({ state: 'recording', files: [] });
 
   const { files, ...rest } = await studio.finish(id);
-  expect(rest).toEqual({ id, state: 'ready', durationSec: 5, transcript: null });
+  expect(rest).toEqual({ id, state: 'ready', durationSec: 5, storageKey: files[0].id, transcript: null });
   expect(files.map(({ mime }) => mime)).toEqual(['audio/ogg', 'audio/ogg']);
   expect((await studio.download(files[0])).toString('latin1')).toMatch(/^OggS[^]*OpusHead/);
   await expect.poll(() => capturedSizes(server.settings.DATA_DIR)).toEqual([]);

@@ -60,6 +60,7 @@ test('bad rows are named, a preview changes nothing, and importing twice adds no
     'Al,al@example.com,,1.20256E+10': 'turned the number into 1.20256E+10',
     'Bo,bo at example.com': 'The email "bo at example.com"',
     ',cy@example.com': 'The name is missing',
+    'J\uFFFDrg,jorg@example.com': 'wrong encoding',
     'Di,di@example.com,boss': 'The role "boss"',
     'Ed,ed@example.com,,555': 'not a full phone number',
     'Lee, Flo,flo@example.com,admin,2025550101': 'more cells',
@@ -94,11 +95,33 @@ test('the largest file goes in, and its people fill the room that everyone joins
   await expect(send(ana, 'x'.repeat(limits.importBytes + 1))).rejects.toThrow('at most 5 MB');
 }, 120_000);
 
+const savedIn = (encoding: string, name: string) => iconv.encode(`name,email\r\n${name},a@example.com\r\n`, encoding);
+
 test.for([
-  ['cp1250', 'Małgorzata Dąbrowska'],
-  ['cp1251', 'Иван Петров'],
-  ['cp1252', 'Søren Ødegård'],
-  ['cp1253', 'Γιώργος Παπαδόπουλος'],
-])('a name saved in %s reads as %s', ([encoding, name]) => {
-  expect(JSON.stringify(read(iconv.encode(plain.replace('José Müller', name), encoding)))).toContain(name);
+  ['US', 'cp1252', 'Hélène|Åsa|Muñoz|Zoë|Søren Ødegård'],
+  ['PL', 'cp1250', 'Żak|Dvořák|Győző|Čech|Michał'],
+  ['BG', 'cp1251', 'Ян|Ли'],
+  ['GR', 'cp1253', 'Ζωή|Άννα'],
+  ['TR', 'cp1254', 'Işık|Doğan'],
+  ['LV', 'cp1257', 'Jānis|Bērziņš'],
+  ['IL', 'cp1255', 'כהן'],
+  ['EG', 'cp1256', 'محمد'],
+  ['TH', 'cp874', 'สมชาย'],
+  ['JP', 'cp932', '山田'],
+  ['CN', 'gbk', '王伟'],
+  ['KR', 'cp949', '김민수'],
+  ['TW', 'cp950', '陳美玲'],
+  ['US', 'cp1251', 'Иван Петров'],
+  ['US', 'cp1253', 'Γιώργος Παπαδόπουλος'],
+])('one name alone is read right in %s from %s', ([country, encoding, names]) => {
+  for (const name of names.split('|')) {
+    expect(readPeopleFile(savedIn(encoding, name), country).people).toMatchObject([{ displayName: name }]);
+  }
+});
+
+test('letters that had to be guessed are put to the person, however far down they are', () => {
+  const rows = `${'José,jose@example.com\n'.repeat(20)}Iþýk,isik@example.com\n`;
+  expect(read(Buffer.from(plain + rows, 'latin1')).doubt).toMatch(/encoding.*: José, Müller, Iþýk\. .*CSV UTF-8/);
+  for (const encoding of ['utf8', 'utf16']) expect(read(savedIn(encoding, 'Işık')).doubt).toBeNull();
+  expect(read(savedIn('cp1252', 'Sam')).doubt).toBeNull();
 });

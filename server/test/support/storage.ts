@@ -19,11 +19,12 @@ async function administer(connectionString: string, statement: string) {
 
 /** Settings for empty storage: a PostgreSQL database when `TEST_POSTGRES_URL` is set, and otherwise SQLite. */
 export async function freshStorage(): Promise<Record<string, string>> {
-  const DATA_DIR = scratchDir();
+  // With no reserve, a nearly full machine still runs the tests.
+  const folder = { DATA_DIR: scratchDir(), DISK_RESERVE_MB: '0' };
   const postgresUrl = process.env.TEST_POSTGRES_URL;
-  if (!postgresUrl) return { DATA_DIR };
+  if (!postgresUrl) return folder;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(postgresUrl, `create database ${name}`);
   cleanUp(() => administer(postgresUrl, `drop database ${name} with (force)`));
-  return { DATA_DIR, DATABASE_URL: Object.assign(new URL(postgresUrl), { pathname: name }).href };
+  return { ...folder, DATABASE_URL: Object.assign(new URL(postgresUrl), { pathname: name }).href };
 }

@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { NewOrganisation, NewPerson } from '@bpc/protocol';
+import { freePort } from '../../../scripts/freePort';
 import { type Clock, systemClock } from '../../src/platform/clock';
 import { readConfig } from '../../src/platform/config';
 import { startServer } from '../../src/server';
@@ -17,7 +18,10 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server, in this process, on a free port and empty storage. It is cleared away with the test. */
 export async function startTestServer({ settings: given, clock = systemClock }: Options = {}) {
-  const settings = { PORT: '0', RATE_LIMITS: 'off', LOG_LEVEL: 'error', ...(await freshStorage()), ...given };
+  const claim = new AbortController();
+  cleanUp(() => claim.abort());
+  const PORT = String(await freePort(claim.signal));
+  const settings = { PORT, RATE_LIMITS: 'off', LOG_LEVEL: 'error', ...(await freshStorage()), ...given };
   const webAppDir = scratchDir();
   writeFileSync(join(webAppDir, 'index.html'), '<!doctype html><title>App</title>');
 

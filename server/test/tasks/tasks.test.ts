@@ -156,7 +156,7 @@ test('a new task alerts once and counts until seen; off duty it waits in the sum
   await passTo('2027-01-04T20:00Z');
   const late = await add(ana, 'Lock the van', { conversationId: chat, assigneeId: ben.id });
   await ben.call(routes.markTasksSeen, { body: { upTo: newestAt! } });
-  expect([await pushed(), await unseen(ben)]).toEqual([[], 1]);
+  expect([await pushed(), await unseen(ben)]).toEqual([[{ type: 'clear', tag: `task/${first.id}` }], 1]);
   await passTo('2027-01-05T09:01Z');
   expect((await ben.call(routes.getAway)).items).toMatchObject([{ section: 'needsYou', task: { id: late.id } }]);
   await ben.call(routes.markTaskSeen, { params: late });
@@ -164,6 +164,14 @@ test('a new task alerts once and counts until seen; off duty it waits in the sum
   expect(await unseen(ben)).toBe(0);
   await change(ben, late, { status: 'in_progress' });
   expect((await ben.call(routes.getAway)).items).toEqual([]);
+});
+
+test('a task’s push is taken off the phone when the task is given to someone else', async () => {
+  const { ana, ben, chat, pushed } = await openAt('10:00');
+  const task = await add(ana, 'Count the stock', { conversationId: chat, assigneeId: ben.id });
+  const [alert] = await pushed();
+  await change(ana, task, { assigneeId: ana.id });
+  expect(await pushed()).toMatchObject([{ type: 'clear', tag: alert!.tag }]);
 });
 
 test('only a room’s own webhook hears of its tasks', async () => {

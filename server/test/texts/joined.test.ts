@@ -43,12 +43,15 @@ test('off duty, the auto-reply goes once for each number and absence, and the te
   expect(await replied()).toEqual([numbers.customer, other, numbers.customer]);
 });
 
-test('a push names the sender and keeps the words back', async () => {
-  const { server, pushed } = await openAt('10:00');
+test('a push names the sender and keeps the words back, and is withdrawn once the text is seen', async () => {
+  const { server, ben, pushed } = await openAt('10:00');
   await receive(server, 'The door code is 4417', numbers.customer, numbers.ben);
   const notes = await pushed();
   expect(notes).toMatchObject([{ title: 'New work text', body: '+1 202 555 0143 · Simulated line', badge: 1 }]);
   expect(JSON.stringify(notes)).not.toContain('door code');
+  const [text] = (await ben.call(routes.listTexts, { query: {} })).items;
+  await ben.call(routes.markTextsSeen, { body: { with: numbers.customer, upTo: text!.id } });
+  expect(await pushed()).toEqual([{ type: 'clear', tag: notes[0]!.tag, badge: 0 }]);
 });
 
 test("a linked customer's text shows in the room only once shared, calls on nobody, and is the last contact", async () => {

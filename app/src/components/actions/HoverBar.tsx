@@ -33,7 +33,7 @@ export function HoverBar({ subject, actionsRef, style }: HoverBarProps): ReactEl
       {actions.some(({ name }) => name === 'react') &&
         quick.map((emoji) => (
           <BarButton key={emoji} label={reactions.labelOf(emoji)} onPress={() => reactions.toggle(emoji)}>
-            <Text weight="emoji" selectable={false}>
+            <Text weight="emoji" allowFontScaling={false} selectable={false}>
               {emoji}
             </Text>
           </BarButton>

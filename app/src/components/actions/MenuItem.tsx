@@ -38,6 +38,7 @@ const useStyles = makeStyles(({ size, space, radius, line }) => ({
     gap: space.md,
     marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.sm,
     outlineOffset: -line.thick,
   },

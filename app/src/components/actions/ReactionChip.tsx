@@ -7,6 +7,7 @@ import { byTouch } from '@/device/pointer';
 import { useRowTabIndex } from '@/hooks/actions/rowFocus';
 import { usePersonName } from '@/hooks/chat/usePersonName';
 import { useMyId } from '@/hooks/session/useWorkspace';
+import { joinNames } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -37,7 +38,7 @@ export function ReactionChip({
   const mine = userIds.includes(myId);
   const named = userIds.slice(0, namesShown).map((id) => (id === myId ? t('chat:you') : nameOf(id)));
   const rest = userIds.length - named.length;
-  const names = [...named, ...(rest > 0 ? [t('chat:others', { count: rest })] : [])].join(', ');
+  const names = joinNames([...named, ...(rest > 0 ? [t('chat:others', { count: rest })] : [])]);
   return (
     <Touchable
       feedback="fade"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinNames } from '@/i18n/direction';
 import type { RefusedFile } from '@/utils/fileShelf';
 import { Text } from '../common/Text';
 import { ComposerBanner } from '../composer/ComposerBanner';
@@ -18,7 +19,7 @@ export function RefusedFiles({ files, onClose }: RefusedFilesProps): ReactElemen
 
   function sentence(cause: RefusedFile['cause']): string {
     const all = files.filter((file) => file.cause === cause).map(({ name }) => name);
-    const first = all.slice(0, namesShown).join(', ');
+    const first = joinNames(all.slice(0, namesShown));
     const more = all.length - namesShown;
     return t(`refused.${cause}`, {
       ...fileLimits,

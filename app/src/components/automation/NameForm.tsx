@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCloseGuard } from '@/hooks/automation/useCloseGuard';
 import { useSubmit } from '@/hooks/shell/useSubmit';
 import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
@@ -11,15 +12,17 @@ import { Notice } from '../common/Notice';
 interface NameFormProps {
   hint: string;
   action: string;
+  saved?: string;
   onSave: (name: string) => Promise<void>;
 }
 
 const resolver = zodResolver(namedSchema);
 
 /** For what needs only a name: a token, or an incoming webhook. */
-export function NameForm({ hint, action, onSave }: NameFormProps): ReactElement {
+export function NameForm({ hint, action, saved = '', onSave }: NameFormProps): ReactElement {
   const { t } = useTranslation('automation');
-  const form = useForm({ resolver, defaultValues: { name: '' } });
+  const form = useForm({ resolver, defaultValues: { name: saved } });
+  useCloseGuard(form.formState.isDirty ? 'form' : undefined);
   const { submit, busy, failure } = useSubmit(form, ({ name }) => onSave(name));
   return (
     <>

@@ -1,8 +1,9 @@
-import { type OutgoingWebhook, outgoingWebhookSchema, type WebhookEvent } from '@bpc/protocol';
+import { type OutgoingWebhook, outgoingWebhookSchema, type Webhook, type WebhookEvent } from '@bpc/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCloseGuard } from '@/hooks/automation/useCloseGuard';
 import { useEventLabel } from '@/hooks/automation/useEventLabel';
 import { useSubmit } from '@/hooks/shell/useSubmit';
 import { addressInput } from '../account/fieldProps';
@@ -11,19 +12,30 @@ import { FormField } from '../common/FormField';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
+import * as z from 'zod';
 
 interface OutgoingFormProps {
   offered: readonly WebhookEvent[];
+  /** The webhook being changed. Its address is not known here, so a blank one keeps it. */
+  saved?: Webhook;
   onSave: (webhook: OutgoingWebhook) => Promise<void>;
 }
 
-const resolver = zodResolver(outgoingWebhookSchema);
+const addressIfAny = z.string().trim().pipe(z.literal('').or(outgoingWebhookSchema.shape.url));
+const resolvers = {
+  new: zodResolver(outgoingWebhookSchema),
+  saved: zodResolver(outgoingWebhookSchema.extend({ url: addressIfAny })),
+};
 
-/** A new outgoing webhook's name, address and events. */
-export function OutgoingForm({ offered, onSave }: OutgoingFormProps): ReactElement {
+/** An outgoing webhook's name, address and events. */
+export function OutgoingForm({ offered, saved, onSave }: OutgoingFormProps): ReactElement {
   const { t } = useTranslation('automation');
   const labelOf = useEventLabel();
-  const form = useForm({ resolver, defaultValues: { name: '', url: '', events: [...offered] } });
+  const form = useForm({
+    resolver: resolvers[saved ? 'saved' : 'new'],
+    defaultValues: { name: saved?.name ?? '', url: '', events: saved?.events ?? [...offered] },
+  });
+  useCloseGuard(form.formState.isDirty ? 'form' : undefined);
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'events' });
   const { submit, busy, failure } = useSubmit(form, onSave);
@@ -35,7 +47,7 @@ export function OutgoingForm({ offered, onSave }: OutgoingFormProps): ReactEleme
         control={control}
         name="url"
         label={t('webhooks.address')}
-        hint={t('webhooks.addressHint')}
+        hint={saved ? t('webhooks.keptAddressHint', { host: saved.host ?? '' }) : t('webhooks.addressHint')}
         onSubmitEditing={submit}
       />
       <Section title={t('webhooks.events')}>
@@ -51,7 +63,7 @@ export function OutgoingForm({ offered, onSave }: OutgoingFormProps): ReactEleme
         ))}
       </Section>
       <Notice kind="error" message={fieldState.error?.message ?? failure} />
-      <Button label={t('webhooks.save')} busy={busy} onPress={submit} />
+      <Button label={t(saved ? 'webhooks.saveChanges' : 'webhooks.save')} busy={busy} onPress={submit} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { copyText } from '@/device/clipboard';
+import { useCloseGuard } from '@/hooks/automation/useCloseGuard';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
@@ -17,6 +18,7 @@ interface SecretOnceProps {
 export function SecretOnce({ label, hint, secret, onDone }: SecretOnceProps): ReactElement {
   const { t } = useTranslation('automation', { keyPrefix: 'secret' });
   const [copied, setCopied] = useState(false);
+  useCloseGuard(copied ? undefined : 'secret');
   return (
     <>
       <Notice kind="warning" message={t('once')} />

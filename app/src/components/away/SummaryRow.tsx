@@ -40,10 +40,19 @@ export function SummaryRow({ icon, title, detail, flag, action, onPress }: Summa
   );
 }
 
-const useStyles = makeStyles(({ space, radius, line }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: space.sm },
+const useStyles = makeStyles(({ size, space, radius, line }) => ({
+  // With large text, the button goes under the words.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    marginHorizontal: space.sm,
+  },
   target: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: size.form / 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.lg,

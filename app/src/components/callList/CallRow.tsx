@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { useCallBack } from '@/hooks/callList/useCallBack';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
 import { useCoverLine } from '@/hooks/hours/useCoverLine';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { outcomeOf } from '@/utils/callOutcome';
+import { callTime } from '@/utils/callTime';
 import { formatDuration } from '@/utils/duration';
-import { clock, listTime } from '@/utils/listTime';
 import { CallButton } from '../calls/CallButton';
 import { Text } from '../common/Text';
 import { ListRow } from '../conversations/ListRow';
@@ -29,19 +30,19 @@ export function CallRow({ record, today, current, onOpen }: CallRowProps): React
   const { title, detail, name, isSpam } = useCallerTitle()(record);
   const to = useCallBack(record);
   const { startedAt, answeredAt, durationSec, simulated, recordings } = record;
-  const [day, time] = [listTime(startedAt, today), clock.format(new Date(startedAt))];
+
   const coverLine = useCoverLine(record);
-  const about = [detail, coverLine, simulated && t('liveCall:simulated')].filter(Boolean).join(' · ');
+  const notes = joinFacts([coverLine, simulated && t('liveCall:simulated')]);
   const facts = [
     t(`outcome.${outcomeOf(record)}`),
-    day === time ? time : t('dayAndTime', { day, time }),
+    callTime(startedAt, today),
     answeredAt && formatDuration(durationSec),
     recordings.length > 0 && t('recorded'),
   ].filter(Boolean);
   return (
     <View>
       <ListRow
-        aria-label={[title, about, ...facts].filter(Boolean).join(', ')}
+        aria-label={[title, joinFacts([detail, notes]), ...facts].filter(Boolean).join(', ')}
         current={current}
         leading={<CallerAvatar userId={record.remoteUserId} {...{ name, isSpam }} />}
         trailing={to && <View style={styles.buttonSpace} />}
@@ -50,17 +51,22 @@ export function CallRow({ record, today, current, onOpen }: CallRowProps): React
         <Text numberOfLines={name ? 1 : 2} tone={outcomeOf(record) === 'missed' ? 'danger' : 'primary'}>
           {title}
         </Text>
-        {about ? (
+        {detail ? (
           <Text variant="small" tone={isSpam ? 'danger' : 'secondary'}>
-            {about}
+            {detail}
           </Text>
         ) : null}
         <View style={styles.facts}>
           <DirectionIcon record={record} size="xs" />
           <Text variant="caption" tone="secondary" style={styles.words}>
-            {facts.join(' · ')}
+            {joinFacts(facts)}
           </Text>
         </View>
+        {notes ? (
+          <Text variant="caption" tone="secondary">
+            {notes}
+          </Text>
+        ) : null}
       </ListRow>
       {to && (
         <View style={styles.button}>

@@ -2,6 +2,7 @@ import type { Recording } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { formatDuration } from '@/utils/duration';
 import { IconButton } from '../common/IconButton';
@@ -35,7 +36,7 @@ export function SoundCard({ sound, title, name, isNew, brief, onPlay, onDelete }
     <>
       <Text variant="label">{title}</Text>
       <Text variant="caption" tone={isNew ? 'accent' : 'secondary'}>
-        {[state === 'ready' ? formatDuration(durationSec) : t(state), isNew && t('new')].filter(Boolean).join(' · ')}
+        {joinFacts([state === 'ready' ? formatDuration(durationSec) : t(state), isNew && t('new')])}
       </Text>
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles, type Tone } from '@/theme';
+import { largeText, makeStyles, type Tone } from '@/theme';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 
@@ -24,6 +24,12 @@ export function CallTag({ icon, text, tone = 'secondary' }: CallTagProps): React
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  tag: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: largeText ? space.sm : 0,
+  },
   text: { flexShrink: 1 },
 }));

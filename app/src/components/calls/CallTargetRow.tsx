@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { CallTarget } from '@/hooks/calls/callTarget';
 import { useNumberText } from '@/hooks/contacts/useNumberText';
 import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
+import { joinFacts } from '@/i18n/direction';
 import { CallerAvatar } from '../callList/CallerAvatar';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -17,12 +18,12 @@ interface CallTargetRowProps {
 
 /** A colleague, a contact or a number that a search has found. */
 export function CallTargetRow({ target, action, icon = 'call-outline', onPress }: CallTargetRowProps): ReactElement {
-  const { name, number, extension = null, about, userId } = target;
+  const { name, number, extension, about, userId } = target;
   const numberText = useNumberText();
   const presence = usePresenceLine(userId);
   const spaced = number && numberText({ number, extension });
   const isBare = spaced === name;
-  const detail = [!isBare && spaced, about, presence].filter(Boolean).join(' · ');
+  const detail = joinFacts([!isBare && spaced, about, presence]);
   return (
     <ListRow
       aria-label={detail ? `${action}, ${detail}` : action}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CallerTitle } from '@/hooks/calls/useCallerTitle';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { Avatar } from '../common/Avatar';
 import { Text } from '../common/Text';
@@ -15,6 +16,9 @@ interface PartyHeadingProps {
   children?: ReactNode;
 }
 
+/** The longest name that fits a small phone at full size, in two lines. */
+const largeUpTo = 28;
+
 /** Who is at the other end: picture, name and number. */
 export function PartyHeading({ party, userId, about, compact, children }: PartyHeadingProps): ReactElement {
   const styles = useStyles();
@@ -27,13 +31,22 @@ export function PartyHeading({ party, userId, about, compact, children }: PartyH
           <Avatar name={title} userId={userId} icon={icon} size="xl" />
         </View>
       )}
-      <Text role="heading" variant={compact ? 'heading' : 'title'} centered numberOfLines={3}>
+      <Text
+        role="heading"
+        variant={compact || title.length > largeUpTo ? 'heading' : 'title'}
+        centered
+        numberOfLines={3}
+      >
         {title}
       </Text>
-      {about?.position ? <Text centered>{about.position}</Text> : null}
+      {about?.position ? (
+        <Text centered numberOfLines={2}>
+          {about.position}
+        </Text>
+      ) : null}
       {detail ? (
         <Text variant="small" tone={isSpam ? 'danger' : 'secondary'} centered>
-          {[detail, about?.source].filter(Boolean).join(' · ')}
+          {joinFacts([detail, about?.source])}
         </Text>
       ) : null}
       {children}

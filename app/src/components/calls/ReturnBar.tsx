@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -21,7 +22,7 @@ interface ReturnBarProps {
 export function ReturnBar({ icon, label, action, facts, onPress, children }: ReturnBarProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const words = facts.filter((fact) => fact && typeof fact === 'string').join(' · ');
+  const words = joinFacts(facts.filter((fact) => typeof fact === 'string'));
   return (
     <View role="region" aria-label={label} style={[styles.ground, { paddingTop: top }]}>
       <Touchable aria-label={`${action}: ${words}`} onPress={onPress} style={styles.bar}>

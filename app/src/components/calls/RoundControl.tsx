@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '@/theme';
+import { fixedShapeTextScale, makeStyles } from '@/theme';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -28,7 +28,12 @@ export function RoundControl({ icon, label, on, kind, ...control }: RoundControl
           <Icon name={icon} size={isLarge ? 'xl' : 'lg'} tone={kind ? 'onFill' : on ? 'onInverse' : 'primary'} />
         </View>
       </View>
-      <Text variant={isLarge ? 'small' : 'caption'} centered selectable={false}>
+      <Text
+        variant={isLarge ? 'small' : 'caption'}
+        centered
+        selectable={false}
+        maxFontSizeMultiplier={fixedShapeTextScale}
+      >
         {label}
       </Text>
     </Touchable>

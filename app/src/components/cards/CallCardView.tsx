@@ -7,7 +7,8 @@ import { usePersonName } from '@/hooks/chat/usePersonName';
 import { useToday } from '@/hooks/conversations/useToday';
 import { useCardCallBack } from '@/hooks/customers/useCardCallBack';
 import { useMyId } from '@/hooks/session/useWorkspace';
-import { makeStyles } from '@/theme';
+import { joinFacts } from '@/i18n/direction';
+import { keepingShare, makeStyles, wrappingRow } from '@/theme';
 import { listTime } from '@/utils/listTime';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
@@ -33,7 +34,7 @@ export function CallCardView({ card, message }: CallCardViewProps): ReactElement
       icon={note === null ? 'call-outline' : 'document-text-outline'}
       tone={isWaiting ? 'danger' : 'secondary'}
       title={t(note === null ? 'card.missed' : 'card.note', { name })}
-      detail={[company, shownNumber !== name && shownNumber].filter(Boolean).join(' · ')}
+      detail={joinFacts([shownNumber !== name && shownNumber, company])}
     >
       {note !== null && (
         <Text variant="message" selectable={!byTouch}>
@@ -51,7 +52,7 @@ export function CallCardView({ card, message }: CallCardViewProps): ReactElement
             </Text>
           )}
           <Text variant="caption" tone="secondary">
-            {[listTime(at, today), simulated && t('liveCall:simulated')].filter(Boolean).join(' · ')}
+            {joinFacts([listTime(at, today), simulated && t('liveCall:simulated')])}
           </Text>
         </View>
         <Button
@@ -67,6 +68,6 @@ export function CallCardView({ card, message }: CallCardViewProps): ReactElement
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginVertical: -space.xs },
-  facts: { flex: 1 },
+  foot: { ...wrappingRow, flexDirection: 'row', alignItems: 'center', gap: space.sm, marginVertical: -space.xs },
+  facts: keepingShare('50%'),
 }));

@@ -1,14 +1,13 @@
 import { isOver, type MeetingCard } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useToday } from '@/hooks/conversations/useToday';
 import { useJoinMeeting } from '@/hooks/meetingRoom/useJoinMeeting';
 import { useGoTo } from '@/hooks/shell/useGoTo';
-import { makeStyles } from '@/theme';
 import { meetingTime } from '@/utils/meetingTime';
 import { Button } from '../common/Button';
 import { MeetingStateLabel } from '../meetings/MeetingStateLabel';
+import { CardFoot } from './CardFoot';
 import { CardFrame } from './CardFrame';
 
 interface MeetingCardViewProps {
@@ -18,7 +17,7 @@ interface MeetingCardViewProps {
 /** A meeting in its conversation, at the reader's own local time. */
 export function MeetingCardView({ card }: MeetingCardViewProps): ReactElement {
   const { t } = useTranslation('meetings');
-  const styles = useStyles();
+
   const goTo = useGoTo();
   const join = useJoinMeeting();
   const { meetingId, title, state } = card;
@@ -29,24 +28,10 @@ export function MeetingCardView({ card }: MeetingCardViewProps): ReactElement {
       title={title}
       detail={meetingTime(card, useToday())}
     >
-      <View style={styles.foot}>
-        <View style={styles.state}>
-          <MeetingStateLabel state={state} />
-        </View>
+      <CardFoot state={<MeetingStateLabel state={state} />}>
         <Button compact variant="secondary" label={t('card.details')} onPress={() => goTo('Meeting', { meetingId })} />
         {!isOver(card) && <Button compact label={t('join')} onPress={() => join(meetingId)} />}
-      </View>
+      </CardFoot>
     </CardFrame>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  foot: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    marginVertical: -space.xs,
-  },
-  state: { flexGrow: 1 },
-}));

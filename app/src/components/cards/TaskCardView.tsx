@@ -1,15 +1,15 @@
 import type { Message, TaskCard } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useTaskStatus } from '@/hooks/tasks/useTaskStatus';
-import { joinFacts, useTaskWords } from '@/hooks/tasks/useTaskWords';
-import { makeStyles } from '@/theme';
+import { useTaskWords } from '@/hooks/tasks/useTaskWords';
+import { joinFacts } from '@/i18n/direction';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { statusLooks } from '../tasks/statusLooks';
+import { CardFoot } from './CardFoot';
 import { CardFrame } from './CardFrame';
 
 interface TaskCardViewProps {
@@ -20,22 +20,25 @@ interface TaskCardViewProps {
 /** A task in its conversation. Its creator and assignee can finish it from here. */
 export function TaskCardView({ card: { taskId, task }, message }: TaskCardViewProps): ReactElement {
   const { t } = useTranslation('tasks');
-  const styles = useStyles();
+
   const goTo = useGoTo();
   const myId = useMyId();
   const wordsOf = useTaskWords();
-  const [status, setStatus] = useTaskStatus(taskId, task?.status ?? 'open');
+  const { status, setStatus, failure } = useTaskStatus(taskId, task ?? { title: '', status: 'open' });
   if (!task) return <CardFrame icon="trash-outline" tone="secondary" title={t('card.deleted')} />;
 
   const { title, assigneeId } = task;
   const words = wordsOf({ ...task, status });
   const isDone = status === 'done';
   return (
-    <CardFrame {...statusLooks[status]} title={title} detail={joinFacts(words.assignee, words.due)}>
-      <View style={styles.foot}>
-        <Text variant="label" tone={words.overdue ? 'danger' : statusLooks[status].tone} style={styles.status}>
-          {joinFacts(words.status, words.overdue && t('card.overdue'))}
-        </Text>
+    <CardFrame {...statusLooks[status]} title={title} detail={joinFacts([words.assignee, words.due])}>
+      <CardFoot
+        state={
+          <Text variant="label" tone={failure || words.overdue ? 'danger' : statusLooks[status].tone}>
+            {failure ?? joinFacts([words.status, words.overdue && t('card.overdue')])}
+          </Text>
+        }
+      >
         <Button
           compact
           variant="secondary"
@@ -51,18 +54,7 @@ export function TaskCardView({ card: { taskId, task }, message }: TaskCardViewPr
             onPress={() => setStatus(isDone ? 'open' : 'done')}
           />
         )}
-      </View>
+      </CardFoot>
     </CardFrame>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  foot: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    marginVertical: -space.xs,
-  },
-  status: { flexGrow: 1 },
-}));

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { byTouch } from '@/device/pointer';
 import { useToday } from '@/hooks/conversations/useToday';
+import { joinFacts } from '@/i18n/direction';
 import { listTime } from '@/utils/listTime';
 import { Text } from '../common/Text';
+import { LinkedWords } from '../texts/LinkedWords';
 import { TextButton } from '../texts/TextButton';
 import { CardFrame } from './CardFrame';
 
@@ -21,14 +23,14 @@ export function TextCardView({ card }: TextCardViewProps): ReactElement {
       icon="chatbox-ellipses-outline"
       tone="secondary"
       title={t('card.title', { name })}
-      detail={[company, shownNumber !== name && shownNumber].filter(Boolean).join(' · ')}
+      detail={joinFacts([company, shownNumber !== name && shownNumber])}
       action={<TextButton icon="arrow-undo-outline" number={number} label={t('textName', { name })} />}
     >
       <Text variant="message" selectable={!byTouch}>
-        {text}
+        <LinkedWords text={text} />
       </Text>
       <Text variant="caption" tone="secondary">
-        {[listTime(at, useToday()), simulated && t('liveCall:simulated')].filter(Boolean).join(' · ')}
+        {joinFacts([listTime(at, useToday()), simulated && t('liveCall:simulated')])}
       </Text>
     </CardFrame>
   );

@@ -15,7 +15,7 @@ export function Divider({ label, accent }: DividerProps): ReactElement {
   return (
     <View style={styles.row}>
       {rule}
-      <Text variant="caption" tone={accent ? 'accent' : 'secondary'}>
+      <Text variant="caption" tone={accent ? 'accent' : 'secondary'} centered style={styles.label}>
         {label}
       </Text>
       {rule}
@@ -25,6 +25,7 @@ export function Divider({ label, accent }: DividerProps): ReactElement {
 
 const useStyles = makeStyles(({ colors, space, line }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingTop: space.lg },
+  label: { flexShrink: 1 },
   rule: { flex: 1, height: line.thin, backgroundColor: colors.border },
   accent: { backgroundColor: colors.accent },
 }));

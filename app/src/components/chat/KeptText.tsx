@@ -25,7 +25,7 @@ export function KeptText({ title, text, onDiscard }: KeptTextProps): ReactElemen
         <Text variant="caption" tone="secondary">
           {title}
         </Text>
-        <Text variant="small" selectable numberOfLines={4}>
+        <Text prose variant="small" selectable numberOfLines={4}>
           {readable}
         </Text>
       </View>
@@ -35,14 +35,16 @@ export function KeptText({ title, text, onDiscard }: KeptTextProps): ReactElemen
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, line }) => ({
+const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     padding: space.md,
     borderRadius: radius.md,
     borderWidth: line.thin,
     borderColor: colors.border,
   },
-  words: { flex: 1, gap: space.xxs },
+  words: { flex: 1, minWidth: size.menu / 2, gap: space.xxs },
 }));

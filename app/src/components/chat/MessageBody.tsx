@@ -6,7 +6,7 @@ import { makeStyles } from '@/theme';
 import { isOnlyEmoji } from '@/utils/emoji';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
-import { MarkupText } from './MarkupText';
+import { MarkupText } from '../markup/MarkupText';
 
 const longLines = 16;
 const longLength = 1500;

@@ -46,7 +46,9 @@ const useStyles = makeStyles(({ space, typography }) => ({
     maxWidth: '100%',
     marginTop: space.xs,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
   },
 }));

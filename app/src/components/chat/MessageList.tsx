@@ -3,6 +3,8 @@ import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TimelineRow } from '@/hooks/chat/timelineRows';
+import { useMeasuredKeys } from '@/hooks/chat/useMeasuredKeys';
+import { useScrollToRow } from '@/hooks/chat/useScrollToRow';
 import { makeStyles, useTheme } from '@/theme';
 import { MessageRow } from './MessageRow';
 
@@ -35,8 +37,10 @@ export function MessageList(props: MessageListProps): ReactElement {
   const { size } = useTheme();
   const styles = useStyles();
   const [startIndex] = useState(props.startIndex);
+  const [startKey] = useState(rows[startIndex ?? -1]?.key);
   const [placed, setPlaced] = useState(false);
-  const [shown, setShown] = useState<string[]>([]);
+  const [shown, setShown] = useMeasuredKeys(listRef);
+  const scrollToRow = useScrollToRow(listRef);
 
   // Until the list has found its first position, the rows that it lays out are not on screen.
   useEffect(() => onShownChange(placed ? shown : []), [placed, shown, onShownChange]);
@@ -46,6 +50,12 @@ export function MessageList(props: MessageListProps): ReactElement {
     onAtEndChange(state.isWithinMaintainScrollAtEndThreshold);
     return state.listen('isWithinMaintainScrollAtEndThreshold', onAtEndChange);
   }, [placed, listRef, onAtEndChange]);
+
+  function settle(): void {
+    // Opened at one of its last rows, the list stops a line or two short of its end.
+    if (startKey) scrollToRow(startKey);
+    setPlaced(true);
+  }
 
   return (
     <LegendList
@@ -69,7 +79,7 @@ export function MessageList(props: MessageListProps): ReactElement {
       alignItemsAtEnd={!props.inThread}
       maintainScrollAtEnd={follow}
       maintainVisibleContentPosition
-      onLoad={() => setPlaced(true)}
+      onLoad={settle}
       viewabilityConfig={viewability}
       onViewableItemsChanged={({ viewableItems }) => setShown(viewableItems.map(({ key }) => key))}
       onUserScroll={onUserScroll}

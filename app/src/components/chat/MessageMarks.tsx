@@ -42,6 +42,6 @@ export function MessageMarks({ pin, saved, remindAt }: MessageMarksProps): React
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  mark: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  mark: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   text: { flexShrink: 1 },
 }));

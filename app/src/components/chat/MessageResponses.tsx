@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openMessageDialog, type Subject } from '@/hooks/actions/messageDialog';
-import { useConversationFact } from '@/hooks/actions/useConversationFact';
 import { useReactions } from '@/hooks/actions/useReactions';
+import { useConversationFact } from '@/hooks/messaging/useConversationFact';
 import { makeStyles } from '@/theme';
 import { ReactionChip } from '../actions/ReactionChip';
-import { ThreadSummary } from './ThreadSummary';
+import { ThreadSummary } from '../threads/ThreadSummary';
 
 interface MessageResponsesProps {
   subject: Subject;

@@ -12,6 +12,7 @@ import { MessageCard } from '../cards/MessageCard';
 import { MessageFiles } from '../files/MessageFiles';
 import { UrgentMark } from '../hours/UrgentMark';
 import { SeenBy } from '../presence/SeenBy';
+import { ThreadOrigin } from '../threads/ThreadOrigin';
 import { Column } from './Column';
 import { DayDivider } from './DayDivider';
 import { Divider } from './Divider';
@@ -21,7 +22,6 @@ import { MessageQuote } from './MessageQuote';
 import { MessageResponses } from './MessageResponses';
 import { SenderLine } from './SenderLine';
 import { SystemLine } from './SystemLine';
-import { ThreadOrigin } from './ThreadOrigin';
 
 type MessageRowProps = Omit<TimelineRow, 'key'>;
 

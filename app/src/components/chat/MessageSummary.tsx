@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/conversations/useToday';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
 import { useMessageGist } from '@/hooks/messaging/useMessageGist';
-import { makeStyles } from '@/theme';
+import { largeText, makeStyles } from '@/theme';
 import { listTime } from '@/utils/listTime';
 import { Avatar } from '../common/Avatar';
 import { Dot } from '../common/Dot';
@@ -73,7 +73,7 @@ export function MessageSummary(props: MessageSummaryProps): ReactElement {
           />
           <View style={styles.grow}>
             <View style={styles.line}>
-              <Text variant="label" weight={unread ? 'bold' : 'medium'} numberOfLines={1} style={styles.grow}>
+              <Text variant="label" weight={unread ? 'bold' : 'medium'} numberOfLines={1} style={styles.name}>
                 {name}
               </Text>
               {unread && <Dot />}
@@ -86,7 +86,7 @@ export function MessageSummary(props: MessageSummaryProps): ReactElement {
                 {context}
               </Text>
             ) : null}
-            <Text variant="small" numberOfLines={2} style={styles.preview}>
+            <Text prose variant="small" numberOfLines={2} style={styles.preview}>
               {props.preview ?? gist}
             </Text>
             {props.details}
@@ -113,7 +113,8 @@ const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
   },
   current: { backgroundColor: colors.selected },
   grow: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: largeText ? { width: '100%' } : { flex: 1 },
   preview: { marginTop: space.xxs },
   footer: {
     flexDirection: 'row',

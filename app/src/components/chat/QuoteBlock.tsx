@@ -1,9 +1,9 @@
-import { plainText, type Quote } from '@bpc/protocol';
+import { type Quote } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSenderName } from '@/hooks/chat/usePersonName';
-import { useReferenceLabel } from '@/hooks/messaging/useReferenceLabel';
+import { useExcerpt } from '@/hooks/messaging/useExcerpt';
 import { makeStyles } from '@/theme';
 import { describeFiles } from '@/utils/fileKinds';
 import { Text } from '../common/Text';
@@ -19,7 +19,7 @@ export function QuoteBlock({ quote, lines = 2 }: QuoteBlockProps): ReactElement 
   const { body, deleted, attachments } = quote;
   const { t } = useTranslation('chat');
   const styles = useStyles();
-  const label = useReferenceLabel();
+  const excerptOf = useExcerpt();
   const name = useSenderName()(quote);
   return (
     <View style={styles.quote}>
@@ -28,8 +28,8 @@ export function QuoteBlock({ quote, lines = 2 }: QuoteBlockProps): ReactElement 
         <Text variant="caption" weight="medium" numberOfLines={1}>
           {name}
         </Text>
-        <Text variant="small" tone="secondary" numberOfLines={lines} style={deleted && styles.deleted}>
-          {deleted ? t('message.deleted') : plainText(body, label).trim() || describeFiles(attachments)}
+        <Text prose variant="small" tone="secondary" numberOfLines={lines} style={deleted && styles.deleted}>
+          {deleted ? t('message.deleted') : excerptOf(body).trim() || describeFiles(attachments)}
         </Text>
       </View>
     </View>

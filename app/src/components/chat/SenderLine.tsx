@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { byTouch } from '@/device/pointer';
 import { usePersonName } from '@/hooks/chat/usePersonName';
 import { showProfile } from '@/stores/profileStore';
-import { makeStyles } from '@/theme';
+import { largeText, makeStyles } from '@/theme';
 import { RowButton } from '../actions/RowButton';
 import { Avatar } from '../common/Avatar';
 import { Text } from '../common/Text';
@@ -43,10 +43,11 @@ export function SenderLine({ senderId, appName, at }: SenderLineProps): ReactEle
 const useStyles = makeStyles(({ size, space }) => ({
   line: {
     flexDirection: 'row',
+    flexWrap: largeText ? 'wrap' : 'nowrap',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     // The target is taller than the line looks.
-    marginVertical: byTouch ? (size.compact - size.touch) / 2 : 0,
+    marginVertical: byTouch && !largeText ? (size.compact - size.touch) / 2 : 0,
   },
   name: { flexShrink: 1 },
 }));

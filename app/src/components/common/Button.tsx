@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { makeStyles, toneColors, useTheme } from '@/theme';
+import { largeText, makeStyles, toneColors, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,6 +20,8 @@ interface ButtonProps {
   /** A small pill, for title bars and rows. Its touch target stays full size. */
   compact?: boolean;
   icon?: IconName;
+  /** With large text the icon stands alone, which leaves room for a title beside it. */
+  yields?: boolean;
   /** Shows a spinner and ignores presses, but keeps the focus. */
   busy?: boolean;
   disabled?: boolean;
@@ -29,9 +31,10 @@ interface ButtonProps {
 
 /** A labelled action. A screen has at most one `primary`. */
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, variant = 'primary', compact, icon, busy, disabled, spokenLabel = label } = props;
+  const { label, onPress, variant = 'primary', compact, icon, yields, busy, disabled, spokenLabel = label } = props;
   const { colors } = useTheme();
   const styles = useStyles();
+  const iconOnly = yields && largeText;
   const tone = tones[variant];
   return (
     <Touchable
@@ -42,19 +45,21 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={() => !busy && onPress()}
       style={styles.target}
     >
-      <View style={[styles.shape, compact && styles.compact, styles[variant]]}>
+      <View style={[styles.shape, compact && styles.compact, iconOnly && styles.round, styles[variant]]}>
         {busy && <ActivityIndicator aria-hidden color={colors[toneColors[tone]]} />}
         {icon && !busy && <Icon name={icon} size={compact ? 'sm' : 'md'} tone={tone} />}
-        <Text variant={compact ? 'label' : 'strong'} weight="semibold" tone={tone} centered style={styles.label}>
-          {label}
-        </Text>
+        {!iconOnly && (
+          <Text variant={compact ? 'label' : 'strong'} weight="semibold" tone={tone} centered style={styles.label}>
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
 }
 
 const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
-  target: { minHeight: size.touch, justifyContent: 'center', borderRadius: radius.sm },
+  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.sm },
   shape: {
     minHeight: size.control,
     flexDirection: 'row',
@@ -65,7 +70,14 @@ const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
     paddingVertical: space.xs,
     borderRadius: radius.sm,
   },
-  compact: { minHeight: size.compact, gap: space.xs, paddingHorizontal: space.md, borderRadius: radius.round },
+  compact: {
+    minHeight: size.compact,
+    marginVertical: space.xxs,
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+  },
+  round: { minWidth: size.touch, minHeight: size.touch, paddingHorizontal: 0 },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
   inverse: { backgroundColor: colors.inverse },

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '@/theme';
+import { largeText, makeStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,7 +31,7 @@ export function Header({ title, subtitle, onBack, leading, titleAction, actions 
         <View style={styles.about}>
           {leading && <View style={styles.leading}>{leading}</View>}
           <View style={styles.titles}>
-            <Text role="heading" variant="strong" numberOfLines={1}>
+            <Text role="heading" variant="strong" numberOfLines={largeText && !actions ? 2 : 1} style={styles.title}>
               {title}
             </Text>
             {subtitle ? (
@@ -66,6 +66,7 @@ const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
   rowWithBack: { paddingLeft: space.xs },
   leading: { marginRight: space.md },
   about: { flex: 1, minHeight: size.touch, flexDirection: 'row', alignItems: 'center', marginRight: space.sm },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: space.xs },
+  title: { outlineColor: colors.accentText },
   target: { left: -space.sm, borderRadius: radius.sm },
 }));

@@ -1,7 +1,7 @@
 import Fuse from 'fuse.js';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, type TextInput, View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
@@ -28,6 +28,9 @@ export function OptionList({ options, value, onPick }: OptionListProps): ReactEl
     () => new Fuse(options, { keys: ['label'], threshold: 0.2, ignoreLocation: true, ignoreDiacritics: true }),
     [options],
   );
+  const search = useRef<TextInput>(null);
+  // A frame late, because a sheet under this one holds on to the focus until then.
+  useEffect(() => void requestAnimationFrame(() => search.current?.focus()), []);
   const wanted = query.trim();
   const matches = wanted ? index.search(wanted).map(({ item }) => item) : options;
   return (
@@ -35,6 +38,7 @@ export function OptionList({ options, value, onPick }: OptionListProps): ReactEl
       <View style={styles.inset}>
         <SearchField
           autoFocus
+          ref={search}
           value={query}
           onChangeText={setQuery}
           onSubmitEditing={() => wanted && matches[0] && onPick(matches[0].value)}

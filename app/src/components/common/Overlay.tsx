@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Modal, type ModalProps } from 'react-native';
+import { useFocusReturn } from '@/device/focusReturn';
 import { useLock } from '@/stores/lockStore';
 import { Veil } from '../lock/Veil';
 
@@ -9,6 +10,7 @@ export function Overlay({ visible = true, children, ...modal }: ModalProps): Rea
   const [wasShown, setWasShown] = useState(visible && !locked);
   const shown = visible && (wasShown || !locked);
   if (shown !== wasShown) setWasShown(shown);
+  useFocusReturn(shown);
   return (
     <Modal {...modal} visible={shown}>
       <Veil>{children}</Veil>

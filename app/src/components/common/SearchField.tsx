@@ -34,16 +34,18 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactElement
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={styles.input}
+        style={[styles.target, styles.input]}
       />
       {input.value !== '' && (
-        <IconButton
-          icon="close-circle"
-          label={t('clearSearch')}
-          tone="secondary"
-          size="md"
-          onPress={() => input.onChangeText('')}
-        />
+        <View style={styles.target}>
+          <IconButton
+            icon="close-circle"
+            label={t('clearSearch')}
+            tone="secondary"
+            size="md"
+            onPress={() => input.onChangeText('')}
+          />
+        </View>
       )}
     </View>
   );
@@ -51,7 +53,7 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactElement
 
 const useStyles = makeStyles(({ colors, typography, size, space, radius, line }) => ({
   pill: {
-    height: size.pill,
+    minHeight: size.pill,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.md,
@@ -60,16 +62,18 @@ const useStyles = makeStyles(({ colors, typography, size, space, radius, line })
     borderRadius: radius.round,
     backgroundColor: colors.page,
   },
+  // A touch target is taller than the pill looks.
+  target: { marginVertical: (size.pill - size.touch) / 2 - line.thin },
   focused: { borderColor: colors.accentText },
   input: {
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     flex: 1,
     minWidth: 0,
-    height: size.touch,
+    minHeight: size.touch,
     color: colors.text,
     paddingHorizontal: space.sm,
-    paddingVertical: 0,
+    paddingVertical: space.sm,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

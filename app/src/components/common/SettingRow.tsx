@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
-import { makeStyles } from '@/theme';
+import { keepingShare, makeStyles, wrappingRow } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,6 +16,8 @@ interface SettingRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label'
   beside?: ReactNode;
   /** Shows that the row leads to another screen or a sheet. */
   chevron?: boolean;
+  /** Cuts the label and the detail to a line each, in a list of names. */
+  brief?: boolean;
   danger?: boolean;
   disabled?: boolean;
   onPress?: () => void;
@@ -23,15 +25,18 @@ interface SettingRowProps extends Pick<AccessibilityProps, 'role' | 'aria-label'
 
 /** One line of a settings list or a menu, over a hairline. Its container gives the side margins. */
 export function SettingRow(props: SettingRowProps): ReactElement {
-  const { label, detail, icon, leading, trailing, beside, chevron, danger, onPress, ...control } = props;
+  const { label, detail, icon, leading, trailing, beside, chevron, brief, danger, onPress, ...control } = props;
   const styles = useStyles();
+  const lines = brief ? 1 : undefined;
   const content = (
     <>
       {icon ? <Icon name={icon} tone={danger ? 'danger' : 'secondary'} /> : leading}
       <View style={styles.words}>
-        <Text tone={danger ? 'danger' : 'primary'}>{label}</Text>
+        <Text numberOfLines={lines} tone={danger ? 'danger' : 'primary'}>
+          {label}
+        </Text>
         {detail ? (
-          <Text variant="small" tone="secondary">
+          <Text variant="small" tone="secondary" numberOfLines={lines}>
             {detail}
           </Text>
         ) : null}
@@ -56,6 +61,7 @@ export function SettingRow(props: SettingRowProps): ReactElement {
 
 const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
   ruled: {
+    ...wrappingRow,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -63,7 +69,8 @@ const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
     borderColor: colors.border,
   },
   row: {
-    flex: 1,
+    ...wrappingRow,
+    ...keepingShare('80%'),
     minHeight: size.header,
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,5 +79,5 @@ const useStyles = makeStyles(({ colors, size, space, radius, line }) => ({
     marginHorizontal: -space.sm,
     borderRadius: radius.sm,
   },
-  words: { flex: 1 },
+  words: keepingShare('55%'),
 }));

@@ -1,7 +1,7 @@
 import { useId, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles, textScale, useTheme } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -93,5 +93,5 @@ const useStyles = makeStyles(({ colors, typography, size, space, radius, line })
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: size.control * 2, textAlignVertical: 'top' },
+  multiline: { minHeight: size.control * 2 * Math.max(1, textScale), textAlignVertical: 'top' },
 }));

@@ -23,7 +23,7 @@ export function TitleBar({ title, actions }: TitleBarProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
+const useStyles = makeStyles(({ colors, size, space }) => ({
   bar: {
     minHeight: size.header + space.sm,
     flexDirection: 'row',
@@ -32,5 +32,5 @@ const useStyles = makeStyles(({ size, space }) => ({
     paddingLeft: space.lg + space.xs,
     paddingRight: space.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, outlineColor: colors.accentText },
 }));

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { makeStyles } from '@/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { largeText, makeStyles, useTheme } from '@/theme';
 import { Dot } from './Dot';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Four tabs still share a phone's width at this size. */
+const largestTabScale = 1.5;
 
 interface UnderlinedTabsProps<Value> {
   label: string;
@@ -19,8 +22,11 @@ interface UnderlinedTabsProps<Value> {
 /** Switches between views of one list. */
 export function UnderlinedTabs<Value extends string>(props: UnderlinedTabsProps<Value>): ReactElement {
   const styles = useStyles();
+  // At their usual size, snug labels would run together on a small phone.
+  const isNarrow = useWindowDimensions().width < useTheme().size.sidePane;
+  const small = props.small || (props.snug && isNarrow);
   return (
-    <View role="tablist" aria-label={props.label} style={styles.row}>
+    <View role="tablist" aria-label={props.label} style={[styles.row, largeText && styles.wraps]}>
       {props.options.map(({ value, label, mark }) => {
         const chosen = value === props.value;
         return (
@@ -30,13 +36,18 @@ export function UnderlinedTabs<Value extends string>(props: UnderlinedTabsProps<
             aria-label={mark && `${label}, ${mark}`}
             aria-selected={chosen}
             onPress={() => props.onChange(value)}
-            style={[styles.tab, props.snug ? styles.snug : styles.equal, chosen && styles.chosen]}
+            style={[
+              styles.tab,
+              largeText ? styles.wrapping : props.snug ? styles.snug : styles.equal,
+              chosen && styles.chosen,
+            ]}
           >
             <Text
-              variant={props.small ? 'caption' : 'label'}
+              variant={small ? 'caption' : 'label'}
               weight="medium"
               tone={chosen ? 'primary' : 'secondary'}
               numberOfLines={1}
+              maxFontSizeMultiplier={largestTabScale}
             >
               {label}
             </Text>
@@ -50,6 +61,8 @@ export function UnderlinedTabs<Value extends string>(props: UnderlinedTabsProps<
 
 const useStyles = makeStyles(({ colors, size, space, line }) => ({
   row: { flexDirection: 'row', paddingHorizontal: space.sm, borderBottomWidth: line.thin, borderColor: colors.border },
+  wraps: { flexWrap: 'wrap' },
+  wrapping: { flexGrow: 1, paddingHorizontal: space.sm },
   equal: { flex: 1 },
   snug: { flexGrow: 1, flexShrink: 1 },
   tab: {

@@ -19,7 +19,7 @@ export function AlsoToRoom({ label, checked, onChange }: AlsoToRoomProps): React
     <View {...keepsFocus}>
       <Touchable role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} style={styles.row}>
         <Icon name={checked ? 'checkbox' : 'square-outline'} tone={checked ? 'accent' : 'secondary'} />
-        <Text variant="small" tone="secondary">
+        <Text variant="small" tone="secondary" style={styles.label}>
           {label}
         </Text>
       </Touchable>
@@ -32,9 +32,11 @@ const useStyles = makeStyles(({ size, space, radius }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     gap: space.sm,
     minHeight: size.touch,
     paddingHorizontal: space.lg,
     borderRadius: radius.round,
   },
+  label: { flexShrink: 1 },
 }));

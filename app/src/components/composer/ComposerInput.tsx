@@ -12,12 +12,15 @@ interface ComposerInputProps extends Pick<TextInputProps, 'placeholder' | 'onFoc
   label: string;
   editor: Typing;
   picker?: Picker;
+  /** Takes the pill's whole width. */
+  fullWidth?: boolean;
   onKeys: KeyHandler;
   inputRef: RefObject<TextInput | null>;
 }
 
 /** The composer's text field, which marks real mentions, grows with its text and then scrolls. */
-export function ComposerInput({ label, editor, picker, onKeys, inputRef, ...rest }: ComposerInputProps): ReactElement {
+export function ComposerInput(props: ComposerInputProps): ReactElement {
+  const { label, editor, picker, fullWidth, onKeys, inputRef, ...rest } = props;
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const { text, marks } = editor;
@@ -29,15 +32,16 @@ export function ComposerInput({ label, editor, picker, onKeys, inputRef, ...rest
     </NativeText>,
   ]);
   pieces.push(text.slice(marks.at(-1)?.end ?? 0));
+  const textStyle = [styles.text, fullWidth && styles.evenMargins];
   const pickerLinks = picker && {
     'aria-controls': picker.id,
     'aria-activedescendant': `${picker.id}-${picker.active}`,
   };
   return (
-    <View style={styles.field}>
+    <View style={fullWidth ? styles.fullWidth : styles.field}>
       {!inputTakesStyledText && marks.length > 0 && (
         <View aria-hidden style={styles.behind}>
-          <NativeText style={[styles.text, styles.unseen]}>
+          <NativeText style={[textStyle, styles.unseen]}>
             {pieces}
             {'\n'}
           </NativeText>
@@ -50,7 +54,7 @@ export function ComposerInput({ label, editor, picker, onKeys, inputRef, ...rest
         aria-autocomplete="list"
         placeholderTextColor={colors.faintText}
         keyboardAppearance={scheme}
-        style={[styles.text, styles.input]}
+        style={[textStyle, styles.input]}
         onChangeText={editor.onText}
         onSelectionChange={({ nativeEvent }) => editor.onSelection(nativeEvent.selection)}
         {...(inputTakesStyledText ? { children: <NativeText>{pieces}</NativeText> } : { value: text })}
@@ -62,27 +66,26 @@ export function ComposerInput({ label, editor, picker, onKeys, inputRef, ...rest
   );
 }
 
-const useStyles = makeStyles(({ colors, typography, size, space, radius }) => {
-  const padding = (size.touch - typography.body.lineHeight) / 2;
-  return {
-    field: { flex: 1, minWidth: 0 },
-    text: {
-      ...typography.body,
-      paddingTop: padding,
-      paddingBottom: padding,
-      paddingLeft: space.lg,
-      paddingRight: space.xs,
-    },
-    input: {
-      position: 'relative',
-      minHeight: size.touch,
-      maxHeight: size.composerInput,
-      color: colors.text,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
-    },
-    behind: { position: 'absolute', inset: 0, overflow: 'hidden' },
-    unseen: { color: colors.clear },
-    mark: { backgroundColor: colors.mentionTint, borderRadius: radius.xs },
-  };
-});
+const useStyles = makeStyles(({ colors, typography, size, space, radius, line }) => ({
+  field: { flex: 1, minWidth: 0 },
+  fullWidth: { width: '100%', marginBottom: -space.sm },
+  text: {
+    ...typography.body,
+    paddingTop: space.md - line.thin,
+    paddingBottom: space.md - line.thin,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  evenMargins: { paddingRight: space.lg },
+  input: {
+    position: 'relative',
+    minHeight: size.touch,
+    maxHeight: size.composerInput,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  behind: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  unseen: { color: colors.clear },
+  mark: { backgroundColor: colors.mentionTint, borderRadius: radius.xs },
+}));

@@ -13,6 +13,8 @@ interface EditorPillProps {
   picker?: Picker;
   /** Puts the picker under the pill, where there may be no room above. */
   pickerBelow?: boolean;
+  /** Gives the text the whole width, with the buttons under it. */
+  fullWidth?: boolean;
   onKeys: KeyHandler;
   inputRef: RefObject<TextInput | null>;
   /** The buttons at its end. */
@@ -44,7 +46,9 @@ export function EditorPill({ picker, pickerBelow, children, ...input }: EditorPi
 const useStyles = makeStyles(({ colors, radius, line, space }) => ({
   pill: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     borderRadius: radius.lg,
     borderWidth: line.thick,
     borderColor: colors.border,

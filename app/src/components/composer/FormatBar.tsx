@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { keepsFocus } from '@/device/typing';
 import type { Format } from '@/hooks/composer/text/formatting';
-import { makeStyles } from '@/theme';
+import { fixedShapeTextScale, makeStyles } from '@/theme';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -41,7 +41,7 @@ export function FormatBar({ onFormat, children }: FormatBarProps): ReactElement 
             onPress={() => onFormat(format)}
             style={styles.key}
           >
-            <Text tone="secondary" style={styles[format]}>
+            <Text tone="secondary" maxFontSizeMultiplier={fixedShapeTextScale} style={styles[format]}>
               {t(`format.${format}`).charAt(0)}
             </Text>
           </Touchable>

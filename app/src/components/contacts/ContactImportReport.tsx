@@ -2,8 +2,10 @@ import type { ContactImport, RowNote } from '@bpc/protocol';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
 import { ReportList } from '../common/ReportList';
 import { Section } from '../common/Section';
 import { SettingRow } from '../common/SettingRow';
@@ -40,7 +42,7 @@ export function ContactImportReport(props: ContactImportReportProps): ReactEleme
       })),
     );
   const examples = (preview ? result.examples : []).map(({ name, company, numbers }): Line => {
-    const detail = [company !== name && company, ...numbers.map(unbroken)].filter(Boolean).join(' · ');
+    const detail = joinFacts([company !== name && company, ...numbers.map(unbroken)]);
     return { icon: 'person-add-outline', label: name, detail };
   });
   const lines = [
@@ -70,6 +72,7 @@ export function ContactImportReport(props: ContactImportReportProps): ReactEleme
       }
     >
       <Text tone="secondary">{fileName}</Text>
+      <Notice kind="warning" message={result.doubt ?? undefined} />
       {totals.map(
         ([key, total]) =>
           total > 0 && (

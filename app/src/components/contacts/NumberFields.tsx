@@ -8,6 +8,7 @@ import { makeStyles } from '@/theme';
 import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
 import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
 
 interface NumberFieldsProps {
   control: ContactControl;
@@ -30,32 +31,37 @@ export function NumberFields({ control, onSubmit }: NumberFieldsProps): ReactEle
                 control={control}
                 name={`numbers.${index}.number`}
                 label={t('number', { position })}
-                hint={position === fields.length ? t('numberHint') : undefined}
+
                 inputMode="tel"
                 autoComplete="off"
                 onSubmitEditing={onSubmit}
               />
             </View>
-            <View style={styles.label}>
-              <FormField
-                control={control}
-                name={`numbers.${index}.label`}
-                label={t('label', { position })}
-                placeholder={t('labelExample')}
-                onSubmitEditing={onSubmit}
-              />
-            </View>
-            <View style={styles.remove}>
-              <IconButton
-                icon="remove-circle-outline"
-                tone="secondary"
-                label={t('removeNumber', { position })}
-                onPress={() => remove(index)}
-              />
+            <View style={styles.rest}>
+              <View style={styles.label}>
+                <FormField
+                  control={control}
+                  name={`numbers.${index}.label`}
+                  label={t('label', { position })}
+                  placeholder={t('labelExample')}
+                  onSubmitEditing={onSubmit}
+                />
+              </View>
+              <View style={styles.remove}>
+                <IconButton
+                  icon="remove-circle-outline"
+                  tone="secondary"
+                  label={t('removeNumber', { position })}
+                  onPress={() => remove(index)}
+                />
+              </View>
             </View>
           </View>
         );
       })}
+      <Text variant="small" tone="secondary">
+        {t('numberHint')}
+      </Text>
       {fields.length < limits.contactNumbers && (
         <Button
           variant="secondary"
@@ -68,10 +74,12 @@ export function NumberFields({ control, onSubmit }: NumberFieldsProps): ReactEle
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  number: { flex: 2 },
+const useStyles = makeStyles(({ size, space, typography }) => ({
+  // Where a whole number would not fit beside its label, the label goes under it.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  number: { flexGrow: 2, flexBasis: size.form / 2 },
+  rest: { flexGrow: 1, flexBasis: size.form / 3, flexDirection: 'row', gap: space.sm },
   label: { flex: 1 },
   // Level with the boxes, under their labels.
-  remove: { marginTop: space.xl, marginHorizontal: -space.sm },
+  remove: { marginTop: typography.label.lineHeight + space.xs, marginHorizontal: -space.sm },
 }));

@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import type { Preview } from '@/hooks/conversations/usePreview';
 import { useChatPartner } from '@/hooks/messaging/useChatPartner';
 import { usePresenceLine } from '@/hooks/presence/usePresenceLine';
-import { makeStyles } from '@/theme';
+import { largeText, makeStyles } from '@/theme';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { ConversationAvatar } from './ConversationAvatar';
 import { ListRow } from './ListRow';
+import { PreviewLine } from './PreviewLine';
 
 interface ConversationRowProps {
   /** Undefined for one that is gone and still holds my text. */
@@ -39,10 +40,15 @@ export function ConversationRow({ conversation, title, time, preview, ...row }: 
     favourite && t('list.favourite'),
     preview.hiddenDraft && t('list.hasDraft'),
     state,
-    preview.text,
+    [preview.lead, preview.text].filter(Boolean).join(' '),
     time,
     presence,
   ];
+  const when = (
+    <Text variant="caption" tone="secondary">
+      {time}
+    </Text>
+  );
   return (
     <ListRow
       {...row}
@@ -57,21 +63,14 @@ export function ConversationRow({ conversation, title, time, preview, ...row }: 
           {favourite && <Icon name="star" size="xs" tone="accent" />}
           {notify === 'off' && <Icon name="notifications-off-outline" size="xs" tone="secondary" />}
         </View>
-        <Text variant="caption" tone="secondary">
-          {time}
-        </Text>
+        {!largeText && when}
       </View>
       <View style={styles.line}>
-        <View style={styles.words}>
-          {preview.state === 'pending' && <Icon name="time-outline" size="sm" tone="secondary" />}
-          <Text variant="small" tone="secondary" numberOfLines={1} style={styles.shrinking}>
-            {state && preview.state !== 'pending' ? <Text variant="small" tone="danger">{`${state} `}</Text> : null}
-            {preview.text}
-          </Text>
-        </View>
+        <PreviewLine preview={preview} stateLabel={state} />
         {preview.hiddenDraft && <Icon name="pencil" size="xs" tone="danger" />}
         <Badge count={alerting || unreadCount} mention={mentionCount > 0} quiet={alerting === 0} />
       </View>
+      {largeText && when}
     </ListRow>
   );
 }

@@ -10,6 +10,8 @@ export function SideList<Item>(props: SideListProps<Item>): ReactElement {
   return (
     <FlatList
       windowSize={7}
+      // Left out, a browser asks for the next page only within two pixels of the end.
+      onEndReachedThreshold={1}
       initialNumToRender={12}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useStyles().rows}

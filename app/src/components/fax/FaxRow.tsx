@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { listTime } from '@/utils/listTime';
 import { CallerAvatar } from '../callList/CallerAvatar';
@@ -24,7 +25,7 @@ export function FaxRow({ fax, today, current, onOpen }: FaxRowProps): ReactEleme
   const styles = useStyles();
   const { status, pages, seen, simulated, createdAt } = fax;
   const { title, detail, name, isSpam } = useCallerTitle()({ ...fax, remoteUserId: null });
-  const about = [detail, simulated && t('liveCall:simulated')].filter(Boolean).join(' · ');
+  const about = joinFacts([detail, simulated && t('liveCall:simulated')]);
   const facts = [t(`status.${status}`), t('pages', { count: pages }), listTime(createdAt, today)];
   return (
     <ListRow
@@ -37,15 +38,15 @@ export function FaxRow({ fax, today, current, onOpen }: FaxRowProps): ReactEleme
       <Text numberOfLines={name ? 1 : 2} weight={seen ? undefined : 'semibold'}>
         {title}
       </Text>
-      {about ? (
+      {detail ? (
         <Text variant="small" tone={isSpam ? 'danger' : 'secondary'}>
-          {about}
+          {detail}
         </Text>
       ) : null}
       <View style={styles.facts}>
         <FaxStatusIcon status={status} size="xs" />
         <Text variant="caption" tone={status === 'failed' ? 'danger' : 'secondary'} style={styles.words}>
-          {facts.join(' · ')}
+          {joinFacts(facts)}
         </Text>
       </View>
     </ListRow>

@@ -1,6 +1,7 @@
 import { type DaysOff, limits } from '@bpc/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '@/i18n/direction';
 import { wallText } from '@/utils/dutyTime';
 import { IconButton } from '../common/IconButton';
 import { SettingRow } from '../common/SettingRow';
@@ -30,7 +31,7 @@ export function DaysOffEditor({ spells, holidays = [], addLabel, onChange }: Day
             key={index}
             icon={isFixed ? 'business-outline' : 'calendar-outline'}
             label={days}
-            detail={[spell.name, isFixed && t('daysOff.holiday')].filter(Boolean).join(' · ')}
+            detail={joinFacts([spell.name, isFixed && t('daysOff.holiday')])}
             beside={
               !isFixed && (
                 <IconButton

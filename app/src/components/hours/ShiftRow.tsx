@@ -25,26 +25,30 @@ export function ShiftRow({ shift, number, onChange, onRemove }: ShiftRowProps): 
   return (
     <View>
       <View style={styles.row}>
-        <View style={styles.time}>
-          <WallInput
-            kind="time"
-            label={t('week.start', { shift: name })}
-            value={shift.from}
-            onChange={(from) => onChange({ ...shift, from })}
-          />
+        <View style={[styles.half, styles.start]}>
+          <View style={styles.time}>
+            <WallInput
+              kind="time"
+              label={t('week.start', { shift: name })}
+              value={shift.from}
+              onChange={(from) => onChange({ ...shift, from })}
+            />
+          </View>
+          <Text variant="small" tone="secondary">
+            {t('week.to')}
+          </Text>
         </View>
-        <Text variant="small" tone="secondary">
-          {t('week.to')}
-        </Text>
-        <View style={styles.time}>
-          <WallInput
-            kind="time"
-            label={t('week.end', { shift: name })}
-            value={shift.to === '24:00' ? '00:00' : shift.to}
-            onChange={(to) => onChange({ ...shift, to })}
-          />
+        <View style={[styles.half, styles.end]}>
+          <View style={styles.time}>
+            <WallInput
+              kind="time"
+              label={t('week.end', { shift: name })}
+              value={shift.to === '24:00' ? '00:00' : shift.to}
+              onChange={(to) => onChange({ ...shift, to })}
+            />
+          </View>
+          <IconButton icon="close" size="md" tone="secondary" label={t('common:remove', { name })} onPress={onRemove} />
         </View>
-        <IconButton icon="close" size="md" tone="secondary" label={t('common:remove', { name })} onPress={onRemove} />
       </View>
       {ending && (
         <Text aria-live="polite" variant="small" tone={ending === 'unfinished' ? 'danger' : 'accent'}>
@@ -55,7 +59,11 @@ export function ShiftRow({ shift, number, onChange, onRemove }: ShiftRowProps): 
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+const useStyles = makeStyles(({ size, space }) => ({
+  // The end goes under the start where “AM” and “PM” would be cut off.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  start: { flexBasis: size.form / 3 + space.lg },
+  end: { flexBasis: size.form / 3 + size.touch },
   time: { flex: 1 },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { SentTime } from '../chat/SentTime';
 import { Text } from '../common/Text';
+import { LinkedWords } from '../texts/LinkedWords';
 
 interface ChatLineRowProps {
   line: ChatLine;
@@ -24,7 +25,7 @@ export function ChatLineRow({ line: { name, body, createdAt }, isMine }: ChatLin
         </View>
       )}
       <Text selectable tone={isMine ? 'onInverse' : 'primary'}>
-        {body}
+        <LinkedWords text={body} />
       </Text>
     </View>
   );

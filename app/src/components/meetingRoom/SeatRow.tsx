@@ -27,12 +27,21 @@ export function SeatRow({ name, detail, children }: SeatRowProps): ReactElement 
           </Text>
         ) : null}
       </View>
-      {children}
+      <View style={styles.end}>{children}</View>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
-  row: { minHeight: size.header, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
+  row: {
+    minHeight: size.header,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.sm,
+  },
+  // Buttons go under the name rather than cut it: the host lets people in by it.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: size.thumbnail.large },
+  end: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginLeft: 'auto' },
 }));

@@ -5,7 +5,10 @@ import { useLayout } from '@/hooks/shell/useLayout';
 import { Sheet } from '../common/Sheet';
 import { PeoplePicker, type PeoplePickerProps } from '../conversations/PeoplePicker';
 
-interface AddPeopleSheetProps extends Pick<PeoplePickerProps, 'people' | 'pickedIds' | 'onChange' | 'children'> {
+interface AddPeopleSheetProps extends Pick<
+  PeoplePickerProps,
+  'people' | 'pickedIds' | 'onChange' | 'placeholder' | 'children'
+> {
   visible: boolean;
   onClose: () => void;
 }

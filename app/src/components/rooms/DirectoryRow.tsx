@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useConversation } from '@/hooks/messaging/useConversation';
-import { makeStyles } from '@/theme';
+import { keepingShare, makeStyles, wrappingRow } from '@/theme';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { ConversationAvatar } from '../conversations/ConversationAvatar';
@@ -26,7 +26,9 @@ export function DirectoryRow({ room, joining, onJoin, onOpen }: DirectoryRowProp
     <View style={styles.row}>
       <ConversationAvatar conversation={room} title={name} />
       <View style={styles.words}>
-        <Text weight="medium">{name}</Text>
+        <Text weight="medium" numberOfLines={2}>
+          {name}
+        </Text>
         {room.description ? (
           <Text variant="small" tone="secondary" numberOfLines={2}>
             {room.description}
@@ -50,6 +52,7 @@ export function DirectoryRow({ room, joining, onJoin, onOpen }: DirectoryRowProp
 
 const useStyles = makeStyles(({ colors, space, line }) => ({
   row: {
+    ...wrappingRow,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -58,5 +61,5 @@ const useStyles = makeStyles(({ colors, space, line }) => ({
     borderBottomWidth: line.thin,
     borderColor: colors.border,
   },
-  words: { flex: 1 },
+  words: keepingShare('60%'),
 }));

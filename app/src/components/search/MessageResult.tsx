@@ -1,7 +1,7 @@
-import { filesOf, findHighlights, type Message, type Phrase, plainText } from '@bpc/protocol';
+import { filesOf, findHighlights, type Message, type Phrase } from '@bpc/protocol';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReferenceLabel } from '@/hooks/messaging/useReferenceLabel';
+import { useExcerpt } from '@/hooks/messaging/useExcerpt';
 import { elementIdOf } from '@/hooks/search/resultRows';
 import { makeStyles } from '@/theme';
 import { snippetOf } from '@/utils/snippet';
@@ -21,9 +21,9 @@ interface MessageResultProps {
 export const MessageResult = memo(function MessageResult(props: MessageResultProps): ReactElement {
   const { message, phrases, chosen, onOpen } = props;
   const styles = useStyles();
-  const label = useReferenceLabel();
+  const excerptOf = useExcerpt();
   const matches = (text: string): boolean => findHighlights(text, phrases).length > 0;
-  const texts = [message.body, message.quote?.body ?? ''].map((body) => plainText(body, label));
+  const texts = [message.body, message.quote?.body ?? ''].map(excerptOf);
   const snippet = snippetOf(texts.find(matches) ?? texts.find(Boolean) ?? '', phrases);
   const names = [...new Set(filesOf(message).map(({ fileName }) => fileName))];
   const files = names.some(matches) ? names.filter(matches) : names.slice(0, 1);

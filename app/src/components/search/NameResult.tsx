@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { elementIdOf } from '@/hooks/search/resultRows';
 import type { FoundName } from '@/hooks/search/useFoundNames';
+import { joinFacts } from '@/i18n/direction';
 import { Text } from '../common/Text';
 import { ConversationAvatar } from '../conversations/ConversationAvatar';
 import { ListRow } from '../conversations/ListRow';
@@ -29,7 +30,7 @@ export function NameResult({ found, typed, chosen, onPress }: NameResultProps): 
           !found.joined && t('joinable'),
           t('members', { count: found.room.memberCount }),
         ];
-  const detail = facts.filter(Boolean).join(' · ');
+  const detail = joinFacts(facts);
   const avatar =
     found.type === 'person' ? (
       <PersonAvatar userId={id} name={title} size="md" />

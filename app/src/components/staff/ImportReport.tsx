@@ -2,6 +2,8 @@ import type { PeopleImport } from '@bpc/protocol';
 import { formatNumber } from '@bpc/protocol/numbers';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '@/i18n/direction';
+import { Notice } from '../common/Notice';
 import { ReportList } from '../common/ReportList';
 import { SettingRow } from '../common/SettingRow';
 import { Text } from '../common/Text';
@@ -28,14 +30,17 @@ export function ImportReport({ fileName, result, preview }: ImportReportProps): 
           <SettingRow
             icon={preview ? 'person-add-outline' : 'checkmark'}
             label={item.displayName}
-            detail={[item.email, item.role === 'admin' && t('marks.admin'), formatNumber(item.businessNumber ?? '')]
-              .filter(Boolean)
-              .join(' · ')}
+            detail={joinFacts([
+              item.email,
+              item.role === 'admin' && t('marks.admin'),
+              formatNumber(item.businessNumber ?? ''),
+            ])}
           />
         )
       }
     >
       <Text tone="secondary">{fileName}</Text>
+      <Notice kind="warning" message={result.doubt ?? undefined} />
       {existing.length > 0 && <Text tone="secondary">{t('import.existing', { total: existing.length })}</Text>}
       {ignoredColumns.length > 0 && (
         <Text tone="secondary">{t('import.ignored', { columns: ignoredColumns.join(', ') })}</Text>

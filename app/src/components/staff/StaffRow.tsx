@@ -15,17 +15,18 @@ interface StaffRowProps {
 /** A person, marked if they are an administrator or cannot be reached yet. */
 export function StaffRow({ person, detail = person.email, onPress }: StaffRowProps): ReactElement {
   const { t } = useTranslation('staff');
-  const { id, displayName, role, account } = person;
+  const { id, displayName, role, account, invitationFailed } = person;
   const mark = account === 'invited' || account === 'deactivated' ? account : role === 'admin' && role;
   return (
     <SettingRow
+      brief
       leading={<Avatar userId={id} name={displayName} />}
       label={displayName}
       detail={detail}
       trailing={
         mark && (
-          <Text variant="caption" tone="secondary">
-            {t(`marks.${mark}`)}
+          <Text variant="caption" tone={invitationFailed ? 'danger' : 'secondary'}>
+            {t(`marks.${invitationFailed ? 'mailFailed' : mark}`)}
           </Text>
         )
       }

@@ -11,7 +11,6 @@ import type { TaskForm } from '@/hooks/tasks/useTaskForm';
 import { makeStyles } from '@/theme';
 import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
-import { IconButton } from '../common/IconButton';
 import { SelectField } from '../common/SelectField';
 import { DayField } from '../hours/DayField';
 
@@ -28,6 +27,7 @@ export function TaskFields({ control, autoFocus, onSubmit }: TaskFieldsProps): R
   const today = useToday();
   const [conversationId, assigneeId] = useWatch({ control, name: ['conversationId', 'assigneeId'] });
   const { field: due, fieldState } = useController({ control, name: 'dueDate' });
+  const hasDate = due.value !== null;
   const conversation = useConversation(conversationId);
   const memberIds = useMemberIds(conversation, true);
   const [people, colleagues] = [usePeople(), useColleagues()];
@@ -43,31 +43,32 @@ export function TaskFields({ control, autoFocus, onSubmit }: TaskFieldsProps): R
     <>
       <FormField control={control} name="title" label={t('title')} autoFocus={autoFocus} onSubmitEditing={onSubmit} />
       <SelectField control={control} name="assigneeId" label={t('assignee')} options={assignees} />
-      {due.value === null ? (
-        <Button
-          variant="secondary"
-          icon="calendar-outline"
-          label={t('addDate')}
-          onPress={() => due.onChange(lightFormat(today, 'yyyy-MM-dd'))}
-        />
-      ) : (
-        <View style={styles.due}>
+      <View style={styles.due}>
+        {hasDate && (
           <View style={styles.day}>
             <DayField
               label={t('dueDate')}
-              value={due.value}
+              value={due.value ?? ''}
               onChange={due.onChange}
               error={fieldState.error?.message}
             />
           </View>
-          <IconButton icon="close" tone="secondary" label={t('removeDate')} onPress={() => due.onChange(null)} />
-        </View>
-      )}
+        )}
+        {/* One button for both, so that it keeps the focus. */}
+        <Button
+          compact
+          variant="secondary"
+          icon={hasDate ? undefined : 'calendar-outline'}
+          label={t(hasDate ? 'remove' : 'addDate')}
+          spokenLabel={t(hasDate ? 'removeDate' : 'addDate')}
+          onPress={() => due.onChange(hasDate ? null : lightFormat(today, 'yyyy-MM-dd'))}
+        />
+      </View>
     </>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  due: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
-  day: { flex: 1 },
+  due: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.sm },
+  day: { flexGrow: 1 },
 }));

@@ -8,7 +8,8 @@ import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useTaskStatus } from '@/hooks/tasks/useTaskStatus';
-import { joinFacts, useTaskWords } from '@/hooks/tasks/useTaskWords';
+import { useTaskWords } from '@/hooks/tasks/useTaskWords';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { Dot } from '../common/Dot';
 import { Icon } from '../common/Icon';
@@ -36,13 +37,13 @@ export function TaskRow({ task, list, isNew, current }: TaskRowProps): ReactElem
   const nameOf = usePersonName();
   const titleOf = useConversationTitle();
   const conversation = useConversation(conversationId ?? '');
-  const [status, setStatus] = useTaskStatus(id, task.status);
+  const { status, setStatus, failure } = useTaskStatus(id, task);
   const words = useTaskWords()({ ...task, status });
 
   const isDone = status === 'done';
   const who = list === 'assigned' ? creatorId !== myId && t('from', { name: nameOf(creatorId) }) : words.assignee;
-  const context = joinFacts(who, conversation && titleOf(conversation), task.contact?.name);
-  const progress = joinFacts(status !== 'open' && words.status, !isDone && words.due);
+  const context = joinFacts([who, conversation && titleOf(conversation), task.contact?.name]);
+  const progress = joinFacts([status !== 'open' && words.status, !isDone && words.due]);
   return (
     <View style={[styles.row, current && styles.current]}>
       <Touchable
@@ -56,7 +57,7 @@ export function TaskRow({ task, list, isNew, current }: TaskRowProps): ReactElem
         <Icon name={statusLooks[status].icon} tone={statusLooks[status].tone} size="lg" />
       </Touchable>
       <Touchable
-        aria-label={joinFacts(title, isNew && t('unseen'), progress, context)}
+        aria-label={joinFacts([title, isNew && t('unseen'), progress, context, failure])}
         aria-current={current}
         onPress={() => goTo('TaskDetail', { taskId: id })}
         style={styles.body}
@@ -71,6 +72,11 @@ export function TaskRow({ task, list, isNew, current }: TaskRowProps): ReactElem
                 {progress}
               </Text>
               {progress && context ? ` · ${context}` : context}
+            </Text>
+          ) : null}
+          {failure ? (
+            <Text variant="small" tone="danger">
+              {failure}
             </Text>
           ) : null}
         </View>

@@ -2,10 +2,12 @@ import type { SmsMessage } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { clock } from '@/utils/listTime';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
+import { LinkedWords } from './LinkedWords';
 
 interface TextBubbleProps {
   text: SmsMessage;
@@ -28,11 +30,11 @@ export function TextBubble({ text, onRetry }: TextBubbleProps): ReactElement {
     <View style={[styles.row, mine && styles.right]}>
       <View style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
         <Text selectable variant="message" tone={mine ? 'onInverse' : 'primary'}>
-          {body}
+          <LinkedWords text={body} />
         </Text>
       </View>
       <Text role={failure ? 'alert' : undefined} variant="caption" tone={failure ? 'danger' : 'faint'}>
-        {facts.filter(Boolean).join(' · ')}
+        {joinFacts(facts)}
       </Text>
       {failure && onRetry && (
         <Button compact variant="secondary" icon="refresh" label={t('thread.retry')} onPress={onRetry} />

@@ -1,4 +1,4 @@
-import type { TextThread } from '@bpc/protocol';
+import type { TextLine, TextThread } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +12,8 @@ import { Text } from '../common/Text';
 import { ListRow } from '../conversations/ListRow';
 
 interface TextThreadRowProps {
-  thread: TextThread;
+  /** One that holds only my draft has no `last`. */
+  thread: TextThread | TextLine;
   today: number;
   current: boolean;
   onOpen: () => void;
@@ -23,12 +24,15 @@ export function TextThreadRow({ thread, today, current, onOpen }: TextThreadRowP
   const { t } = useTranslation(['texts', 'lines']);
   const styles = useStyles();
   const { title, detail, name, isSpam } = useCallerTitle()(thread);
-  const draft = useTextDraft(thread.with).trim();
-  const { last, unseen } = thread;
-  const failed = last.status === 'failed';
-  const said = last.direction === 'inbound' ? last.body : t(failed ? 'notDelivered' : 'mine', { text: last.body });
-  const preview = draft && !current && unseen === 0 ? t('draft', { text: draft }) : said;
-  const time = listTime(last.createdAt, today);
+  const draft = useTextDraft(thread.with);
+  const typed = draft.body.trim();
+  const { last, unseen = 0 }: Partial<TextThread> = thread;
+  const showsDraft = typed !== '' && (!last || draft.unsent || (!current && unseen === 0));
+  const failed = showsDraft ? draft.unsent : last?.status === 'failed';
+  const said =
+    last?.direction === 'inbound' ? last.body : t(failed ? 'notDelivered' : 'mine', { text: last?.body ?? '' });
+  const preview = showsDraft ? t(failed ? 'notSent' : 'draft', { text: typed }) : said;
+  const time = last && listTime(last.createdAt, today);
   const spoken = [title, detail, unseen > 0 && t('lines:unseen', { count: unseen }), preview, time];
   return (
     <ListRow
@@ -38,7 +42,7 @@ export function TextThreadRow({ thread, today, current, onOpen }: TextThreadRowP
       onPress={onOpen}
     >
       <View style={styles.line}>
-        <Text numberOfLines={1} weight={unseen > 0 ? 'semibold' : undefined} style={styles.words}>
+        <Text numberOfLines={name ? 1 : 2} weight={unseen > 0 ? 'semibold' : undefined} style={styles.words}>
           {title}
         </Text>
         <Text variant="caption" tone="secondary">

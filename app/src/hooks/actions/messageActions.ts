@@ -6,6 +6,8 @@ export interface Circumstances extends Subject {
   conversation: Conversation | undefined;
   myId: string;
   saved: boolean;
+  /** The message is mine, and someone that it is for is off duty. */
+  forAbsent: boolean;
 }
 
 type Rule = (circumstances: Circumstances) => boolean;
@@ -62,6 +64,12 @@ export const messageActions = [
   { name: 'markUnread', icon: 'mail-unread-outline', keys: ['U'], applies: all(stored, not(mine), not(threadRoot)) },
   { name: 'pin', icon: 'pin-outline', keys: ['P'], applies: all(changeable, mayPost, not(pinned)) },
   { name: 'unpin', icon: 'pin', keys: ['P'], applies: all(changeable, mayPost, pinned) },
+  {
+    name: 'urgent',
+    icon: 'alert-circle-outline',
+    keys: [],
+    applies: all(changeable, (c) => c.forAbsent && c.message.kind === 'text' && !c.message.urgent),
+  },
   { name: 'copyText', icon: 'copy-outline', keys: ['C'], applies: all((c) => !isBlank(textOf(c.message))) },
   { name: 'copyLink', icon: 'link-outline', keys: ['L'], applies: stored },
   {

@@ -10,7 +10,7 @@ export interface Subject {
 }
 
 export interface MessageDialog extends Subject {
-  kind: 'menu' | 'react' | 'reactors' | 'forward' | 'remind';
+  kind: 'menu' | 'react' | 'reactors' | 'forward' | 'remind' | 'urgent';
   anchor?: Anchor;
 }
 

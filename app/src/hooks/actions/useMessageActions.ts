@@ -13,6 +13,7 @@ import { useSaved } from '../saved/useSaved';
 import { useApi, useEngine, useMyId, useServerUrl } from '../session/useWorkspace';
 import { type ActionDefinition, type ActionName, messageActions, textOf } from './messageActions';
 import { openMessageDialog, type Subject } from './messageDialog';
+import { useAbsentAddressees } from './useAbsentAddressees';
 
 export interface MessageAction {
   name: ActionName;
@@ -36,6 +37,7 @@ export function useMessageActions(subject: Subject): MessageAction[] {
   const composer = useComposerIntent();
   const referenceLabel = useReferenceLabel();
   const { saved, save, unsave } = useSaved(id);
+  const forAbsent = useAbsentAddressees(message, conversation).length > 0;
 
   async function remove(): Promise<void> {
     const agreed = await confirm({
@@ -61,12 +63,13 @@ export function useMessageActions(subject: Subject): MessageAction[] {
     markUnread: () => scope.markUnread(message),
     pin: () => api.call(routes.pinMessage, { params: { id } }),
     unpin: () => api.call(routes.unpinMessage, { params: { id } }),
+    urgent: () => openMessageDialog('urgent', subject),
     copyText: () => copyText(replaceReferences(textOf(message), referenceLabel)),
     copyLink: () => copyText(writeMessageLink(serverUrl, message)),
     delete: remove,
   };
   const onlyFiles = message.attachments !== undefined && isBlank(message.body);
-  const circumstances = { message, scope, conversation, myId, saved };
+  const circumstances = { message, scope, conversation, myId, saved, forAbsent };
   return messageActions
     .filter(({ applies }) => applies(circumstances))
     .map(({ name, icon, keys }) => ({

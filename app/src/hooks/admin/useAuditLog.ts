@@ -1,6 +1,7 @@
 import { type AuditEntry, routes } from '@bpc/protocol';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { keyOf } from '@/api/queryKeys';
+import { itemsOf } from '../session/usePages';
 import { useApi } from '../session/useWorkspace';
 
 /** Newest first, and fetched afresh each time that it is opened. */
@@ -11,7 +12,7 @@ export function useAuditLog(): UseInfiniteQueryResult<AuditEntry[]> {
     queryFn: ({ pageParam }) => api.call(routes.listAudit, { query: { before: pageParam } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    select: itemsOf<AuditEntry>,
     gcTime: 0,
   });
 }

@@ -1,4 +1,5 @@
 import type { AuditAction, AuditEntry, Plan, Provider, SubscriptionStatus } from '@bpc/protocol';
+import { formatNumber } from '@bpc/protocol/numbers';
 import { useTranslation } from 'react-i18next';
 import { usePersonName } from '../chat/usePersonName';
 import { useCountries } from './useCountries';
@@ -14,6 +15,10 @@ export function useAuditSentence(): (entry: AuditEntry) => string {
     'organisation.plan': (plan) => t(`account:setUp.plans.${plan as Plan}`),
     'organisation.country': (code) => countries.get(code) ?? code,
     'subscription.changed': (status) => t(`plans:statuses.${status as SubscriptionStatus}`),
+    'user.number': formatNumber,
+    'mainNumber.changed': formatNumber,
+    'spam.added': formatNumber,
+    'spam.removed': formatNumber,
     'integration.allowed': provider,
     'integration.forbidden': provider,
   };

@@ -18,7 +18,11 @@ export function useSsoActions(): SsoActions {
   const api = useApi();
   const queries = useQueryClient();
   const queryKey = keyOf(routes.getSso);
-  const show = (settings: SsoSettings): void => void queries.setQueryData(queryKey, settings);
+  function show(settings: SsoSettings): void {
+    queries.setQueryData(queryKey, settings);
+    // Who can get in by a password alone depends on this.
+    void queries.invalidateQueries({ queryKey: keyOf(routes.getTwoStepPolicy) });
+  }
   const ask = (about: 'require' | 'remove'): Promise<boolean> =>
     confirm({
       title: t(`${about}Title`),

@@ -9,8 +9,8 @@ import { useApi } from '../session/useWorkspace';
 
 interface ApiTokens {
   request: UseQueryResult<List<ApiToken>>;
-  /** Gives the token itself. */
-  create: (name: string) => Promise<string>;
+  /** Gives the token itself. Refused as `forbidden` when the password is needed or wrong. */
+  create: (name: string, password?: string) => Promise<string>;
   revoke: (token: ApiToken) => Promise<void>;
 }
 
@@ -25,8 +25,8 @@ export function useApiTokens(): ApiTokens {
   }
   return {
     request,
-    async create(name) {
-      const { secret } = await api.call(routes.createApiToken, { body: { name } });
+    async create(name, password) {
+      const { secret } = await api.call(routes.createApiToken, { body: { name, password } });
       refresh();
       return secret;
     },

@@ -1,4 +1,4 @@
-import { type List, type NewWebhook, routes, type Webhook } from '@bpc/protocol';
+import { type List, type NewWebhook, routes, type Webhook, type WebhookChanges } from '@bpc/protocol';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { notifyFailure } from '@/api/describeFailure';
@@ -10,6 +10,7 @@ interface Webhooks {
   request: UseQueryResult<List<Webhook>>;
   /** Gives its secret. */
   create: (body: NewWebhook) => Promise<string>;
+  change: (id: string, changes: WebhookChanges) => Promise<void>;
   /** Asks first. */
   remove: (webhook: Webhook) => Promise<void>;
 }
@@ -30,6 +31,10 @@ export function useWebhooks(roomId = ''): Webhooks {
         : api.call(routes.createRoomWebhook, { params, body }));
       void request.refetch();
       return secret;
+    },
+    async change(id, body) {
+      await api.call(routes.updateWebhook, { params: { id }, body });
+      await request.refetch();
     },
     async remove({ id, name, direction }) {
       const question = { title: t('webhooks.question', { name }), message: t(`${direction}.warning`) };

@@ -2,8 +2,9 @@ import { type CallRecord, routes } from '@bpc/protocol';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { isRefusedAs } from '@/api/failure';
 import { keyOf } from '@/api/queryKeys';
+import type { Pages } from '../session/usePages';
 import { useRequest } from '../session/useRequest';
-import { type CallPages, pastCallsOf } from './useCallPages';
+import { pastCallsOf } from './useCallPages';
 
 interface OneCall {
   record: CallRecord | undefined;
@@ -16,10 +17,10 @@ interface OneCall {
 export function useCallRecord(id: string): OneCall {
   const queries = useQueryClient();
   const request = useRequest(routes.getCall, { params: { id } }, { gcTime: 0 });
-  const gone = isRefusedAs(request.error, 'not_found') || isRefusedAs(request.error, 'invalid');
+  const gone = isRefusedAs(request.error, 'not_found', 'invalid');
   const listed = (): CallRecord | undefined =>
     queries
-      .getQueriesData<CallPages>({ queryKey: keyOf(routes.listCalls) })
+      .getQueriesData<Pages<CallRecord>>({ queryKey: keyOf(routes.listCalls) })
       .flatMap(([, pages]) => (pages ? pastCallsOf(pages) : []))
       .filter((record) => record.id === id)
       .sort((a, b) => b.rev - a.rev)[0];

@@ -1,11 +1,13 @@
-import { callerNumberOf, isEmergencyNumber } from '@bpc/protocol';
+import { callerNumberOf, dialString, isEmergencyNumber } from '@bpc/protocol';
 import { formatNumber } from '@bpc/protocol/numbers';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '@/i18n/direction';
 import { useCallStore } from '@/stores/callStore';
 import { useDialled } from '../calls/useDialled';
 import { usePlaceCall } from '../calls/usePlaceCall';
+import { useContactTargets } from '../contacts/useContactTargets';
 import { useMe } from '../session/useMe';
 import { useOffline } from '../session/useOffline';
 import { useColleagues } from '../session/usePeople';
@@ -32,7 +34,10 @@ export function useDialpad(initial: string): Dialpad {
   const isOpen = useIsFocused();
   const [text, setText] = useState(initial);
   const [refused, setRefused] = useState<string>();
-  const number = useDialled(text);
+  const dialled = useDialled(text);
+  const number = dialled?.number;
+  const to = dialled && dialString(dialled);
+  const contact = useContactTargets(number ? text : '').targets.find((target) => target.to === to);
   const owner = [...useColleagues().values()].find(({ businessNumber }) => businessNumber === number);
 
   useEffect(() => {
@@ -50,7 +55,8 @@ export function useDialpad(initial: string): Dialpad {
     if (offline) return t('liveCall:noConnection');
     if (!number || isEmergencyNumber(number)) return undefined;
     if (number === me?.organisation.mainNumber) return me.organisation.name;
-    return owner?.displayName ?? t('dialpad.simulated');
+    if (owner) return owner.displayName;
+    return contact ? joinFacts([contact.name, t('liveCall:simulated')]) : t('dialpad.simulated');
   }
 
   const mine = me && callerNumberOf(me.user, me.organisation);
@@ -63,6 +69,6 @@ export function useDialpad(initial: string): Dialpad {
     invalid,
     note: noteOf(),
     shown: me && (mine ? t('dialpad.shows', { number: formatNumber(mine) }) : t('dialpad.withheld')),
-    call: () => (number ? placeCall(number, owner?.displayName ?? formatNumber(number)) : setRefused(text)),
+    call: () => (to ? placeCall(to, owner?.displayName ?? contact?.name ?? formatNumber(to)) : setRefused(text)),
   };
 }

@@ -5,11 +5,14 @@ import { useApi, useEngine } from '../session/useWorkspace';
 
 export type Joining = 'transfer' | 'add';
 
+/** What can take the place of a call's controls. */
+export type CallPanel = Joining | 'keypad';
+
 export interface CallActions {
   hold: (on: boolean) => Promise<void>;
   offerMove: (on: boolean) => Promise<void>;
   record: (on: boolean) => Promise<void>;
-  bringIn: (how: Joining, to: string) => Promise<void>;
+  bringIn: (how: Joining, to: string, anyway?: boolean) => Promise<void>;
   pressKey: (key: string) => Promise<unknown>;
   /** The latest keys that anyone in the call has pressed. */
   tones: string;
@@ -39,8 +42,8 @@ export function useCallActions(id: string): CallActions {
     hold: (on) => api.call(routes.holdCall, { params, body: { on } }).then(merge),
     offerMove: (on) => api.call(routes.moveCall, { params, body: { on } }).then(merge),
     record: (on) => api.call(on ? routes.recordCall : routes.stopRecordingCall, { params }).then(merge),
-    bringIn: (how, to) =>
-      api.call(how === 'add' ? routes.addToCall : routes.transferCall, { params, body: { to } }).then(merge),
+    bringIn: (how, to, anyway) =>
+      api.call(how === 'add' ? routes.addToCall : routes.transferCall, { params, body: { to, anyway } }).then(merge),
     pressKey(key) {
       soundKey(key);
       setTones((earlier) => (earlier + key).slice(-shownTones));

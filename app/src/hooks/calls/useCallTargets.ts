@@ -1,6 +1,8 @@
+import { dialString } from '@bpc/protocol';
 import { formatNumber } from '@bpc/protocol/numbers';
 import { useMemo } from 'react';
 import { useContactTargets } from '../contacts/useContactTargets';
+import type { FoundContacts } from '../contacts/useFoundContacts';
 import { useNameSearch } from '../conversations/useNameSearch';
 import { usePeople } from '../session/usePeople';
 import { useMyId } from '../session/useWorkspace';
@@ -13,7 +15,7 @@ const nameOf = ({ name }: CallTarget): string => name;
  * Whom a search could mean: colleagues, then contacts. Digits must be there as typed, since a near miss is somebody
  * else. A whole number that belongs to nobody here comes last, as a target of its own.
  */
-export function useCallTargets(query: string): CallTarget[] {
+export function useCallTargets(query: string): { targets: CallTarget[]; request: FoundContacts['request'] } {
   const people = usePeople();
   const myId = useMyId();
   const known = useMemo(
@@ -32,10 +34,14 @@ export function useCallTargets(query: string): CallTarget[] {
   const named = useNameSearch<CallTarget>(known, nameOf, query);
   const dialled = useDialled(query);
   const digits = /\p{L}/u.test(query) ? '' : query.normalize('NFKC').replace(/\D/g, '');
-  const contacts = useContactTargets(query);
-  if (!digits && !dialled) return [...named, ...contacts];
-  const colleagues = known.filter(({ number }) => number === dialled || (digits && number?.includes(digits)));
+  const { targets: contacts, request } = useContactTargets(query);
+  if (!digits && !dialled) return { request, targets: [...named, ...contacts] };
+
+  const colleagues = known.filter(({ number }) => number === dialled?.number || (digits && number?.includes(digits)));
   const found = [...colleagues, ...contacts];
-  if (!dialled || found.some(({ number }) => number === dialled)) return found;
-  return [...found, { key: dialled, to: dialled, name: formatNumber(dialled), number: dialled }];
+  if (!dialled) return { request, targets: found };
+  const to = dialString(dialled);
+  const isListed = found.some((target) => target.to === to || (target.userId && target.number === dialled.number));
+  const bare = { ...dialled, key: to, to, name: formatNumber(to) };
+  return { request, targets: isListed ? found : [...found, bare] };
 }

@@ -1,6 +1,7 @@
 import type { CallRemote } from '@bpc/protocol';
-import { formatNumber } from '@bpc/protocol/numbers';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '@/i18n/direction';
+import { useNumberText } from '../contacts/useNumberText';
 import { usePeople } from '../session/usePeople';
 
 export interface CallerTitle {
@@ -14,15 +15,16 @@ export interface CallerTitle {
 }
 
 /** Names the other party of a call. It brings libphonenumber, so it is for code that loads on demand. */
-export function useCallerTitle(): (remote: CallRemote) => CallerTitle {
+export function useCallerTitle(): (remote: CallRemote & { extension?: string }) => CallerTitle {
   const { t } = useTranslation('liveCall');
+  const numberText = useNumberText();
   const people = usePeople();
-  return ({ remoteKind, remoteNumber, remoteUserId, caller }) => {
+  return ({ remoteKind, remoteNumber, remoteUserId, caller, extension }) => {
     if (remoteKind === 'withheld') return { title: t('withheld'), detail: '', isSpam: false };
     const name = people.get(remoteUserId ?? '')?.displayName ?? caller.name ?? undefined;
-    const number = remoteNumber && formatNumber(remoteNumber);
+    const number = remoteNumber && numberText({ number: remoteNumber, extension });
     const label = caller.label !== 'none' && t(`labels.${caller.label}`);
     const [title = t('labels.unknown'), ...rest] = [name, number, label].flatMap((part) => part || []);
-    return { title, detail: rest.join(' · '), name, isSpam: caller.label === 'spam' };
+    return { title, detail: joinFacts(rest), name, isSpam: caller.label === 'spam' };
   };
 }

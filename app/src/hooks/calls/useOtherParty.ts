@@ -12,5 +12,8 @@ export function useOtherParty({ record, shownName = '' }: OwnCall): CallerTitle 
     remoteUserId ? other.remoteUserId === remoteUserId : other.remoteNumber === remoteNumber,
   );
   const party = first ?? participants[0] ?? record;
-  return { ...titleOf(party), userId: party.remoteUserId ?? undefined };
+  return {
+    ...titleOf({ ...party, extension: party === first ? record.extension : undefined }),
+    userId: party.remoteUserId ?? undefined,
+  };
 }

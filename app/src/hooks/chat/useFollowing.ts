@@ -1,7 +1,7 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { type RefObject, useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
-import { useTheme } from '@/theme';
+import { type RefObject, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { TimelineRow } from './timelineRows';
+import { useScrollToRow } from './useScrollToRow';
 
 interface Situation {
   rows: TimelineRow[];
@@ -25,17 +25,20 @@ interface Following {
  */
 export function useFollowing(list: RefObject<LegendListRef | null>, situation: Situation): Following {
   const { rows, anyUnread, hasNewer, atEnd, away } = situation;
-  const { size } = useTheme();
+  const scrollToRow = useScrollToRow(list);
+  // The pause outlasts my return: rows that prove taller than the list guessed would pull it past what I missed.
+  const [missed, setMissed] = useState(false);
+  if (missed !== (anyUnread && (missed || away))) setMissed(!missed);
   // Sticking resumes a render late, or the last page of history would pull the list to its end.
-  const paused = hasNewer || away;
+  const paused = hasNewer || away || missed;
   const wasPaused = useDeferredValue(paused);
   const leftAtEnd = useRef(false);
   const wasAway = useRef(false);
 
   const keepUp = useEffectEvent(() => {
     if (wasAway.current && leftAtEnd.current) {
-      const index = anyUnread ? rows.findIndex((row) => row.opensUnread) : -1;
-      if (index >= 0) void list.current?.scrollToIndex({ index, viewOffset: size.usualMessage, animated: false });
+      const firstUnread = anyUnread && rows.find((row) => row.opensUnread);
+      if (firstUnread) scrollToRow(firstUnread.key);
       else if (!anyUnread) void list.current?.scrollToEnd({ animated: false });
     }
     if (away !== wasAway.current) leftAtEnd.current = away && atEnd && !hasNewer;
@@ -47,6 +50,7 @@ export function useFollowing(list: RefObject<LegendListRef | null>, situation: S
     follow: !paused && !wasPaused,
     release: () => {
       leftAtEnd.current = false;
+      setMissed(false);
     },
   };
 }

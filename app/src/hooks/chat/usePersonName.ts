@@ -1,4 +1,5 @@
 import type { Message } from '@bpc/protocol';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '../session/usePeople';
 
@@ -6,7 +7,7 @@ import { usePeople } from '../session/usePeople';
 export function usePersonName(): (id: string) => string {
   const { t } = useTranslation('chat');
   const people = usePeople();
-  return (id) => people.get(id)?.displayName ?? t('someone');
+  return useCallback((id) => people.get(id)?.displayName ?? t('someone'), [people, t]);
 }
 
 /** Names a message's sender in plain text. An app is marked, so that it cannot pass for a colleague. */

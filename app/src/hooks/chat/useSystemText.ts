@@ -1,5 +1,6 @@
 import type { SystemEvent } from '@bpc/protocol';
 import { useTranslation } from 'react-i18next';
+import { joinNames } from '@/i18n/direction';
 import { useMyId } from '../session/useWorkspace';
 import { usePersonName } from './usePersonName';
 
@@ -15,6 +16,6 @@ export function useSystemText({ type, userIds = [], name = '' }: SystemEvent, ac
   const names =
     all.length > maxNames ? [...all.slice(0, maxNames - 1), t('others', { count: all.length - maxNames + 1 })] : all;
   const last = names.at(-1) ?? '';
-  const people = names.length > 1 ? t('lastTwo', { first: names.slice(0, -1).join(', '), last }) : last;
+  const people = names.length > 1 ? t('lastTwo', { first: joinNames(names.slice(0, -1)), last }) : last;
   return t(`system.${type}`, { actor: actorId === myId ? t('you') : nameOf(actorId), people, name });
 }

@@ -64,19 +64,21 @@ export function useComposer(place: Place, onSent: (body: string) => void): Compo
     const { quote, alsoToRoom, urgent } = modeOf(key);
     leaving.current.push(part);
     for (const { id } of files) leavingFiles.current.add(id);
+    const release = (): void => files.forEach(({ id }) => leavingFiles.current.delete(id));
     try {
       const taking = take({ body, attachmentIds: [], threadId, alsoToRoom, urgent, quoteId: quote?.id }, files);
       changeMode(key, { quote: undefined, alsoToRoom: undefined, urgent: undefined, refusedFiles: undefined });
       await taking;
       store(without(read(), part));
-      void trays.remove(files);
+      // Their removal is stored first. Until then, they are still leaving.
+      void trays.remove(files).then(release);
       return body;
     } catch (error) {
       changeMode(key, { quote, alsoToRoom, urgent });
+      release();
       throw error;
     } finally {
       leaving.current.splice(leaving.current.indexOf(part), 1);
-      for (const { id } of files) leavingFiles.current.delete(id);
     }
   }
 

@@ -2,9 +2,19 @@ import { type Contact, routes } from '@bpc/protocol';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { isRefusedAs } from '@/api/failure';
 import { useRequest } from '../session/useRequest';
+import { useKeptContacts } from './useKeptContacts';
 
-/** One contact. If it is deleted while open, it is `gone`, and the request still holds what it was. */
-export function useContact(id: string): { request: UseQueryResult<Contact>; gone: boolean } {
+interface OneContact {
+  /** Its copy on the device stands in for it at first, and offline. */
+  contact: Contact | undefined;
+  /** It has been deleted. The request still holds what it was. */
+  gone: boolean;
+  request: UseQueryResult<Contact>;
+}
+
+export function useContact(id: string): OneContact {
   const request = useRequest(routes.getContact, { params: { id } }, { gcTime: 60_000 });
-  return { request, gone: isRefusedAs(request.error, 'not_found', 'invalid') };
+  const kept = useKeptContacts().data?.items.find((contact) => contact.id === id);
+  const gone = isRefusedAs(request.error, 'not_found', 'invalid');
+  return { request, gone, contact: gone ? undefined : (request.data ?? kept) };
 }

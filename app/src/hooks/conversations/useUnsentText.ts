@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { joinNames } from '@/i18n/direction';
 import type { SyncEngine } from '@/sync/engine';
 import type { KeptFile } from '@/sync/files/keptFile';
 import { filesOfEntry, type OutboxEntry } from '@/sync/outbox/entry';
@@ -12,7 +13,7 @@ export interface UnsentText {
   threadId?: string;
 }
 
-const namesOf = (files: KeptFile[]): string => files.map(({ name }) => name).join(', ');
+const namesOf = (files: KeptFile[]): string => joinNames(files.map(({ name }) => name));
 
 function textOf(entry: OutboxEntry): string | undefined {
   const { action } = entry;

@@ -1,6 +1,7 @@
 import { type CallerCard, type CallRecord, type ContactMatch, routes } from '@bpc/protocol';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '@/i18n/direction';
 import { useRequest } from '../session/useRequest';
 
 interface CallerFacts {
@@ -22,7 +23,7 @@ export function useCallerCard(record: CallRecord | undefined): CallerFacts {
   const contact = card?.matches.find(({ id }) => id === card.contactId);
   if (!contact) return { request, card };
   const { name, title, company, sourceName } = contact;
-  const position = [title, company !== name && company].filter(Boolean).join(' · ');
+  const position = joinFacts([title, company !== name && company]);
   const source = sourceName ? t('caller.from', { source: sourceName }) : t('caller.workContact');
   return { request, card, contact, position, source };
 }

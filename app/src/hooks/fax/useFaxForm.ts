@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { keyOf } from '@/api/queryKeys';
 import { fileForm } from '@/device/fileForm';
-import { useFaxBox } from '@/stores/faxBoxStore';
 import type { PickedFile } from '@/utils/fileShelf';
 import { useDiscardGuard } from '../rooms/useDiscardGuard';
 import { useMe } from '../session/useMe';
@@ -78,7 +77,7 @@ export function useFaxForm(): FaxForm {
     clientIds.set(JSON.stringify(body), clientId);
     const fax = await api.call(routes.sendFax, { body: { ...body, clientId } });
     queries.setQueryData(keyOf(routes.getFax, { params: { id: fax.id } }), fax);
-    useFaxBox.setState({ box: 'outbox' });
+
     setSent(fax);
   });
   return { ...submission, control: form.control, stage: submission.busy ? stage : undefined, sent };

@@ -1,5 +1,6 @@
 import { type DutyTap, routes } from '@bpc/protocol';
 import { useMutation } from '@tanstack/react-query';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import { notifyFailure } from '@/api/describeFailure';
 import { dutyTime } from '@/utils/dutyTime';
@@ -31,7 +32,10 @@ export function useDutySwitch(): DutySwitch | undefined {
   });
   if (!duty) return undefined;
 
-  const { onDuty, changesAt } = duty;
+  const { onDuty } = duty;
+  // For someone with no hours, the next change can be a holiday months away.
+  const isDistant = onDuty && duty.changesAt && differenceInCalendarDays(duty.changesAt, today) > 7;
+  const changesAt = isDistant ? null : duty.changesAt;
   const isPaused = duty.override?.kind === 'paused' && duty.override.until === changesAt;
   const side = onDuty ? 'on' : 'off';
   return {

@@ -15,7 +15,7 @@ interface OneMeeting {
 export function useMeeting(id: string): OneMeeting {
   const request = useRequest(routes.getMeeting, { params: { id } }, { gcTime: 0 });
   const lists = [useMeetingPages('upcoming'), useMeetingPages('past')];
-  const gone = isRefusedAs(request.error, 'not_found') || isRefusedAs(request.error, 'invalid');
+  const gone = isRefusedAs(request.error, 'not_found', 'invalid');
   const listed = lists.flatMap(({ data }) => data ?? []).find((meeting) => meeting.id === id);
   return { request, gone, meeting: gone ? undefined : (request.data ?? listed) };
 }

@@ -1,8 +1,6 @@
 import { emailField, limits, type Meeting, newMeetingSchema, routes } from '@bpc/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addHours } from 'date-fns/addHours';
 import { isFuture } from 'date-fns/isFuture';
-import { startOfHour } from 'date-fns/startOfHour';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { useState } from 'react';
@@ -25,6 +23,10 @@ function readAddresses(typed: string, context: z.RefinementCtx): string[] {
     context.addIssue(t('form.tooMany', { ns, count: limits.meetingInvites }));
   return addresses;
 }
+
+const halfHourMs = 30 * 60_000;
+/** The next half hour that leaves time to fill in the form. */
+const likelyStart = (): Date => new Date(Math.ceil(Date.now() / halfHourMs + 0.5) * halfHourMs);
 
 const formSchema = z.object({
   title: shape.title,
@@ -63,7 +65,7 @@ export function useMeetingForm({ meeting, conversationId = '' }: MeetingFormSour
     resolver: zodResolver(formSchema.extend({ startAt })),
     defaultValues: {
       title: meeting?.title ?? '',
-      startAt: meeting ? new Date(meeting.startAt) : startOfHour(addHours(new Date(), 1)),
+      startAt: meeting ? new Date(meeting.startAt) : likelyStart(),
       durationMin: String(meeting?.durationMin ?? 30),
       inviteeIds: (meeting?.inviteeIds ?? partnerIds).filter((id) => id !== myId),
       guestEmails: meeting?.guestEmails.join(', ') ?? '',

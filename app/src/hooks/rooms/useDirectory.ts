@@ -1,5 +1,5 @@
 import { type ConversationInfo, routes } from '@bpc/protocol';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { notifyFailure } from '@/api/describeFailure';
 import { useNameSearch } from '../conversations/useNameSearch';
@@ -9,18 +9,18 @@ import { useApi, useEngine } from '../session/useWorkspace';
 interface Directory {
   /** By name, or best match first. Undefined until known. */
   rooms?: ConversationInfo[];
-  error: Error | null;
-  retry: () => void;
+  request: UseQueryResult;
 }
 
 const wordsOf = ({ name, description }: ConversationInfo): string => [name, description].join(' ');
 
 /** The open rooms whose name or description matches. */
 export function useDirectory(query: string): Directory {
-  const { data, error, refetch } = useRequest(routes.listOpenRooms, undefined, { staleTime: 0 });
+  const request = useRequest(routes.listOpenRooms, undefined, { staleTime: 0 });
+  const { data } = request;
   const byName = useMemo(() => [...(data?.items ?? [])].sort((a, b) => wordsOf(a).localeCompare(wordsOf(b))), [data]);
   const matches = useNameSearch(byName, wordsOf, query);
-  return { rooms: data && matches, error, retry: () => void refetch() };
+  return { rooms: data && matches, request };
 }
 
 /** Joins an open room, and gives its id once the list holds it. */

@@ -1,6 +1,7 @@
 import { type Conversation, type Person, routes } from '@bpc/protocol';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useColleagues } from '../session/usePeople';
+import { useColleagues, usePeopleRequest } from '../session/usePeople';
 import { useRequest } from '../session/useRequest';
 
 interface Members {
@@ -8,20 +9,18 @@ interface Members {
   members?: Person[];
   /** Everyone else in the organisation. */
   others: Person[];
-  error: Error | null;
-  retry: () => void;
+  /** Whichever of the two requests is still unanswered. */
+  request: UseQueryResult;
 }
 
 export function useMembers({ id, kind, memberIds, ownerId }: Conversation): Members {
   const people = useColleagues();
   const isRoom = kind === 'room';
-  const { data, error, refetch } = useRequest(
-    routes.listMembers,
-    { params: { id } },
-    { enabled: isRoom, staleTime: 0 },
-  );
+  const peopleRequest = usePeopleRequest();
+  const request = useRequest(routes.listMembers, { params: { id } }, { enabled: isRoom, staleTime: 0 });
+  const { data } = request;
   const groups = useMemo(() => {
-    if (isRoom && !data) return { others: [] };
+    if ((isRoom && !data) || people.size === 0) return { others: [] };
     const ids = new Set(data?.items.map(({ userId }) => userId) ?? memberIds);
     const everyone = [...people.values()];
     return {
@@ -31,5 +30,5 @@ export function useMembers({ id, kind, memberIds, ownerId }: Conversation): Memb
       others: everyone.filter((person) => !ids.has(person.id)),
     };
   }, [isRoom, data, memberIds, ownerId, people]);
-  return { ...groups, error, retry: () => void refetch() };
+  return { ...groups, request: peopleRequest.data ? request : peopleRequest };
 }

@@ -27,8 +27,10 @@ function indexOf(list: List<SavedItem>): Map<string, SavedItem> {
   return index;
 }
 
+const kept = { keep: true, staleTime: Infinity };
+
 export function useSavedList(): UseQueryResult<List<SavedItem>> {
-  return useRequest(routes.listSaved, undefined, { keep: true, staleTime: Infinity });
+  return useRequest(routes.listSaved, undefined, kept);
 }
 
 /** Whether I have saved a message, and the ways to change that. */
@@ -36,8 +38,7 @@ export function useSaved(id: string): SavedMessage {
   const { t } = useTranslation('inbox', { keyPrefix: 'saved' });
   const api = useApi();
   const queries = useQueryClient();
-  const { data } = useSavedList();
-  const item = data && indexOf(data).get(id);
+  const { data: item } = useRequest(routes.listSaved, undefined, { ...kept, select: (list) => indexOf(list).get(id) });
   const params = { id };
   const report = async (request: Promise<unknown>, success: string): Promise<boolean> => {
     try {

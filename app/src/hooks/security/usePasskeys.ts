@@ -11,7 +11,10 @@ interface PasskeyActions {
   canAdd: boolean;
   /** Refused as `forbidden` when the password is needed or wrong. Gives the reason if the device made no passkey. */
   add: (password?: string) => Promise<string | undefined>;
-  remove: (passkey: Passkey) => Promise<void>;
+  /** Asks whether I mean it. */
+  agreeToRemove: () => Promise<boolean>;
+  /** Refused in the same way. */
+  remove: (passkey: Passkey, password?: string) => Promise<void>;
 }
 
 export function usePasskeys(): PasskeyActions {
@@ -32,12 +35,21 @@ export function usePasskeys(): PasskeyActions {
     return outcome === 'done' ? undefined : t(outcome);
   }
 
-  async function remove({ id }: Passkey): Promise<void> {
+  function agreeToRemove(): Promise<boolean> {
     const question = { title: t('removeTitle'), message: t('removeMessage'), confirmLabel: t('remove') };
-    if (!(await confirm({ ...question, destructive: true }))) return;
-    await api.call(routes.removePasskey, { params: { id } });
+    return confirm({ ...question, destructive: true });
+  }
+
+  async function remove({ id }: Passkey, password?: string): Promise<void> {
+    await api.call(routes.removePasskey, { params: { id }, body: { password } });
     await refetch();
   }
 
-  return { passkeys: data?.items ?? [], canAdd: passkeyMaker.supported && Boolean(data?.available), add, remove };
+  return {
+    passkeys: data?.items ?? [],
+    canAdd: passkeyMaker.supported && Boolean(data?.available),
+    add,
+    agreeToRemove,
+    remove,
+  };
 }

@@ -4,7 +4,9 @@ import { keyOf } from '@/api/queryKeys';
 import type { Arguments } from '@/api/transport';
 import { useApi } from './useWorkspace';
 
-interface RequestOptions {
+interface RequestOptions<Answer, Part> {
+  /** The caller is redrawn only when this part of the answer changes. */
+  select?: (answer: Answer) => Part;
   enabled?: boolean;
   /** Saves the answer on the device, for starting offline. */
   keep?: boolean;
@@ -14,11 +16,11 @@ interface RequestOptions {
 }
 
 /** A route's answer, cached under `keyOf(route, input)` and fetched again after each reconnection. */
-export function useRequest<R extends Route>(
+export function useRequest<R extends Route, Part = RouteAnswer<R>>(
   route: R,
   input?: RouteInput<R>,
-  { keep = false, ...options }: RequestOptions = {},
-): UseQueryResult<RouteAnswer<R>> {
+  { keep = false, ...options }: RequestOptions<RouteAnswer<R>, Part> = {},
+): UseQueryResult<Part> {
   const api = useApi();
   return useQuery({
     queryKey: keyOf(route, input),

@@ -1,22 +1,41 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
-interface PagedRequest {
+/** What a list needs of a request that comes a page at a time. */
+export interface PagedRequest<Item = unknown> {
+  data: Item[] | undefined;
+  error: Error | null;
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
   fetchNextPage(this: void): Promise<unknown>;
+  refetch(this: void): Promise<unknown>;
 }
 
-/** For a list's `onEndReached`. A list says so only once, so an end that is reached during a refetch is remembered. */
-export function useLoadMore({ hasNextPage, isFetching, isFetchingNextPage, fetchNextPage }: PagedRequest): () => void {
+/** For a list's `onEndReached`. A list says so only once, so an end is remembered if a refetch is in its way. */
+export function useLoadMore({
+  hasNextPage,
+  isFetching,
+  isFetchingNextPage,
+  fetchNextPage,
+}: Omit<PagedRequest, 'data'>): () => void {
   const isWaiting = useRef(false);
+  const hasAsked = useRef(false);
+  const ask = useCallback(() => {
+    hasAsked.current = hasNextPage;
+    if (hasNextPage) void fetchNextPage();
+  }, [hasNextPage, fetchNextPage]);
   useEffect(() => {
+    if (isFetchingNextPage) return;
+    // A refetch, as after connecting, cancels the next page and takes its place.
+    isWaiting.current ||= hasAsked.current && isFetching;
+    hasAsked.current = false;
     if (isFetching || !isWaiting.current) return;
     isWaiting.current = false;
-    if (hasNextPage) void fetchNextPage();
-  }, [hasNextPage, isFetching, fetchNextPage]);
+    ask();
+  }, [isFetching, isFetchingNextPage, ask]);
   return () => {
     if (isFetching) isWaiting.current ||= !isFetchingNextPage;
-    else if (hasNextPage) void fetchNextPage();
+    else ask();
   };
 }

@@ -1,15 +1,13 @@
 import { routes, type SeenTask } from '@bpc/protocol';
 import { useEffect, useState } from 'react';
-import { useCallStore } from '@/stores/callStore';
-import { useLooking } from '../chat/useLooking';
 import { useOffline } from '../session/useOffline';
 import { useApi } from '../session/useWorkspace';
+import { useInView } from '../shell/useInView';
 import { useTaskSummary } from './useTaskSummary';
 
 function useCanMark(): boolean {
   const offline = useOffline();
-  const covered = useCallStore(({ call, minimised }) => Boolean(call) && !minimised);
-  return useLooking() && !covered && !offline;
+  return useInView() && !offline;
 }
 
 /** While I look at "Assigned to me", its tasks count as seen. Gives those that were new, which stay marked meanwhile. */

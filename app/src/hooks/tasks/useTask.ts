@@ -2,8 +2,8 @@ import { routes, type SeenTask } from '@bpc/protocol';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { isRefusedAs } from '@/api/failure';
 import { keyOf } from '@/api/queryKeys';
+import { itemsOf, type Pages } from '../session/usePages';
 import { useRequest } from '../session/useRequest';
-import { type TaskPages, tasksOf } from './useTaskPages';
 
 interface OneTask {
   task: SeenTask | undefined;
@@ -13,11 +13,11 @@ interface OneTask {
 
 /** One task. Its row in a list stands in for it at first, and offline. */
 export function useTask(id: string): OneTask {
-  const lists = useQueryClient().getQueriesData<TaskPages>({ queryKey: keyOf(routes.listTasks) });
+  const lists = useQueryClient().getQueriesData<Pages<SeenTask>>({ queryKey: keyOf(routes.listTasks) });
   const request = useRequest(routes.getTask, { params: { id } }, { gcTime: 0 });
-  const gone = (['not_found', 'invalid'] as const).some((code) => isRefusedAs(request.error, code));
+  const gone = isRefusedAs(request.error, 'not_found', 'invalid');
   const [listed] = lists
-    .flatMap(([, pages]) => (pages ? tasksOf(pages).filter((task) => task.id === id) : []))
+    .flatMap(([, pages]) => (pages ? itemsOf(pages).filter((task) => task.id === id) : []))
     .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
   return { request, gone, task: gone ? undefined : (request.data ?? listed) };
 }

@@ -11,8 +11,6 @@ interface TaskWords {
   status: string;
 }
 
-export const joinFacts = (...facts: (string | false | null | undefined)[]): string => facts.filter(Boolean).join(' · ');
-
 /** Puts a task's facts in words. One that is done is never overdue. */
 export function useTaskWords(): (task: TaskGist) => TaskWords {
   const { t } = useTranslation('tasks');

@@ -1,17 +1,15 @@
 import { routes, type SmsMessage, textThreadPath } from '@bpc/protocol';
 import { useEffect } from 'react';
-import { useCallStore } from '@/stores/callStore';
-import { useLooking } from '../chat/useLooking';
 import { useOffline } from '../session/useOffline';
 import { useApi, useEngine } from '../session/useWorkspace';
+import { useInView } from '../shell/useInView';
 
 /** While I look at a thread, its texts count as seen, and it does not alert. */
 export function useSeeTexts(party: string, texts: SmsMessage[] | undefined): void {
   const api = useApi();
   const { alerts } = useEngine();
   const offline = useOffline();
-  const covered = useCallStore(({ call, minimised }) => Boolean(call) && !minimised);
-  const looking = useLooking() && !covered;
+  const looking = useInView();
   const upTo = texts?.some(({ seen }) => !seen) ? texts[0]?.id : undefined;
   useEffect(() => (looking ? alerts.showPage(textThreadPath(party)) : undefined), [alerts, looking, party]);
   useEffect(() => {

@@ -4,16 +4,17 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '@/api/describeFailure';
 import { keyOf } from '@/api/queryKeys';
+import type { TextDraft } from '@/sync/engine';
 import { notify } from '@/utils/notify';
 import { useApi, useEngine } from '../session/useWorkspace';
-import { useTextDraft } from './useTextDraft';
+import { sendingKey, useTextDraft } from './useTextDraft';
 
 interface TextComposing {
   body: string;
   segments: number;
   tooLong: boolean;
   ready: boolean;
-  /** Why the last try did not reach the server, or was refused. */
+  /** That the text was not sent, and why if this screen saw it fail. */
   failure?: string;
   type: (body: string) => void;
   send: () => void;
@@ -21,35 +22,40 @@ interface TextComposing {
 
 /** Writes a text. It stays in the composer, and on the device, until the server has it. */
 export function useTextComposer(party: string, onSent: () => void): TextComposing {
-  const { t } = useTranslation('composer');
+  const { t } = useTranslation(['texts', 'composer']);
   const api = useApi();
   const client = useQueryClient();
   const { textDrafts } = useEngine();
-  const body = useTextDraft(party);
+  const { body, sending, unsent } = useTextDraft(party);
 
-  function type(typed: string): void {
-    const draft = typed ? { body: typed, clientId: randomUUID() } : undefined;
-    textDrafts.writeBehind(party, draft).catch(() => notify(t('draftNotStored'), 'error'));
+  function keep(draft: TextDraft | undefined): void {
+    textDrafts.writeBehind(party, draft).catch(() => notify(t('composer:draftNotStored'), 'error'));
   }
+  const write = (typed: string, tried?: boolean): void =>
+    keep(typed ? { body: typed, clientId: randomUUID(), tried } : undefined);
 
-  const { mutate, isPending, error, variables } = useMutation({
-    mutationFn: (draft: { body: string; clientId: string }) =>
-      api.call(routes.sendText, { body: { to: party, ...draft } }),
+  const { mutate, error, variables } = useMutation({
+    mutationKey: sendingKey(party),
+    mutationFn: (draft: TextDraft) =>
+      api.call(routes.sendText, { body: { to: party, body: draft.body, clientId: draft.clientId } }),
     onSuccess(_, sent) {
       // Whatever was typed meanwhile is the start of the next text.
       const now = textDrafts.get(party)?.body ?? '';
-      if (now.startsWith(sent.body)) type(now.slice(sent.body.length));
+      write(now.startsWith(sent.body) ? now.slice(sent.body.length) : now);
       void client.invalidateQueries({ queryKey: keyOf(routes.listTexts) });
       onSent();
     },
   });
   const segments = segmentsOf(body);
   const tooLong = segments > limits.textSegments;
-  const ready = body.trim() !== '' && !tooLong && !isPending;
-  const failure = error && variables?.body === body ? describeFailure(error) : undefined;
+  const ready = body.trim() !== '' && !tooLong && !sending;
+  const reason = error && variables?.body === body ? describeFailure(error) : t('composer.again');
   function send(): void {
     const draft = textDrafts.get(party);
-    if (ready && draft) mutate(draft);
+    if (!ready || !draft) return;
+    mutate(draft);
+    keep({ ...draft, tried: true });
   }
-  return { body, segments, tooLong, ready, failure, type, send };
+  const failure = unsent ? t('composer.failed', { reason }) : undefined;
+  return { body, segments, tooLong, ready, failure, type: (typed) => write(typed, unsent), send };
 }

@@ -1,7 +1,19 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useEngine } from '../session/useWorkspace';
 
-/** What I have typed to a party on this device, and not sent. */
-export function useTextDraft(party: string): string {
-  return useStore(useEngine().textDrafts.store, (drafts) => drafts.get(party)?.body ?? '');
+interface DraftState {
+  body: string;
+  sending: boolean;
+  /** Send was pressed, and did not get it through. */
+  unsent: boolean;
+}
+
+export const sendingKey = (party: string): string[] => ['sending text', party];
+
+/** What I have typed to a party on this device, until the server has it. */
+export function useTextDraft(party: string): DraftState {
+  const draft = useStore(useEngine().textDrafts.store, (drafts) => drafts.get(party));
+  const sending = useIsMutating({ mutationKey: sendingKey(party) }) > 0;
+  return { body: draft?.body ?? '', sending, unsent: Boolean(draft?.tried) && !sending };
 }

@@ -12,7 +12,8 @@ export function useTextLine(party: string): TextLine {
     remoteKind: parseSender(party).kind,
     remoteNumber: party,
     remoteUserId: null,
-    caller: unknownCaller,
+    // Not yet looked up, which is not the same as unknown.
+    caller: { ...unknownCaller, label: 'none' as const },
   };
   const simulated = thread?.last.simulated ?? false;
   return { with: party, ...remote, ...thread, fromNumber: null, optedOut: false, simulated };

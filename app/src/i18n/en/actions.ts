@@ -15,6 +15,7 @@ export const actions = {
     markUnread: 'Mark unread',
     pin: 'Pin',
     unpin: 'Unpin',
+    urgent: 'Mark urgent',
     copyText: 'Copy text',
     copyLink: 'Copy link',
     delete: 'Delete',

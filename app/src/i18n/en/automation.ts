@@ -10,6 +10,10 @@ export const automation = {
     copied: 'Copied',
     done: 'Done',
   },
+  closing: {
+    form: { question: 'Discard what you typed?', leave: 'Discard', stay: 'Keep editing' },
+    secret: { question: 'Close? This is not shown again.', leave: 'Close anyway', stay: 'Go back' },
+  },
   /** By the two parts of an event's type. */
   events: {
     call: { started: 'Call started', answered: 'Call answered', ended: 'Call ended', missed: 'Call missed' },
@@ -28,7 +32,11 @@ export const automation = {
     adminsOnly: 'An administrator adds these. A room’s owner can add one in Room settings.',
     address: 'Address',
     addressHint: 'Only its host is shown afterwards.',
+    keptAddressHint: 'Leave it empty to go on sending to {{host}}. The signing secret stays the same.',
     events: 'Events',
+    edit: 'Edit',
+    editing: 'Edit “{{name}}”',
+    saveChanges: 'Save changes',
     save: 'Add webhook',
     stopped: 'Stopped by the plan or the allow-list',
     failing: 'Failing: {{error}}',

@@ -8,7 +8,9 @@ export const contacts = {
     none: 'No contact matches.',
     noneDetail: 'Try the start of a name or company, or the last digits of a number.',
     more: 'Show more',
-    moreFailed: 'More could not be loaded. Try again',
+
+    kept: 'These are the contacts saved on this device.',
+    keptPart: 'This device has only the first {{most}} contacts by name. Connect to search them all.',
     partial: 'Too many contacts match to list them all. Type more to narrow it down.',
   },
   contact: {

@@ -21,8 +21,8 @@ export const conversations = {
     yesterday: 'Yesterday',
   },
   preview: {
-    mine: 'You: {{text}}',
-    theirs: '{{name}}: {{text}}',
+    mine: 'You:',
+    theirs: '{{name}}:',
     deleted: 'Message deleted',
     none: 'No messages yet',
     draft: 'Draft',

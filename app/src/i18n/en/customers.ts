@@ -64,6 +64,8 @@ export const customers = {
   contact: {
     title: 'Linked rooms',
     link: 'Link to a room',
+    failed: 'Linked rooms could not be loaded',
+    retry: 'Try again',
     everyoneAt: 'Everyone at {{company}}',
     findRoom: 'Find a room',
     noRoom: 'No room of yours matches. Create one in Messages.',

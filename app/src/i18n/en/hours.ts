@@ -60,7 +60,6 @@ export const hours = {
     rooms: 'Add a room',
     contacts: 'Add a contact',
     gone: 'No longer available',
-    noContacts: 'There are no work contacts yet. Add them under Calls.',
   },
   duty: {
     on: 'On duty',
@@ -106,18 +105,11 @@ export const hours = {
   },
   urgent: {
     mark: 'Urgent',
+    nobodyOff: 'Everyone that it is for is back on duty.',
     turnedOff: '{{name}} has turned urgent messages and calls off.',
     usedUp: 'You can next break through to {{name}} {{time}}.',
   },
   call: {
-    toCover: '{{name}} is covering, and will get your call.',
-    toVoicemail: 'Nobody is covering, so your call goes to voicemail.',
-    cover: 'Call {{name}}',
-    voicemail: 'Go to voicemail',
-    anyway: 'Call anyway',
-    anywayDetail: 'Calling anyway rings {{name}} as urgent.',
-    left: 'You have {{count}} left today.',
-    youCover: 'You are their cover, so your call goes to voicemail.',
     coveringFor: 'Covering for {{name}}',
     coveredBy: 'Covered by {{name}}',
     answeredBy: 'Answered by {{name}}, your cover',

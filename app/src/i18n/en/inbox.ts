@@ -56,7 +56,6 @@ export const inbox = {
   switcher: { title: 'Go to', field: 'Room or person', matches: 'Matches' },
   help: {
     title: 'Keyboard shortcuts',
-    section: 'Help',
     groups: { moving: 'Getting around', writing: 'Writing' },
     actions: {
       switcher: 'Go to a room or a person',
@@ -64,7 +63,7 @@ export const inbox = {
       step: 'Previous or next conversation',
       stepUnread: 'Previous or next unread one',
       rowMenu: 'Menu of the focused conversation',
-      close: 'Close or cancel',
+      close: 'Close, cancel or go back',
       help: 'Show this list',
       helpAnywhere: 'Show this list while typing',
       send: 'Send',

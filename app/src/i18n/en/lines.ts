@@ -2,6 +2,7 @@ export const lines = {
   channels: 'Texts or fax',
   channel: { sms: 'Texts', fax: 'Fax' },
   unseen: '{{count}} new',
+  simulated: 'Simulated line: nobody is really reached',
   neutral: 'Nothing to show here.',
   none: { sms: 'No texts yet.' },
   pick: 'Choose one from the list to open it here.',

@@ -7,6 +7,7 @@ export const meetingRoom = {
   waiting: 'Waiting for the host to let you in',
   alone: 'Nobody else is here yet.',
   joinedMuted: 'This meeting is large, so you have joined with your microphone and camera off.',
+  soundOnly: 'The camera is not allowed, so you have joined with sound only.',
   underLock: 'You are still in a meeting, with your microphone and camera as you left them.',
   copyLink: 'Copy link',
   camera: 'Camera',
@@ -33,6 +34,7 @@ export const meetingRoom = {
   noChat: 'No messages yet.',
   noChatDetail: 'Everyone in the meeting sees them, until it ends.',
   message: 'Message everyone',
+  tooLong: 'Shorten it to {{count}} characters.',
   inLobby: 'Waiting to join',
   inLobbyWithMore: 'Waiting, with {{count}} more',
   waitingCount: '{{count}} waiting',
@@ -62,6 +64,7 @@ export const meetingRoom = {
   link: {
     wrong: 'This link leads to no meeting',
     wrongHelp: 'Check that you have the whole link, or ask the host for a new one.',
+    when: 'Video meeting · {{time}}',
     name: 'Your name',
     ask: 'Ask to join',
     join: 'Join',

@@ -17,6 +17,7 @@ export const meetings = {
     past: 'Past',
     more: 'Show more',
     recorded: 'Recorded',
+    mailFailed: 'Mail failed',
     empty: { upcoming: 'No upcoming meetings.', past: 'No past meetings.' },
     emptyDetail: { upcoming: 'Start one now, or schedule one.', past: 'They appear here, with their recordings.' },
     pick: 'Choose a meeting, or schedule one.',
@@ -32,6 +33,7 @@ export const meetings = {
     people: 'Invited',
     host: 'Host',
     guest: 'Guest',
+    mailFailed: 'Mail to {{addresses}} failed. Tell them yourself, or correct the address.',
     permanent: 'It is deleted for everyone, and cannot be brought back.',
   },
   cancel: {

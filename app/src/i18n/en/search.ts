@@ -16,7 +16,7 @@ export const search = {
     day: 'Write a day as 2027-03-10, today or yesterday.',
     name: 'Go on with a name, as in from:ana or in:dispatch.',
     trait: 'Go on with file or link.',
-    offline: 'You are offline, so this covers only the messages on this device.',
+    offline: 'The server is out of reach, so this covers only the messages on this device.',
   },
   start: 'Find people, rooms, messages and files.',
   startDetail: 'Type a name or a few words. Put a phrase in “quotes”, or pick a filter.',

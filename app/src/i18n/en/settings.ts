@@ -1,5 +1,6 @@
 export const settings = {
   account: 'Account',
+  about: { title: 'This app', notices: 'Open-source notices' },
   profile: {
     edit: 'Edit your profile',
     title: 'Job title',
@@ -11,7 +12,12 @@ export const settings = {
     photoTooLarge: 'A photo can be at most {{megabytes}} MB.',
     saved: 'Profile saved',
     callerNumber: 'Default caller number',
-    numbers: { own: 'My number', main: 'Main number' },
+    numbers: {
+      own: 'My number',
+      main: 'Main number',
+      none: 'No business number yet',
+      noneDetail: 'An administrator assigns one in Admin.',
+    },
   },
   security: { summary: 'How you sign in' },
   password: {

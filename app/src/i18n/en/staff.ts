@@ -1,9 +1,9 @@
 export const staff = {
   summary: { users: 'Invite, import, roles and leavers', numbers: 'Main number and business numbers' },
-  search: 'Search by name, email or number',
+  search: 'Name, email or number',
   noMatch: 'Nobody matches “{{query}}”.',
   nobody: 'Nobody',
-  marks: { admin: 'Admin', invited: 'Invited', deactivated: 'Deactivated' },
+  marks: { admin: 'Admin', invited: 'Invited', deactivated: 'Deactivated', mailFailed: 'Mail failed' },
   users: {
     invite: 'Invite',
     import: 'Import',
@@ -22,6 +22,8 @@ export const staff = {
     missing: 'This person has been deleted, or is not in your organisation.',
     invited: 'Invited, and has not signed in yet.',
     deactivated: 'This account is deactivated, so nobody can sign in to it.',
+    mailFailed:
+      'Their invitation could not be mailed. Renew it and pass the link on yourself. If the address is wrong, delete them and invite them again.',
     renew: 'Renew invitation',
     renewDetail: 'The earlier link stops working',
     account: 'Account',

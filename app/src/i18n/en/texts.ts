@@ -2,9 +2,11 @@ export const texts = {
   new: 'New text',
   newShort: 'New',
   emptyDetail: 'Texts to and from your business number show here.',
+
   older: 'Show older',
   mine: 'You: {{text}}',
   draft: 'Draft: {{text}}',
+  notSent: 'Not sent: {{text}}',
   notDelivered: 'Not delivered: {{text}}',
   textName: 'Text {{name}}',
   picker: {
@@ -25,6 +27,7 @@ export const texts = {
   failure: {
     undeliverable: 'Failed: the network could not deliver it',
     opted_out: 'Failed: this number opted out first',
+    restored: 'Not confirmed: the server was restored, and it may have gone out',
     not_in_plan: 'Failed: texts left your plan first',
   },
   composer: {
@@ -34,6 +37,7 @@ export const texts = {
     tooLong: 'Too long (max {{max}} segments)',
     from: 'From {{number}}',
     failed: 'Not sent. {{reason}}',
+    again: 'Press Send to try again.',
   },
   closed: {
     optedOut:

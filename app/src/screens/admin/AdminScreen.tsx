@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScroll } from '@/components/common/FormScroll';
 import { Section } from '@/components/common/Section';
-import { AdminLink } from '@/views/admin/AdminLink';
+import { ScreenLink } from '@/views/settings/ScreenLink';
 import { AdminPage } from '@/views/admin/AdminPage';
 import { OrganisationLinks } from '@/views/admin/OrganisationLinks';
 import { RequireLockSection } from '@/views/lock/RequireLockSection';
@@ -15,14 +15,14 @@ export function AdminScreen(): ReactElement {
     <AdminPage title={t('shell:titles.Admin')}>
       <FormScroll>
         <Section title={t('sections.people')}>
-          <AdminLink to="Users" icon="people-outline" detail={t('staff:summary.users')} />
-          <AdminLink to="Numbers" icon="call-outline" detail={t('staff:summary.numbers')} />
-          <AdminLink to="SignInSettings" icon="key-outline" detail={t('signIn:sso.summary')} />
+          <ScreenLink to="Users" icon="people-outline" detail={t('staff:summary.users')} />
+          <ScreenLink to="Numbers" icon="call-outline" detail={t('staff:summary.numbers')} />
+          <ScreenLink to="SignInSettings" icon="key-outline" detail={t('signIn:sso.summary')} />
         </Section>
 
         <Section title={t('sections.organisation')}>
           <OrganisationLinks />
-          <AdminLink to="SpamList" icon="warning-outline" detail={t('contacts:spam.summary')} />
+          <ScreenLink to="SpamList" icon="warning-outline" detail={t('contacts:spam.summary')} />
         </Section>
 
         <RequireLockSection />

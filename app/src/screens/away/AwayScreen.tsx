@@ -5,7 +5,7 @@ import { useAway } from '@/hooks/away/useAway';
 import { useToday } from '@/hooks/conversations/useToday';
 import { absenceSpan } from '@/utils/absenceSpan';
 import { AwayView } from '@/views/away/AwayView';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 
 export function AwayScreen(): ReactElement {
   const { t } = useTranslation('shell');

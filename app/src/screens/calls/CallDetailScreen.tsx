@@ -5,8 +5,8 @@ import { Page } from '@/components/common/Page';
 import type { ScreenProps } from '@/config/screens';
 import { useCallRecord } from '@/hooks/callList/useCallRecord';
 import { CallDetailView } from '@/views/callList/CallDetailView';
-import { ListPlaceholder } from '@/views/conversations/ListPlaceholder';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ListPlaceholder } from '@/views/shell/ListPlaceholder';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 
 /** One call of mine, at an address of its own. */
 export function CallDetailScreen({ route }: ScreenProps<'CallDetail'>): ReactElement {

@@ -8,7 +8,7 @@ import { hasKeys } from '@/device/typing';
 import { usePermits } from '@/hooks/automation/usePermits';
 import { numberOfTelLink } from '@/utils/telLink';
 import { DialpadView } from '@/views/callList/DialpadView';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 
 /** The dialpad, filled in if the address names a number. */
 export function DialpadScreen({ route }: ScreenProps<'Dialpad'>): ReactElement {

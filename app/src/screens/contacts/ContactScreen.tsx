@@ -7,15 +7,14 @@ import type { ScreenProps } from '@/config/screens';
 import { useContact } from '@/hooks/contacts/useContact';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { ContactView } from '@/views/contacts/ContactView';
-import { ListPlaceholder } from '@/views/conversations/ListPlaceholder';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ListPlaceholder } from '@/views/shell/ListPlaceholder';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 
 /** One work contact or CRM record, at an address of its own. */
 export function ContactScreen({ route: { params } }: ScreenProps<'Contact'>): ReactElement {
   const { t } = useTranslation(['contacts', 'shell']);
   const goTo = useGoTo();
-  const { request, gone } = useContact(params.contactId);
-  const contact = gone ? undefined : request.data;
+  const { contact, request, gone } = useContact(params.contactId);
   const Missing = gone ? EmptyState : ListPlaceholder;
   const edit = contact?.sourceId === null && (
     <Button compact variant="secondary" label={t('contact.edit')} onPress={() => goTo('EditContact', params)} />

@@ -5,7 +5,7 @@ import { Page } from '@/components/common/Page';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { ContactFilesMenu } from '@/views/contacts/ContactFilesMenu';
 import { ContactListView } from '@/views/contacts/ContactListView';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 
 /** The contacts that the organisation shares, with those of its CRMs. */
 export function ContactsScreen(): ReactElement {

@@ -5,8 +5,8 @@ import { Page } from '@/components/common/Page';
 import type { ScreenProps } from '@/config/screens';
 import { useContact } from '@/hooks/contacts/useContact';
 import { ContactFormView } from '@/views/contacts/ContactFormView';
-import { ListPlaceholder } from '@/views/conversations/ListPlaceholder';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ListPlaceholder } from '@/views/shell/ListPlaceholder';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 
 /** Edits a work contact. The form stays if somebody deletes the contact meanwhile. */
 export function EditContactScreen({ route: { params } }: ScreenProps<'EditContact'>): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/common/Page';
 import type { ScreenProps } from '@/config/screens';
 import { ContactFormView } from '@/views/contacts/ContactFormView';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 
 /** Adds a work contact. */
 export function NewContactScreen({ route: { params } }: ScreenProps<'NewContact'>): ReactElement {

@@ -7,7 +7,7 @@ import { Page } from '@/components/common/Page';
 import { Section } from '@/components/common/Section';
 import type { CallsParams, ScreenProps } from '@/config/screens';
 import { ContactListView } from '@/views/contacts/ContactListView';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 
 /** Chooses where a caller's number goes: to a new contact, or to one that exists. */
 export function SaveNumberScreen({ route: { params } }: ScreenProps<'SaveNumber'>): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchPage } from '@/views/conversations/SearchPage';
+import { SearchPage } from '@/views/shell/SearchPage';
 import { DirectoryView } from '@/views/rooms/DirectoryView';
 
 export function DirectoryScreen(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchPage } from '@/views/conversations/SearchPage';
+import { SearchPage } from '@/views/shell/SearchPage';
 import { NewChatView } from '@/views/conversations/NewChatView';
 
 export function NewConversationScreen(): ReactElement {

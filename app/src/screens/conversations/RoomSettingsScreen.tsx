@@ -4,7 +4,7 @@ import { Page } from '@/components/common/Page';
 import type { ScreenProps } from '@/config/screens';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { usePageTitle } from '@/hooks/shell/usePageTitle';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 import { RoomSettingsView } from '@/views/rooms/RoomSettingsView';
 
 export function RoomSettingsScreen({ route }: ScreenProps<'RoomSettings'>): ReactElement {

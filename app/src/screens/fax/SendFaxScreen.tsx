@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
+import { useCanSend } from '@/hooks/lines/useCanSend';
 import { useFeature } from '@/hooks/session/useFeature';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 import { FaxFormView } from '@/views/fax/FaxFormView';
 import { NoNumberNote } from '@/views/lines/NoNumberNote';
 
@@ -11,11 +12,13 @@ import { NoNumberNote } from '@/views/lines/NoNumberNote';
 export function SendFaxScreen(): ReactElement {
   const { t } = useTranslation(['lines', 'shell']);
   const offered = useFeature('fax');
+  const canSend = useCanSend('fax');
   return (
     <Page>
       <ScreenTop title={t(offered ? 'shell:titles.SendFax' : 'shell:titles.Texts')} />
       <NoNumberNote channel="fax" />
-      {offered ? <FaxFormView /> : <EmptyState message={t('neutral')} />}
+      {canSend && <FaxFormView />}
+      {!offered && <EmptyState message={t('neutral')} />}
     </Page>
   );
 }

@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/config/screens';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useConversationTitle } from '@/hooks/messaging/useConversationTitle';
 import { usePageTitle } from '@/hooks/shell/usePageTitle';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 import { FilesView } from '@/views/files/FilesView';
 
 export function FilesScreen({ route }: ScreenProps<'Files'>): ReactElement {

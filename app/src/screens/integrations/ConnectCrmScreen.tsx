@@ -13,7 +13,7 @@ export function ConnectCrmScreen({ route }: ScreenProps<'ConnectCrm'>): ReactEle
   const { t } = useTranslation(['shell', 'integrations', 'plans']);
   const navigation = useNavigation();
   const { provider, integrationId } = route.params;
-  const { found, ...absence } = useCrm(integrationId);
+  const { found, request } = useCrm(integrationId);
   const showCrm = useCallback(
     (id: string) => navigation.dispatch(StackActions.popTo('Crm', { integrationId: id })),
     [navigation],
@@ -21,7 +21,7 @@ export function ConnectCrmScreen({ route }: ScreenProps<'ConnectCrm'>): ReactEle
   if (!isCrmProvider(provider) || (integrationId && !found)) {
     return (
       <AdminPage title={t('titles.ConnectCrm')}>
-        <MissingCrm {...absence} />
+        <MissingCrm request={request} />
       </AdminPage>
     );
   }

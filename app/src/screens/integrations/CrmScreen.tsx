@@ -9,10 +9,10 @@ import { MissingCrm } from '@/views/integrations/MissingCrm';
 /** One connected CRM. */
 export function CrmScreen({ route }: ScreenProps<'Crm'>): ReactElement {
   const { t } = useTranslation(['shell', 'plans']);
-  const { found, ...absence } = useCrm(route.params.integrationId);
+  const { found, request } = useCrm(route.params.integrationId);
   return (
     <AdminPage title={found ? t(`plans:integrations.providers.${found.provider}.label`) : t('titles.Crm')}>
-      {found ? <CrmView key={found.id} integration={found} /> : <MissingCrm {...absence} />}
+      {found ? <CrmView key={found.id} integration={found} /> : <MissingCrm request={request} />}
     </AdminPage>
   );
 }

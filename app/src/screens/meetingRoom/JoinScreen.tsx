@@ -33,7 +33,7 @@ export function JoinScreen({ route: { params } }: ScreenProps<'Join'>): ReactEle
     return <EmptyState icon="link-outline" message={t('link.wrong')} detail={t('link.wrongHelp')} />;
   }
   const { id, title, state } = data;
-  const when = fullTime(data.startAt);
+  const when = t('link.when', { time: fullTime(data.startAt) });
   if (state === 'ended' || state === 'cancelled') {
     return (
       <EntryForm title={title} intro={when}>

@@ -9,5 +9,5 @@ import { MeetingListView } from '@/views/meetings/MeetingListView';
 export function MeetingListScreen(): ReactElement {
   const { t } = useTranslation('meetings');
   const { wide } = useLayout();
-  return <Page>{wide ? <EmptyState message={t('list.pick')} /> : <MeetingListView />}</Page>;
+  return <Page>{wide ? <EmptyState icon="videocam-outline" message={t('list.pick')} /> : <MeetingListView />}</Page>;
 }

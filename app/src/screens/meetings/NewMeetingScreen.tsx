@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/common/Page';
 import type { ScreenProps } from '@/config/screens';
 import { useGoTo } from '@/hooks/shell/useGoTo';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 import { MeetingFormView } from '@/views/meetings/MeetingFormView';
 
 /** Schedules a meeting. It leads to that meeting, or back to the conversation from which it was opened. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/common/Page';
 import { AboveKeyboard } from '@/device/keyboard';
 import { makeStyles } from '@/theme';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 import { ScheduledView } from '@/views/scheduled/ScheduledView';
 
 export function ScheduledScreen(): ReactElement {

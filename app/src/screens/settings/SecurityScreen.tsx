@@ -1,26 +1,30 @@
+import { routes } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormScroll } from '@/components/common/FormScroll';
-import { Header } from '@/components/common/Header';
-import { Page } from '@/components/common/Page';
-import { useGoBack } from '@/hooks/shell/useGoBack';
+import { useRequest } from '@/hooks/session/useRequest';
 import { PasskeysSection } from '@/views/security/PasskeysSection';
 import { PasswordSection } from '@/views/security/PasswordSection';
 import { ResetsSection } from '@/views/security/ResetsSection';
-import { OfflineBar } from '@/views/shell/OfflineBar';
+import { TwoStepSection } from '@/views/security/TwoStepSection';
+import { SettingsPage } from '@/views/settings/SettingsPage';
+import { Unanswered } from '@/views/shell/Unanswered';
 
 /** The ways in which I sign in. */
 export function SecurityScreen(): ReactElement {
   const { t } = useTranslation('shell');
+  const request = useRequest(routes.getSecurity);
   return (
-    <Page>
-      <Header title={t('titles.Security')} onBack={useGoBack()} />
-      <OfflineBar />
-      <FormScroll>
-        <PasswordSection />
-        <PasskeysSection />
-        <ResetsSection />
-      </FormScroll>
-    </Page>
+    <SettingsPage title={t('titles.Security')}>
+      {request.data ? (
+        <>
+          <PasswordSection />
+          <TwoStepSection />
+          <PasskeysSection />
+          <ResetsSection />
+        </>
+      ) : (
+        <Unanswered request={request} />
+      )}
+    </SettingsPage>
   );
 }

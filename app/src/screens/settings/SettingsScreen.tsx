@@ -8,16 +8,15 @@ import { Page } from '@/components/common/Page';
 import { RadioChoices } from '@/components/common/RadioChoices';
 import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
-import { modifierNames } from '@/device/keys';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useMe } from '@/hooks/session/useMe';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoBack } from '@/hooks/shell/useGoBack';
-import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
-import { showShortcutSheet } from '@/stores/shortcutSheetStore';
 import { setThemeChoice, useThemeChoice } from '@/stores/themeStore';
-import { AdminLink } from '@/views/admin/AdminLink';
+import { AboutSection } from '@/views/settings/AboutSection';
+import { CallerNumberSection } from '@/views/settings/CallerNumberSection';
+import { ScreenLink } from '@/views/settings/ScreenLink';
 import { AvailabilitySection } from '@/views/presence/AvailabilitySection';
 import { PrivacySection } from '@/views/settings/PrivacySection';
 import { ProfileRow } from '@/views/settings/ProfileRow';
@@ -27,9 +26,9 @@ const themeIcons = { system: 'contrast-outline', light: 'sunny-outline', dark: '
 
 /** My profile and availability, my account, privacy, the theme, my organisation, and signing out. */
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'admin', 'shell', 'inbox', 'integrations', 'notifications', 'settings']);
+  const { t } = useTranslation(['account', 'admin', 'shell', 'integrations', 'notifications', 'settings']);
   const { wide } = useLayout();
-  const goTo = useGoTo();
+
   const goBack = useGoBack();
   const signOut = useSignOut();
   const me = useMe();
@@ -48,28 +47,11 @@ export function SettingsScreen(): ReactElement {
         {me && <ProfileRow user={me.user} />}
         <AvailabilitySection />
         <Section title={t('settings:account')}>
-          <SettingRow
-            chevron
-            icon="notifications-outline"
-            label={t('notifications:title')}
-            detail={t('notifications:summary')}
-            onPress={() => goTo('Notifications')}
-          />
-          <SettingRow
-            chevron
-            icon="key-outline"
-            label={t('shell:titles.Security')}
-            detail={t('settings:security.summary')}
-            onPress={() => goTo('Security')}
-          />
-          <SettingRow
-            chevron
-            icon="phone-portrait-outline"
-            label={t('shell:titles.Devices')}
-            detail={t('settings:devices.summary')}
-            onPress={() => goTo('Devices')}
-          />
+          <ScreenLink to="Notifications" icon="notifications-outline" detail={t('notifications:summary')} />
+          <ScreenLink to="Security" icon="key-outline" detail={t('settings:security.summary')} />
+          <ScreenLink to="Devices" icon="phone-portrait-outline" detail={t('settings:devices.summary')} />
         </Section>
+        {me && <CallerNumberSection me={me} />}
         {me && <PrivacySection preferences={me.user.preferences} />}
         <Section title={t('settings.theme')}>
           <RadioChoices
@@ -87,29 +69,14 @@ export function SettingsScreen(): ReactElement {
               detail={t('settings.plan', { plan: t(`setUp.plans.${me.organisation.plan}`) })}
             />
             {me.features.includes('integrations') && (
-              <AdminLink to="Integrations" icon="extension-puzzle-outline" detail={t('integrations:summary')} />
+              <ScreenLink to="Integrations" icon="extension-puzzle-outline" detail={t('integrations:summary')} />
             )}
             {me.user.role === 'admin' && (
-              <SettingRow
-                chevron
-                icon="shield-checkmark-outline"
-                label={t('shell:titles.Admin')}
-                detail={t('admin:summary')}
-                onPress={() => goTo('Admin')}
-              />
+              <ScreenLink to="Admin" icon="shield-checkmark-outline" detail={t('admin:summary')} />
             )}
           </Section>
         )}
-        {modifierNames && (
-          <Section title={t('inbox:help.section')}>
-            <SettingRow
-              chevron
-              icon="keypad-outline"
-              label={t('inbox:help.title')}
-              onPress={() => showShortcutSheet('help')}
-            />
-          </Section>
-        )}
+        <AboutSection />
         <Button variant="secondary" icon="log-out-outline" label={t('settings.signOut')} onPress={() => signOut()} />
       </FormScroll>
     </Page>

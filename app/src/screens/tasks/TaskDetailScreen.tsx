@@ -4,8 +4,8 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
 import type { ScreenProps } from '@/config/screens';
 import { useTask } from '@/hooks/tasks/useTask';
-import { ListPlaceholder } from '@/views/conversations/ListPlaceholder';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ListPlaceholder } from '@/views/shell/ListPlaceholder';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 import { TaskDetailView } from '@/views/tasks/TaskDetailView';
 
 /** One task, at an address of its own. */

@@ -5,8 +5,9 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
 import { AboveKeyboard } from '@/device/keyboard';
 import { useCanSend } from '@/hooks/lines/useCanSend';
+import { useFeature } from '@/hooks/session/useFeature';
 import { makeStyles } from '@/theme';
-import { ScreenTop } from '@/views/conversations/ScreenTop';
+import { ScreenTop } from '@/views/shell/ScreenTop';
 import { NoNumberNote } from '@/views/lines/NoNumberNote';
 import { RecipientPicker } from '@/views/texts/RecipientPicker';
 
@@ -15,6 +16,7 @@ export function NewTextScreen(): ReactElement {
   const { t } = useTranslation(['texts', 'lines']);
   const styles = useStyles();
   const navigation = useNavigation();
+  const offered = useFeature('sms');
   const canSend = useCanSend('sms');
   const open = (number: string): void => navigation.dispatch(StackActions.replace('TextThread', { with: number }));
   return (
@@ -22,7 +24,8 @@ export function NewTextScreen(): ReactElement {
       <AboveKeyboard style={styles.pane}>
         <ScreenTop title={t('new')} />
         <NoNumberNote channel="sms" />
-        {canSend ? <RecipientPicker onPick={open} /> : <EmptyState message={t('lines:neutral')} />}
+        {canSend && <RecipientPicker onPick={open} />}
+        {!offered && <EmptyState message={t('lines:neutral')} />}
       </AboveKeyboard>
     </Page>
   );

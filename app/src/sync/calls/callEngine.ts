@@ -31,6 +31,13 @@ function change(changes: Partial<OwnCall>): void {
   useCallStore.setState(({ call }) => ({ call: call && { ...call, ...changes } }));
 }
 
+function markEnded(): void {
+  const { record, seated, answeredAt } = useCallStore.getState().call ?? {};
+  if (!record || !seated) return;
+  const durationSec = answeredAt ? Math.ceil((Date.now() - answeredAt) / 1000) : 0;
+  useCallStore.setState({ hungUp: { ...record, state: 'ended', durationSec } });
+}
+
 /** Carries one call at a time. The server decides each state, and this follows the records that name its seat. */
 export class CallEngine {
   readonly offers: Offers;
@@ -184,6 +191,7 @@ export class CallEngine {
 
   private vacate(seat: Seat): void {
     if (seat !== this.seat) return;
+    markEnded();
     this.release(seat);
     this.vacated.add(seat.id);
     if (this.calls.find(seat.callId)?.seat === seat.id) this.hangUp(seat.callId, seat.id);

@@ -1,7 +1,6 @@
 import {
   type Conversation,
   type ConversationInfo,
-  type KnownHeads,
   limits,
   type NewMessage,
   routes,
@@ -108,10 +107,13 @@ export class ConversationBook {
   }
 
   private async fetchChanges(): Promise<void> {
-    const known: KnownHeads = {};
     // The counts can be older than the head, and an event that would have corrected them can have been lost.
-    for (const [id, { head, info, standing }] of this.entries)
-      known[id] = [Math.min(head.rev, standing.rev), info.version, standing.stamp];
+    const known = [...this.entries].map(([id, { head, info, standing }]) => ({
+      id,
+      rev: Math.min(head.rev, standing.rev),
+      version: info.version,
+      stamp: standing.stamp,
+    }));
     const { items, goneIds } = await this.api.call(routes.compareConversations, { body: { known } });
     this.adopt(goneIds, items, true);
   }

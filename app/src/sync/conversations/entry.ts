@@ -81,14 +81,16 @@ export function present({ info, head, standing, arrivals, marks }: Entry): Conve
   const timelineParts = readSeq >= (head.lastMessage?.seq ?? 0) ? [] : [standing.timeline];
   const threads = new Map<string, UnreadThread>();
   for (const thread of standing.unreadThreads) {
-    if ((marks[thread.threadId] ?? 0) <= thread.readSeq) threads.set(thread.threadId, thread);
+    const readTo = Math.max(thread.readSeq, marks[thread.threadId] ?? 0);
+    if (readTo >= thread.lastSeq) continue;
+    threads.set(thread.threadId, readTo > thread.readSeq ? { ...thread, readSeq: readTo } : thread);
   }
   for (const { threadId, seq, mention } of arrivals) {
     if (seq <= (threadId ? (marks[threadId] ?? 0) : readSeq)) continue;
     const one = { unreadCount: 1, mentionCount: Number(mention) };
     if (threadId) {
       const thread = threads.get(threadId) ?? { threadId, readSeq: seq - 1, unreadCount: 0, mentionCount: 0 };
-      threads.set(threadId, { ...thread, ...totalCounts([thread, one]) });
+      threads.set(threadId, { ...thread, ...totalCounts([thread, one]), lastSeq: seq });
     } else timelineParts.push(one);
   }
   const timeline = totalCounts(timelineParts);

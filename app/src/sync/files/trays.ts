@@ -21,13 +21,13 @@ export class Trays {
   ) {}
 
   /** Call once the trays, the outbox and the uploads are all open. */
-  start(): void {
+  async start(): Promise<void> {
     const tidy = (): void => this.uploads.keepOnly([...this.records.values(), ...this.queued()].map(({ id }) => id));
     tidy();
     this.records.store.subscribe(tidy);
     this.queue.store.subscribe(tidy);
     // The app may have stopped between queueing a message and emptying its tray.
-    void this.remove(this.queued());
+    await this.remove(this.queued());
     for (const file of this.records.values()) this.uploads.start(file);
   }
 
@@ -68,7 +68,7 @@ export class Trays {
 
   async remove(files: KeptFile[]): Promise<void> {
     const held = files.filter(({ id }) => this.records.get(id));
-    await Promise.allSettled(held.map(({ id }) => this.records.writeBehind(id, undefined)));
+    await Promise.all(held.map(({ id }) => this.records.discard(id)));
   }
 
   private queued(): KeptFile[] {

@@ -57,7 +57,11 @@ export class RoomEngine {
     if (this.ended) return;
     this.undo.push(holdAudioRoute('video'));
     // Without a camera, it is sound alone.
-    if (this.store.getState().chosen.camera !== false) this.devices.open('camera').catch(() => {});
+    if (this.store.getState().chosen.camera !== false) {
+      this.devices
+        .open('camera')
+        .catch((error: Error) => mediaProblem(error) === 'denied' && this.say(t('meetingRoom:soundOnly')));
+    }
     await this.entrance.getTicket().then(
       (ticket) => this.connect(ticket),
       (error: unknown) => this.end({ reason: 'failure', error }),

@@ -1,12 +1,12 @@
-import { routes, type RouteAnswer } from '@bpc/protocol';
+import type { RouteAnswer, routes } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '@/api/describeFailure';
 import { isRefusedAs } from '@/api/failure';
-import { Transport } from '@/api/transport';
 import { ErrorState } from '@/components/common/ErrorState';
 import { LoadingState } from '@/components/common/LoadingState';
 import { useEntryRequest } from '@/hooks/account/useEntryRequest';
+import { describeLink } from '@/sync/entry';
 import { DeadEndView } from '@/views/shell/DeadEndView';
 
 type Link = RouteAnswer<typeof routes.describeLink>;
@@ -25,7 +25,7 @@ interface LinkGateProps {
 export function LinkGate({ serverUrl, token, advice, children }: LinkGateProps): ReactElement {
   const { t } = useTranslation('account');
   const { data, error, isFetching, refetch } = useEntryRequest([serverUrl, token], () =>
-    new Transport(serverUrl).send(routes.describeLink, { body: { token } }),
+    describeLink(serverUrl, token),
   );
   if (isFetching) return <LoadingState />;
   if (error && !isRefusedAs(error, 'link_expired', 'invalid')) {

@@ -7,6 +7,7 @@ import type { ForwardSheet } from './ForwardSheet';
 import { MessageMenu } from './MessageMenu';
 import { ReactorsSheet } from './ReactorsSheet';
 import { RemindSheet } from './RemindSheet';
+import { UrgentSheet } from './UrgentSheet';
 
 interface MessageDialogHostProps {
   /** Handed in, because its code loads on demand. */
@@ -25,6 +26,7 @@ export function MessageDialogHost({ Forward }: MessageDialogHostProps): ReactEle
   if (!open) return null;
   if (open.kind === 'forward') return <Forward message={open.message} />;
   if (open.kind === 'remind') return <RemindSheet messageId={open.message.id} />;
+  if (open.kind === 'urgent') return <UrgentSheet message={open.message} />;
   if (open.kind === 'reactors') return <ReactorsSheet reactions={open.message.reactions ?? []} />;
   return <MessageMenu dialog={open} />;
 }

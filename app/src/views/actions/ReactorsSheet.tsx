@@ -6,6 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { closeMessageDialog } from '@/hooks/actions/messageDialog';
 import { usePersonName } from '@/hooks/chat/usePersonName';
+import { joinNames } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 
 interface ReactorsSheetProps {
@@ -22,7 +23,7 @@ export function ReactorsSheet({ reactions }: ReactorsSheetProps): ReactElement {
       {reactions.map(({ emoji, userIds }) => (
         <View key={emoji} style={styles.line}>
           <Text variant="emoji">{emoji}</Text>
-          <Text style={styles.names}>{userIds.map(nameOf).join(', ')}</Text>
+          <Text style={styles.names}>{joinNames(userIds.map(nameOf))}</Text>
         </View>
       ))}
     </Sheet>

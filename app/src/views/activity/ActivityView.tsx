@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { SideList } from '@/components/conversations/SideList';
 import { useActivity } from '@/hooks/activity/useActivity';
 import { useLoadMore } from '@/hooks/shell/useLoadMore';
-import { ListPlaceholder } from '../conversations/ListPlaceholder';
+import { ListPlaceholder } from '../shell/ListPlaceholder';
 import { ActivityRow } from './ActivityRow';
 
 /** The Activity tab. Older items load as its end comes into view. */

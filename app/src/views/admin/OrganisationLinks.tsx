@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCountries } from '@/hooks/admin/useCountries';
 import { useFeature } from '@/hooks/session/useFeature';
 import { useMe } from '@/hooks/session/useMe';
-import { AdminLink } from './AdminLink';
+import { ScreenLink } from '../settings/ScreenLink';
 
 /** The Admin home's rows for the plan, the allow-list, the usual hours and the audit log. */
 export function OrganisationLinks(): ReactElement | null {
@@ -21,10 +21,10 @@ export function OrganisationLinks(): ReactElement | null {
   });
   return (
     <>
-      <AdminLink to="AdminPlan" icon="card-outline" detail={terms} />
-      {hasIntegrations && <AdminLink to="AllowList" icon="extension-puzzle-outline" detail={allowed} />}
-      <AdminLink to="UsualHours" icon="time-outline" detail={t('hours:usual.summary')} />
-      <AdminLink to="AuditLog" icon="receipt-outline" detail={t('audit:summary')} />
+      <ScreenLink to="AdminPlan" icon="card-outline" detail={terms} />
+      {hasIntegrations && <ScreenLink to="AllowList" icon="extension-puzzle-outline" detail={allowed} />}
+      <ScreenLink to="UsualHours" icon="time-outline" detail={t('hours:usual.summary')} />
+      <ScreenLink to="AuditLog" icon="receipt-outline" detail={t('audit:summary')} />
     </>
   );
 }

@@ -8,18 +8,22 @@ import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
 import { Notice } from '@/components/common/Notice';
 import { useSsoActions } from '@/hooks/admin/useSsoActions';
+import { useDiscardGuard } from '@/hooks/rooms/useDiscardGuard';
 import { useSubmit } from '@/hooks/shell/useSubmit';
 
 interface SsoFormProps {
   saved?: Omit<SsoConnection, 'clientSecret'>;
+  /** The saved secret cannot be kept. */
+  needsSecret?: boolean;
   onDone: () => void;
 }
 
 /** The three values that a provider gives out. The server checks the address before it saves them. */
-export function SsoForm({ saved, onDone }: SsoFormProps): ReactElement {
+export function SsoForm({ saved, needsSecret, onDone }: SsoFormProps): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
   const { connect } = useSsoActions();
-  const schema = ssoConnectionSchema.refine(({ issuer, clientSecret }) => clientSecret || issuer === saved?.issuer, {
+  const kept = needsSecret ? undefined : saved;
+  const schema = ssoConnectionSchema.refine(({ issuer, clientSecret }) => clientSecret || issuer === kept?.issuer, {
     path: ['clientSecret'],
     error: t('sso.secretMissing'),
   });
@@ -27,6 +31,7 @@ export function SsoForm({ saved, onDone }: SsoFormProps): ReactElement {
     resolver: zodResolver(schema),
     defaultValues: { issuer: saved?.issuer ?? '', clientId: saved?.clientId ?? '', clientSecret: '' },
   });
+  useDiscardGuard(form.formState.isDirty);
   const { submit, busy, failure } = useSubmit(form, (connection) => connect(connection).then(onDone));
   const field = { control: form.control, onSubmitEditing: submit };
   const plainField = { ...field, ...addressInput, autoComplete: 'off' } as const;
@@ -39,7 +44,7 @@ export function SsoForm({ saved, onDone }: SsoFormProps): ReactElement {
         {...newPasswordInput}
         name="clientSecret"
         label={t('sso.secret')}
-        hint={t(saved ? 'sso.secretKept' : 'sso.secretHint')}
+        hint={t(kept ? 'sso.secretKept' : 'sso.secretHint')}
       />
       <Notice kind="error" message={failure} />
       <Button label={t('sso.save')} busy={busy} onPress={submit} />

@@ -1,32 +1,32 @@
-import { routes } from '@bpc/protocol';
+import type { SsoSettings } from '@bpc/protocol';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure, notifyFailure } from '@/api/describeFailure';
-import { ErrorState } from '@/components/common/ErrorState';
-import { FormScroll } from '@/components/common/FormScroll';
+import { notifyFailure } from '@/api/describeFailure';
 import { IconButton } from '@/components/common/IconButton';
-import { LoadingState } from '@/components/common/LoadingState';
+import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
 import { copyText } from '@/device/clipboard';
 import { useSsoActions } from '@/hooks/admin/useSsoActions';
-import { useRequest } from '@/hooks/session/useRequest';
 import { SsoForm } from './SsoForm';
 
+interface SsoViewProps {
+  settings: SsoSettings;
+}
+
 /** Single sign-on in the order in which it is set up: register, connect, try, and perhaps require. */
-export function SsoView(): ReactElement {
+export function SsoView({ settings: { redirectUri, provider } }: SsoViewProps): ReactElement {
   const { t } = useTranslation('signIn', { keyPrefix: 'sso' });
-  const { data, error, refetch } = useRequest(routes.getSso, undefined, { staleTime: 0 });
   const { tryOut, setRequired, remove } = useSsoActions();
   const [editing, setEditing] = useState(false);
-  if (!data)
-    return error ? <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} /> : <LoadingState />;
-  const { redirectUri, provider } = data;
   return (
-    <FormScroll>
-      <Text tone="secondary">{t(provider ? 'introOn' : 'intro')}</Text>
+    <>
+      <Section title={t('title')}>
+        <Text tone="secondary">{t(provider ? 'introOn' : 'intro')}</Text>
+      </Section>
+      <Notice kind="error" message={provider?.needsSecret ? t('secretLost') : undefined} />
       <Section title={t('register')}>
         <SettingRow
           label={t('redirect')}
@@ -42,9 +42,9 @@ export function SsoView(): ReactElement {
         />
       </Section>
       {!provider || editing ? (
-        <SsoForm saved={provider ?? undefined} onDone={() => setEditing(false)} />
+        <SsoForm saved={provider ?? undefined} needsSecret={provider?.needsSecret} onDone={() => setEditing(false)} />
       ) : (
-        <Section title={t('title')}>
+        <Section title={t('provider')}>
           <SettingRow
             icon="business-outline"
             label={provider.issuer}
@@ -78,6 +78,6 @@ export function SsoView(): ReactElement {
           />
         </Section>
       )}
-    </FormScroll>
+    </>
   );
 }

@@ -1,20 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '@/api/describeFailure';
+import { GuardedSheet } from '@/components/automation/GuardedSheet';
 import { NameForm } from '@/components/automation/NameForm';
 import { SecretOnce } from '@/components/automation/SecretOnce';
 import { Button } from '@/components/common/Button';
-import { ErrorState } from '@/components/common/ErrorState';
 import { FormScroll } from '@/components/common/FormScroll';
-import { LoadingState } from '@/components/common/LoadingState';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
-import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { useApiTokens } from '@/hooks/automation/useApiTokens';
 import { usePermits } from '@/hooks/automation/usePermits';
+import { usePasswordAgain } from '@/hooks/security/usePasswordAgain';
 import { fullTime } from '@/utils/listTime';
+import { ConfirmPasswordSheet } from '../security/ConfirmPasswordSheet';
+import { Unanswered } from '../shell/Unanswered';
 
 /** My API tokens, and a way to make another. */
 export function ApiTokensView(): ReactElement {
@@ -22,10 +22,10 @@ export function ApiTokensView(): ReactElement {
   const permitted = usePermits('api_token');
   const { request, create, revoke } = useApiTokens();
   const [making, setMaking] = useState<{ secret?: string }>();
-  const { data, error, refetch } = request;
+  const { attempt, asking } = usePasswordAgain();
+  const { data } = request;
   const close = (): void => setMaking(undefined);
-  if (!data)
-    return error ? <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} /> : <LoadingState />;
+  if (!data) return <Unanswered request={request} />;
   return (
     <FormScroll>
       <Text tone="secondary">{t('tokens.intro')}</Text>
@@ -51,7 +51,7 @@ export function ApiTokensView(): ReactElement {
         {permitted && <SettingRow icon="add" label={t('tokens.add')} onPress={() => setMaking({})} />}
       </Section>
       {making && (
-        <Sheet visible title={t('tokens.add')} onClose={close}>
+        <GuardedSheet title={t('tokens.add')} onClose={close}>
           {making.secret ? (
             <SecretOnce
               label={t('tokens.secret')}
@@ -63,10 +63,11 @@ export function ApiTokensView(): ReactElement {
             <NameForm
               hint={t('tokens.nameHint')}
               action={t('tokens.save')}
-              onSave={async (name) => setMaking({ secret: await create(name) })}
+              onSave={(name) => attempt(async (password) => setMaking({ secret: await create(name, password) }))}
             />
           )}
-        </Sheet>
+          {asking && <ConfirmPasswordSheet {...asking} />}
+        </GuardedSheet>
       )}
     </FormScroll>
   );

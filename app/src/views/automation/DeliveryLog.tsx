@@ -19,7 +19,7 @@ export function DeliveryLog({ webhook: { id, active } }: DeliveryLogProps): Reac
   const { items, failure, test, resend } = useDeliveries(id);
   return (
     <>
-      {active && <Button label={t('test')} onPress={test} />}
+      {active && <Button variant="secondary" label={t('test')} onPress={test} />}
       <Notice kind="error" message={failure} />
       <Section title={t('title')}>
         {!items && !failure && <LoadingState />}

@@ -1,10 +1,10 @@
 import { type NewWebhook, organisationEvents, roomEvents, type Webhook } from '@bpc/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GuardedSheet } from '@/components/automation/GuardedSheet';
 import { NameForm } from '@/components/automation/NameForm';
 import { OutgoingForm } from '@/components/automation/OutgoingForm';
 import { SecretOnce } from '@/components/automation/SecretOnce';
-import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 
 interface NewWebhookSheetProps {
@@ -20,7 +20,7 @@ export function NewWebhookSheet({ direction, inRoom, onCreate, onClose }: NewWeb
   const [secret, setSecret] = useState<string>();
   const save = (webhook: NewWebhook): Promise<void> => onCreate(webhook).then(setSecret);
   return (
-    <Sheet visible title={t(`${direction}.add`)} onClose={onClose}>
+    <GuardedSheet title={t(`${direction}.add`)} onClose={onClose}>
       {secret ? (
         <SecretOnce
           label={t(`${direction}.secret`)}
@@ -45,6 +45,6 @@ export function NewWebhookSheet({ direction, inRoom, onCreate, onClose }: NewWeb
           )}
         </>
       )}
-    </Sheet>
+    </GuardedSheet>
   );
 }

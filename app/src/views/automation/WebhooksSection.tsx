@@ -1,12 +1,11 @@
 import type { Webhook } from '@bpc/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '@/api/describeFailure';
 import { WebhookRow } from '@/components/automation/WebhookRow';
-import { ErrorState } from '@/components/common/ErrorState';
 import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
 import { useWebhooks } from '@/hooks/automation/useWebhooks';
+import { Unanswered } from '../shell/Unanswered';
 import { NewWebhookSheet } from './NewWebhookSheet';
 import { WebhookSheet } from './WebhookSheet';
 
@@ -20,15 +19,15 @@ interface WebhooksSectionProps {
 /** Webhooks, and the ways to add one. With neither, there is no section. */
 export function WebhooksSection({ roomId, manages, addable }: WebhooksSectionProps): ReactElement | null {
   const { t } = useTranslation('automation');
-  const { request, create, remove } = useWebhooks(roomId);
+  const { request, create, change, remove } = useWebhooks(roomId);
   const [adding, setAdding] = useState<Webhook['direction']>();
   const [openId, setOpenId] = useState<string>();
-  const { data, error, refetch } = request;
+  const { data } = request;
   const open = data?.items.find(({ id }) => id === openId);
   if (!data?.items.length && addable.length === 0) return null;
   return (
     <Section title={t('webhooks.section')}>
-      {!data && error && <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} />}
+      {!data && <Unanswered request={request} />}
       {data?.items.map((webhook) => (
         <WebhookRow key={webhook.id} webhook={webhook} onPress={manages ? () => setOpenId(webhook.id) : undefined} />
       ))}
@@ -52,6 +51,7 @@ export function WebhooksSection({ roomId, manages, addable }: WebhooksSectionPro
       {open && (
         <WebhookSheet
           webhook={open}
+          onChange={(changes) => change(open.id, changes)}
           onClose={() => setOpenId(undefined)}
           onRemove={() => {
             setOpenId(undefined);

@@ -9,8 +9,9 @@ import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
 import { usePersonName } from '@/hooks/chat/usePersonName';
 import { useToday } from '@/hooks/conversations/useToday';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { joinFacts } from '@/i18n/direction';
+import { callTime } from '@/utils/callTime';
 import { formatDuration } from '@/utils/duration';
-import { clock, listTime } from '@/utils/listTime';
 
 interface AwayCallRowProps {
   item: AwayItemOf<'call'>;
@@ -18,28 +19,29 @@ interface AwayCallRowProps {
 
 /** A voicemail, a caller's missed calls, or a call that my cover answered. */
 export function AwayCallRow({ item: { call, count } }: AwayCallRowProps): ReactElement {
-  const { t } = useTranslation(['away', 'calls', 'liveCall']);
+  const { t } = useTranslation(['away', 'liveCall']);
   const { id: callId, cover, voicemail, startedAt, simulated } = call;
   const goTo = useGoTo();
   const placeCall = usePlaceCall();
   const nameOf = usePersonName();
   const to = useCallBack(call);
   const { title: name, detail } = useCallerTitle()(call);
-  const [day, time] = [listTime(startedAt, useToday()), clock.format(new Date(startedAt))];
+  const today = useToday();
 
   const isCovered = cover?.answered === true;
   const facts = [
     isCovered && t('call.answered', { name: nameOf(cover.userId) }),
-    day === time ? time : t('calls:dayAndTime', { day, time }),
-    voicemail && formatDuration(voicemail.durationSec),
     !isCovered && !call.remoteUserId && detail,
+    callTime(startedAt, today),
+    voicemail && formatDuration(voicemail.durationSec),
+
     simulated && t('liveCall:simulated'),
   ];
   return (
     <SummaryRow
       icon={voicemail ? 'recording-outline' : 'call-outline'}
       title={isCovered ? name : voicemail ? t('call.voicemail', { name }) : t('call.missed', { name, count })}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={joinFacts(facts)}
       onPress={() => goTo('CallDetail', { callId })}
       action={
         to && !isCovered ? (

@@ -5,6 +5,7 @@ import { SummaryRow } from '@/components/away/SummaryRow';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
 import { useToday } from '@/hooks/conversations/useToday';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { joinFacts } from '@/i18n/direction';
 import { listTime } from '@/utils/listTime';
 
 interface AwayFaxRowProps {
@@ -22,7 +23,7 @@ export function AwayFaxRow({ item: { fax } }: AwayFaxRowProps): ReactElement {
     <SummaryRow
       icon="print-outline"
       title={t('away', { name })}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={joinFacts(facts)}
       onPress={() => goTo('Fax', { faxId: fax.id })}
     />
   );

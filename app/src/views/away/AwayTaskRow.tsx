@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { SummaryRow } from '@/components/away/SummaryRow';
 import { usePersonName } from '@/hooks/chat/usePersonName';
 import { useGoTo } from '@/hooks/shell/useGoTo';
-import { joinFacts, useTaskWords } from '@/hooks/tasks/useTaskWords';
+import { useTaskWords } from '@/hooks/tasks/useTaskWords';
+import { joinFacts } from '@/i18n/direction';
 
 interface AwayTaskRowProps {
   item: AwayItemOf<'task'>;
@@ -20,7 +21,7 @@ export function AwayTaskRow({ item: { task } }: AwayTaskRowProps): ReactElement 
     <SummaryRow
       icon="checkbox-outline"
       title={task.title}
-      detail={joinFacts(t('away'), t('from', { name }), due)}
+      detail={joinFacts([t('away'), t('from', { name }), due])}
       onPress={() => goTo('TaskDetail', { taskId: task.id })}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SummaryRow } from '@/components/away/SummaryRow';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { joinFacts } from '@/i18n/direction';
 
 interface AwayTextRowProps {
   item: AwayItemOf<'text'>;
@@ -19,7 +20,7 @@ export function AwayTextRow({ item: { thread, count } }: AwayTextRowProps): Reac
     <SummaryRow
       icon="chatbox-outline"
       title={t('away', { name, count })}
-      detail={[simulated && t('liveCall:simulated'), body].filter(Boolean).join(' · ')}
+      detail={joinFacts([simulated && t('liveCall:simulated'), body])}
       onPress={() => goTo('TextThread', { with: thread.with })}
     />
   );

@@ -2,10 +2,8 @@ import { awaySections } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
-import { describeFailure } from '@/api/describeFailure';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
 import { FormFoot } from '@/components/common/FormFoot';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Text } from '@/components/common/Text';
@@ -14,6 +12,7 @@ import { useAway } from '@/hooks/away/useAway';
 import { useDismissAway } from '@/hooks/away/useDismissAway';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { makeStyles } from '@/theme';
+import { Unanswered } from '../shell/Unanswered';
 import { AwayRow } from './AwayRow';
 
 /** What needs me, what my cover handled and which rooms moved, with one action that clears it all. */
@@ -23,13 +22,12 @@ export function AwayView(): ReactElement {
   const goTo = useGoTo();
   const { request, items } = useAway();
   const dismissal = useDismissAway();
-  const { data, error, isFetching, refetch } = request;
+  const { data, error, isFetching } = request;
   const leave = (): void => goTo('ConversationList');
 
   // A tapped notification is newer than the copy on this device.
   if (items.length === 0 && isFetching) return <LoadingState />;
-  if (!data)
-    return error ? <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} /> : <LoadingState />;
+  if (!data || (items.length === 0 && error)) return <Unanswered request={request} />;
   const { absence, more } = data;
   if (!absence || items.length === 0) {
     const action = { label: t('leave'), onPress: leave };

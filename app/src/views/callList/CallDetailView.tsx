@@ -9,7 +9,7 @@ import { SoundCard } from '@/components/callList/SoundCard';
 import { Button } from '@/components/common/Button';
 import { FormScroll } from '@/components/common/FormScroll';
 import { SettingRow } from '@/components/common/SettingRow';
-import { Text } from '@/components/common/Text';
+import { DetailHeading } from '@/components/contacts/DetailHeading';
 import { useCallBack } from '@/hooks/callList/useCallBack';
 import { useSoundActions } from '@/hooks/callList/useSoundActions';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
@@ -17,7 +17,7 @@ import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
 import { useCallerCard } from '@/hooks/customers/useCallerCard';
 import { useCoverLine } from '@/hooks/hours/useCoverLine';
 import { usePeople } from '@/hooks/session/usePeople';
-import { makeStyles } from '@/theme';
+import { joinFacts } from '@/i18n/direction';
 import { outcomeOf } from '@/utils/callOutcome';
 import { formatDuration } from '@/utils/duration';
 import { fullTime } from '@/utils/listTime';
@@ -35,7 +35,7 @@ interface CallDetailViewProps {
 /** All that is known of one call, with its voicemail and my recordings of it. */
 export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
   const { t } = useTranslation(['calls', 'liveCall']);
-  const styles = useStyles();
+
   const placeCall = usePlaceCall();
   const { title, detail, name, isSpam } = useCallerTitle()(record);
   const { position, source } = useCallerCard(record);
@@ -46,18 +46,12 @@ export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
   const viaName = usePeople().get(via?.userId ?? '')?.displayName;
   return (
     <FormScroll>
-      <View style={styles.who}>
-        <CallerAvatar size="xl" userId={record.remoteUserId} {...{ name, isSpam }} />
-        <Text selectable centered role="heading" aria-level={2} variant="heading">
-          {title}
-        </Text>
-        {position ? <Text centered>{position}</Text> : null}
-        {detail ? (
-          <Text selectable centered tone={isSpam ? 'danger' : 'secondary'}>
-            {[detail, source].filter(Boolean).join(' · ')}
-          </Text>
-        ) : null}
-      </View>
+      <DetailHeading
+        picture={<CallerAvatar size="xl" userId={record.remoteUserId} {...{ name, isSpam }} />}
+        name={title}
+        detail={joinFacts([detail, source])}
+        {...{ position, isSpam }}
+      />
       {to && (
         <Button
           icon="call-outline"
@@ -103,5 +97,3 @@ export function CallDetailView({ record }: CallDetailViewProps): ReactElement {
     </FormScroll>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({ who: { alignItems: 'center', gap: space.xs } }));

@@ -7,6 +7,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { UnderlinedTabs } from '@/components/common/UnderlinedTabs';
 import { useCallCounts } from '@/hooks/callList/useCallCounts';
 import type { CallView } from '@/hooks/callList/useCallPages';
+import { useKeptContacts } from '@/hooks/contacts/useKeptContacts';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useCallStore } from '@/stores/callStore';
 import { makeStyles } from '@/theme';
@@ -29,6 +30,8 @@ export function CallListView({ selectedId }: CallListViewProps): ReactElement {
   const goTo = useGoTo();
   const [query, setQuery] = useState('');
   const [view, setView] = useState<CallView>('all');
+  // So that the search here works offline too.
+  useKeptContacts();
   const counts = { all: 0, ...useCallCounts() };
   // Once a call is under way the search has done its job, and the history is what the call returns to.
   useEffect(
@@ -51,7 +54,14 @@ export function CallListView({ selectedId }: CallListViewProps): ReactElement {
         actions={
           <>
             <IconButton icon="people-outline" label={t('shell:titles.Contacts')} onPress={() => goTo('Contacts')} />
-            <Button compact variant="inverse" icon="keypad" label={t('dialpad.open')} onPress={() => goTo('Dialpad')} />
+            <Button
+              compact
+              yields
+              variant="inverse"
+              icon="keypad"
+              label={t('dialpad.open')}
+              onPress={() => goTo('Dialpad')}
+            />
           </>
         }
       />

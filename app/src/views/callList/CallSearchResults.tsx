@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallTargetRow } from '@/components/calls/CallTargetRow';
-import { EmptyState } from '@/components/common/EmptyState';
 import { SideList } from '@/components/conversations/SideList';
 import { useCallTargets } from '@/hooks/calls/useCallTargets';
 import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
+import { ListPlaceholder } from '../shell/ListPlaceholder';
 
 interface CallSearchResultsProps {
   query: string;
@@ -14,9 +14,10 @@ interface CallSearchResultsProps {
 export function CallSearchResults({ query }: CallSearchResultsProps): ReactElement {
   const { t } = useTranslation('calls');
   const placeCall = usePlaceCall();
+  const { targets, request } = useCallTargets(query);
   return (
     <SideList
-      data={useCallTargets(query)}
+      data={targets}
       renderItem={({ item }) => (
         <CallTargetRow
           target={item}
@@ -24,7 +25,9 @@ export function CallSearchResults({ query }: CallSearchResultsProps): ReactEleme
           onPress={() => placeCall(item.to, item.name)}
         />
       )}
-      ListEmptyComponent={<EmptyState icon="search-outline" message={t('search.none')} detail={t('search.hint')} />}
+      ListEmptyComponent={
+        <ListPlaceholder request={request} icon="search-outline" message={t('search.none')} detail={t('search.hint')} />
+      }
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -7,7 +8,8 @@ import { FormScroll } from '@/components/common/FormScroll';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { useDialpad } from '@/hooks/callList/useDialpad';
-import { makeStyles, useTheme } from '@/theme';
+import { useTypedKeys } from '@/hooks/calls/useTypedKeys';
+import { fixedShapeTextScale, largeText, makeStyles, sizeHeldTo, useTheme } from '@/theme';
 
 interface DialpadViewProps {
   /** Fills the field. Nothing is called until the person says so. */
@@ -24,6 +26,8 @@ export function DialpadView({ number = '', autoFocus }: DialpadViewProps): React
   const styles = useStyles();
   const { colors } = useTheme();
   const { text, setText, note, invalid, shown, call } = useDialpad(number);
+  const append = (key: string): void => setText(text + key);
+  useTypedKeys(useIsFocused() ? 'screen' : undefined, append);
   return (
     <FormScroll>
       <View>
@@ -36,11 +40,12 @@ export function DialpadView({ number = '', autoFocus }: DialpadViewProps): React
             // The keys below are its keyboard.
             inputMode="none"
             autoCorrect={false}
+            maxFontSizeMultiplier={fixedShapeTextScale}
             autoFocus={autoFocus}
             value={text}
             onChangeText={setText}
             onSubmitEditing={call}
-            style={[styles.input, text.length > largeUpTo && styles.long]}
+            style={[styles.input, (text.length > largeUpTo || (largeText && !text)) && styles.long]}
           />
           <IconButton
             icon="backspace-outline"
@@ -53,7 +58,7 @@ export function DialpadView({ number = '', autoFocus }: DialpadViewProps): React
           {note ?? '\u00A0'}
         </Text>
       </View>
-      <Keypad withPlus onKey={(key) => setText(text + key)} />
+      <Keypad withPlus onKey={append} />
       <View style={styles.call}>
         <RoundControl kind="accept" icon="call" label={t('call')} onPress={call} />
       </View>
@@ -71,12 +76,12 @@ const useStyles = makeStyles(({ colors, typography, size, space, radius }) => ({
     minWidth: 0,
     minHeight: size.control,
     fontFamily: typography.body.fontFamily,
-    fontSize: typography.title.fontSize,
+    fontSize: sizeHeldTo('title', fixedShapeTextScale)?.fontSize ?? typography.title.fontSize,
     textAlign: 'center',
     color: colors.text,
     borderRadius: radius.sm,
     outlineColor: colors.accentText,
   },
-  long: { fontSize: typography.heading.fontSize },
+  long: { fontSize: sizeHeldTo('heading', fixedShapeTextScale)?.fontSize ?? typography.heading.fontSize },
   call: { flexDirection: 'row', alignSelf: 'center', width: size.rail },
 }));

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/common/Button';
-import { SideList } from '@/components/conversations/SideList';
 import { useCallHistory } from '@/hooks/callList/useCallHistory';
 import type { CallView } from '@/hooks/callList/useCallPages';
 import { useMarkCallsSeen } from '@/hooks/callList/useMarkCallsSeen';
 import { useToday } from '@/hooks/conversations/useToday';
-import { useLoadMore } from '@/hooks/shell/useLoadMore';
-import { ListPlaceholder } from '../conversations/ListPlaceholder';
+import { PagedList } from '../shell/PagedList';
 import { HistoryItem } from './HistoryItem';
 
 interface HistoryViewProps {
@@ -19,26 +16,18 @@ interface HistoryViewProps {
 export function HistoryView({ view, selectedId }: HistoryViewProps): ReactElement {
   const { t } = useTranslation('calls');
   const today = useToday();
-  const { records, request } = useCallHistory(view);
-  const { hasNextPage, isFetchingNextPage, error, refetch } = request;
-  useMarkCallsSeen(view === 'voicemail' ? undefined : records?.[0]?.position);
-  const loadOlder = useLoadMore(request);
+  const request = useCallHistory(view);
+  useMarkCallsSeen(view === 'voicemail' ? undefined : request.data?.[0]?.position);
   return (
-    <SideList
-      data={records}
+    <PagedList
+      request={request}
+      moreLabel={t('older')}
+      empty={{
+        icon: view === 'voicemail' ? 'recording-outline' : 'call-outline',
+        message: t(`empty.${view}`),
+        detail: t(`emptyDetail.${view}`),
+      }}
       renderItem={({ item }) => <HistoryItem record={item} today={today} current={item.id === selectedId} />}
-      onEndReached={loadOlder}
-      ListFooterComponent={
-        hasNextPage ? <Button variant="link" label={t('older')} busy={isFetchingNextPage} onPress={loadOlder} /> : null
-      }
-      ListEmptyComponent={
-        <ListPlaceholder
-          request={{ data: records, error, refetch }}
-          icon={view === 'voicemail' ? 'recording-outline' : 'call-outline'}
-          message={t(`empty.${view}`)}
-          detail={t(`emptyDetail.${view}`)}
-        />
-      }
     />
   );
 }

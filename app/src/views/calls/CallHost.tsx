@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { CallCover } from '@/components/calls/CallCover';
+import type { CallPanel } from '@/hooks/calls/useCallActions';
 import { useCallEngine } from '@/hooks/calls/useCallEngine';
 import { useRinging } from '@/hooks/calls/useRinging';
 import { minimiseCall, useCallStore } from '@/stores/callStore';
-import { useMeetingRoomStore } from '@/stores/meetingRoomStore';
-import { OffDutyCallSheet } from '../hours/OffDutyCallSheet';
 import { useLock } from '@/stores/lockStore';
+import { useMeetingRoomStore } from '@/stores/meetingRoomStore';
 import { LockedCallView } from '../lock/LockedCallView';
 import { ColleagueVisit } from '../meetingRoom/ColleagueVisit';
 import { ActiveCallView } from './ActiveCallView';
@@ -15,6 +15,7 @@ import { CallBar } from './CallBar';
 import { IncomingCallView } from './IncomingCallView';
 import { LeaveVoicemailView } from './LeaveVoicemailView';
 import { MicrophoneProblemView } from './MicrophoneProblemView';
+import { OffDutyCallSheet } from './OffDutyCallSheet';
 
 interface Shown {
   label: string;
@@ -33,6 +34,7 @@ export function CallHost(): ReactElement {
   const { call, minimised, voicemail, microphoneProblem, offDuty } = useCallStore();
   const { locked, away } = useLock();
   const meetingId = useMeetingRoomStore((state) => state.meetingId);
+  const [opened, setOpened] = useState<{ callId: string; panel?: CallPanel }>();
   useRinging(offer, call);
 
   // A meeting goes on under the lock, so its key keeps it mounted on both paths.
@@ -58,8 +60,10 @@ export function CallHost(): ReactElement {
       return { label: t('incoming.title'), page };
     }
     if (call && !minimised) {
-      const page = <ActiveCallView key={call.id} call={call} engine={engine} />;
-      return { label: t('call'), page, leave: () => minimiseCall(true) };
+      const panel = opened?.callId === call.id ? opened.panel : undefined;
+      const setPanel = (next?: CallPanel): void => setOpened({ callId: call.id, panel: next });
+      const page = <ActiveCallView key={call.id} {...{ call, engine, panel, setPanel }} />;
+      return { label: t('call'), page, leave: () => (panel ? setPanel() : minimiseCall(true)) };
     }
     if (!voicemail) return undefined;
     const page = <LeaveVoicemailView draft={voicemail} leaving={engine.voicemail} />;

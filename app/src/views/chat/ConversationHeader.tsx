@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/components/calls/CallButton';
 import { Header } from '@/components/common/Header';
-import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { StartMeetingButton } from '@/components/meetings/StartMeetingButton';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
@@ -16,9 +15,13 @@ import { usePartnerLine } from '@/hooks/presence/usePartnerLine';
 import { useStartSearch } from '@/hooks/search/useStartSearch';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { useLayout } from '@/hooks/shell/useLayout';
 import { usePageTitle } from '@/hooks/shell/usePageTitle';
+import { joinFacts, joinNames } from '@/i18n/direction';
 import { showProfile } from '@/stores/profileStore';
+import { useTheme } from '@/theme';
 import { CustomerCallButton } from '../customers/CustomerCallButton';
+import { type HeaderButton, HeaderButtons } from './HeaderButtons';
 import { PinnedMessages } from './PinnedMessages';
 
 interface ConversationHeaderProps {
@@ -32,6 +35,8 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
   const goTo = useGoTo();
   const startSearch = useStartSearch();
   const myId = useMyId();
+  const { size } = useTheme();
+  const { screenWidth } = useLayout();
   const title = useConversationTitle()(conversation);
   usePageTitle(title);
   const [pinsOpen, setPinsOpen] = useState(false);
@@ -45,17 +50,29 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
     pinnedCount > 0 ? { label: t('pins.open', { count: pinnedCount }), onPress: () => setPinsOpen(true) } : undefined;
   const facts = [
     archived && t('archived'),
-    customers.map(({ name }) => name).join(', '),
+    joinNames(customers.map(({ name }) => name).filter((name) => name !== title)),
     t('members', { count: memberCount }),
     pins && t('pins.count', { count: pinnedCount }),
   ];
+  const buttons: HeaderButton[] = [
+    ...(personId && pins ? [{ icon: 'pin-outline', ...pins } as const] : []),
+    { icon: 'search-outline', label: t('search:inConversation'), onPress: () => startSearch(id) },
+    {
+      icon: 'information-circle-outline',
+      label: t(kind === 'room' ? 'roomSettings' : 'chatSettings'),
+      onPress: () => goTo('RoomSettings', { conversationId: id }),
+    },
+  ];
+  // The meeting button is counted as always there.
+  const targets = 1 + buttons.length + [onBack, personId, canCall, customers.length].filter(Boolean).length;
+  const folded = screenWidth - targets * size.touch < size.headerTitle;
   const about = personId
     ? {
         subtitle: personId === myId ? t('justYou') : presence,
-        leading: <PersonAvatar userId={personId} name={title} size="md" />,
+        leading: !folded && <PersonAvatar userId={personId} name={title} size="md" />,
         titleAction: { label: t('viewProfile', { name: title }), onPress: () => showProfile(personId) },
       }
-    : { subtitle: facts.filter(Boolean).join(' · '), titleAction: pins };
+    : { subtitle: joinFacts(facts), titleAction: pins };
   return (
     <>
       <Header
@@ -67,13 +84,7 @@ export function ConversationHeader({ conversation, onBack }: ConversationHeaderP
             {personId && canCall ? <CallButton to={personId} name={title} /> : null}
             <CustomerCallButton customers={customers} />
             <StartMeetingButton conversation={conversation} />
-            {personId && pins ? <IconButton icon="pin-outline" {...pins} /> : null}
-            <IconButton icon="search-outline" label={t('search:inConversation')} onPress={() => startSearch(id)} />
-            <IconButton
-              icon="information-circle-outline"
-              label={t(kind === 'room' ? 'roomSettings' : 'chatSettings')}
-              onPress={() => goTo('RoomSettings', { conversationId: id })}
-            />
+            <HeaderButtons title={title} buttons={buttons} folded={folded} />
           </>
         }
       />

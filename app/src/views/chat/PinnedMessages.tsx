@@ -2,15 +2,14 @@ import { type Conversation, routes } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { describeFailure, notifyFailure } from '@/api/describeFailure';
+import { notifyFailure } from '@/api/describeFailure';
 import { MessageSummary } from '@/components/chat/MessageSummary';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
 import { IconButton } from '@/components/common/IconButton';
-import { LoadingState } from '@/components/common/LoadingState';
 import { useOpenMessage } from '@/hooks/chat/useOpenMessage';
 import { usePins } from '@/hooks/chat/usePins';
 import { useApi } from '@/hooks/session/useWorkspace';
+import { Unanswered } from '../shell/Unanswered';
 
 interface PinnedMessagesProps {
   conversation: Conversation;
@@ -23,9 +22,9 @@ export function PinnedMessages({ conversation, onLeave }: PinnedMessagesProps): 
   const { t } = useTranslation('chat', { keyPrefix: 'pins' });
   const api = useApi();
   const openMessage = useOpenMessage();
-  const { data, error, refetch } = usePins(conversation.id);
-  if (!data)
-    return error ? <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} /> : <LoadingState />;
+  const request = usePins(conversation.id);
+  const { data } = request;
+  if (!data) return <Unanswered request={request} />;
   if (data.items.length === 0) return <EmptyState icon="pin-outline" message={t('none')} detail={t('hint')} />;
   const unpin = (id: string): void => void api.call(routes.unpinMessage, { params: { id } }).catch(notifyFailure);
   return (

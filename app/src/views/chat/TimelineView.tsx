@@ -2,12 +2,9 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { describeFailure } from '@/api/describeFailure';
 import { JumpButton } from '@/components/chat/JumpButton';
 import { MessageList } from '@/components/chat/MessageList';
 import { PageEdge } from '@/components/chat/PageEdge';
-import { ErrorState } from '@/components/common/ErrorState';
-import { LoadingState } from '@/components/common/LoadingState';
 import { ThreadRoot } from '@/components/threads/ThreadRoot';
 import { buildRows } from '@/hooks/chat/timelineRows';
 import { useFollowing } from '@/hooks/chat/useFollowing';
@@ -23,6 +20,7 @@ import { useOnScreen } from '@/hooks/notifications/useOnScreen';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import type { Place } from '@/sync/drafts';
 import { makeStyles } from '@/theme';
+import { Unanswered } from '../shell/Unanswered';
 
 export interface TimelineHandle {
   afterSend(): void;
@@ -83,8 +81,7 @@ export function TimelineView({ place, start, target, covered, ref }: TimelineVie
   }));
 
   const reload = (): void => void timeline.reload();
-  if (!loaded && !error && !root) return <LoadingState />;
-  if (!loaded && !root && rows.length === 0) return <ErrorState message={describeFailure(error)} onRetry={reload} />;
+  if (!loaded && !root && rows.length === 0) return <Unanswered request={{ error: error ?? null, refetch: reload }} />;
 
   const edge = (load: () => Promise<void>): ReactElement => <PageEdge failed={failed} onRetry={() => void load()} />;
   // A root is worth showing while its replies are on their way.

@@ -23,9 +23,9 @@ import { useComposerMode } from '@/hooks/composer/useComposerMode';
 import { useEditor } from '@/hooks/composer/useEditor';
 import { useMessageEdit } from '@/hooks/composer/useMessageEdit';
 import { usePicker } from '@/hooks/composer/usePicker';
+import { usePillLayout } from '@/hooks/composer/usePillLayout';
 import { useOffline } from '@/hooks/session/useOffline';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
-import { useLayout } from '@/hooks/shell/useLayout';
 import { changeMode } from '@/stores/composerStore';
 import { type Place, placeKey } from '@/sync/drafts';
 import { notify } from '@/utils/notify';
@@ -36,8 +36,6 @@ import { QuoteBanner } from './QuoteBanner';
 import { ScheduledLine } from './ScheduledLine';
 
 const quiet = { size: 'md', tone: 'secondary' } as const;
-/** What fits beside all of the buttons in a narrow pill. */
-const shortText = 12;
 
 interface ComposerProps {
   conversation: Conversation;
@@ -48,7 +46,6 @@ interface ComposerProps {
 /** Where messages to a conversation or a thread are written, reworded and scheduled. */
 export function Composer({ conversation, place, onSent }: ComposerProps): ReactElement {
   const { t } = useTranslation(['composer', 'attaching']);
-  const { wide } = useLayout();
   const offline = useOffline();
   const myId = useMyId();
   const { uploads } = useEngine();
@@ -99,7 +96,7 @@ export function Composer({ conversation, place, onSent }: ComposerProps): ReactE
   };
 
   const body = source.body.trim();
-  const emojiInPill = wide && !place.threadId;
+  const { emojiInPill, folded, fullWidth } = usePillLayout(editor.text, Boolean(place.threadId));
   const emojiButton = (
     <IconButton {...quiet} icon="happy-outline" label={t('emoji')} onPress={() => setSheet('emoji')} />
   );
@@ -139,10 +136,10 @@ export function Composer({ conversation, place, onSent }: ComposerProps): ReactE
       <EditorPill
         label={t('label')}
         placeholder={t(place.threadId ? 'replyLabel' : 'label')}
-        {...{ editor, picker, onKeys }}
+        {...{ editor, picker, fullWidth, onKeys }}
         inputRef={input}
       >
-        {!edit && <AttachButtons place={place} folded={!emojiInPill && editor.text.length > shortText} />}
+        {!edit && <AttachButtons place={place} folded={folded} />}
         {emojiInPill && emojiButton}
         <IconButton
           {...quiet}

@@ -9,6 +9,7 @@ import { useMemberIds } from '@/hooks/composer/useMemberIds';
 import { useAddMembers } from '@/hooks/rooms/useRoomChanges';
 import { useColleagues } from '@/hooks/session/usePeople';
 import { useMyId } from '@/hooks/session/useWorkspace';
+import { joinNames } from '@/i18n/direction';
 
 interface OutsidersNoteProps {
   conversation: Conversation;
@@ -25,7 +26,7 @@ export function OutsidersNote({ conversation, mentionedIds, onClose }: Outsiders
   const add = useAddMembers(conversation.id);
   const ids = mentionedIds.filter((id) => people.has(id) && memberIds?.has(id) === false);
   if (ids.length === 0) return null;
-  const names = ids.map((id) => people.get(id)?.displayName).join(', ');
+  const names = joinNames(ids.map((id) => people.get(id)?.displayName));
   const action = conversation.kind === 'room' && mayAddMembers(conversation, myId) && (
     <Button
       compact

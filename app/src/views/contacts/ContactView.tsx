@@ -1,4 +1,4 @@
-import type { Contact } from '@bpc/protocol';
+import { type Contact, dialString } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
@@ -7,11 +7,12 @@ import { Avatar } from '@/components/common/Avatar';
 import { FormScroll } from '@/components/common/FormScroll';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Text } from '@/components/common/Text';
+import { DetailHeading } from '@/components/contacts/DetailHeading';
 import { TextButton } from '@/components/texts/TextButton';
 import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
 import { useDeleteContact } from '@/hooks/contacts/useDeleteContact';
 import { useNumberText } from '@/hooks/contacts/useNumberText';
-import { makeStyles } from '@/theme';
+import { joinFacts } from '@/i18n/direction';
 import { ContactRooms } from '../customers/ContactRooms';
 
 interface ContactViewProps {
@@ -23,25 +24,15 @@ const open = (url: string): void => void Linking.openURL(url).catch(notifyFailur
 /** All that is known of a contact. One tap on a number calls it. */
 export function ContactView({ contact }: ContactViewProps): ReactElement {
   const { t } = useTranslation('contacts', { keyPrefix: 'contact' });
-  const styles = useStyles();
+
   const placeCall = usePlaceCall();
   const numberText = useNumberText();
   const deleteContact = useDeleteContact(contact);
   const { name, title, company, email, url, numbers, sourceName } = contact;
-  const about = [title, company !== name && company].filter(Boolean).join(' · ');
+  const about = joinFacts([title, company !== name && company]);
   return (
     <FormScroll>
-      <View style={styles.who}>
-        <Avatar size="xl" name={name} />
-        <Text selectable centered role="heading" aria-level={2} variant="heading" style={styles.words}>
-          {name}
-        </Text>
-        {about ? (
-          <Text selectable centered tone="secondary" style={styles.words}>
-            {about}
-          </Text>
-        ) : null}
-      </View>
+      <DetailHeading picture={<Avatar size="xl" name={name} />} name={name} position={about} />
       <View>
         {numbers.length === 0 && <SettingRow icon="call-outline" label={t('noNumbers')} />}
         {numbers.map((entry) => (
@@ -51,7 +42,7 @@ export function ContactView({ contact }: ContactViewProps): ReactElement {
             aria-label={t('call', { name, number: numberText(entry) })}
             label={numberText(entry)}
             detail={entry.label ?? t('phone')}
-            onPress={() => placeCall(entry.number, name)}
+            onPress={() => placeCall(dialString(entry), name)}
             beside={<TextButton number={entry.number} label={t('text', { name, number: numberText(entry) })} />}
           />
         ))}
@@ -76,8 +67,3 @@ export function ContactView({ contact }: ContactViewProps): ReactElement {
     </FormScroll>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  who: { alignItems: 'center', gap: space.xs },
-  words: { alignSelf: 'stretch' },
-}));

@@ -11,7 +11,7 @@ import { usePersonName } from '@/hooks/chat/usePersonName';
 import { useSpamActions } from '@/hooks/contacts/useSpamActions';
 import { useSpamList } from '@/hooks/contacts/useSpamList';
 import { fullTime } from '@/utils/listTime';
-import { ListPlaceholder } from '../conversations/ListPlaceholder';
+import { ListPlaceholder } from '../shell/ListPlaceholder';
 import { SpamForm } from './SpamForm';
 
 /** The organisation's spam list, under the form that adds to it. */
@@ -21,7 +21,7 @@ export function SpamListView(): ReactElement {
   const { remove } = useSpamActions();
   const request = useSpamList();
   const { data, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = request;
-  const moreLabel = t(isFetchNextPageError ? 'list.moreFailed' : 'list.more');
+  const moreLabel = t(isFetchNextPageError ? 'common:moreFailed' : 'list.more');
   return (
     <FormScroll>
       <Text tone="secondary">{t('spam.about')}</Text>

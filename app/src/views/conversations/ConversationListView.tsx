@@ -77,7 +77,14 @@ export function ConversationListView({ selectedId }: ConversationListViewProps):
       <TabTitleBar
         title={t('shell:titles.Messages')}
         actions={
-          <Button compact variant="inverse" icon="add" label={t('list.new')} onPress={() => goTo('NewConversation')} />
+          <Button
+            compact
+            yields
+            variant="inverse"
+            icon="add"
+            label={t('list.new')}
+            onPress={() => goTo('NewConversation')}
+          />
         }
       />
       <ListSearch>

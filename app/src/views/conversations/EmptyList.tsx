@@ -7,7 +7,7 @@ import { useGoTo } from '@/hooks/shell/useGoTo';
 
 interface EmptyListProps {
   loaded: boolean;
-  unreadOnly: boolean;
+  unreadOnly?: boolean;
 }
 
 /** Says why the Messages list has no rows. */

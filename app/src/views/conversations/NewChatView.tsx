@@ -3,8 +3,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '@/api/describeFailure';
 import { Button } from '@/components/common/Button';
-import { ErrorState } from '@/components/common/ErrorState';
-import { LoadingState } from '@/components/common/LoadingState';
 import { Notice } from '@/components/common/Notice';
 import { ListHeading } from '@/components/conversations/ListHeading';
 import { PeoplePicker } from '@/components/conversations/PeoplePicker';
@@ -16,6 +14,7 @@ import { useColleagues, usePeopleRequest } from '@/hooks/session/usePeople';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
+import { Unanswered } from '../shell/Unanswered';
 
 /** Picks the people for a direct chat, and leads on to creating or finding a room. */
 export function NewChatView(): ReactElement {
@@ -25,7 +24,7 @@ export function NewChatView(): ReactElement {
   const myId = useMyId();
   const isAdmin = useMe()?.user.role === 'admin';
   const people = useColleagues();
-  const { error, refetch } = usePeopleRequest();
+  const request = usePeopleRequest();
   const everyone = useMemo(() => [...people.values()], [people]);
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const create = useCreateConversation();
@@ -33,11 +32,6 @@ export function NewChatView(): ReactElement {
 
   const limit = limits.directMembers;
   const full = new Set([myId, ...pickedIds]).size >= limit;
-  const waiting = error ? (
-    <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} />
-  ) : (
-    <LoadingState />
-  );
   const shortcuts = (
     <>
       {isAdmin && people.size === 1 && (
@@ -70,7 +64,7 @@ export function NewChatView(): ReactElement {
       onChange={setPickedIds}
       fullMessage={full ? t('direct.full', { limit }) : undefined}
       header={shortcuts}
-      placeholder={people.size === 0 ? waiting : undefined}
+      placeholder={people.size === 0 ? <Unanswered request={request} /> : undefined}
       autoFocus={wide}
     >
       <Notice kind="error" message={create.error ? describeFailure(create.error) : undefined} />

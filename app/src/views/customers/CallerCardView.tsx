@@ -14,6 +14,7 @@ import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useContactTasks } from '@/hooks/tasks/useContactTasks';
 import { minimiseCall } from '@/stores/callStore';
 import { makeStyles } from '@/theme';
+import { callTime } from '@/utils/callTime';
 import { listTime } from '@/utils/listTime';
 import { CallerTasks } from '../tasks/CallerTasks';
 import { CallerChoice } from './CallerChoice';
@@ -57,7 +58,7 @@ export function CallerCardView({ record, ringing }: CallerCardViewProps): ReactE
         key="last"
         icon="time-outline"
         text={t(`lastContact.${lastContact.channel}.${lastContact.outcome}`)}
-        detail={t('lastContact.when', { time: listTime(lastContact.at, today) })}
+        detail={t('lastContact.when', { time: callTime(lastContact.at, today) })}
       />
     ),
     ...earlierNotes.slice(0, ringing ? 1 : undefined).map(({ id, userId, conversationId, text, at }) => {

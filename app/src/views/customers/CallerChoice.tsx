@@ -7,6 +7,7 @@ import { RadioChoices } from '@/components/common/RadioChoices';
 import { FactRow } from '@/components/customers/FactRow';
 import { useAttempt } from '@/hooks/calls/useAttempt';
 import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 
 interface CallerChoiceProps {
@@ -24,7 +25,7 @@ export function CallerChoice({ callId, card: { matches, contactId } }: CallerCho
   const options = matches.map(({ id, name, title, company, sourceName }) => ({
     value: id,
     label: name,
-    detail: [title, company, sourceName].filter(Boolean).join(' · '),
+    detail: joinFacts([title, company, sourceName]),
   }));
   const choose = (id: string): void => void attempt(chooseCaller(callId, id)).then((done) => setOpen(!done));
   return (

@@ -18,9 +18,13 @@ export function ContactRooms({ contact }: ContactRoomsProps): ReactElement {
   const { t } = useTranslation('customers', { keyPrefix: 'contact' });
   const goTo = useGoTo();
   const [picking, setPicking] = useState(false);
-  const rooms = useLinkedRooms(useRequest(routes.listContactRooms, { params: { id: contact.id } }).data?.items);
+  const request = useRequest(routes.listContactRooms, { params: { id: contact.id } });
+  const rooms = useLinkedRooms(request.data?.items);
   return (
     <Section title={t('title')}>
+      {!request.data && request.isError && (
+        <SettingRow icon="refresh" label={t('failed')} detail={t('retry')} onPress={() => void request.refetch()} />
+      )}
       {rooms.map(({ room: { id, name }, link }) => (
         <SettingRow
           key={id}

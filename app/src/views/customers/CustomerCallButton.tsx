@@ -6,6 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Sheet } from '@/components/common/Sheet';
 import { usePlaceCall } from '@/hooks/calls/usePlaceCall';
+import { joinFacts } from '@/i18n/direction';
 
 interface CustomerCallButtonProps {
   customers: RoomCustomer[];
@@ -31,7 +32,7 @@ export function CustomerCallButton({ customers }: CustomerCallButtonProps): Reac
             key={key}
             icon="call-outline"
             label={name}
-            detail={[label, shown].filter(Boolean).join(' · ')}
+            detail={joinFacts([label, shown])}
             onPress={() => {
               setOpen(false);
               placeCall(number, name);

@@ -1,15 +1,13 @@
-import { limits, type NewLink, routes } from '@bpc/protocol';
+import type { NewLink } from '@bpc/protocol';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '@/api/describeFailure';
-import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
-import { LoadingState } from '@/components/common/LoadingState';
 import { SettingRow } from '@/components/common/SettingRow';
 import { SearchedList } from '@/components/customers/SearchedList';
 import { useAttempt } from '@/hooks/calls/useAttempt';
+import { useFoundContacts } from '@/hooks/contacts/useFoundContacts';
 import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
-import { useRequest } from '@/hooks/session/useRequest';
+import { joinFacts } from '@/i18n/direction';
+import { ListPlaceholder } from '../shell/ListPlaceholder';
 
 interface CustomerPickerProps {
   conversationId: string;
@@ -20,22 +18,19 @@ interface CustomerPickerProps {
 export function CustomerPicker({ conversationId, onLinked }: CustomerPickerProps): ReactElement {
   const { t } = useTranslation('customers', { keyPrefix: 'room' });
   const [query, setQuery] = useState('');
-  const q = query.slice(0, limits.contactTextLength);
-  const { data, error, refetch } = useRequest(routes.listContacts, { query: { q } }, { gcTime: 0 });
+  const { request } = useFoundContacts(query);
   const { link } = useCustomerActions();
   const { failure, attempt } = useAttempt();
   const pick = (chosen: NewLink): void => void attempt(link(conversationId, chosen)).then((done) => done && onLinked());
   return (
     <SearchedList label={t('search')} query={query} onQuery={setQuery} failure={failure}>
-      {!data &&
-        (error ? <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} /> : <LoadingState />)}
-      {data?.items.length === 0 && <EmptyState icon="person-outline" message={t('noMatch')} />}
-      {data?.items.map(({ id: contactId, name, title, company }, index, contacts) => (
+      {!request.data?.length && <ListPlaceholder request={request} icon="person-outline" message={t('noMatch')} />}
+      {request.data?.map(({ id: contactId, name, title, company }, index, contacts) => (
         <Fragment key={contactId}>
           <SettingRow
             icon="person-outline"
             label={name}
-            detail={[title, company].filter(Boolean).join(' · ')}
+            detail={joinFacts([title, company])}
             onPress={() => pick({ contactId, scope: 'contact' })}
           />
           {company && contacts.findIndex((other) => other.company === company) === index ? (

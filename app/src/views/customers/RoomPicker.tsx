@@ -1,11 +1,12 @@
-import type { Contact } from '@bpc/protocol';
-import { type ReactElement, useState } from 'react';
+import type { Contact, Conversation } from '@bpc/protocol';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { SettingRow } from '@/components/common/SettingRow';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { SearchedList } from '@/components/customers/SearchedList';
 import { useAttempt } from '@/hooks/calls/useAttempt';
+import { useNameSearch } from '@/hooks/conversations/useNameSearch';
 import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
 import { takesPostsFrom } from '@/hooks/customers/useLinkedRooms';
 import { useConversations } from '@/hooks/messaging/useConversations';
@@ -16,6 +17,8 @@ interface RoomPickerProps {
   onLinked: () => void;
 }
 
+const nameOf = ({ name }: Conversation): string => name ?? '';
+
 /** Links a contact, or their whole company, to one of my rooms. */
 export function RoomPicker({ contact: { id: contactId, company }, onLinked }: RoomPickerProps): ReactElement {
   const { t } = useTranslation('customers', { keyPrefix: 'contact' });
@@ -24,9 +27,9 @@ export function RoomPicker({ contact: { id: contactId, company }, onLinked }: Ro
   const myId = useMyId();
   const { link } = useCustomerActions();
   const { failure, attempt } = useAttempt();
-  const rooms = useConversations().filter(
-    (room) => takesPostsFrom(room, myId) && room.name?.toLowerCase().includes(query.trim().toLowerCase()),
-  );
+  const conversations = useConversations();
+  const mine = useMemo(() => conversations.filter((room) => takesPostsFrom(room, myId)), [conversations, myId]);
+  const rooms = useNameSearch(mine, nameOf, query);
   const pick = (roomId: string): void =>
     void attempt(link(roomId, { contactId, scope: everyone ? 'company' : 'contact' })).then(
       (done) => done && onLinked(),

@@ -1,6 +1,6 @@
 import { type Fax, faxRetriesLeft, isFaxUnderWay } from '@bpc/protocol';
 import { formatNumber } from '@bpc/protocol/numbers';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallerAvatar } from '@/components/callList/CallerAvatar';
@@ -15,6 +15,7 @@ import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
 import { useFaxActions } from '@/hooks/fax/useFaxActions';
 import { useMarkFaxSeen } from '@/hooks/fax/useMarkFaxSeen';
 import { useCanSend } from '@/hooks/lines/useCanSend';
+import { useFaxBox } from '@/stores/faxBoxStore';
 import { makeStyles } from '@/theme';
 import { fullTime } from '@/utils/listTime';
 
@@ -31,6 +32,8 @@ export function FaxDetailView({ fax }: FaxDetailViewProps): ReactElement {
   const canSend = useCanSend('fax');
   useMarkFaxSeen(fax);
   const { status, error, pages, createdAt, localNumber, direction, simulated, file } = fax;
+  // The list beside it turns to its box, as after a link.
+  useEffect(() => useFaxBox.setState({ box: direction === 'inbound' ? 'inbox' : 'outbox' }), [direction]);
   const left = faxRetriesLeft(fax);
   const canRetry = status === 'failed' && canSend && left > 0;
   const advice = left > 0 ? t('detail.retries', { count: left }) : t('detail.noRetries');
@@ -50,7 +53,7 @@ export function FaxDetailView({ fax }: FaxDetailViewProps): ReactElement {
       {error ? <Notice kind="error" message={canSend ? `${error} ${advice}` : error} /> : null}
       {canRetry && <Button icon="refresh-outline" label={t('detail.retry')} busy={retrying} onPress={retry} />}
       <Button variant={canRetry ? 'secondary' : 'primary'} icon="eye-outline" label={t('detail.view')} onPress={view} />
-      <DownloadCard file={file} />
+      <DownloadCard fullWidth file={file} />
       <View>
         <View aria-live="polite">
           <SettingRow

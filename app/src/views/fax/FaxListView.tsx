@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
-import { SideList } from '@/components/conversations/SideList';
 import { FaxRow } from '@/components/fax/FaxRow';
+import { SimulatedNote } from '@/components/lines/SimulatedNote';
 import { useToday } from '@/hooks/conversations/useToday';
 import { useFaxPages } from '@/hooks/fax/useFaxPages';
 import { useCanSend } from '@/hooks/lines/useCanSend';
 import { useGoTo } from '@/hooks/shell/useGoTo';
-import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { useFaxBox } from '@/stores/faxBoxStore';
 import { makeStyles } from '@/theme';
-import { ListPlaceholder } from '../conversations/ListPlaceholder';
+import { PagedList } from '../shell/PagedList';
 
 interface FaxListViewProps {
   selectedId?: string;
@@ -27,8 +26,7 @@ export function FaxListView({ selectedId }: FaxListViewProps): ReactElement {
   const canSend = useCanSend('fax');
   const { box: shown } = useFaxBox();
   const request = { inbox: useFaxPages('inbox'), outbox: useFaxPages('outbox') }[shown];
-  const { data, hasNextPage, isFetchingNextPage } = request;
-  const loadOlder = useLoadMore(request);
+
   return (
     <>
       <View style={styles.bar}>
@@ -44,26 +42,15 @@ export function FaxListView({ selectedId }: FaxListViewProps): ReactElement {
         </View>
         {canSend && <Button compact variant="inverse" icon="add" label={t('send')} onPress={() => goTo('SendFax')} />}
       </View>
-      <SideList
+      <PagedList
         key={shown}
-        data={data}
+        request={request}
         renderItem={({ item: fax }) => (
           <FaxRow {...{ fax, today }} current={fax.id === selectedId} onOpen={() => goTo('Fax', { faxId: fax.id })} />
         )}
-        onEndReached={loadOlder}
-        ListFooterComponent={
-          hasNextPage ? (
-            <Button variant="link" label={t('older')} busy={isFetchingNextPage} onPress={loadOlder} />
-          ) : null
-        }
-        ListEmptyComponent={
-          <ListPlaceholder
-            request={request}
-            icon="print-outline"
-            message={t(`empty.${shown}`)}
-            detail={t(`emptyDetail.${shown}`)}
-          />
-        }
+        ListHeaderComponent={request.data?.some(({ simulated }) => simulated) ? <SimulatedNote /> : null}
+        moreLabel={t('older')}
+        empty={{ icon: 'print-outline', message: t(`empty.${shown}`), detail: t(`emptyDetail.${shown}`) }}
       />
     </>
   );

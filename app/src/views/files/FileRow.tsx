@@ -11,6 +11,7 @@ import { usePersonName } from '@/hooks/chat/usePersonName';
 import { useToday } from '@/hooks/conversations/useToday';
 import { useDownload } from '@/hooks/files/useDownload';
 import type { ListedFile } from '@/hooks/files/useFileList';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { formatFileSize } from '@/utils/fileSize';
 import { listTime } from '@/utils/listTime';
@@ -22,7 +23,7 @@ export const FileRow = memo(function FileRow({ file, message }: ListedFile): Rea
   const openMessage = useOpenMessage();
   const download = useDownload(file);
   const sender = usePersonName()(message.senderId);
-  const about = [formatFileSize(file.sizeBytes), sender, listTime(message.createdAt, useToday())].join(' · ');
+  const about = joinFacts([formatFileSize(file.sizeBytes), sender, listTime(message.createdAt, useToday())]);
   const name = file.fileName;
   return (
     <Column style={styles.beside}>

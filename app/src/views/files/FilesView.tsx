@@ -4,7 +4,7 @@ import { PageEdge } from '@/components/chat/PageEdge';
 import { SideList } from '@/components/conversations/SideList';
 import { useFileList } from '@/hooks/files/useFileList';
 import { useLoadMore } from '@/hooks/shell/useLoadMore';
-import { ListPlaceholder } from '../conversations/ListPlaceholder';
+import { ListPlaceholder } from '../shell/ListPlaceholder';
 import { FileRow } from './FileRow';
 
 interface FilesViewProps {

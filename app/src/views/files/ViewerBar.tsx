@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { DownloadButton } from '@/components/files/DownloadButton';
 import { useDownload } from '@/hooks/files/useDownload';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 import { formatFileSize } from '@/utils/fileSize';
 
@@ -27,7 +28,7 @@ export function ViewerBar({ file, number, total }: ViewerBarProps): ReactElement
           {file.fileName}
         </Text>
         <Text variant="caption" tone={download.failed ? 'danger' : 'secondary'}>
-          {download.status ?? facts.filter(Boolean).join(' · ')}
+          {download.status ?? joinFacts(facts)}
         </Text>
       </View>
       <DownloadButton name={file.fileName} download={download} />

@@ -12,8 +12,8 @@ import { Text } from '@/components/common/Text';
 import { useColleagues } from '@/hooks/session/usePeople';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import { makeStyles } from '@/theme';
+import { ContactListView } from '../contacts/ContactListView';
 import { ContactChip } from './ContactChip';
-import { ContactOptions } from './ContactOptions';
 
 type Kind = keyof AlwaysThrough;
 
@@ -67,7 +67,7 @@ export function AlwaysThroughSection({ passes, onChange }: AlwaysThroughSectionP
       {adding && (
         <Sheet tall visible title={t(adding)} onClose={() => setAdding(undefined)}>
           {adding === 'contacts' ? (
-            <ContactOptions onPick={(id) => add(adding, id)} />
+            <ContactListView source="work" onPick={({ id }) => add(adding, id)} />
           ) : (
             <OptionList options={options[adding]} value="" onPick={(id) => add(adding, id)} />
           )}

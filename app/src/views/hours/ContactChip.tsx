@@ -11,7 +11,7 @@ interface ContactChipProps {
 /** A picked contact, by name. */
 export function ContactChip({ id, onRemove }: ContactChipProps): ReactElement {
   const { t } = useTranslation(['hours', 'shell']);
-  const { request, gone } = useContact(id);
-  const label = gone ? t('through.gone') : (request.data?.name ?? t('shell:titles.Contact'));
+  const { contact, gone } = useContact(id);
+  const label = gone ? t('through.gone') : (contact?.name ?? t('shell:titles.Contact'));
   return <Chip removable label={label} onPress={onRemove} />;
 }

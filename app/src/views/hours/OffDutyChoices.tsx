@@ -7,6 +7,7 @@ import { NotePill } from '@/components/hours/NotePill';
 import { useComposerMode } from '@/hooks/composer/useComposerMode';
 import { useBreakthrough } from '@/hooks/hours/useBreakthrough';
 import { useShortName } from '@/hooks/people/useShortName';
+import { joinNames } from '@/i18n/direction';
 import { changeMode } from '@/stores/composerStore';
 import { type Place, placeKey } from '@/sync/drafts';
 import { makeStyles } from '@/theme';
@@ -34,7 +35,7 @@ export function OffDutyChoices({ place, absent, cover, onSendAt }: OffDutyChoice
   const returns = absent.flatMap(({ backAt }) => backAt ?? []).sort();
   const allBackAt = returns[absent.length - 1];
   const outcome = urgent
-    ? t('breaksThrough', { names: reachableIds.map(shortName).join(', ') })
+    ? t('breaksThrough', { names: joinNames(reachableIds.map(shortName)) })
     : t(absent.length === 1 ? 'silent' : 'silentForThem');
   return (
     <>

@@ -64,7 +64,7 @@ export function CrmForm({ provider, saved, onDone }: CrmFormProps): ReactElement
           />
         ))}
       </FormScroll>
-      <FormFoot>
+      <FormFoot width="form">
         <Notice kind="error" message={failure} />
         <Button label={t(saved ? 'save' : 'connect')} busy={busy} onPress={submit} />
       </FormFoot>

@@ -1,24 +1,22 @@
 import { integrationKinds, providerKinds, routes } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '@/api/describeFailure';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
 import { FormScroll } from '@/components/common/FormScroll';
-import { LoadingState } from '@/components/common/LoadingState';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { useMe } from '@/hooks/session/useMe';
 import { useRequest } from '@/hooks/session/useRequest';
+import { Unanswered } from '../shell/Unanswered';
 import { providerRows } from './providerRows';
 
 /** Every permitted provider under its kind, with what is connected through it. */
 export function IntegrationsView(): ReactElement {
   const { t } = useTranslation(['integrations', 'plans']);
   const me = useMe();
-  const { data, error, refetch } = useRequest(routes.listIntegrations, undefined, { staleTime: 0 });
-  if (!data || !me)
-    return error ? <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} /> : <LoadingState />;
+  const request = useRequest(routes.listIntegrations, undefined, { staleTime: 0 });
+  const { data } = request;
+  if (!data || !me) return <Unanswered request={request} />;
   const allowed = me.organisation.allowedIntegrations;
   if (allowed.length === 0) return <EmptyState icon="extension-puzzle-outline" message={t('noneAllowed')} />;
   return (

@@ -10,6 +10,7 @@ import { Notice } from '@/components/common/Notice';
 import { SettingRow } from '@/components/common/SettingRow';
 import { useApi } from '@/hooks/session/useWorkspace';
 import { useSubmit } from '@/hooks/shell/useSubmit';
+import { joinFacts } from '@/i18n/direction';
 
 interface NumberTrialProps {
   integrationId: string;
@@ -45,7 +46,7 @@ export function NumberTrial({ integrationId: id }: NumberTrialProps): ReactEleme
             key={index}
             icon="person-outline"
             label={name}
-            detail={[title, company].filter((part) => part && part !== name).join(' · ')}
+            detail={joinFacts([title, company].filter((part) => part && part !== name))}
           />
         ))}
       </View>

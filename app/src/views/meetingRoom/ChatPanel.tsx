@@ -2,10 +2,11 @@ import { limits } from '@bpc/protocol';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, ScrollView, TextInput, View } from 'react-native';
+import { type NativeScrollEvent, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '@/components/common/EmptyState';
-import { SendButton } from '@/components/composer/SendButton';
+import { Notice } from '@/components/common/Notice';
+import { PlainPill } from '@/components/composer/PlainPill';
 import { ChatLineRow } from '@/components/meetingRoom/ChatLineRow';
 import type { RoomEngine } from '@/sync/meetings/roomEngine';
 import { makeStyles, useTheme } from '@/theme';
@@ -18,20 +19,22 @@ interface ChatPanelProps {
 export function ChatPanel({ engine }: ChatPanelProps): ReactElement {
   const { t } = useTranslation('meetingRoom');
   const styles = useStyles();
-  const { colors, size } = useTheme();
+  const { size } = useTheme();
   const { store } = engine;
   const { room, draft } = useStore(store);
+  const body = draft?.body ?? '';
+  const tooLong = body.trim().length > limits.meetingChatLength;
   const list = useRef<ScrollView>(null);
   const isAtEnd = useRef(true);
   const readLineId = room?.chat.at(-1)?.id;
   useEffect(() => store.setState({ readLineId }), [store, readLineId]);
 
   // One text has one id, so sending it again after a lost answer shows it once.
-  const write = (body: string): void => store.setState({ draft: { id: randomUUID(), body } });
+  const write = (typed: string): void => store.setState({ draft: { id: randomUUID(), body: typed } });
 
   async function send(): Promise<void> {
     isAtEnd.current = true;
-    if (!draft?.body.trim() || !(await engine.ask('chat', draft))) return;
+    if (!draft || !(await engine.ask('chat', draft))) return;
     const typed = store.getState().draft?.body ?? '';
     if (typed.startsWith(draft.body)) write(typed.slice(draft.body.length));
   }
@@ -58,38 +61,20 @@ export function ChatPanel({ engine }: ChatPanelProps): ReactElement {
         ))}
       </ScrollView>
       <View style={styles.composer}>
-        <TextInput
-          aria-label={t('message')}
-          placeholder={t('message')}
-          placeholderTextColor={colors.faintText}
-          maxLength={limits.meetingChatLength}
-          enterKeyHint="send"
-          blurOnSubmit={false}
-          value={draft?.body ?? ''}
-          onChangeText={write}
-          onSubmitEditing={() => void send()}
-          style={styles.input}
+        {tooLong && <Notice kind="error" message={t('tooLong', { count: limits.meetingChatLength })} />}
+        <PlainPill
+          label={t('message')}
+          text={body}
+          onText={write}
+          ready={body.trim() !== '' && !tooLong}
+          onSend={() => void send()}
         />
-        <SendButton enabled={Boolean(draft?.body.trim())} saves={false} onPress={() => void send()} />
       </View>
     </>
   );
 }
 
-const useStyles = makeStyles(({ colors, line, radius, size, space, typography }) => ({
+const useStyles = makeStyles(({ space }) => ({
   lines: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.lg },
-  composer: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.sm },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.control,
-    paddingHorizontal: space.lg,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-    borderRadius: radius.lg,
-    borderWidth: line.thick,
-    borderColor: colors.border,
-    outlineColor: colors.accent,
-  },
+  composer: { gap: space.sm, padding: space.sm },
 }));

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import { RoomCover } from '@/components/meetingRoom/RoomCover';
+import { useFocusReturn } from '@/device/focusReturn';
 import { useLayout } from '@/hooks/shell/useLayout';
 import type { RoomEngine } from '@/sync/meetings/roomEngine';
 import { makeStyles } from '@/theme';
@@ -32,10 +33,17 @@ export function MeetingRoomView({ engine, myName, ...top }: MeetingRoomViewProps
   const { wide } = useLayout();
   const { lobby, notice, isReconnecting } = useStore(engine.store);
   const [panel, setPanel] = useState<Panel>();
+  const [isLeaving, setLeaving] = useState(false);
+  useFocusReturn(panel !== undefined);
   const closePanel = (): void => setPanel(undefined);
   const [first] = lobby;
+  function stepBack(): void {
+    if (isLeaving) setLeaving(false);
+    else if (panel) closePanel();
+    else top.onMinimise?.();
+  }
   return (
-    <RoomCover onBack={panel ? closePanel : () => top.onMinimise?.()}>
+    <RoomCover onBack={stepBack}>
       <RoomTop {...top} engine={engine} panel={panel} onPanel={setPanel} />
       <View aria-live="polite" style={styles.news}>
         {isReconnecting && <Notice kind="error" message={t('reconnecting')} />}
@@ -63,7 +71,7 @@ export function MeetingRoomView({ engine, myName, ...top }: MeetingRoomViewProps
           </View>
         )}
       </View>
-      <RoomControls engine={engine} />
+      <RoomControls {...{ engine, isLeaving, setLeaving }} />
     </RoomCover>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { SeatRow } from '@/components/meetingRoom/SeatRow';
+import { joinFacts } from '@/i18n/direction';
 import { amHost } from '@/sync/meetings/roomChanges';
 import type { RoomEngine } from '@/sync/meetings/roomEngine';
 import { makeStyles } from '@/theme';
@@ -59,7 +60,7 @@ export function PeoplePanel({ engine }: PeoplePanelProps): ReactElement {
       {room?.participants.map((each) => {
         const facts = [each.id === room.myId && t('me'), each.host && t('host'), !each.userId && t('guest')];
         return (
-          <SeatRow key={each.id} name={each.name} detail={facts.filter(Boolean).join(' · ')}>
+          <SeatRow key={each.id} name={each.name} detail={joinFacts(facts)}>
             {endOf(each)}
           </SeatRow>
         );

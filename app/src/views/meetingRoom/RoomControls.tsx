@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ControlRow } from '@/components/calls/ControlRow';
 import { RoundControl } from '@/components/calls/RoundControl';
 import { Button } from '@/components/common/Button';
+import { useFocusReturn } from '@/device/focusReturn';
 import { openScreen } from '@/device/webrtc';
 import { amHost } from '@/sync/meetings/roomChanges';
 import type { RoomEngine } from '@/sync/meetings/roomEngine';
@@ -12,24 +13,19 @@ import { makeStyles } from '@/theme';
 
 interface RoomControlsProps {
   engine: RoomEngine;
+  /** Whether the host is being asked how to leave. */
+  isLeaving: boolean;
+  setLeaving: (isLeaving: boolean) => void;
 }
 
 /** The switches of a meeting, and the way out. The host is asked whether it ends for everyone. */
-export function RoomControls({ engine }: RoomControlsProps): ReactElement {
+export function RoomControls({ engine, isLeaving, setLeaving }: RoomControlsProps): ReactElement {
   const { t } = useTranslation(['meetingRoom', 'liveCall', 'common']);
   const styles = useStyles();
   const { room, switches } = useStore(engine.store);
-  const [isLeaving, setLeaving] = useState(false);
+  useFocusReturn(isLeaving);
   const { mic, camera, screen } = switches;
-  if (isLeaving) {
-    return (
-      <View style={styles.foot}>
-        <Button variant="inverse" label={t('leaveMeeting')} onPress={() => engine.leave()} />
-        <Button variant="danger" label={t('endForAll')} onPress={() => void engine.ask('end', null)} />
-        <Button variant="secondary" label={t('common:cancel')} onPress={() => setLeaving(false)} />
-      </View>
-    );
-  }
+
   return (
     <View style={styles.foot}>
       <ControlRow>
@@ -65,15 +61,25 @@ export function RoomControls({ engine }: RoomControlsProps): ReactElement {
           kind="leave"
           icon="exit-outline"
           label={t('leave')}
-          onPress={() => (amHost(room) ? setLeaving(true) : engine.leave())}
+          onPress={() => (amHost(room) ? setLeaving(!isLeaving) : engine.leave())}
         />
       </ControlRow>
+      {isLeaving && (
+        <View style={styles.choices}>
+          <Button compact variant="inverse" label={t('leaveMeeting')} onPress={() => engine.leave()} />
+          <Button compact variant="danger" label={t('endForAll')} onPress={() => void engine.ask('end', null)} />
+          <Button compact variant="secondary" label={t('common:cancel')} onPress={() => setLeaving(false)} />
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
+  // The choices show above Leave, and come after it for the keyboard.
   foot: {
+    flexDirection: 'column-reverse',
     width: '100%',
     maxWidth: size.dialog,
     alignSelf: 'center',

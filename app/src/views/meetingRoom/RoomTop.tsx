@@ -27,7 +27,8 @@ export function RoomTop({ engine, title, joinUrl, panel, onPanel, onMinimise }: 
   const styles = useStyles();
   const { room, readLineId } = useStore(engine.store);
   const chat = room?.chat ?? [];
-  const unread = panel === 'chat' ? 0 : chat.length - 1 - chat.findIndex(({ id }) => id === readLineId);
+  const sinceRead = chat.slice(chat.findIndex(({ id }) => id === readLineId) + 1);
+  const unread = panel === 'chat' ? 0 : sinceRead.filter(({ seatId }) => seatId !== room?.myId).length;
   const toggle = (which: Panel) => (): void => onPanel(panel === which ? undefined : which);
   const copy = async (url: string): Promise<void> => engine.say((await copyText(url)) ? t('linkCopied') : url);
   return (

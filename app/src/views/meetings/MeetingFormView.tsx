@@ -45,7 +45,7 @@ export function MeetingFormView({ onSaved, ...source }: MeetingFormViewProps): R
   const isInvalid = Object.keys(formState.errors).length > 0;
   return (
     <>
-      <FormScroll width="column">
+      <FormScroll>
         <FormField
           control={control}
           name="title"
@@ -83,7 +83,7 @@ export function MeetingFormView({ onSaved, ...source }: MeetingFormViewProps): R
         )}
         <CapacityNote />
       </FormScroll>
-      <FormFoot>
+      <FormFoot width="form">
         <Notice kind="error" message={isInvalid ? t('form.needsCorrecting') : failure} />
         <Button label={t(source.meeting ? 'common:save' : 'schedule')} busy={busy} onPress={submit} />
       </FormFoot>

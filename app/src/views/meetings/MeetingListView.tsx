@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { UnderlinedTabs } from '@/components/common/UnderlinedTabs';
-import { SideList } from '@/components/conversations/SideList';
 import { MeetingRow } from '@/components/meetings/MeetingRow';
 import { useToday } from '@/hooks/conversations/useToday';
 import { useMeetingPages } from '@/hooks/meetings/useMeetingPages';
 import { useStartMeeting } from '@/hooks/meetings/useStartMeeting';
 import { useGoTo } from '@/hooks/shell/useGoTo';
-import { useLoadMore } from '@/hooks/shell/useLoadMore';
 import { makeStyles } from '@/theme';
-import { ListPlaceholder } from '../conversations/ListPlaceholder';
 import { OfflineBar } from '../shell/OfflineBar';
+import { PagedList } from '../shell/PagedList';
 import { TabTitleBar } from '../shell/TabTitleBar';
 
 interface MeetingListViewProps {
@@ -33,7 +31,7 @@ export function MeetingListView({ selectedId }: MeetingListViewProps): ReactElem
   const [view, setView] = useState<MeetingQuery['view']>('upcoming');
   // Both are fetched, so that either can be read offline.
   const request = { upcoming: useMeetingPages('upcoming'), past: useMeetingPages('past') }[view];
-  const loadMore = useLoadMore(request);
+
   const options = views.map((value) => ({ value, label: t(`list.${value}`) }));
   return (
     <View style={styles.pane}>
@@ -50,9 +48,9 @@ export function MeetingListView({ selectedId }: MeetingListViewProps): ReactElem
       </View>
       <UnderlinedTabs label={t('list.label')} options={options} value={view} onChange={setView} />
       <OfflineBar />
-      <SideList
+      <PagedList
         key={view}
-        data={request.data}
+        request={request}
         renderItem={({ item }) => (
           <MeetingRow
             meeting={item}
@@ -61,20 +59,8 @@ export function MeetingListView({ selectedId }: MeetingListViewProps): ReactElem
             onPress={() => goTo('Meeting', { meetingId: item.id })}
           />
         )}
-        onEndReached={loadMore}
-        ListFooterComponent={
-          request.hasNextPage ? (
-            <Button variant="link" label={t('list.more')} busy={request.isFetchingNextPage} onPress={loadMore} />
-          ) : null
-        }
-        ListEmptyComponent={
-          <ListPlaceholder
-            request={request}
-            icon="videocam-outline"
-            message={t(`list.empty.${view}`)}
-            detail={t(`list.emptyDetail.${view}`)}
-          />
-        }
+        moreLabel={t('list.more')}
+        empty={{ icon: 'videocam-outline', message: t(`list.empty.${view}`), detail: t(`list.emptyDetail.${view}`) }}
       />
     </View>
   );

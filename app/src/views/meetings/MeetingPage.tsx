@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
 import { useMeeting } from '@/hooks/meetings/useMeeting';
-import { ListPlaceholder } from '../conversations/ListPlaceholder';
-import { ScreenTop } from '../conversations/ScreenTop';
+import { ListPlaceholder } from '../shell/ListPlaceholder';
+import { ScreenTop } from '../shell/ScreenTop';
 
 interface MeetingPageProps {
   title: string;

@@ -1,10 +1,11 @@
-import { isOver, type Meeting, type Person } from '@bpc/protocol';
+import { hasFailedMail, isOver, type Meeting, type Person } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SoundCard } from '@/components/callList/SoundCard';
 import { Button } from '@/components/common/Button';
 import { FormScroll } from '@/components/common/FormScroll';
+import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Text } from '@/components/common/Text';
@@ -40,9 +41,11 @@ export function MeetingView({ meeting }: MeetingViewProps): ReactElement {
   const isOpen = !isOver(meeting);
   const peopleAmong = (ids: string[]): Person[] => ids.flatMap((id) => people.get(id) ?? []);
   return (
-    <FormScroll width="column">
+    <FormScroll>
       <View style={styles.heading}>
-        <Text variant="title">{title}</Text>
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
         <Text>{meetingTime(meeting, useToday())}</Text>
         <Text variant="small" tone="secondary">
           {t('detail.zone', { city: zoneCity(localTimeZone()) })}
@@ -54,6 +57,9 @@ export function MeetingView({ meeting }: MeetingViewProps): ReactElement {
         )}
         <MeetingStateLabel state={state} />
       </View>
+      {isHost && hasFailedMail(meeting) && (
+        <Notice kind="error" message={t('detail.mailFailed', { addresses: meeting.failedMails.join(', ') })} />
+      )}
       {isOpen && <Button icon="videocam" label={t('join')} onPress={() => join(meetingId)} />}
       {recordings.map((recording, index) => (
         <SoundCard

@@ -7,6 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { usePersonName } from '@/hooks/chat/usePersonName';
 import type { MeetingFormControl } from '@/hooks/meetings/useMeetingForm';
 import { useRequest } from '@/hooks/session/useRequest';
+import { joinNames } from '@/i18n/direction';
 
 const namesShown = 10;
 
@@ -23,10 +24,7 @@ export function OffDutyThen({ control }: OffDutyThenProps): ReactElement | null 
   const body = { userIds, startAt: enabled ? start.toISOString() : '' };
   const off = useRequest(routes.findOffDuty, { body }, { enabled, gcTime: 0 }).data?.userIds ?? [];
   if (off.length === 0) return null;
-  const names = off
-    .slice(0, namesShown)
-    .map((id) => nameOf(id))
-    .join(', ');
+  const names = joinNames(off.slice(0, namesShown).map((id) => nameOf(id)));
   const count = off.length - namesShown;
   return <Notice message={count > 0 ? t('offDutyMore', { names, count }) : t('offDuty', { names })} />;
 }

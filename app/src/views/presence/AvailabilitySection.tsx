@@ -5,7 +5,7 @@ import { Section } from '@/components/common/Section';
 import { usePresence } from '@/hooks/presence/usePresence';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import { useSavedChoice } from '@/hooks/settings/useSavedChoice';
-import { AdminLink } from '../admin/AdminLink';
+import { ScreenLink } from '../settings/ScreenLink';
 import { DutyLine } from '../hours/DutyLine';
 import { StatusRow } from './StatusRow';
 
@@ -20,7 +20,7 @@ export function AvailabilitySection(): ReactElement {
   return (
     <Section title={t('availability.title')}>
       <DutyLine />
-      <AdminLink to="WorkingHours" icon="time-outline" detail={t('hours:summary')} />
+      <ScreenLink to="WorkingHours" icon="time-outline" detail={t('hours:summary')} />
       <StatusRow status={mine?.status} />
       {mine?.onDuty !== false && (
         <RadioChoices

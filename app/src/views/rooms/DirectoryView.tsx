@@ -2,10 +2,7 @@ import { limits } from '@bpc/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { describeFailure } from '@/api/describeFailure';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
-import { LoadingState } from '@/components/common/LoadingState';
 import { SearchField } from '@/components/common/SearchField';
 import { DirectoryRow } from '@/components/rooms/DirectoryRow';
 import { useReplaceWithConversation } from '@/hooks/conversations/useReplaceWithConversation';
@@ -13,6 +10,7 @@ import { useDirectory, useJoinRoom } from '@/hooks/rooms/useDirectory';
 import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useLayout } from '@/hooks/shell/useLayout';
 import { makeStyles } from '@/theme';
+import { Unanswered } from '../shell/Unanswered';
 
 /** The organisation's open rooms, to browse, search and join. */
 export function DirectoryView(): ReactElement {
@@ -21,11 +19,11 @@ export function DirectoryView(): ReactElement {
   const goTo = useGoTo();
   const { wide } = useLayout();
   const [query, setQuery] = useState('');
-  const { rooms, error, retry } = useDirectory(query);
+  const { rooms, request } = useDirectory(query);
   const join = useJoinRoom();
   useReplaceWithConversation(join.data);
 
-  if (!rooms) return error ? <ErrorState message={describeFailure(error)} onRetry={retry} /> : <LoadingState />;
+  if (!rooms) return <Unanswered request={request} />;
   return (
     <>
       <View style={styles.search}>
@@ -53,7 +51,7 @@ export function DirectoryView(): ReactElement {
             room={item}
             joining={join.isPending && join.variables === item.id}
             // A refusal means that the list is out of date: the room was archived or made private.
-            onJoin={() => join.mutate(item.id, { onError: retry })}
+            onJoin={() => join.mutate(item.id, { onError: () => void request.refetch() })}
             onOpen={() => goTo('Conversation', { conversationId: item.id })}
           />
         )}

@@ -1,9 +1,7 @@
 import { type Conversation, mayAddMembers, type Person } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure, notifyFailure } from '@/api/describeFailure';
-import { ErrorState } from '@/components/common/ErrorState';
-import { LoadingState } from '@/components/common/LoadingState';
+import { notifyFailure } from '@/api/describeFailure';
 import { Section } from '@/components/common/Section';
 import { MemberList } from '@/components/rooms/MemberList';
 import { useMemberCount } from '@/hooks/messaging/useMemberCount';
@@ -11,6 +9,7 @@ import { useMembers } from '@/hooks/rooms/useMembers';
 import { useRemoveMember } from '@/hooks/rooms/useRoomChanges';
 import { useMyId } from '@/hooks/session/useWorkspace';
 import { confirm } from '@/stores/confirmStore';
+import { Unanswered } from '../shell/Unanswered';
 import { AddMembers } from './AddMembers';
 
 interface MembersSectionProps {
@@ -24,7 +23,7 @@ export function MembersSection({ conversation, editable }: MembersSectionProps):
   const { id, ownerId } = conversation;
   const memberCount = useMemberCount(conversation);
   const mayAdd = mayAddMembers(conversation, useMyId()) && !conversation.archived;
-  const { members, others, error, retry } = useMembers(conversation);
+  const { members, others, request } = useMembers(conversation);
   const { mutateAsync: removeMember } = useRemoveMember(id);
 
   const remove = (person: Person): void => {
@@ -33,7 +32,7 @@ export function MembersSection({ conversation, editable }: MembersSectionProps):
       .then((agreed) => (agreed ? removeMember(person.id) : undefined))
       .catch(notifyFailure);
   };
-  const waiting = error ? <ErrorState message={describeFailure(error)} onRetry={retry} /> : <LoadingState />;
+  const waiting = <Unanswered request={request} />;
   return (
     <Section title={t('counted', { total: memberCount })}>
       {members && mayAdd && <AddMembers roomId={id} candidates={others} />}

@@ -16,14 +16,16 @@ import { useCreateConversation } from '@/hooks/conversations/useCreateConversati
 import { useReplaceWithConversation } from '@/hooks/conversations/useReplaceWithConversation';
 import { useDiscardGuard } from '@/hooks/rooms/useDiscardGuard';
 import { useRoomForm } from '@/hooks/rooms/useRoomForm';
-import { useColleagues } from '@/hooks/session/usePeople';
+import { useColleagues, usePeopleRequest } from '@/hooks/session/usePeople';
 import { useMyId } from '@/hooks/session/useWorkspace';
+import { Unanswered } from '../shell/Unanswered';
 
 /** The form that creates a room, with me as its owner. */
 export function NewRoomView(): ReactElement {
   const { t } = useTranslation('conversations');
   const myId = useMyId();
   const people = useColleagues();
+  const request = usePeopleRequest();
   const { control, handleSubmit, formState } = useRoomForm('', '');
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const [kind, setKind] = useState<RoomKind>({ open: false, announcement: false, autoJoin: false });
@@ -47,7 +49,7 @@ export function NewRoomView(): ReactElement {
     })();
   return (
     <>
-      <FormScroll width="column">
+      <FormScroll>
         <RoomFields control={control} autoFocus onSubmit={submit} />
         <RoomKindFields kind={kind} onChange={(change) => setKind({ ...kind, ...change })} />
         <Section title={t('members.title')}>
@@ -62,13 +64,14 @@ export function NewRoomView(): ReactElement {
           visible={picking}
           people={others}
           pickedIds={memberIds}
+          placeholder={request.data ? undefined : <Unanswered request={request} />}
           onChange={setMemberIds}
           onClose={() => setPicking(false)}
         >
           <Button label={t('picker.done')} onPress={() => setPicking(false)} />
         </AddPeopleSheet>
       </FormScroll>
-      <FormFoot>
+      <FormFoot width="form">
         <Notice kind="error" message={create.error ? describeFailure(create.error) : undefined} />
         <Button label={t('room.create')} busy={create.isPending} onPress={submit} />
       </FormFoot>

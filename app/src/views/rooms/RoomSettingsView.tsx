@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FormScroll } from '@/components/common/FormScroll';
-import { LoadingState } from '@/components/common/LoadingState';
 import { Notice } from '@/components/common/Notice';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useEngine, useMyId } from '@/hooks/session/useWorkspace';
 import { useGoTo } from '@/hooks/shell/useGoTo';
+import { EmptyList } from '../conversations/EmptyList';
 import { CustomersSection } from '../customers/CustomersSection';
 import { RoomWebhooks } from '../automation/RoomWebhooks';
 import { FilesLink } from '../files/FilesLink';
@@ -30,7 +30,7 @@ export function RoomSettingsView({ conversationId }: RoomSettingsViewProps): Rea
   const myId = useMyId();
   const conversation = useConversation(conversationId);
   const loaded = useStore(useEngine().conversations.store, (state) => state.loaded);
-  if (!loaded) return <LoadingState />;
+  if (!loaded) return <EmptyList loaded={false} />;
   if (!conversation) {
     const action = { label: t('toList'), onPress: () => goTo('ConversationList') };
     return <EmptyState icon="lock-closed-outline" message={t('gone')} detail={t('goneDetail')} action={action} />;
@@ -38,7 +38,7 @@ export function RoomSettingsView({ conversationId }: RoomSettingsViewProps): Rea
   const { kind, ownerId, archived } = conversation;
   const editable = ownerId === myId && !archived;
   return (
-    <FormScroll width="column">
+    <FormScroll>
       <DetailsSection conversation={conversation} editable={editable} />
       <Notice message={archived && kind === 'room' ? t('archived') : undefined} />
       <View>

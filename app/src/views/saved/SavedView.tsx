@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SideList } from '@/components/conversations/SideList';
 import { useSavedList } from '@/hooks/saved/useSaved';
-import { ListPlaceholder } from '../conversations/ListPlaceholder';
+import { ListPlaceholder } from '../shell/ListPlaceholder';
 import { SavedRow } from './SavedRow';
 
 /** The Saved tab, most recently saved first. */

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { describeFailure } from '@/api/describeFailure';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
-import { LoadingState } from '@/components/common/LoadingState';
 import { useScheduled } from '@/hooks/scheduled/useScheduled';
 import { useTheme } from '@/theme';
+import { Unanswered } from '../shell/Unanswered';
 import { ScheduledItem } from './ScheduledItem';
 
 /** Every message that I have scheduled, soonest first. */
@@ -15,9 +13,9 @@ export function ScheduledView(): ReactElement {
   const { t } = useTranslation('composer');
   const { space } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { data, error, refetch } = useScheduled();
-  if (!data)
-    return error ? <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} /> : <LoadingState />;
+  const request = useScheduled();
+  const { data } = request;
+  if (!data) return <Unanswered request={request} />;
   if (data.items.length === 0) {
     return <EmptyState icon="time-outline" message={t('scheduled.empty')} detail={t('scheduled.emptyDetail')} />;
   }

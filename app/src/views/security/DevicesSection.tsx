@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '@/api/describeFailure';
-import { DeviceRow } from '@/components/account/DeviceRow';
-import { ErrorState } from '@/components/common/ErrorState';
-import { LoadingState } from '@/components/common/LoadingState';
+import { DeviceRow } from '@/components/security/DeviceRow';
 import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
 import { useDevices } from '@/hooks/security/useDevices';
+import { Unanswered } from '../shell/Unanswered';
 
 interface DevicesSectionProps {
   /** Mine, or for an administrator a colleague's. */
@@ -17,7 +15,7 @@ interface DevicesSectionProps {
 export function DevicesSection({ userId }: DevicesSectionProps): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'devices' });
   const { request, signOut } = useDevices(userId);
-  const { data, error, refetch } = request;
+  const { data } = request;
   const devices = data && [...data.items].sort((a, b) => Number(b.current) - Number(a.current));
   return (
     <Section title={t('section')}>
@@ -25,8 +23,7 @@ export function DevicesSection({ userId }: DevicesSectionProps): ReactElement {
         <DeviceRow key={device.id} device={device} onSignOut={signOut} />
       ))}
       {devices?.length === 0 && <SettingRow icon="phone-portrait-outline" label={t('none')} />}
-      {!devices &&
-        (error ? <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} /> : <LoadingState />)}
+      {!devices && <Unanswered request={request} />}
     </Section>
   );
 }

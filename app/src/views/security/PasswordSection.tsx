@@ -3,7 +3,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isRefusedAs } from '@/api/failure';
 import { currentPasswordInput } from '@/components/account/fieldProps';
 import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { Button } from '@/components/common/Button';
@@ -13,6 +12,7 @@ import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Sheet } from '@/components/common/Sheet';
 import { CredentialsForm } from '@/device/CredentialsForm';
+import { blameField } from '@/hooks/security/blameField';
 import { useSecurity } from '@/hooks/security/useSecurity';
 import { useMe } from '@/hooks/session/useMe';
 import { useApi } from '@/hooks/session/useWorkspace';
@@ -37,8 +37,7 @@ export function PasswordSection(): ReactElement {
     try {
       await api.call(routes.changePassword, { body });
     } catch (error) {
-      if (!isRefusedAs(error, 'forbidden')) throw error;
-      return form.setError('currentPassword', { message: error.message }, { shouldFocus: true });
+      return blameField(form, 'currentPassword')(error);
     }
     close();
     notify(t('changed'));

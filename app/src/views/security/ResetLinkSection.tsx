@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { notifyFailure } from '@/api/describeFailure';
-import { InvitationSheet } from '@/components/account/InvitationSheet';
+import { InvitationSheet } from '@/components/staff/InvitationSheet';
 import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
 import { useApi, useMyId } from '@/hooks/session/useWorkspace';
@@ -15,12 +15,12 @@ interface ResetLinkSectionProps {
 
 /** An administrator's way to let a colleague choose a new password, while passwords are a way in. */
 export function ResetLinkSection({ person: { id, displayName, account } }: ResetLinkSectionProps): ReactElement | null {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'signIn']);
   const api = useApi();
   const myId = useMyId();
   const security = useSecurity();
   const { data, isPending, mutate, reset } = useMutation({
-    mutationFn: () => api.call(routes.createResetLink, { params: { id } }),
+    mutationFn: (clearFactor: boolean) => api.call(routes.createResetLink, { params: { id }, body: { clearFactor } }),
     onError: notifyFailure,
   });
   if (account !== 'active' || id === myId || security?.ssoOnly) return null;
@@ -32,7 +32,15 @@ export function ResetLinkSection({ person: { id, displayName, account } }: Reset
         label={t('resetLink.make')}
         detail={t('resetLink.detail', { name: displayName })}
         disabled={isPending}
-        onPress={() => mutate()}
+        onPress={() => mutate(false)}
+      />
+      <SettingRow
+        chevron
+        icon="shield-outline"
+        label={t('signIn:twoStep.clear')}
+        detail={t('signIn:twoStep.clearDetail', { name: displayName })}
+        disabled={isPending}
+        onPress={() => mutate(true)}
       />
       {data && (
         <InvitationSheet

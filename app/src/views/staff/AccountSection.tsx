@@ -2,7 +2,7 @@ import type { Person } from '@bpc/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { notifyFailure } from '@/api/describeFailure';
-import { InvitationSheet } from '@/components/account/InvitationSheet';
+import { InvitationSheet } from '@/components/staff/InvitationSheet';
 import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
 import { SwitchRow } from '@/components/common/SwitchRow';

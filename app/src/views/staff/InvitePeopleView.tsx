@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { emailInput, nameInput } from '@/components/account/fieldProps';
-import { InvitationSheet } from '@/components/account/InvitationSheet';
+import { InvitationSheet } from '@/components/staff/InvitationSheet';
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
 import { FormScroll } from '@/components/common/FormScroll';
 import { Notice } from '@/components/common/Notice';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
+import { useDiscardGuard } from '@/hooks/rooms/useDiscardGuard';
 import { useInvite } from '@/hooks/staff/useInvite';
 import { useSubmit } from '@/hooks/shell/useSubmit';
 
@@ -22,6 +23,7 @@ export function InvitePeopleView(): ReactElement {
     resolver: zodResolver(newPersonSchema),
     defaultValues: { displayName: '', email: '', role: 'member' },
   });
+  useDiscardGuard(form.formState.isDirty);
   const { field: role } = useController({ control: form.control, name: 'role' });
   const { submit, busy, failure } = useSubmit(form, async (person) => {
     await invite(person);

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
-import { describeFailure } from '@/api/describeFailure';
-import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
-import { LoadingState } from '@/components/common/LoadingState';
 import { usePeopleRequest } from '@/hooks/session/usePeople';
+import { ListPlaceholder } from '../shell/ListPlaceholder';
 
 interface PeoplePlaceholderProps {
   /** For when the people have loaded, and there is still nobody to show. */
@@ -12,7 +9,5 @@ interface PeoplePlaceholderProps {
 
 /** Stands where people would be. */
 export function PeoplePlaceholder({ message }: PeoplePlaceholderProps): ReactElement {
-  const { data, error, refetch } = usePeopleRequest();
-  if (data) return <EmptyState message={message} />;
-  return error ? <ErrorState message={describeFailure(error)} onRetry={() => void refetch()} /> : <LoadingState />;
+  return <ListPlaceholder request={usePeopleRequest()} message={message} />;
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { SettingRow } from '@/components/common/SettingRow';
 import { DevicesSection } from '../security/DevicesSection';
 import { ResetLinkSection } from '../security/ResetLinkSection';
+import { SsoAccountSection } from '../security/SsoAccountSection';
 import { AccountSection } from './AccountSection';
 import { LeavingSection } from './LeavingSection';
 
@@ -25,9 +26,14 @@ export function PersonView({ person }: PersonViewProps): ReactElement {
         label={displayName}
         detail={title ? `${title}\n${email}` : email}
       />
-      {(account === 'invited' || account === 'deactivated') && <Notice message={t(account)} />}
+      {person.invitationFailed ? (
+        <Notice kind="error" message={t('mailFailed')} />
+      ) : (
+        (account === 'invited' || account === 'deactivated') && <Notice message={t(account)} />
+      )}
       {!isGone(person) && <AccountSection person={person} />}
       <ResetLinkSection person={person} />
+      {account === 'active' && <SsoAccountSection person={person} />}
       {account === 'active' && <DevicesSection userId={id} />}
       <LeavingSection person={person} />
     </FormScroll>

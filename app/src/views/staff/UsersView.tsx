@@ -35,7 +35,7 @@ export function UsersView(): ReactElement {
   return (
     <StaffList
       people={people}
-      filters={<UnderlinedTabs label={t('filter')} options={options} value={filter} onChange={setFilter} />}
+      filters={<UnderlinedTabs snug label={t('filter')} options={options} value={filter} onChange={setFilter} />}
       header={people.length > 0 ? total : undefined}
       empty={<PeoplePlaceholder message={t(`empty.${filter}`)} />}
       renderPerson={(person) => <StaffRow person={person} onPress={() => goTo('Person', { userId: person.id })} />}

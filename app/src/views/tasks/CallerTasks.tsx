@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FactRow } from '@/components/customers/FactRow';
 import { useGoTo } from '@/hooks/shell/useGoTo';
-import { joinFacts, useTaskWords } from '@/hooks/tasks/useTaskWords';
+import { useTaskWords } from '@/hooks/tasks/useTaskWords';
+import { joinFacts } from '@/i18n/direction';
 import { minimiseCall } from '@/stores/callStore';
 import { openNewTask } from '@/stores/newTaskStore';
 
@@ -38,7 +39,7 @@ export function CallerTasks({ tasks, name, contactId, ringing }: CallerTasksProp
             icon="checkbox-outline"
             text={task.title}
             lines={2}
-            detail={joinFacts(assignee, due)}
+            detail={joinFacts([assignee, due])}
             onPress={open}
           />
         );

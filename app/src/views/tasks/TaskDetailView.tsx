@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { notifyFailure } from '@/api/describeFailure';
 import { FormScroll } from '@/components/common/FormScroll';
+import { Notice } from '@/components/common/Notice';
 import { RadioChoices } from '@/components/common/RadioChoices';
 import { Section } from '@/components/common/Section';
 import { SettingRow } from '@/components/common/SettingRow';
@@ -13,7 +14,8 @@ import { useGoTo } from '@/hooks/shell/useGoTo';
 import { useMarkTaskSeen } from '@/hooks/tasks/useMarkSeen';
 import { useTaskActions } from '@/hooks/tasks/useTaskActions';
 import { useTaskStatus } from '@/hooks/tasks/useTaskStatus';
-import { joinFacts, useTaskWords } from '@/hooks/tasks/useTaskWords';
+import { useTaskWords } from '@/hooks/tasks/useTaskWords';
+import { joinFacts } from '@/i18n/direction';
 import { confirm } from '@/stores/confirmStore';
 import { EditTaskForm } from './EditTaskForm';
 import { TaskLinks } from './TaskLinks';
@@ -27,7 +29,7 @@ export function TaskDetailView({ task }: TaskDetailViewProps): ReactElement {
   const { t } = useTranslation('tasks');
   const goTo = useGoTo();
   const { remove } = useTaskActions();
-  const [status, setStatus] = useTaskStatus(task.id, task.status);
+  const { status, setStatus, failure } = useTaskStatus(task.id, task);
   const words = useTaskWords()({ ...task, status });
   const maySetStatus = useMyId() === task.assigneeId || task.editable;
   useMarkTaskSeen(task);
@@ -47,7 +49,7 @@ export function TaskDetailView({ task }: TaskDetailViewProps): ReactElement {
           {task.title}
         </Text>
         <Text variant="small" tone={words.overdue ? 'danger' : 'secondary'}>
-          {joinFacts(words.status, words.assignee, words.due)}
+          {joinFacts([words.status, words.assignee, words.due])}
         </Text>
       </View>
       {maySetStatus && (
@@ -55,6 +57,7 @@ export function TaskDetailView({ task }: TaskDetailViewProps): ReactElement {
           <RadioChoices label={t('status.label')} options={options} value={status} onChange={setStatus} />
         </Section>
       )}
+      <Notice kind="error" message={failure} />
       {task.editable && <EditTaskForm task={task} />}
       <TaskLinks task={task} />
       {task.editable && (

@@ -21,6 +21,7 @@ export function TaskListView({ selectedId }: TaskListViewProps): ReactElement {
   const [list, setList] = useState<TaskList>('assigned');
   const { unseen } = useTaskSummary();
   const { wide } = useLayout();
+
   const options = taskLists.map((value) => ({
     value,
     label: t(`lists.${value}`),
@@ -33,6 +34,7 @@ export function TaskListView({ selectedId }: TaskListViewProps): ReactElement {
         actions={
           <Button
             compact
+            yields
             variant="inverse"
             icon="add"
             label={t('add')}

@@ -12,6 +12,7 @@ export function NewTextButton(): ReactElement | null {
   return (
     <Button
       compact
+      yields
       variant="inverse"
       icon="add"
       label={t('newShort')}

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallTargetRow } from '@/components/calls/CallTargetRow';
-import { EmptyState } from '@/components/common/EmptyState';
 import { SearchField } from '@/components/common/SearchField';
 import { SideList } from '@/components/conversations/SideList';
 import { useCallTargets } from '@/hooks/calls/useCallTargets';
 import { useDialled } from '@/hooks/calls/useDialled';
 import type { Channel } from '@/hooks/lines/useChannels';
 import { makeStyles } from '@/theme';
+import { ListPlaceholder } from '../shell/ListPlaceholder';
 
 interface RecipientPickerProps {
   channel?: Channel;
@@ -21,8 +21,9 @@ export function RecipientPicker({ channel = 'sms', onPick }: RecipientPickerProp
   const { t } = useTranslation(['texts', 'fax']);
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const dialled = useDialled(query);
-  const targets = useCallTargets(query).flatMap(({ number, ...target }) =>
+  const dialled = useDialled(query)?.number;
+  const { targets: found, request } = useCallTargets(query);
+  const targets = found.flatMap(({ number, ...target }) =>
     number && !isEmergencyNumber(number) && (!target.userId || number === dialled) ? { ...target, number } : [],
   );
   const nothing = isEmergencyNumber(query)
@@ -53,7 +54,7 @@ export function RecipientPicker({ channel = 'sms', onPick }: RecipientPickerProp
             onPress={() => onPick(item.number)}
           />
         )}
-        ListEmptyComponent={<EmptyState icon="search-outline" {...nothing} />}
+        ListEmptyComponent={<ListPlaceholder request={request} icon="search-outline" {...nothing} />}
       />
     </>
   );

@@ -1,14 +1,13 @@
 import { limits, type TextLine } from '@bpc/protocol';
 import { formatNumber } from '@bpc/protocol/numbers';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
-import { EditorPill } from '@/components/composer/EditorPill';
-import { SendButton } from '@/components/composer/SendButton';
-import { hasKeys } from '@/device/typing';
+import { PlainPill } from '@/components/composer/PlainPill';
 import { useTextComposer } from '@/hooks/texts/useTextComposer';
+import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
 
 interface TextComposerProps {
@@ -20,16 +19,9 @@ interface TextComposerProps {
 export function TextComposer({ line, onSent }: TextComposerProps): ReactElement {
   const { t } = useTranslation(['texts', 'liveCall']);
   const styles = useStyles();
-  const inputRef = useRef<TextInput>(null);
+
   const { body, segments, tooLong, ready, failure, type, send } = useTextComposer(line.with, onSent);
-  useEffect(() => {
-    if (hasKeys()) inputRef.current?.focus();
-  }, []);
-  function onKeys(keys: string): boolean {
-    const sends = keys === 'Mod+Enter' || (keys === 'Enter' && hasKeys());
-    if (sends) send();
-    return sends;
-  }
+
   const { fromNumber, simulated } = line;
   const facts = [
     fromNumber && t('composer.from', { number: formatNumber(fromNumber) }),
@@ -37,19 +29,11 @@ export function TextComposer({ line, onSent }: TextComposerProps): ReactElement 
   ];
   return (
     <>
-      <Notice kind="error" message={failure && t('composer.failed', { reason: failure })} />
-      <EditorPill
-        label={t('composer.field')}
-        placeholder={t('composer.field')}
-        editor={{ text: body, marks: [], onText: type, onSelection: () => {} }}
-        onKeys={onKeys}
-        inputRef={inputRef}
-      >
-        <SendButton enabled={ready} saves={false} onPress={send} />
-      </EditorPill>
+      <Notice kind="error" message={failure} />
+      <PlainPill label={t('composer.field')} text={body} onText={type} ready={ready} onSend={send} />
       <View style={styles.facts}>
         <Text variant="caption" tone="secondary">
-          {facts.filter(Boolean).join(' · ')}
+          {joinFacts(facts)}
         </Text>
         {segments > 0 && (
           <Text role={tooLong ? 'alert' : undefined} variant="caption" tone={tooLong ? 'danger' : 'secondary'}>

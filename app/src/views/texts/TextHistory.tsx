@@ -13,7 +13,7 @@ import { useApi } from '@/hooks/session/useWorkspace';
 import { useSeeTexts } from '@/hooks/texts/useSeeTexts';
 import { useTextsWith } from '@/hooks/texts/useTextPages';
 import { makeStyles, useTheme } from '@/theme';
-import { ListPlaceholder } from '../conversations/ListPlaceholder';
+import { ListPlaceholder } from '../shell/ListPlaceholder';
 
 interface TextHistoryProps {
   party: string;

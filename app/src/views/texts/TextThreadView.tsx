@@ -13,11 +13,11 @@ import { AboveKeyboard } from '@/device/keyboard';
 import { useCallerTitle } from '@/hooks/calls/useCallerTitle';
 import { useCanSend } from '@/hooks/lines/useCanSend';
 import { useGoTo } from '@/hooks/shell/useGoTo';
-import { useTextDraft } from '@/hooks/texts/useTextDraft';
 import { useTextLine } from '@/hooks/texts/useTextLine';
 import { makeStyles } from '@/theme';
-import { ScreenTop } from '../conversations/ScreenTop';
+import { ScreenTop } from '../shell/ScreenTop';
 import { NoNumberNote } from '../lines/NoNumberNote';
+import { StrandedDraft } from './StrandedDraft';
 import { TextComposer } from './TextComposer';
 import { TextHistory } from './TextHistory';
 
@@ -39,13 +39,13 @@ export function TextThreadView({ party }: TextThreadViewProps): ReactElement {
   const goTo = useGoTo();
   const listRef = useRef<LegendListRef>(null);
   const line = useTextLine(party);
-  const draft = useTextDraft(party);
+
   const { title, detail, name } = useCallerTitle()(line);
   const closed = whyClosed(line);
   const open = useCanSend('sms') && !closed;
   const actions = canDial(line.remoteKind) && (
     <>
-      {!name && (
+      {!name && line.caller.label !== 'none' && (
         <IconButton
           icon="person-add-outline"
           label={t('shell:titles.SaveNumber')}
@@ -65,11 +65,7 @@ export function TextThreadView({ party }: TextThreadViewProps): ReactElement {
             <TextComposer line={line} onSent={() => void listRef.current?.scrollToEnd({ animated: false })} />
           ) : (
             <>
-              {draft ? (
-                <Text selectable variant="small" tone="secondary" numberOfLines={6}>
-                  {t('draft', { text: draft })}
-                </Text>
-              ) : null}
+              <StrandedDraft party={party} />
               {closed ? <Notice message={t(closed)} /> : <NoNumberNote channel="sms" />}
               {line.simulated && (
                 <Text centered variant="caption" tone="secondary">

@@ -2,6 +2,7 @@ import type { Authenticate } from '../../platform/caller';
 import type { Platform } from '../../platform/platform';
 import { ApiTokens } from './apiTokens';
 import { Devices } from './devices';
+import { reportFailedLinks } from './failedMail';
 import { Importer } from './importing/importer';
 import * as lines from './lines';
 import { MainNumber } from './numbers';
@@ -11,7 +12,12 @@ import { Passkeys } from './passkeys/passkeys';
 import { People } from './people';
 import { Photos } from './photos';
 import { Profiles } from './profiles';
+import { Reconfirmation } from './reconfirmation';
 import { Resets } from './resets';
+import { Enrolment } from './secondFactor/enrolment';
+import { Offers } from './secondFactor/offers';
+import { FactorPolicy } from './secondFactor/policy';
+import { SecondFactors } from './secondFactor/secondFactors';
 import { Sessions } from './sessions';
 import { SignIn } from './signIn';
 import { Providers } from './sso/providers';
@@ -33,6 +39,9 @@ export interface Accounts {
   apiTokens: ApiTokens;
   resets: Resets;
   signIn: SignIn;
+  reconfirmation: Reconfirmation;
+  enrolment: Enrolment;
+  factorPolicy: FactorPolicy;
   passkeys: Passkeys;
   providers: Providers;
   singleSignOn: SingleSignOn;
@@ -46,8 +55,12 @@ export function createAccounts(platform: Platform): Accounts {
   const sessions = new Sessions(platform, people);
   const profiles = new Profiles(platform, people);
   const resets = new Resets(platform, people, sessions);
-  const signIn = new SignIn(platform, sessions);
+  const secondFactors = new SecondFactors(platform, people);
+  const offers = new Offers(platform);
+  const signIn = new SignIn(platform, sessions, secondFactors, offers);
+  const reconfirmation = new Reconfirmation(platform, signIn);
   const providers = new Providers(platform);
+  reportFailedLinks(platform, people);
   return {
     authenticate: (accessToken, route) => sessions.authenticate(accessToken, route),
     organisations,
@@ -63,9 +76,12 @@ export function createAccounts(platform: Platform): Accounts {
     apiTokens: new ApiTokens(platform, sessions),
     resets,
     signIn,
-    passkeys: new Passkeys(platform, people, signIn),
+    reconfirmation,
+    enrolment: new Enrolment(platform, reconfirmation, offers),
+    factorPolicy: new FactorPolicy(platform, organisations),
+    passkeys: new Passkeys(platform, people, signIn, reconfirmation),
     providers,
-    singleSignOn: new SingleSignOn(platform, providers, signIn),
-    onboarding: new Onboarding(platform, organisations, people, sessions, resets),
+    singleSignOn: new SingleSignOn(platform, people, providers, signIn),
+    onboarding: new Onboarding(platform, organisations, people, sessions, resets, secondFactors, offers),
   };
 }

@@ -7,6 +7,7 @@ import type { Handle, Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import { hashSecret, newSecret } from '../../platform/secrets';
 import { audit } from './audit';
+import { reportCredentialChange } from './notices';
 import type { Sessions } from './sessions';
 import { advanceGeneration, deviceByRefreshHash, liveDevicesOf, tokenIdsIn } from './store/devices';
 import type { DeviceRow } from './tables';
@@ -51,6 +52,7 @@ export class ApiTokens {
     await audit(tx, clock, [
       { orgId, actorId: userId, action: 'apiToken.created', subjectId: userId, details: { name } },
     ]);
+    await reportCredentialChange(tx, this.platform, userId, 'apiTokenCreated');
     return { ...toApiToken(device), secret };
   }
 

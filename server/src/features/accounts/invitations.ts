@@ -30,10 +30,10 @@ export async function issueInvitations(
   const shared = { localOnly: isLocalOnly(origin), mailed: mail.enabled };
   const invitations: Invitation[] = [];
   for (const [index, user] of users.entries()) {
-    const { path, expiresAt } = links[index] as IssuedLink;
+    const { path, hash, expiresAt } = links[index] as IssuedLink;
     if (mail.enabled) {
       const letter = invitationMail({ user, organisation }, inviter, config.publicUrl + path, expiresAt);
-      await mail.send(tx, letter, { bulk: true });
+      await mail.send(tx, letter, { bulk: true, topic: { kind: 'link', id: hash } });
     }
     invitations.push({ id: user.id, inviteUrl: origin + path, expiresAt, ...shared });
   }

@@ -34,13 +34,43 @@ export function resetMail(to: Recipient, url: string): Mail {
   ]);
 }
 
+interface LinkOrigin {
+  maker?: string;
+  madeAt: string;
+  clearedFactor: boolean;
+}
+
 /** `link` is left out for a link that the person asked for themselves. */
-export function resetDoneMail(to: Recipient, usedAt: string, link?: { maker?: string; madeAt: string }): Mail {
+export function resetDoneMail(to: Recipient, usedAt: string, link?: LinkOrigin): Mail {
   const origin = link
     ? `that ${link.maker ?? "the server's operator"} made on ${localTime(to, link.madeAt)}`
     : 'that was mailed to you';
+  const cleared = to.organisation.secondFactorRequired
+    ? 'Your authenticator app and recovery codes were replaced too.'
+    : 'Two-step sign-in was turned off too. Turn it on again in Settings > Security.';
   return letter(to.user, `Your ${product} password was reset`, [
     `Your password at ${to.organisation.name} was reset on ${localTime(to, usedAt)}, with a link ${origin}. All your devices were signed out, and any passkeys removed.`,
+    ...(link?.clearedFactor ? [cleared] : []),
     'If it was not you who used the link, choose "Forgot password" on the sign-in page, and tell an administrator whom you trust.',
+  ]);
+}
+
+const credentialChanges = {
+  passwordChanged: 'Your password was changed',
+  passkeyAdded: 'A passkey was added to your account',
+  passkeyRemoved: 'A passkey was removed from your account',
+  apiTokenCreated: 'An API token was made for your account',
+  secondFactorOn: 'Two-step sign-in was set up for your account',
+  secondFactorOff: 'Two-step sign-in was turned off for your account',
+  recoveryCodeUsed: 'A recovery code was used to sign in to your account',
+  ssoAccountReset: 'An administrator reset single sign-on for your account',
+};
+
+export type CredentialChange = keyof typeof credentialChanges;
+
+export function credentialMail(to: Recipient, change: CredentialChange, moment: string): Mail {
+  return letter(to.user, `${product}: ${credentialChanges[change]}`, [
+    `${credentialChanges[change]} at ${to.organisation.name} on ${localTime(to, moment)}.`,
+    'If that was not you, tell an administrator at once. Resetting your password signs out every device, and removes your passkeys and API tokens.',
   ]);
 }

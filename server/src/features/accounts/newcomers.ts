@@ -17,6 +17,7 @@ export const blankProfile = {
   preferences: '{}',
   callerNumber: 'own',
   passwordHash: null,
+  invitationFailed: 0,
 } as const;
 
 /** Takes numbers for an organisation, or refuses for the first that is in use. */

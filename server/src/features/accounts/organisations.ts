@@ -68,6 +68,7 @@ export class Organisations {
       mainNumber: null,
       mainNumberUserId: null,
       appLockRequired: 0,
+      secondFactorRequired: 0,
       peopleRev: 0,
       createdAt: timestamp(clock),
     };

@@ -140,7 +140,7 @@ export class People {
       const known = found && (await lockUser(tx, found.id));
       const user =
         known?.orgId === orgId && known.account === 'invited'
-          ? await this.change(tx, known.id, { displayName: person.displayName, role: person.role })
+          ? await this.change(tx, known.id, { displayName: person.displayName, role: person.role, invitationFailed: 0 })
           : await this.add(tx, orgId, person);
       return this.inviteIn(tx, user, userId, origin);
     });

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
-import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { type Me, Refusal } from '@bpc/protocol';
 import { fileTypeFromFile } from 'file-type';
 import { hour, timestamp } from '../../platform/clock';
@@ -46,13 +43,14 @@ export class Photos {
     });
   }
 
-  async receive(userId: string, bytes: Readable): Promise<Me> {
-    const { config, database, clock, files } = this.platform;
+  async receive(userId: string, bytes: AsyncIterable<Buffer>): Promise<Me> {
+    const { config, database, clock, files, space, virusScan } = this.platform;
     await this.limit.use(userId);
     const id = randomUUID();
     await withScratch(config.dataDir, async (folder) => {
       const [given, square] = [join(folder, 'given'), join(folder, 'square')];
-      await pipeline(bytes, createWriteStream(given, { mode: 0o600 }));
+      await space.save(bytes, given);
+      await virusScan.requireClean(given, userId);
       await cropSquare(given, square);
       // Its removal comes first, so that no crash can leave bytes that nothing knows of.
       await database.write((tx) => this.removals.schedule(tx, id, { key: id, at: timestamp(clock, hour) }));

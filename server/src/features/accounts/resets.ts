@@ -9,14 +9,25 @@ import { notFound } from '../../platform/refusals';
 import { audit } from './audit';
 import { isLocalOnly, issueLink, linkExpired } from './links';
 import { resetDoneMail, resetMail } from './mails';
+import { reportCredentialChange } from './notices';
 import { deletePasskeysOf } from './passkeys/store';
-import { hashPassword, matchesPassword } from './passwords';
+import { hashNewPassword, matchesPassword } from './passwords';
 import type { People } from './people';
+import { isFactorRequired } from './secondFactor/policy';
+import { countRecoveryCodes, deleteFactorOf, factorOf } from './secondFactor/store';
 import type { Sessions } from './sessions';
 import { isSsoOnly, refuseIfSsoOnly } from './sso/onlyWay';
+import { deleteSubjectsOf } from './sso/subjects';
 import { takeLinks } from './store/links';
 import { requireOrganisation } from './store/organisations';
-import { deleteResetsBefore, insertReset, markResetUsed, usedResetsOf } from './store/passwordResets';
+import {
+  deleteResetsBefore,
+  insertReset,
+  markResetUsed,
+  type PasswordResetRow,
+  resetByLink,
+  usedResetsOf,
+} from './store/passwordResets';
 import { deleteCodesOf } from './store/signInCodes';
 import { lockUser, requireUser, updateUser, usersByEmail } from './store/users';
 import type { UserRow } from './tables';
@@ -46,17 +57,27 @@ export class Resets {
     const { database } = this.platform;
     const { passwordHash, orgId } = await requireUser(database, userId);
     const ssoOnly = await isSsoOnly(database, orgId);
-    return { hasPassword: passwordHash !== null, ssoOnly, resets: await usedResetsOf(database, userId) };
+    const factor = await factorOf(database, userId);
+    const secondFactor = factor
+      ? { recoveryCodesLeft: await countRecoveryCodes(database, userId), keyLost: !factor.encryptedKey }
+      : null;
+    const secondFactorRequired = await isFactorRequired(database, orgId);
+    const resets = await usedResetsOf(database, userId);
+    return { hasPassword: passwordHash !== null, ssoOnly, secondFactorRequired, secondFactor, resets };
   }
 
   async change({ userId, orgId, deviceId }: Caller, { currentPassword, newPassword }: PasswordChange): Promise<void> {
-    const { database } = this.platform;
+    const { database, securityLog } = this.platform;
     const wrong = new Refusal('forbidden', 'That is not your current password.');
     await refuseIfSsoOnly(database, orgId);
     await this.guesses.use(userId);
-    const { passwordHash: oldHash } = await requireUser(database, userId);
-    if (!(await matchesPassword(oldHash, currentPassword))) throw wrong;
-    const passwordHash = await hashPassword(newPassword);
+    const { passwordHash: oldHash, email, displayName } = await requireUser(database, userId);
+    if (!(await matchesPassword(oldHash, currentPassword))) {
+      securityLog.record('wrongPassword', { userId });
+      throw wrong;
+    }
+    const { name } = await requireOrganisation(database, orgId);
+    const passwordHash = await hashNewPassword(newPassword, [email, displayName, name]);
     await database.write(async (tx) => {
       await takeLinks(tx, userId);
       // A reset may have landed while the hashes were worked out.
@@ -64,6 +85,7 @@ export class Resets {
       await updateUser(tx, userId, { passwordHash });
       await deleteCodesOf(tx, userId);
       await this.sessions.expireAll(tx, userId, deviceId);
+      await reportCredentialChange(tx, this.platform, userId, 'passwordChanged');
     });
   }
 
@@ -76,14 +98,15 @@ export class Resets {
     await database.write((tx) => this.requests.schedule(tx, email));
   }
 
+  /** The last way in, so it clears a second factor. */
   linkFromOperator(email: string): Promise<ResetLink> {
     return this.platform.database.write(async (tx) => {
       const [user] = (await this.people.requireByEmail(tx, [email])) as [UserRow];
-      return this.makeLink(tx, user, null, this.platform.config.publicUrl);
+      return this.makeLink(tx, user, null, this.platform.config.publicUrl, true);
     });
   }
 
-  linkFromAdministrator(caller: Caller, userId: string, origin: string): Promise<ResetLink> {
+  linkFromAdministrator(caller: Caller, userId: string, origin: string, clearFactor: boolean): Promise<ResetLink> {
     return this.platform.database.write(async (tx) => {
       const user = await requireUser(tx, userId);
       if (user.orgId !== caller.orgId) throw notFound('person');
@@ -91,8 +114,13 @@ export class Resets {
       // Or a borrowed, signed-in device would be enough to take the account over.
       if (userId === caller.userId) throw new Refusal('conflict', 'Change your own password in Settings.');
       if (user.account === 'invited') throw new Refusal('conflict', 'Send a new invitation instead.');
-      return this.makeLink(tx, user, caller.userId, origin);
+      return this.makeLink(tx, user, caller.userId, origin, clearFactor);
     });
+  }
+
+  async needsCode(userId: string, linkHash: string): Promise<boolean> {
+    const { database } = this.platform;
+    return Boolean(await factorOf(database, userId)) && !(await resetByLink(database, linkHash))?.clearsFactor;
   }
 
   /** Follows the use of a reset link: ends every session, and tells the person. */
@@ -108,21 +136,44 @@ export class Resets {
     const maker = reset?.madeById ? await requireUser(tx, reset.madeById) : undefined;
     // An administrator must not keep a way in past the end of their role.
     if (maker && (maker.role !== 'admin' || isGone(maker))) throw linkExpired();
-    if (reset) await audit(tx, clock, [{ orgId, actorId: id, action: 'user.resetUsed', subjectId: id }]);
+    if (reset) await this.vouch(tx, orgId, reset);
     const to = { user, organisation: await requireOrganisation(tx, orgId) };
-    await mail.send(tx, resetDoneMail(to, usedAt, reset && { maker: maker?.displayName, madeAt: reset.madeAt }));
+    const origin = reset && {
+      maker: maker?.displayName,
+      madeAt: reset.madeAt,
+      clearedFactor: Boolean(reset.clearsFactor),
+    };
+    await mail.send(tx, resetDoneMail(to, usedAt, origin));
   }
 
   sweep(): Promise<void> {
     return deleteResetsBefore(this.platform.database, timestamp(this.platform.clock, -resetsKeptMs));
   }
 
-  private async makeLink(tx: Transaction, user: UserRow, madeById: string | null, origin: string): Promise<ResetLink> {
+  /** What a link does beyond a mailed one, since its maker has vouched for whoever holds it. */
+  private async vouch(tx: Transaction, orgId: string, reset: PasswordResetRow): Promise<void> {
+    const { clock, securityLog } = this.platform;
+    const { userId, madeById, clearsFactor } = reset;
+    await audit(tx, clock, [{ orgId, actorId: userId, action: 'user.resetUsed', subjectId: userId }]);
+    await deleteSubjectsOf(tx, userId);
+    if (!clearsFactor || !(await deleteFactorOf(tx, userId))) return;
+    await audit(tx, clock, [{ orgId, actorId: madeById, action: 'user.factorCleared', subjectId: userId }]);
+    tx.afterCommit(() => securityLog.record('secondFactorOff', { userId }));
+  }
+
+  private async makeLink(
+    tx: Transaction,
+    user: UserRow,
+    madeById: string | null,
+    origin: string,
+    clearFactor: boolean,
+  ): Promise<ResetLink> {
     const { clock } = this.platform;
     const { id: userId, orgId } = user;
     if (isGone(user)) throw new Refusal('conflict', 'This account is not active.');
     const { path, hash: linkHash, expiresAt } = await issueLink(tx, clock, 'reset', userId);
-    await insertReset(tx, { linkHash, userId, madeById, madeAt: timestamp(clock), usedAt: null });
+    const clearsFactor = clearFactor && (await factorOf(tx, userId)) ? 1 : 0;
+    await insertReset(tx, { linkHash, userId, madeById, madeAt: timestamp(clock), usedAt: null, clearsFactor });
     await audit(tx, clock, [{ orgId, actorId: madeById, action: 'user.reset', subjectId: userId }]);
     return { resetUrl: origin + path, expiresAt, localOnly: isLocalOnly(origin) };
   }
@@ -133,8 +184,9 @@ export class Resets {
       const [user] = await usersByEmail(tx, [email]);
       if (user?.account !== 'active' || (await isSsoOnly(tx, user.orgId))) return;
       const organisation = await requireOrganisation(tx, user.orgId);
-      const { path } = await issueLink(tx, clock, 'forgotten', user.id);
-      await mail.send(tx, resetMail({ user, organisation }, config.publicUrl + path));
+      const { path, hash } = await issueLink(tx, clock, 'forgotten', user.id);
+      const letter = resetMail({ user, organisation }, config.publicUrl + path);
+      await mail.send(tx, letter, { topic: { kind: 'link', id: hash } });
     });
   }
 }

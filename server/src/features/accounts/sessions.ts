@@ -12,6 +12,7 @@ import type { Caller } from '../../platform/caller';
 import { day, minute, second, timestamp } from '../../platform/clock';
 import { insertRows } from '../../platform/database/bulk';
 import type { Transaction } from '../../platform/database/database';
+import { type Gathered, gathered } from '../../platform/database/gathered';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
 import { noPlan } from '../../platform/refusals';
@@ -24,12 +25,13 @@ import {
   deviceByRefreshHash,
   deviceIdsOf,
   endDevices,
-  findSessionState,
+  findSessionStates,
   forgetDeviceNames,
   idleDeviceIds,
   liveDevicesOf,
   markSeen,
   type OwnedDevice,
+  type SessionStates,
 } from './store/devices';
 import { requireUser } from './store/users';
 import type { SessionEnd, UserRow } from './tables';
@@ -37,6 +39,8 @@ import { AccessTokens, type RefreshClaims, RefreshTokens } from './tokens';
 
 /** A session ends once its device has been away this long. */
 export const sessionIdleMs = 90 * day;
+/** And this long after its sign-in, however much it is used. */
+const sessionLifeMs = 365 * day;
 const seenEveryMs = 10 * minute;
 
 export interface Session {
@@ -57,6 +61,8 @@ export class Sessions {
   readonly ended = new Signal<string[]>();
   private readonly accessTokens: AccessTokens;
   private readonly refreshTokens: RefreshTokens;
+  private readonly states: Gathered<SessionStates>;
+  private readonly markSeen: Gathered<void>;
 
   constructor(
     private readonly platform: Platform,
@@ -64,6 +70,14 @@ export class Sessions {
   ) {
     this.accessTokens = new AccessTokens(platform.identity, platform.clock);
     this.refreshTokens = new RefreshTokens(platform.identity);
+    const { database, clock, log } = platform;
+    this.states = gathered((deviceIds) => findSessionStates(database, deviceIds));
+    // A full disk must not stop people from reading.
+    this.markSeen = gathered((deviceIds) =>
+      markSeen(database, deviceIds, timestamp(clock)).catch((err: unknown) =>
+        log.warn({ err }, 'could not record when a device was seen'),
+      ),
+    );
     people.removed.listen(async (tx, { userId, how }) => {
       await this.end(tx, await deviceIdsOf(tx, userId), 'revoked');
       if (how === 'deleted') await forgetDeviceNames(tx, userId);
@@ -81,24 +95,19 @@ export class Sessions {
     claims: Pick<AccessClaims, 'sub' | 'org' | 'dev'> & { exp?: number },
     route?: Pick<Route, 'withoutPlan'>,
   ): Promise<Caller> {
-    const { database, clock, log } = this.platform;
-    const [state] = await findSessionState(database, claims.dev);
+    const { clock } = this.platform;
+    const state = (await this.states([claims.dev])).get(claims.dev);
     if (!state || state.endedAs) throw sessionEnded(state?.endedAs);
     const isPaid = hasActivePlan(state, clock.now());
     if (!isPaid && !route?.withoutPlan) throw noPlan();
-    if (state.lastSeenAt < timestamp(clock, -seenEveryMs)) {
-      // A full disk must not stop people from reading.
-      await markSeen(database, claims.dev, timestamp(clock)).catch((err: unknown) =>
-        log.warn({ err }, 'could not record when a device was seen'),
-      );
-    }
+    if (Date.parse(state.lastSeenAt) < clock.now().getTime() - seenEveryMs) await this.markSeen([claims.dev]);
     const tokenExpiresAt = claims.exp ? new Date(claims.exp * second) : null;
     const features = isPaid ? entitlementsOf(state).features : [];
     return { userId: claims.sub, orgId: claims.org, deviceId: claims.dev, role: state.role, features, tokenExpiresAt };
   }
 
   async isLive(deviceId: string): Promise<boolean> {
-    const [state] = await findSessionState(this.platform.database, deviceId);
+    const state = (await findSessionStates(this.platform.database, [deviceId])).get(deviceId);
     return state?.endedAs === null && hasActivePlan(state, this.platform.clock.now());
   }
 
@@ -127,21 +136,23 @@ export class Sessions {
 
   /** A token stays good until its successor is first used. Use after that means that it was copied. */
   async refresh(refreshToken: string | undefined): Promise<Session> {
-    const { database, clock } = this.platform;
+    const { database, clock, securityLog } = this.platform;
     const found = await this.find(refreshToken);
-    if (!found || found.device.endedAs) throw sessionEnded(found?.device.endedAs);
+    if (!found || found.device.endedAs) throw sessionEnded(await this.howItEnded(refreshToken));
     const { device, secret, generation } = found;
-    const isRecent = device.lastSeenAt > timestamp(clock, -sessionIdleMs);
-    if (isRecent && (await advanceGeneration(database, device.id, generation, timestamp(clock)))) {
+    const isInDate =
+      device.lastSeenAt > timestamp(clock, -sessionIdleMs) && device.createdAt > timestamp(clock, -sessionLifeMs);
+    if (isInDate && (await advanceGeneration(database, device.id, generation, timestamp(clock)))) {
       return this.issue(device, { secret, generation: generation + 1 });
     }
+    if (isInDate) securityLog.record('refreshTokenReplayed', { userId: device.userId, deviceId: device.id });
     await database.write((tx) => this.end(tx, [device.id], 'expired'));
     throw sessionEnded();
   }
 
-  async signOut(refreshToken: string | undefined): Promise<void> {
+  async signOut(refreshToken: string | undefined, how: SessionEnd = 'revoked'): Promise<void> {
     const found = await this.find(refreshToken);
-    if (found) await this.platform.database.write((tx) => this.end(tx, [found.device.id], 'revoked'));
+    if (found) await this.platform.database.write((tx) => this.end(tx, [found.device.id], how));
   }
 
   /** The apps keep their unsent work for when the person signs in again. */
@@ -201,6 +212,12 @@ export class Sessions {
   private async issue({ id, userId, orgId, platform }: OwnedDevice, claims: RefreshClaims): Promise<Session> {
     const accessToken = await this.accessTokens.sign({ sub: userId, org: orgId, dev: id });
     return { accessToken, refreshToken: this.refreshTokens.sign(claims), platform };
+  }
+
+  /** The seal is not checked, so that a removed device is told to wipe itself under a new `SECRET_KEY` too. */
+  private async howItEnded(refreshToken = ''): Promise<SessionEnd | null | undefined> {
+    const [secret] = refreshToken.split('.');
+    return secret ? (await deviceByRefreshHash(this.platform.database, hashSecret(secret)))?.endedAs : undefined;
   }
 
   private async find(refreshToken = ''): Promise<(RefreshClaims & { device: OwnedDevice }) | undefined> {

@@ -23,6 +23,7 @@ export interface OrganisationRow {
   mainNumber: string | null;
   mainNumberUserId: string | null;
   appLockRequired: number;
+  secondFactorRequired: number;
   /** Rises with each change to what colleagues see of each other. */
   peopleRev: number;
   createdAt: string;
@@ -38,6 +39,8 @@ export interface UserRow {
   photoId: string | null;
   role: Role;
   account: Person['account'];
+  /** The mail with the latest invitation was given up. */
+  invitationFailed: Flag;
   businessNumber: string | null;
   callerNumber: User['callerNumber'];
   timeZone: string | null;

@@ -33,7 +33,8 @@ export function toOrganisation(row: OrganisationRow): Organisation {
 export function toPerson(row: UserRow): Person {
   const { id, orgId, displayName, title, photoId, role, businessNumber, timeZone, account } = row;
   const email = account === 'deleted' ? '' : row.email;
-  return { id, orgId, displayName, title, photoId, email, role, businessNumber, timeZone, account };
+  const person = { id, orgId, displayName, title, photoId, email, role, businessNumber, timeZone, account };
+  return account === 'invited' && row.invitationFailed ? { ...person, invitationFailed: true } : person;
 }
 
 export function toPreferences(row: Pick<UserRow, 'preferences'>): Preferences {

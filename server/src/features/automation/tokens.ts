@@ -2,7 +2,7 @@ import type { ApiToken } from '@bpc/protocol';
 import type { Authenticate, Caller } from '../../platform/caller';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
-import type { Accounts } from '../accounts';
+import type { Accounts, Claim } from '../accounts';
 import type { Integrations } from '../integrations';
 
 /** API tokens, for as long as the plan and the allow-list permit them. */
@@ -32,8 +32,9 @@ export class Tokens {
     return this.features.accounts.apiTokens.list(this.platform.database, userId);
   }
 
-  create(caller: Caller, name: string): Promise<ApiToken & { secret: string }> {
+  async create(caller: Caller, name: string, claim: Claim): Promise<ApiToken & { secret: string }> {
     const { accounts, integrations } = this.features;
+    await accounts.reconfirmation.require(caller, claim);
     return this.platform.database.write(async (tx) => {
       await integrations.catalogue.require(tx, caller.orgId, 'api_token');
       return accounts.apiTokens.create(tx, caller, name);

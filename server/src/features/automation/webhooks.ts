@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   type CreatedWebhook,
   fillPath,
@@ -8,6 +9,7 @@ import {
   roomEvents,
   routes,
   type Webhook,
+  type WebhookChanges,
   type WebhookDelivery,
   type WebhookEvent,
   webhookProviders,
@@ -28,17 +30,25 @@ import type { Integrations } from '../integrations';
 import { membersAmong, type Messaging, requireMember, requireOwner, requireUnarchived } from '../messaging';
 import type { Courier } from './outgoing/courier';
 import { eventsOf } from './outgoing/events';
-import { newTarget } from './outgoing/targets';
-import { deleteWebhook, findWebhook, outgoingOfRooms, webhooksOf } from './store';
+import { movedTarget, newTarget, targetLost } from './outgoing/targets';
+import { deleteWebhook, findWebhook, lockWebhooks, outgoingOfRooms, updateWebhook, webhooksOf } from './store';
 import type { WebhookRow } from './tables';
 
-type Change = 'added' | 'removed' | 'dropped';
+type Change = 'added' | 'changed' | 'removed' | 'dropped';
 type Described = Pick<WebhookRow, 'id' | 'orgId' | 'conversationId' | 'direction' | 'name' | 'host'>;
 
 /** The audit log's action, and the room's system line. */
 const reports = {
-  outgoing: { added: ['webhook.added', 'webhook_added'], removed: ['webhook.removed', 'webhook_removed'] },
-  incoming: { added: ['app.added', 'app_added'], removed: ['app.removed', 'app_removed'] },
+  outgoing: {
+    added: ['webhook.added', 'webhook_added'],
+    changed: ['webhook.changed', 'webhook_changed'],
+    removed: ['webhook.removed', 'webhook_removed'],
+  },
+  incoming: {
+    added: ['app.added', 'app_added'],
+    changed: ['app.changed', 'webhook_changed'],
+    removed: ['app.removed', 'app_removed'],
+  },
 } as const;
 const dropped = ['webhook.dropped', 'webhook_dropped'] as const;
 
@@ -47,7 +57,15 @@ function toWebhook(row: WebhookRow, active: boolean): Webhook {
   return { id, direction, name, conversationId, host, events: eventsOf(row), active, error, makerId, createdAt };
 }
 
-/** Adding, listing and removing webhooks. A room's are its owner's to manage, and the others the administrators'. */
+/** The chosen events as they are stored. */
+function storedEvents(chosen: WebhookEvent[], roomId: string | null): string {
+  const offered: readonly WebhookEvent[] = roomId ? roomEvents : organisationEvents;
+  if (!chosen.every((event) => offered.includes(event)))
+    throw new Refusal('invalid', `events: Choose from ${offered.join(', ')}.`);
+  return JSON.stringify(offered.filter((event) => chosen.includes(event)));
+}
+
+/** Adding, changing and removing webhooks. A room's are its owner's to manage, and the others the administrators'. */
 export class Webhooks {
   private readonly sendLimit: RateLimit;
 
@@ -86,15 +104,9 @@ export class Webhooks {
   async create({ orgId, userId }: Caller, roomId: string | null, wanted: NewWebhook): Promise<CreatedWebhook> {
     const { database, clock } = this.platform;
     const { direction, name } = wanted;
-    const { secret, ...ends } = await this.makeEnds(wanted, roomId ? roomEvents : organisationEvents);
+    const { secret, ...ends } = await this.makeEnds(wanted, roomId);
     return database.write(async (tx) => {
-      if (roomId) {
-        await this.features.messaging.ledgers.within(tx, async (ledger) => {
-          const room = await ledger.lockAsMember(roomId, userId);
-          requireOwner(room, userId);
-          requireUnarchived(room);
-        });
-      }
+      await this.lockOwnRoom(tx, roomId, userId);
       await this.features.integrations.catalogue.require(tx, orgId, webhookProviders[direction]);
       if ((await webhooksOf(tx, orgId, roomId)).length >= limits.webhooks)
         throw new Refusal('limit_reached', `There can be at most ${limits.webhooks} webhooks here. Remove one first.`);
@@ -107,6 +119,32 @@ export class Webhooks {
       await insertRows(tx, 'webhooks', [row]);
       await this.report(tx, row, 'added', userId);
       return { ...toWebhook(row, true), secret };
+    });
+  }
+
+  update(caller: Caller, id: string, { name, url, events }: WebhookChanges): Promise<Webhook> {
+    const { orgId, userId } = caller;
+    return this.platform.database.write(async (tx) => {
+      const { conversationId, direction } = await this.requireManaged(tx, caller, id);
+      await this.lockOwnRoom(tx, conversationId, userId);
+      await this.features.integrations.catalogue.require(tx, orgId, webhookProviders[direction]);
+      const [old] = await lockWebhooks(tx, [id]);
+      if (!old) throw notFound('webhook');
+      if (!old.target && (url ?? events))
+        throw new Refusal('invalid', direction === 'incoming' ? 'An incoming webhook has only a name.' : targetLost);
+      const row = {
+        ...old,
+        name: name ?? old.name,
+        events: events ? storedEvents(events, conversationId) : old.events,
+      };
+      // Whoever gives the address becomes its maker, so that it goes when they leave the room.
+      if (url && old.target)
+        Object.assign(row, await movedTarget(this.platform, old.target, url), { makerId: userId, error: null });
+      if (!isDeepStrictEqual(row, old)) {
+        await updateWebhook(tx, id, row);
+        await this.report(tx, row, 'changed', userId);
+      }
+      return toWebhook(row, true);
     });
   }
 
@@ -136,6 +174,15 @@ export class Webhooks {
     return this.send(caller, id, (tx) => this.courier.redeliver(tx, id, deliveryId));
   }
 
+  private async lockOwnRoom(tx: Transaction, roomId: string | null, userId: string): Promise<void> {
+    if (!roomId) return;
+    await this.features.messaging.ledgers.within(tx, async (ledger) => {
+      const room = await ledger.lockAsMember(roomId, userId);
+      requireOwner(room, userId);
+      requireUnarchived(room);
+    });
+  }
+
   private async send(caller: Caller, id: string, work: (tx: Transaction) => Promise<void>): Promise<void> {
     await this.sendLimit.use(caller.userId);
     await this.platform.database.write(async (tx) => {
@@ -148,16 +195,14 @@ export class Webhooks {
 
   private async makeEnds(
     wanted: NewWebhook,
-    offered: readonly WebhookEvent[],
+    roomId: string | null,
   ): Promise<Pick<WebhookRow, 'host' | 'target' | 'secretHash' | 'events'> & { secret: string }> {
     if (wanted.direction === 'incoming') {
       const secret = newSecret();
       const address = this.platform.config.publicUrl + fillPath(routes.postByWebhook, { secret });
       return { host: null, target: null, secretHash: hashSecret(secret), events: '[]', secret: address };
     }
-    if (!wanted.events.every((event) => offered.includes(event)))
-      throw new Refusal('invalid', `events: Choose from ${offered.join(', ')}.`);
-    const events = JSON.stringify(offered.filter((event) => wanted.events.includes(event)));
+    const events = storedEvents(wanted.events, roomId);
     return { ...(await newTarget(this.platform, wanted.url)), secretHash: null, events };
   }
 

@@ -1,4 +1,5 @@
 import type { CallRecord } from '@bpc/protocol';
+import type { Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
 import type { Carrier } from '../carrier';
@@ -16,6 +17,7 @@ import { keepNamesFresh } from './naming';
 import { Reach } from './reach';
 import { Records } from './records';
 import { isPresent } from './rules';
+import { dropAllCalls } from './restoring';
 import { Seats } from './seats';
 import { liveLegs } from './store';
 import { Switchboard } from './switchboard';
@@ -29,6 +31,8 @@ export interface Calls {
   recording: CallRecording;
   voicemails: Voicemails;
   history: History;
+  /** For a restore: ends every call as of a moment. */
+  dropAll(tx: Transaction, at: Date): Promise<void>;
   /** Has a person's own record of a call go by a contact's name. */
   nameAfter(userId: string, recordId: string, contactId: string | null): Promise<CallRecord>;
 }
@@ -63,6 +67,7 @@ export function createCalls(platform: Platform, features: Needs): Calls {
   keepNamesFresh(features.contacts, switchboard);
   return {
     changed: switchboard.changed,
+    dropAll: (tx, at) => dropAllCalls(tx, switchboard, at),
     dialling: new Dialling(platform, features, switchboard, new Reach(features)),
     controls: new Controls(platform, carrier, switchboard),
     seats: new Seats(platform, recordings),

@@ -7,6 +7,7 @@ import type { Platform } from '../../platform/platform';
 import type { RateLimit } from '../../platform/rateLimits';
 import type { Accounts } from '../accounts';
 import type { Carrier } from '../carrier';
+import type { Contacts } from '../contacts';
 import type { Lines } from '../lines';
 import type { Approach, Reach } from './reach';
 import { asRemote } from './records';
@@ -30,7 +31,7 @@ export class Dialling {
 
   constructor(
     private readonly platform: Platform,
-    private readonly features: { accounts: Accounts; carrier: Carrier; lines: Lines },
+    private readonly features: { accounts: Accounts; carrier: Carrier; contacts: Contacts; lines: Lines },
     private readonly switchboard: Switchboard,
     private readonly reach: Reach,
   ) {
@@ -56,8 +57,9 @@ export class Dialling {
         if (target.userId === userId) throw new Refusal('invalid', 'You cannot call yourself.');
         const localNumber = await this.features.accounts.lines.callsFrom(tx, userId);
         const caller = { id: orderedId(), userId, localNumber, deviceId, seat: seat ?? randomId() };
+        const behind = await this.behindExtension(tx, orgId, target);
         await this.switchboard.change(tx, id, (call, now) => {
-          const leg = start(call, { ...caller, ...remoteOf(target) }, now);
+          const leg = start(call, { ...caller, ...remoteOf(target), ...behind }, now);
           return this.ring(tx, call, target, { from: leg, about: leg, anyway }, now);
         });
       }
@@ -85,7 +87,7 @@ export class Dialling {
   }
 
   private open(tx: Transaction, id: string, orgId: string): Promise<boolean> {
-    return insertCall(tx, { id, orgId, rev: 0, simulated: 0, recordingId: null, recordingLegId: null });
+    return insertCall(tx, { id, orgId, rev: 0, simulated: 0, restored: 0, recordingId: null, recordingLegId: null });
   }
 
   private async receive(
@@ -122,7 +124,7 @@ export class Dialling {
       via,
       viaUserId: via && from.userId,
       ...(target.userId === undefined
-        ? { userId: null, localNumber: from.localNumber, ...remoteOf(target) }
+        ? { userId: null, localNumber: from.localNumber, extension: target.extension ?? null, ...remoteOf(target) }
         : { userId: target.userId, localNumber: target.number, ...asRemote(about) }),
     };
     const passer = via === 'transfer' ? from : undefined;
@@ -134,6 +136,20 @@ export class Dialling {
     }
     if (way.through === 'urgent' && !via) from.through = way.through;
     invite(call, { ...party, through: way.through }, now, passer);
+  }
+
+  /** A switchboard's number goes by its company's name, but an extension can say who is meant. */
+  private async behindExtension(
+    tx: Transaction,
+    orgId: string,
+    target: Target,
+  ): Promise<Pick<Leg, 'extension' | 'contactId'>> {
+    if (target.userId !== undefined || !target.extension) return {};
+    const { number, extension } = target;
+    const { matches } = await this.features.contacts.lookup.match(tx, orgId, number);
+    const holders = matches.filter((match) => match.extension === extension);
+    const isOnePerson = new Set(holders.map(({ name }) => name)).size === 1;
+    return { extension, contactId: isOnePerson ? holders[0]?.id : null };
   }
 
   /** A colleague's business number reaches them directly, without the carrier. */

@@ -1,5 +1,6 @@
 import { type Absence, type CallQuery, type CallRecord, type CallSummary, limits, type List } from '@bpc/protocol';
 import type { Handle } from '../../platform/database/database';
+import { readPage } from '../../platform/database/paging';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
 import { notFound } from '../../platform/refusals';
@@ -26,13 +27,12 @@ export class History {
   ) {}
 
   list(userId: string, query: CallQuery): Promise<List<CallRecord>> {
-    return this.platform.database.snapshot(async (db) => {
-      const legs = await pageOfLegs(db, userId, query, limits.pageSize + 1);
-      return {
-        items: await this.records.load(db, legs.slice(0, limits.pageSize)),
-        more: legs.length > limits.pageSize,
-      };
-    });
+    return this.platform.database.snapshot((db) =>
+      readPage(
+        (limit) => pageOfLegs(db, userId, query, limit),
+        (legs) => this.records.load(db, legs),
+      ),
+    );
   }
 
   get(userId: string, recordId: string): Promise<CallRecord> {

@@ -99,6 +99,7 @@ export class Records {
         position: leg.id,
         label: remote.caller.label,
         contactId: contact?.id,
+        extension: leg.extension ?? undefined,
         via: leg.via && leg.viaUserId ? { how: leg.via, userId: leg.viaUserId } : null,
         cover: coverOf(call, leg),
         through: leg.through,

@@ -9,7 +9,7 @@ const ringMs = limits.ringSeconds * second;
 const firstLeaseMs = minute;
 
 export type NewLeg = Pick<Leg, 'id' | 'userId' | 'remoteKind' | 'remoteNumber' | 'remoteUserId' | 'localNumber'> &
-  Partial<Pick<Leg, 'via' | 'viaUserId' | 'forLegId' | 'through' | 'deviceId' | 'seat'>>;
+  Partial<Pick<Leg, 'via' | 'viaUserId' | 'forLegId' | 'through' | 'deviceId' | 'seat' | 'extension' | 'contactId'>>;
 
 const after = (now: Date, ms: number): string => new Date(now.getTime() + ms).toISOString();
 

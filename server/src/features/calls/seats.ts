@@ -13,7 +13,8 @@ import type { Leg } from './tables';
 
 /** The sockets that carry calls: it passes their links' signals on, and keeps their calls alive. */
 export class Seats {
-  private readonly attended = new WeakMap<Connection, Set<string>>();
+  /** For each socket, a way to stop renewing each seat that it holds. */
+  private readonly leases = new WeakMap<Connection, Map<string, () => void>>();
 
   constructor(
     private readonly platform: Platform,
@@ -24,12 +25,16 @@ export class Seats {
     const { database, clock } = this.platform;
     const leg = await this.requireLeg(connection, id);
     if (!isLiveCall(leg) || leg.seat !== seat) throw callOver();
-    const seats = this.attended.get(connection) ?? new Set();
+    if (!connection.isOpen) return;
+    const leases = this.leasesOf(connection);
     const key = leg.id + seat;
-    if (seats.has(key) || !connection.isOpen) return;
-    this.attended.set(connection, seats.add(key));
-    const renew = (dueAt: string): Promise<boolean> => renewSeat(database, leg, dueAt);
-    connection.onClose(keepLeased(this.platform, renew));
+    if (leases.has(key)) return;
+    const renew = async (dueAt: string): Promise<boolean> => {
+      const isHeld = await renewSeat(database, leg, dueAt);
+      if (!isHeld) leases.delete(key);
+      return isHeld;
+    };
+    leases.set(key, keepLeased(this.platform, renew));
     await renew(timestamp(clock, leaseMs));
   }
 
@@ -47,6 +52,15 @@ export class Seats {
     if (signal.description?.type !== 'offer') return;
     const sdp = await this.recordings.answer(recordingId, signal.linkId, signal.description.sdp);
     connection.emit('call:signal', { id, linkId: signal.linkId, description: { type: 'answer', sdp } });
+  }
+
+  private leasesOf(connection: Connection): Map<string, () => void> {
+    const known = this.leases.get(connection);
+    if (known) return known;
+    const leases = new Map<string, () => void>();
+    this.leases.set(connection, leases);
+    connection.onClose(() => leases.forEach((stop) => stop()));
+    return leases;
   }
 
   private async requireLeg({ caller: { userId, deviceId } }: Connection, recordId: string): Promise<Leg> {

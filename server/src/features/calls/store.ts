@@ -1,4 +1,5 @@
 import { type CallQuery, liveCallStates } from '@bpc/protocol';
+import { builtOnce } from '../../platform/database/builtOnce';
 import { among, updateRows } from '../../platform/database/bulk';
 import { type Handle, locking, type Transaction } from '../../platform/database/database';
 import type { Call, CallRow, Leg } from './tables';
@@ -58,14 +59,13 @@ export function findLeg({ sql }: Handle, match: Partial<Leg>): Promise<Leg | und
     .executeTakeFirst();
 }
 
-export function liveLegs(db: Handle, userIds: string[]): Promise<Leg[]> {
-  return db.sql
+export const liveLegs = builtOnce((db, userIds: string[]) =>
+  db.sql
     .selectFrom('callLegs')
     .selectAll()
     .where(among(db, 'userId', userIds))
-    .where('endedAt', 'is', null)
-    .execute();
-}
+    .where('endedAt', 'is', null),
+);
 
 /** An organisation's live legs that lead to an outside number. */
 export function liveOutsideLegs({ sql }: Handle, orgId: string): Promise<Pick<Leg, 'callId' | 'remoteNumber'>[]> {

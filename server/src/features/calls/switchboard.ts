@@ -111,6 +111,8 @@ export class Switchboard {
       else if (line.direction === 'inbound' && !before && to) await carrier.dial(tx, { lineId, from, to });
       else if (line.direction === 'outbound' && isTalking(line) && !before?.answeredAt)
         await carrier.answer(tx, lineId);
+      else if (line.extension && isTalking(line) && !before?.answeredAt)
+        await carrier.sendTones(tx, lineId, line.extension);
     }
   }
 
@@ -132,6 +134,7 @@ export class Switchboard {
         if (record.moving && !before?.moveUntil) this.platform.realtime.emit(to, 'call:move-offer', record);
       }
     });
+    if (call.restored) return;
     await this.changed.emit(
       tx,
       changes.map((change) => ({ callId: call.id, orgId: call.orgId, ...change })),

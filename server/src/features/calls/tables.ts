@@ -6,6 +6,8 @@ export interface CallRow {
   orgId: string;
   rev: number;
   simulated: Flag;
+  /** A backup caught its voicemail on the way, so the server that was backed up may have announced that. */
+  restored: Flag;
   /** The recording that is being made now, and the leg that owns it. */
   recordingId: string | null;
   recordingLegId: string | null;
@@ -26,7 +28,9 @@ export interface Leg {
   remoteKind: PartyKind;
   remoteNumber: string | null;
   remoteUserId: string | null;
-  /** The contact that its person chose from several with the number. */
+  /** What was dialled after the number. An outside party's line gets it as keypad tones when it answers. */
+  extension?: string | null;
+  /** Which of several contacts with the number it is with, by its person's choice or by the extension. */
   contactId?: string | null;
   localNumber: string | null;
   via: NonNullable<CallRecord['via']>['how'] | null;

@@ -13,7 +13,7 @@ export interface Carrier {
   /** `from` is as the network gave it, and can be anything. */
   readonly incoming: Signal<{ lineId: string; from: string; to: string }>;
   readonly progress: Signal<{ lineId: string; status: LineProgress }>;
-  /** Names who takes the audio file that a line sent to voicemail has left. */
+  /** Names who takes the audio file that a line sent to voicemail has left. The carrier has put it through `virusScan`. */
   onVoicemail(take: (lineId: string, audioPath: string) => Promise<void>): void;
   /** A null `from` withholds the number. */
   dial(tx: Transaction, line: { lineId: string; from: string | null; to: string }): Promise<void>;

@@ -1,9 +1,10 @@
-import { limits, type List, notANumber, Refusal, type SpamEntry, type SpamForm } from '@bpc/protocol';
+import { type List, notANumber, Refusal, type SpamEntry, type SpamForm } from '@bpc/protocol';
 import { parseParty, spellingsOf } from '@bpc/protocol/numbers';
 import { v7 as uuid } from 'uuid';
 import type { Caller } from '../../platform/caller';
 import { timestamp } from '../../platform/clock';
 import type { Handle, Transaction } from '../../platform/database/database';
+import { readPage } from '../../platform/database/paging';
 import type { Platform } from '../../platform/platform';
 import { notFound } from '../../platform/refusals';
 import type { Signal } from '../../platform/signal';
@@ -22,9 +23,11 @@ export class SpamList {
     private readonly renamed: Signal<Renaming>,
   ) {}
 
-  async list(orgId: string, before?: string): Promise<List<SpamEntry>> {
-    const rows = await spamBefore(this.platform.database, orgId, limits.pageSize + 1, before);
-    return { items: rows.slice(0, limits.pageSize).map(toEntry), more: rows.length > limits.pageSize };
+  list(orgId: string, before?: string): Promise<List<SpamEntry>> {
+    return readPage(
+      (limit) => spamBefore(this.platform.database, orgId, limit, before),
+      (rows) => rows.map(toEntry),
+    );
   }
 
   add(caller: Caller, { number: typed, note }: SpamForm): Promise<SpamEntry> {

@@ -93,3 +93,10 @@ export async function deleteRows(tx: Transaction, ids: string[]): Promise<void> 
     .where(among(tx, 'id', ids))
     .execute();
 }
+
+/** PostgreSQL's index is on the table itself, and needs no such step. */
+export async function reindexContacts({ sql, engine }: Transaction): Promise<void> {
+  if (engine !== 'sqlite') return;
+  await fragment`insert into "contactTerms" ("contactTerms") values ('delete-all')`.execute(sql);
+  await fragment`insert into "contactTerms" (rowid, terms) select n, terms from contacts order by n`.execute(sql);
+}

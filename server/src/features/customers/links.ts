@@ -2,6 +2,7 @@ import {
   type Contact,
   type ConversationInfo,
   type CustomerLink,
+  dialString,
   limits,
   mayPostInRoom,
   type NewLink,
@@ -59,7 +60,12 @@ export class Links {
       for (const link of await this.find(db, userId, 'conversationId', [conversationId])) {
         const people = await this.behind(db, orgId, link);
         const numbers = people.flatMap(({ name, numbers }) =>
-          numbers.map(({ number, label }) => ({ name, number, label, shown: formatNumber(number) })),
+          numbers.map(({ label, ...line }) => ({
+            name,
+            label,
+            number: dialString(line),
+            shown: formatNumber(dialString(line)),
+          })),
         );
         const name = (link.contactId && people[0]?.name) || link.name;
         customers.push({ ...link, name, numbers, gone: people.length === 0 });

@@ -21,6 +21,7 @@ export function alertOfFaxes(
   { records, traffic }: { records: FaxRecords; traffic: FaxTraffic },
 ): void {
   const kind = notifications.notices.define<{ orgId: string; id: string }>('fax', {
+    withdrawn: true,
     async compose(userId, { orgId, id }): Promise<Notice | undefined> {
       const fax = await records.find(database, { userId, id });
       if (!fax || !isNews(fax)) return undefined;
@@ -36,6 +37,7 @@ export function alertOfFaxes(
       };
     },
   });
+  records.dealtWith.listen((tx, { userId, id }) => notifications.clearing.withdraw(tx, userId, [faxTag(id)]));
   traffic.changed.listen(async (tx, { orgId, fax }) => {
     if (isNews(fax)) await kind.send(tx, fax.userId, { orgId, id: fax.id });
   });

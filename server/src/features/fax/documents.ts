@@ -1,4 +1,5 @@
-import { copyFile, stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { type FaxCover, faxRefusals, limits, Refusal } from '@bpc/protocol';
 import { formatNumber } from '@bpc/protocol/numbers';
@@ -64,7 +65,7 @@ export class Documents {
     const paper = letterCountries.includes(country) ? 'Letter' : 'A4';
     const coverText = cover && (await this.word(parties, name, cover));
 
-    return withScratch(this.platform.config.dataDir, async (folder) => {
+    const assemble = async (folder: string): Promise<FaxDocument> => {
       const path = join(folder, 'fax');
       if (pdf) await messaging.keptFiles.copyTo(pdf.id, path);
       const photos: string[] = [];
@@ -75,7 +76,11 @@ export class Documents {
       }
       const fileName = `${pdf?.fileName.replace(/\.pdf$/i, '') ?? `Fax to ${parties.remoteNumber}`}.pdf`;
       return this.finish(parties.userId, fileName, { path, photos, paper, cover: coverText });
-    });
+    };
+    // Each fax is a further file, however often the same upload is sent.
+    return messaging.uploads.allowance.spend(parties.userId, pdf?.sizeBytes ?? 0, () =>
+      withScratch(this.platform.config.dataDir, assemble),
+    );
   }
 
   /** From a PDF that the carrier brought, which is left where it is. */
@@ -83,14 +88,15 @@ export class Documents {
     requireSize((await stat(pdfPath)).size);
     return withScratch(this.platform.config.dataDir, async (folder) => {
       const path = join(folder, 'fax');
-      await copyFile(pdfPath, path);
+      await this.platform.space.save(createReadStream(pdfPath), path);
+      await this.platform.virusScan.requireClean(path);
       const fileName = remoteNumber ? `Fax from ${remoteNumber}.pdf` : 'Fax.pdf';
       return this.finish(userId, fileName, { path, photos: [], paper: 'A4' });
     });
   }
 
   private async finish(ownerId: string, name: string, order: PressOrder): Promise<FaxDocument> {
-    const pages = await press(order);
+    const pages = await this.platform.space.withRoom(limits.faxBytes, () => press(order));
     requireSize((await stat(order.path)).size);
     const { id, fileName, sizeBytes } = await this.features.messaging.uploads.take(ownerId, name, order.path);
     return { pdfKey: id, fileName, sizeBytes, pages };

@@ -13,9 +13,11 @@ import {
   unknownCaller,
 } from '@bpc/protocol';
 import type { Handle, Transaction } from '../../platform/database/database';
+import { readPage } from '../../platform/database/paging';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
 import { notFound } from '../../platform/refusals';
+import { Signal } from '../../platform/signal';
 import type { Contacts } from '../contacts';
 import type { Messaging } from '../messaging';
 import * as store from './store';
@@ -23,18 +25,20 @@ import type { FaxRow } from './tables';
 
 /** A person's own faxes: reading them, and putting them away. None of this needs the plan to have fax. */
 export class FaxRecords {
+  /** A received fax has been looked at, or any fax deleted. */
+  readonly dealtWith = new Signal<{ userId: string; id: string }>();
+
   constructor(
     private readonly platform: Platform,
     private readonly features: { contacts: Contacts; messaging: Messaging },
   ) {}
 
-  async list(userId: string, query: FaxQuery): Promise<List<Fax>> {
+  list(userId: string, query: FaxQuery): Promise<List<Fax>> {
     const { database } = this.platform;
-    const rows = await store.pageOfFaxes(database, userId, query, limits.pageSize + 1);
-    return {
-      items: await this.describe(database, rows.slice(0, limits.pageSize)),
-      more: rows.length > limits.pageSize,
-    };
+    return readPage(
+      (limit) => store.pageOfFaxes(database, userId, query, limit),
+      (rows) => this.describe(database, rows),
+    );
   }
 
   async find(db: Handle, match: Parameters<typeof store.findFax>[1]): Promise<Fax | undefined> {
@@ -70,6 +74,7 @@ export class FaxRecords {
     return this.platform.database.write(async (tx) => {
       if ((await this.lockOwn(tx, userId, id)).seen) return;
       await store.updateFax(tx, id, { seen: 1 });
+      await this.dealtWith.emit(tx, { userId, id });
       this.announce(tx, userId);
     });
   }
@@ -80,6 +85,7 @@ export class FaxRecords {
         throw new Refusal('conflict', 'This fax is still being sent. Delete it once it is done.');
       }
       await this.erase(tx, { id });
+      await this.dealtWith.emit(tx, { userId, id });
       this.announce(tx, userId);
     });
   }

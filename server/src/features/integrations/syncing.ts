@@ -1,16 +1,18 @@
-import { setImmediate } from 'node:timers/promises';
 import { v7 as uuid } from 'uuid';
 import { minute, timestamp } from '../../platform/clock';
 import type { Transaction } from '../../platform/database/database';
 import type { JobKind } from '../../platform/jobs';
 import { asRefusal } from '../../platform/refusals';
-import { CrmFault } from './connectors/connector';
+import { eachBatch } from '../../platform/slices';
+import { CrmFault, type CrmRecord } from './connectors/connector';
 import { type CrmParts, namesACaller, recordIdOf, removeRecords, toEntry, type Write } from './records';
 import { crmsOf, lockCrm, updateCrm } from './store';
 import type { CrmRow } from './tables';
 
 const intervalMs = 15 * minute;
 const maxRecords = 1_000_000;
+/** Nobody waits for a sync, but a message waits for the batch that is being stored. */
+const storedAtOnce = 50;
 
 /** The CRM was disconnected, changed or forbidden while it was being read. */
 class Overtaken extends Error {}
@@ -89,14 +91,16 @@ export class Syncing {
     if (version && version === row.version) return {};
 
     const seen = new Set<string>();
+    const store = async (records: CrmRecord[]): Promise<void> => {
+      const entries = records.map((record) => toEntry(record, country)).filter(namesACaller);
+      for (const { externalId } of entries) seen.add(externalId);
+      await write((tx) => contacts.directory.put(tx, orgId, row, entries));
+    };
     let read = 0;
     for await (const records of connector.list?.() ?? []) {
       read += records.length;
       if (read > maxRecords) throw new CrmFault('It has more than a million records, which is more than is synced.');
-      const entries = records.map((record) => toEntry(record, country)).filter(namesACaller);
-      for (const { externalId } of entries) seen.add(externalId);
-      await write((tx) => contacts.directory.put(tx, orgId, row, entries));
-      await setImmediate();
+      await eachBatch(records, store, storedAtOnce);
     }
     await removeRecords(this.parts, row, (externalId) => seen.has(recordIdOf(externalId)), write);
     return { version, contactCount: seen.size };

@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import {
   isOver,
-  limits,
   type List,
   type Meeting,
   type MeetingChanges,
@@ -13,6 +12,7 @@ import { v7 as orderedId } from 'uuid';
 import type { Caller } from '../../platform/caller';
 import { requireFuture, timestamp } from '../../platform/clock';
 import type { Handle, Transaction } from '../../platform/database/database';
+import { readPage } from '../../platform/database/paging';
 import { flag } from '../../platform/database/schema';
 import type { Platform } from '../../platform/platform';
 import { notFound, requireFeature } from '../../platform/refusals';
@@ -59,6 +59,7 @@ export class Agenda {
         code: randomBytes(18).toString('base64url'),
         recordingEnabled: flag(given.recordingEnabled),
         guestEmails: emailsOf(given.guestEmails),
+        failedMails: '[]',
         state: 'scheduled',
         cardMessageId: null,
         sequence: 0,
@@ -123,8 +124,10 @@ export class Agenda {
   list(userId: string, { view, after }: MeetingQuery): Promise<List<Meeting>> {
     return this.platform.database.snapshot(async (db) => {
       const last = after ? await this.requireVisible(db, userId, after) : undefined;
-      const rows = await pageOfMeetings(db, userId, view, last, limits.pageSize + 1);
-      return { items: await this.describe(db, rows.slice(0, limits.pageSize)), more: rows.length > limits.pageSize };
+      return readPage(
+        (limit) => pageOfMeetings(db, userId, view, last, limit),
+        (rows) => this.describe(db, rows),
+      );
     });
   }
 
@@ -153,6 +156,7 @@ export class Agenda {
         meetingId === id && invited && userId !== hostId ? userId : [],
       ),
       guestEmails: JSON.parse(row.guestEmails) as string[],
+      failedMails: JSON.parse(row.failedMails) as string[],
       recordings: made.flatMap(({ meetingId, recordingId }) => (meetingId === id && recordings.get(recordingId)) || []),
     }));
   }

@@ -1,5 +1,6 @@
 import { roomNamespace, routes } from '@bpc/protocol';
 import type { Api } from '../../platform/http/api';
+import { addressOf } from '../../platform/http/provenance';
 import { sendBytes } from '../../platform/http/sendBytes';
 import type { Platform } from '../../platform/platform';
 import type { Sockets } from '../../platform/realtime/sockets';
@@ -77,6 +78,6 @@ export function serveMeetings(meetings: Meetings, platform: Platform, api: Api, 
     sendBytes(request, reply, calendarFile(platform, await door.describeLink(params.code)), 'download'),
   );
   api.on(routes.enterLobby, async ({ params, body, request }) => ({
-    ticket: await door.guestTicket(params.code, body.name, request.ip),
+    ticket: await door.guestTicket(params.code, body.name, addressOf(request)),
   }));
 }

@@ -5,7 +5,7 @@ import type { Platform } from '../../platform/platform';
 import type { Accounts } from '../accounts';
 import { joinUrlOf, toCalendar } from './calendar';
 import type { MeetingNews, Sittings } from './room/sitting';
-import { findInvited } from './store';
+import { findInvited, meetingsWithFailedMail, setFailedMails } from './store';
 import type { MeetingRow } from './tables';
 
 const wordings = {
@@ -18,12 +18,14 @@ type Occasion = keyof typeof wordings;
 
 interface Letter {
   to: Mail['to'];
+  userId?: string;
   occasion: Occasion;
   timeZone: string;
   url: string;
 }
 
 const guestsOf = ({ guestEmails }: MeetingRow): string[] => JSON.parse(guestEmails) as string[];
+const unreachedOf = ({ failedMails }: MeetingRow): string[] => JSON.parse(failedMails) as string[];
 const isWithdrawal = (occasion: Occasion): boolean => occasion === 'cancelled' || occasion === 'dropped';
 
 /** Who has to hear of a change, given one kind of invitee before it and after it. */
@@ -82,7 +84,7 @@ export function mailInvitations(platform: Platform, { people }: Accounts, sittin
     const url = `${config.publicUrl}/app/meetings/${meeting.id}`;
     return (await people.zones(tx, ids)).flatMap(({ id, timeZone }) => {
       const [to, occasion] = [addresses.get(id), occasions.get(id)];
-      return to && occasion && !gone.has(id) ? { to, occasion, timeZone, url } : [];
+      return to && occasion && !gone.has(id) ? { to, userId: id, occasion, timeZone, url } : [];
     });
   }
 
@@ -101,8 +103,35 @@ export function mailInvitations(platform: Platform, { people }: Accounts, sittin
     if (!mail.enabled || !(isCalledOff || cause === 'created' || cause === 'edited')) return;
     const host = (await people.addresses(tx, [meeting.hostId])).get(meeting.hostId);
     if (!host) return;
-    for (const letter of [...(await toColleagues(tx, news)), ...(await toGuests(tx, news))]) {
-      await mail.send(tx, compose(meeting, host, clock.now(), letter), { bulk: true });
+    const letters = [...(await toColleagues(tx, news)), ...(await toGuests(tx, news))];
+    const unreached = new Set(unreachedOf(meeting));
+    for (const letter of letters) {
+      const hadFailed = unreached.delete(letter.to.address);
+      // Taking a mistyped address off the list must end its warning.
+      const isSettled = hadFailed && letter.occasion === 'dropped';
+      const topic = isSettled ? undefined : ({ kind: 'meeting', id: meeting.id, userId: letter.userId } as const);
+      await mail.send(tx, compose(meeting, host, clock.now(), letter), { bulk: true, topic });
+    }
+    await setFailedMails(tx, meeting.id, [...unreached]);
+  });
+
+  const changeUnreached = (tx: Transaction, id: string, change: (addresses: string[]) => string[]): Promise<unknown> =>
+    sittings.change(tx, id, (sitting) => {
+      sitting.meeting.failedMails = JSON.stringify(change(unreachedOf(sitting.meeting)));
+      sitting.announce('mail');
+    });
+
+  mail.failed.listen(async (tx, { kind, id, userId, address }) => {
+    if (kind !== 'meeting' || (userId && (await people.goneAmong(tx, [userId])).has(userId))) return;
+    await changeUnreached(tx, id, (addresses) => [...new Set([...addresses, address])]);
+  });
+
+  // A deleted person's address must stay nowhere.
+  people.removed.listen(async (tx, { userId, orgId }) => {
+    const address = (await people.addresses(tx, [userId])).get(userId)?.address ?? '';
+    for (const meeting of await meetingsWithFailedMail(tx, orgId)) {
+      if (!unreachedOf(meeting).includes(address)) continue;
+      await changeUnreached(tx, meeting.id, (addresses) => addresses.filter((each) => each !== address));
     }
   });
 }

@@ -25,6 +25,18 @@ export async function saveMeeting({ sql }: Transaction, { id, ...row }: MeetingR
   await sql.updateTable('meetings').set(row).where('id', '=', id).execute();
 }
 
+export async function setFailedMails({ sql }: Transaction, id: string, addresses: string[]): Promise<void> {
+  await sql
+    .updateTable('meetings')
+    .set({ failedMails: JSON.stringify(addresses) })
+    .where('id', '=', id)
+    .execute();
+}
+
+export function meetingsWithFailedMail({ sql }: Handle, orgId: string): Promise<MeetingRow[]> {
+  return sql.selectFrom('meetings').selectAll().where('orgId', '=', orgId).where('failedMails', '<>', '[]').execute();
+}
+
 export function liveMeetingsOf({ sql }: Handle, orgId: string): Promise<MeetingRow[]> {
   return sql.selectFrom('meetings').selectAll().where('orgId', '=', orgId).where('state', '=', 'live').execute();
 }

@@ -17,6 +17,8 @@ export interface MeetingRow {
   sequence: number;
   /** JSON. */
   guestEmails: string;
+  /** JSON of the addresses whose latest mail about it was given up. */
+  failedMails: string;
   /** Counts changes to the room. */
   rev: number;
   /** The recording that is being made now. */

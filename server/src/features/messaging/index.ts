@@ -16,6 +16,7 @@ export {
   requireUnarchived,
   requireOwner,
 } from './access';
+export { toMessage } from './messages/rows';
 export { createMessaging, type Messaging } from './messaging';
 export type { ReadStep, Revision } from './signals';
 

@@ -46,7 +46,7 @@ export function createMessaging(platform: Platform, accounts: Accounts, hours: D
   const reading = new Reading(platform, ledgers, signals, hours);
   const urgency = new Urgency(accounts, hours);
   const holds = new Holds(platform, signals);
-  const keptFiles = new KeptFiles(platform.files, holds);
+  const keptFiles = new KeptFiles(platform, holds);
   return {
     holds,
     keptFiles,

@@ -29,18 +29,33 @@ export class Clearing {
     messaging.signals.read.listen((tx, steps) => this.follow(tx, steps));
   }
 
+  /** For a notice that has been seen or no longer holds. Does nothing for one that no phone was sent. */
+  async withdraw(tx: Transaction, userId: string, tags: string[]): Promise<void> {
+    const shown = await findShownAlerts(tx, [userId]);
+    await this.clear(
+      tx,
+      shown.filter(({ tag }) => tags.includes(tag)),
+    );
+  }
+
   private async follow(tx: Transaction, steps: ReadStep[]): Promise<void> {
     const shown = await findShownAlerts(
       tx,
       steps.map(({ userId }) => userId),
     );
-    const read = shown.filter((alert) => steps.some((step) => covers(step, alert)));
-    if (read.length === 0) return;
+    await this.clear(
+      tx,
+      shown.filter((alert) => steps.some((step) => covers(step, alert))),
+    );
+  }
+
+  private async clear(tx: Transaction, alerts: Cleared[]): Promise<void> {
+    if (alerts.length === 0) return;
     await deleteShownAlerts(
       tx,
-      read.map(({ userId, tag }) => [userId, tag]),
+      alerts.map(({ userId, tag }) => [userId, tag]),
     );
-    for (const { userId, tag } of read) await this.job.schedule(tx, { userId, tag });
+    for (const { userId, tag } of alerts) await this.job.schedule(tx, { userId, tag });
   }
 
   private async send({ userId, tag }: Cleared): Promise<void> {

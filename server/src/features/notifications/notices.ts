@@ -8,7 +8,7 @@ import type { Hours } from '../hours';
 import type { PresenceFeature } from '../presence';
 import type { Badges } from './badges';
 import { retryTime } from './retries';
-import { findTargets } from './store';
+import { findTargets, putShownAlerts } from './store';
 import type { TargetRow } from './tables';
 import type { Targets } from './targets';
 
@@ -20,6 +20,8 @@ export interface NoticeKind<Subject> {
 interface NoticeSource<Subject> {
   /** Words the notice from how things stand at each try, or gives nothing if it is no longer due. */
   compose(userId: string, subject: Subject): Promise<Notice | undefined>;
+  /** Its feature takes it off the person's phones again, with `Clearing.withdraw`. */
+  withdrawn?: boolean;
   /** Runs once the gateways have answered. */
   afterPush?(userId: string, subject: Subject): Promise<void>;
 }
@@ -50,6 +52,8 @@ export class Notices {
       if (!notice) return;
       if (!job.deviceId) realtime.emit(channels.user(userId), 'notice', notice);
       const pushes = await this.pushesFor(job, notice);
+      if (source.withdrawn && pushes.some(([{ service }]) => service !== 'web'))
+        await database.write((tx) => putShownAlerts(tx, [{ userId, tag: notice.tag, conversationId: '', seq: 0 }]));
       await Promise.all(
         pushes.map(async ([target, note]) => {
           const at = retryTime(clock, note, await this.targets.send(target, note), attempt);

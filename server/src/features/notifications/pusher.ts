@@ -60,8 +60,8 @@ export class Pusher {
     const devices = [...new Set(alerts.map(({ target }) => target.deviceId))];
     if (devices.length > devicesPerJob) {
       return database.write(async (tx) => {
-        while (devices.length > 0)
-          await this.job.schedule(tx, { causes, deviceIds: devices.splice(0, devicesPerJob), attempt });
+        for (let at = 0; at < devices.length; at += devicesPerJob)
+          await this.job.schedule(tx, { causes, deviceIds: devices.slice(at, at + devicesPerJob), attempt });
       });
     }
 

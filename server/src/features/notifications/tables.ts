@@ -11,10 +11,11 @@ export interface TargetRow {
   target: string;
 }
 
-/** An alert that is showing on a person's phones, until they have read up to `seq`. */
+/** An alert that is showing on a person's phones, until they have read up to `seq`, or a notice's feature withdraws it. */
 export interface ShownAlertRow {
   userId: string;
   tag: string;
+  /** Empty for a notice. */
   conversationId: string;
   seq: number;
 }

@@ -1,6 +1,7 @@
-import type { Presence } from '@bpc/protocol';
+import type { Presence, RouteAnswer, routes } from '@bpc/protocol';
 import { requireFuture, second, timestamp } from '../../platform/clock';
 import type { Transaction } from '../../platform/database/database';
+import { gathered } from '../../platform/database/gathered';
 import { flag } from '../../platform/database/schema';
 import type { JobKind } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
@@ -20,6 +21,7 @@ export class PresenceBoard {
   private readonly watched = new WeakMap<Connection, Set<string>>();
   private readonly turns = new Turns();
   private readonly changed = new Set<string>();
+  private readonly lookUp = gathered((userIds) => this.find(userIds));
   private readonly expiry: JobKind<string>;
   private cancelFlush?: () => void;
   private stopped = false;
@@ -55,6 +57,12 @@ export class PresenceBoard {
   /** The devices that a person is using now. */
   activeDevices(userId: string): string[] {
     return this.use.roster.activeDevices(userId);
+  }
+
+  /** A person's own profile, with the presence that colleagues see. */
+  async me(userId: string): Promise<RouteAnswer<typeof routes.getMe>> {
+    const [me, [own]] = await Promise.all([this.accounts.people.me(userId), this.read([userId])]);
+    return { ...me, user: { ...me.user, presence: own?.presence ?? 'offline' } };
   }
 
   watch(connection: Connection, userIds: string[]): Promise<void> {
@@ -126,18 +134,23 @@ export class PresenceBoard {
   }
 
   private emit(presences: Presence[]): void {
-    for (const presence of presences) this.platform.realtime.emit(watchersOf(presence.userId), 'presence', [presence]);
+    this.platform.realtime.emitItems('presence', presences, ({ userId }) => watchersOf(userId));
   }
 
   private async read(userIds: string[]): Promise<Presence[]> {
     if (userIds.length === 0) return [];
+    const found = await this.lookUp(userIds);
+    return userIds.map((userId) => found.get(userId) as Presence);
+  }
+
+  private async find(userIds: string[]): Promise<Map<string, Presence>> {
     const { database, clock } = this.platform;
     const now = timestamp(clock);
     const rows = new Map((await findStatuses(database, userIds)).map((row) => [row.userId, row]));
     const inCall = new Set(await this.inCall?.(userIds));
     const duties = await this.hours.rota.of(database, userIds);
     const covers = await this.hours.rota.covers(database, duties);
-    return userIds.map((userId) => {
+    const presences = userIds.map((userId): Presence => {
       const { onDuty = true, changesAt = null } = duties.get(userId) ?? {};
       const { busy, text = '', expiresAt = null } = rows.get(userId) ?? {};
       const whenConnected = inCall.has(userId) ? 'in_call' : busy ? 'busy' : 'available';
@@ -151,5 +164,6 @@ export class PresenceBoard {
         status: text && !(expiresAt && expiresAt <= now) ? { text, expiresAt } : null,
       };
     });
+    return new Map(presences.map((presence) => [presence.userId, presence]));
   }
 }

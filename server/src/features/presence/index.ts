@@ -40,6 +40,7 @@ export function servePresence({ board, seen, typing }: PresenceFeature, api: Api
     typing.relay(connection, conversationId, threadId),
   );
 
+  api.on(routes.getMe, ({ caller }) => board.me(caller.userId));
   api.on(routes.setStatus, ({ caller, body }) => board.setStatus(caller.userId, body.text, body.expiresAt ?? null));
   api.on(routes.listSeenBy, async ({ caller, params }) => ({
     items: await seen.readers(caller.userId, params.id),

@@ -1,16 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import type { Recording } from '@bpc/protocol';
-import { day, minute, timestamp } from '../../platform/clock';
+import { day, minute, second, timestamp } from '../../platform/clock';
 import type { Transaction } from '../../platform/database/database';
 import { withScratch } from '../../platform/files/scratch';
 import type { JobKind } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import { Signal } from '../../platform/signal';
 import type { Collector } from './capture/collector';
-import { renderFilm } from './picture/film';
+import { filmBytesPerSecond, renderFilm } from './picture/film';
 import { planShots } from './picture/shots';
-import { isMissingProgram, type Programs, type Source } from './sound/programs';
+import {
+  groupsBytesPerSecond,
+  isMissingProgram,
+  m4aBytesPerSecond,
+  type Programs,
+  type Source,
+  speechBytesPerSecond,
+} from './sound/programs';
 import { findScenes, findTracks, lockRecordings, updateRecordings } from './store';
 import type { RecordingRow, TrackRow } from './tables';
 import { type LocalTrack, spanOf, storedAmong, type StoredTrack, type TrackFiles } from './tracks';
@@ -20,6 +27,8 @@ export interface RecordingChange {
   ownerId: string;
   state: Recording['state'];
 }
+
+type Product = 'a mix' | 'a transcript';
 
 /** How long a mix waits for a track whose server is down. A later one is still mixed in. */
 const patienceMs = 5 * minute;
@@ -114,13 +123,12 @@ export class Finishing {
       const copies = await this.trackFiles.fetch(tracks, folder);
       const sounds = soundsOf(copies, span.startMs);
       const shots = kind === 'film' && planShots(copies, await findScenes(database, recording.id), span);
-      let path = join(folder, 'mix');
-      try {
-        if (sounds.length > 0) await this.programs.mixToM4a(sounds, path);
-        if (shots) path = await renderFilm(this.programs, shots, sounds.length > 0 ? path : undefined, folder);
-      } catch (error) {
-        return this.goWithout('a mix', error);
-      }
+      const path = await this.make('a mix', tracks, m4aBytesPerSecond + (shots ? filmBytesPerSecond : 0), async () => {
+        const mix = join(folder, 'mix');
+        if (sounds.length > 0) await this.programs.mixToM4a(sounds, mix);
+        return shots ? renderFilm(this.programs, shots, sounds.length > 0 ? mix : undefined, folder) : mix;
+      });
+      if (!path) return undefined;
       return { kind, fileId: await this.trackFiles.upload(recording, path, shots ? 'mp4' : 'm4a') };
     });
   }
@@ -129,14 +137,12 @@ export class Finishing {
     const { database, config } = this.platform;
     const tracks = storedAmong(await findTracks(database, [id]));
     if (tracks.length === 0) return;
-    const printed = await withScratch(config.dataDir, async (folder) =>
-      this.programs
-        .transcribe(
-          soundsOf(await this.trackFiles.fetch(tracks, folder), spanOf(tracks).startMs),
-          join(folder, 'speech.wav'),
-        )
-        .catch((error: unknown) => this.goWithout('a transcript', error)),
-    );
+    const printed = await withScratch(config.dataDir, async (folder) => {
+      const sounds = soundsOf(await this.trackFiles.fetch(tracks, folder), spanOf(tracks).startMs);
+      return this.make('a transcript', tracks, speechBytesPerSecond, () =>
+        this.programs.transcribe(sounds, join(folder, 'speech.wav')),
+      );
+    });
     const transcript = printed
       ?.replace(/[\s\p{Cc}]+/gu, ' ')
       .trim()
@@ -150,8 +156,21 @@ export class Finishing {
     });
   }
 
+  /** Runs programs once there is room for what they write. Until then it throws, and the job waits. */
+  private make(
+    what: Product,
+    tracks: TrackRow[],
+    bytesPerSecond: number,
+    run: () => Promise<string | undefined>,
+  ): Promise<string | undefined> {
+    const bytes = (spanOf(tracks).durationMs / second) * (bytesPerSecond + groupsBytesPerSecond(tracks.length));
+    return this.platform.space.withRoom(Math.ceil(bytes), () =>
+      run().catch((error: unknown) => this.goWithout(what, error)),
+    );
+  }
+
   /** A program's failure loses no track. One that a shutdown cut short runs again. */
-  private goWithout(what: 'a mix' | 'a transcript', err: unknown): undefined {
+  private goWithout(what: Product, err: unknown): undefined {
     if (this.programs.isStopped) throw err;
     if (what === 'a transcript' || !isMissingProgram(err)) this.platform.log.warn({ err }, `could not make ${what}`);
     return undefined;

@@ -64,6 +64,7 @@ export class Recordings {
   }
 
   async begin(tx: Transaction, { maxSeconds, ...given }: NewRecording & { maxSeconds: number }): Promise<void> {
+    this.platform.space.requireRoom();
     const row = this.newRow(given, 'recording', maxSeconds);
     if (await insertRecording(tx, row)) await this.timeLimit.schedule(tx, row.id, { at: row.endsAt, key: row.id });
   }
@@ -116,10 +117,10 @@ export class Recordings {
 
   /** Makes a ready recording from a copy of an audio file. Not for use inside a transaction. */
   async adopt(given: NewRecording, localPath: string): Promise<void> {
-    const { config, database } = this.platform;
+    const { config, database, space } = this.platform;
     const row = this.newRow(given, 'ready', 0);
     const sound = await withScratch(config.dataDir, async (folder) => {
-      const { path, extension, durationMs } = await importSound(localPath, folder, this.programs);
+      const { path, extension, durationMs } = await importSound(localPath, folder, this.programs, space);
       return { fileId: await this.trackFiles.upload(row, path, extension), startMs: 0, durationMs };
     });
     await database.write(async (tx) => {
@@ -141,7 +142,7 @@ export class Recordings {
         const own = ready.get(id) ?? [];
         const files = fileIdsOf(own).flatMap((fileId) => attachments.get(fileId) ?? []);
         const durationSec = own.length > 0 ? Math.max(1, Math.round(spanOf(own).durationMs / second)) : 0;
-        return [id, { id, state, durationSec, files, transcript }];
+        return [id, { id, state, durationSec, files, storageKey: files[0]?.storageKey ?? null, transcript }];
       }),
     );
   }

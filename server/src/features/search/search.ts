@@ -35,6 +35,7 @@ const anyOf = (kind: 'in' | 'from' | 'has', values: string[]): Wanted[number] =>
   values.map((value) => ({ terms: [fact(kind, value)], prefix: false }));
 
 const fewConversations = 8;
+const rebuildBatch = 2000;
 
 function toEntry(message: Message): Entry {
   const { id: messageId, createdAt, conversationId, senderId } = message;
@@ -87,6 +88,19 @@ export class Search {
       const messages = await readableAmong(db, ids.slice(0, limit), caller.userId);
       return { items: ids.flatMap((id) => messages.get(id) ?? []), more: ids.length > limit };
     });
+  }
+
+  /** Fills an empty index from the messages, and says after each batch how many it has been through. */
+  async rebuild(tx: Transaction, onProgress: (done: number) => void): Promise<void> {
+    let [afterId, done] = ['', 0];
+    for (;;) {
+      const messages = await this.messaging.lookups.findAllAfter(tx, afterId, rebuildBatch);
+      const last = messages.at(-1);
+      if (!last) return;
+      await this.follow(tx, messages, []);
+      afterId = last.id;
+      onProgress((done += messages.length));
+    }
   }
 
   /**

@@ -1,13 +1,27 @@
 import { sql as fragment } from 'kysely';
 import { insertRows } from '../../platform/database/bulk';
+import type { Transaction } from '../../platform/database/database';
 import type { Hit, SearchIndex, Wanted } from './searchIndex';
 import { findLastPlace, findPlace } from './store';
 
 const endOfTime = '9999';
+const entriesPerMerge = 8;
+const charactersPerMergedPage = 500;
 
 function toMatch(wanted: Wanted): string {
   const groups = wanted.map((group) => group.map(({ terms, prefix }) => `"${terms.join(' ')}"${prefix ? '*' : ''}`));
   return groups.map((group) => `(${group.join(' OR ')})`).join(' AND ');
+}
+
+/** Left to itself, FTS5 saves its merging up, and then holds one commit for 50 ms. This does a little at a time. */
+async function mergeSome({ sql }: Transaction, first: number, rows: { terms: string }[]): Promise<void> {
+  const turns = Math.floor((first + rows.length) / entriesPerMerge) - Math.floor(first / entriesPerMerge);
+  const pagesForText = Math.floor(rows.reduce((sum, { terms }) => sum + terms.length, 0) / charactersPerMergedPage);
+  const pages = turns * entriesPerMerge + pagesForText;
+  if (pages > 0)
+    await fragment`insert into "searchTerms" ("searchTerms", rank) values ('merge', cast(${pages} as integer))`.execute(
+      sql,
+    );
 }
 
 export const sqliteIndex: SearchIndex = {
@@ -23,11 +37,9 @@ export const sqliteIndex: SearchIndex = {
         createdAt,
       })),
     );
-    await insertRows(
-      tx,
-      'searchTerms',
-      entries.map(({ terms }, index) => ({ rowid: first + index, terms: terms.join(' ') })),
-    );
+    const rows = entries.map(({ terms }, index) => ({ rowid: first + index, terms: terms.join(' ') }));
+    await insertRows(tx, 'searchTerms', rows);
+    await mergeSome(tx, first, rows);
   },
 
   async replace(tx, { messageId, terms }) {

@@ -17,6 +17,8 @@ interface Needs {
   away: Away;
 }
 
+const tagOf = (id: string): string => `task/${id}`;
+
 /** How a newly assigned task reaches its assignee: an alert, the badge, and the summary of an absence. */
 export class Assignments {
   private readonly notice: NoticeKind<string>;
@@ -27,7 +29,10 @@ export class Assignments {
     private readonly news: TaskNews,
   ) {
     const { notifications, away } = features;
-    this.notice = notifications.notices.define('task', { compose: (userId, id: string) => this.compose(userId, id) });
+    this.notice = notifications.notices.define('task', {
+      compose: (userId, id: string) => this.compose(userId, id),
+      withdrawn: true,
+    });
     notifications.badges.add(async (userIds) => {
       const summaries = [...(await countUnseen(database, userIds))];
       return new Map(summaries.map(([userId, { unseen }]) => [userId, unseen]));
@@ -47,6 +52,8 @@ export class Assignments {
   /** A new task has no `before`, and a deleted one no `after`. */
   async follow(tx: Transaction, before: TaskRow | undefined, after: TaskRow | undefined): Promise<void> {
     if (before?.assigneeId && before.assignedAt) this.features.away.announce(tx, before.assigneeId);
+    if (before?.assigneeId && before.unseen && !(after?.unseen && after.assigneeId === before.assigneeId))
+      await this.features.notifications.clearing.withdraw(tx, before.assigneeId, [tagOf(before.id)]);
     if (!after || before?.assigneeId === after.assigneeId) return;
     if (before?.assigneeId) this.news.nudge(tx, before.assigneeId);
     if (after.assigneeId && after.unseen) await this.notice.send(tx, after.assigneeId, after.id);
@@ -54,7 +61,10 @@ export class Assignments {
 
   see(userId: string, which: Sighting): Promise<void> {
     return this.database.write(async (tx) => {
-      if (await markSeen(tx, userId, which)) this.news.nudge(tx, userId);
+      const ids = await markSeen(tx, userId, which);
+      if (ids.length === 0) return;
+      this.news.nudge(tx, userId);
+      await this.features.notifications.clearing.withdraw(tx, userId, ids.map(tagOf));
     });
   }
 
@@ -67,7 +77,7 @@ export class Assignments {
     const name = (await features.accounts.people.names(database, [assignerId])).get(assignerId);
     return {
       id: `task/${id}/${assignedAt}`,
-      tag: `task/${id}`,
+      tag: tagOf(id),
       event: { type: 'task', through: people.includes(assignerId) || rooms.includes(conversationId ?? '') },
       path: `/app/tasks/${id}`,
       title: name ?? 'Tasks',

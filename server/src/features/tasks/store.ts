@@ -170,13 +170,15 @@ export async function countUnseen(db: Handle, userIds: string[]): Promise<Map<st
 export type Sighting = { id: string } | { upTo: string };
 
 /** True if any was unseen. */
-export async function markSeen({ sql }: Transaction, userId: string, which: Sighting): Promise<boolean> {
-  const { numUpdatedRows } = await sql
+/** Gives the ids of those that were unseen. */
+export async function markSeen({ sql }: Transaction, userId: string, which: Sighting): Promise<string[]> {
+  const rows = await sql
     .updateTable('tasks')
     .set({ unseen: 0 })
     .where('assigneeId', '=', userId)
     .where('unseen', '=', 1)
     .where((eb) => ('id' in which ? eb('id', '=', which.id) : eb('assignedAt', '<=', which.upTo)))
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .returning('id')
+    .execute();
+  return rows.map(({ id }) => id);
 }

@@ -34,6 +34,12 @@ async function arrivalOf(db: Handle, inbox: Inbox, id: string): Promise<(TextThr
 const nameOf = ({ caller, remoteNumber }: TextThread): string =>
   caller.name ?? (remoteNumber ? formatNumber(remoteNumber) : 'Number withheld');
 
+const tagOf = (userId: string, number: string): string =>
+  `text-${createHash('sha256')
+    .update(userId + partyKey(number))
+    .digest('hex')
+    .slice(0, 24)}`;
+
 export function alertOnArrival(
   { database }: Platform,
   { lines, notifications }: { lines: Lines; notifications: Notifications },
@@ -46,14 +52,12 @@ export function alertOnArrival(
     const through = await lines.getsThrough(database, orgId, userId, { kind, number: thread.with });
     const from = nameOf(thread) + (last.simulated ? ' · Simulated line' : '');
     const path = textThreadPath(thread.with);
-    const tag = `text-${createHash('sha256')
-      .update(userId + partyKey(thread.with))
-      .digest('hex')
-      .slice(0, 24)}`;
+    const tag = tagOf(userId, thread.with);
     const preview = { title: from, body: [...last.body].slice(0, previewLength).join('') };
     return { id: textId, tag, path, event: { type: 'text', through }, title: 'New work text', body: from, preview };
   }
-  const notice = notifications.notices.define<string>('text', { compose });
+  const notice = notifications.notices.define<string>('text', { compose, withdrawn: true });
+  inbox.seen.listen((tx, { userId, number }) => notifications.clearing.withdraw(tx, userId, [tagOf(userId, number)]));
   journal.changed.listen(async (tx, { text }) => {
     if (text.status === 'received') await notice.send(tx, text.userId, text.id);
   });

@@ -1,7 +1,6 @@
 import {
   canDial,
   type CallerId,
-  limits,
   type List,
   type PartyKind,
   type SmsMessage,
@@ -14,8 +13,10 @@ import {
 import { parseSender } from '@bpc/protocol/numbers';
 import type { Caller } from '../../platform/caller';
 import type { Handle } from '../../platform/database/database';
+import { readPage } from '../../platform/database/paging';
 import type { Platform } from '../../platform/platform';
 import { channels } from '../../platform/realtime/realtime';
+import { Signal } from '../../platform/signal';
 import type { Accounts } from '../accounts';
 import type { TextCarrier } from '../carrier';
 import type { Contacts } from '../contacts';
@@ -35,6 +36,8 @@ function partyOf(kind: PartyKind, number: string, known: Map<string, CallerId>):
 
 /** A person's own texts and threads. */
 export class Inbox {
+  readonly seen = new Signal<{ userId: string; number: string }>();
+
   constructor(
     private readonly platform: Platform,
     private readonly features: { accounts: Accounts; contacts: Contacts; textCarrier: TextCarrier },
@@ -42,20 +45,21 @@ export class Inbox {
     private readonly sending: Sending,
   ) {}
 
-  async list(userId: string, query: TextQuery): Promise<List<SmsMessage>> {
+  list(userId: string, query: TextQuery): Promise<List<SmsMessage>> {
     const match = { userId, ...(query.with && { party: partyKey(query.with) }) };
-    const rows = await findTexts(this.platform.database, match, limits.pageSize + 1, query.before);
-    return { items: rows.slice(0, limits.pageSize).map(toText), more: rows.length > limits.pageSize };
+    return readPage(
+      (limit) => findTexts(this.platform.database, match, limit, query.before),
+      (rows) => rows.map(toText),
+    );
   }
 
   threads(userId: string, before?: string): Promise<List<TextThread>> {
-    return this.platform.database.snapshot(async (db) => {
-      const rows = await pageOfThreads(db, userId, limits.pageSize + 1, before);
-      return {
-        items: await this.load(db, userId, rows.slice(0, limits.pageSize)),
-        more: rows.length > limits.pageSize,
-      };
-    });
+    return this.platform.database.snapshot((db) =>
+      readPage(
+        (limit) => pageOfThreads(db, userId, limit, before),
+        (rows) => this.load(db, userId, rows),
+      ),
+    );
   }
 
   /** Those of a person's threads that are with these parties, each shown by the text that is given for it. */
@@ -98,7 +102,9 @@ export class Inbox {
 
   markSeen(userId: string, number: string, upTo: string): Promise<void> {
     return this.platform.database.write(async (tx) => {
-      if (await markSeen(tx, userId, partyKey(number), upTo)) this.journal.announce(tx, channels.user(userId));
+      if (!(await markSeen(tx, userId, partyKey(number), upTo))) return;
+      this.journal.announce(tx, channels.user(userId));
+      await this.seen.emit(tx, { userId, number });
     });
   }
 

@@ -1,11 +1,12 @@
 import { join } from 'node:path';
-import { Kysely, Migrator } from 'kysely';
+import { Kysely } from 'kysely';
 import type { Config } from '../config';
 import type { Log } from '../log';
-import { migrationsFor } from './migrations';
+import { isDeadlock } from './faults';
 import { postgresDialect } from './postgres';
 import type { Engine, Sql, Tables } from './schema';
-import { sqliteDialect } from './sqlite';
+import { sqliteDialect, sqliteFileName } from './sqlite';
+import { upgrade } from './upgrade';
 
 /** A database handle, inside a transaction or not. */
 export interface Handle {
@@ -13,9 +14,13 @@ export interface Handle {
   engine: Engine;
 }
 
+type Effect = () => unknown;
+
+const deadlockRetries = 3;
+
 export interface Transaction extends Handle {
   /** Runs once the transaction is durable, and never if it rolls back. Broadcasts belong here. */
-  afterCommit(effect: () => unknown): void;
+  afterCommit(effect: Effect): void;
 }
 
 /** SQLite has one connection, so code inside `write` or `snapshot` must use the handle that it is given. */
@@ -26,10 +31,12 @@ export class Database implements Handle {
     private readonly log: Log,
   ) {}
 
+  /**
+   * `work` runs again if PostgreSQL rolls it back to end a deadlock. So it changes nothing outside the database, not
+   * even a variable of its caller's, except through `afterCommit`.
+   */
   async write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    const effects: (() => unknown)[] = [];
-    const afterCommit = (effect: () => unknown): void => void effects.push(effect);
-    const result = await this.sql.transaction().execute((sql) => work({ sql, engine: this.engine, afterCommit }));
+    const [result, effects] = await this.commit(work, deadlockRetries);
     // Effects start in order, with no pause between them. The work is stored, so a failed one cannot fail it.
     const outcomes = await Promise.allSettled(effects.map(async (effect) => effect()));
     for (const outcome of outcomes) {
@@ -50,17 +57,32 @@ export class Database implements Handle {
   close(): Promise<void> {
     return this.sql.destroy();
   }
+
+  private async commit<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    retries: number,
+  ): Promise<[Result, Effect[]]> {
+    const effects: Effect[] = [];
+    const afterCommit = (effect: Effect): void => void effects.push(effect);
+    try {
+      return [await this.sql.transaction().execute((sql) => work({ sql, engine: this.engine, afterCommit })), effects];
+    } catch (err) {
+      if (retries === 0 || !isDeadlock(err)) throw err;
+      this.log.warn({ err }, 'a write met a deadlock, and runs again');
+      return this.commit(work, retries - 1);
+    }
+  }
 }
 
 export async function openDatabase({ databaseUrl, dataDir }: Config, log: Log): Promise<Database> {
   const engine = databaseUrl ? 'postgres' : 'sqlite';
-  const dialect = databaseUrl ? postgresDialect(databaseUrl, log) : sqliteDialect(join(dataDir, 'chat.sqlite'));
-  const sql = new Kysely<Tables>({ dialect });
-  const provider = { getMigrations: async () => migrationsFor(engine) };
-  const { error } = await new Migrator({ db: sql, provider }).migrateToLatest();
-  if (error) {
+  const path = join(dataDir, sqliteFileName);
+  const sql = new Kysely<Tables>({ dialect: databaseUrl ? postgresDialect(databaseUrl, log) : sqliteDialect(path) });
+  try {
+    await upgrade(sql, engine, databaseUrl ? undefined : path);
+  } catch (error) {
     await sql.destroy();
-    throw new Error(`The database could not be opened: ${(error as Error).message}`, { cause: error });
+    throw error;
   }
   return new Database(sql, engine, log);
 }

@@ -13,3 +13,10 @@ export function isStorageFault(error: unknown): boolean {
     [sqliteFault, postgresFault, systemFault].some((kind) => kind.test(code)) || lostConnection.test(error.message)
   );
 }
+
+/** Unlike a lost connection, this proves that the transaction was rolled back. */
+export const isDeadlock = (error: unknown): boolean => (error as NodeJS.ErrnoException | undefined)?.code === '40P01';
+
+/** A disk or a quota, whether this machine's or PostgreSQL's. */
+export const isDiskFull = (error: unknown): boolean =>
+  /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/.test((error as NodeJS.ErrnoException).code ?? '');

@@ -16,7 +16,17 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+/** Within the data folder. */
+export const sqliteFileName = 'chat.sqlite';
+
+/** Small commits would fill the log with scattered pages, and copying all those back at once would hold up chat. */
+const writesPerCheckpoint = 40;
+
 class LockingDriver extends SqliteDriver {
+  private writes = 0;
+  private readonly queue: (() => void)[] = [];
+  private isTaken = false;
+
   constructor(
     config: SqliteDialectConfig,
     private readonly file: BetterSqlite.Database,
@@ -24,11 +34,25 @@ class LockingDriver extends SqliteDriver {
     super(config);
   }
 
+  // Kysely's own lock wakes every waiter at each release, which for a crowd costs the square of its size.
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    if (this.isTaken) await new Promise<void>((resolve) => this.queue.push(resolve));
+    this.isTaken = true;
+    return super.acquireConnection();
+  }
+
+  override async releaseConnection(): Promise<void> {
+    await super.releaseConnection();
+    const next = this.queue.shift();
+    if (next) next();
+    else this.isTaken = false;
+  }
+
   // A write takes its lock at the start, where it can wait for a command that is writing to the same file.
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
-    await connection.executeQuery(
-      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
-    );
+    const isWrite = settings?.accessMode !== 'read only';
+    if (isWrite && ++this.writes % writesPerCheckpoint === 0) this.file.pragma('wal_checkpoint(PASSIVE)');
+    await connection.executeQuery(CompiledQuery.raw(isWrite ? 'begin immediate' : 'begin'));
   }
 
   // On a full disk SQLite has already rolled back, and a second rollback's error would hide the cause.
@@ -67,12 +91,13 @@ function prepare(file: BetterSqlite.Database, text: string): SqliteStatement {
     names.forEach((name, index) => (row[name] = values[index]));
     return row;
   };
-  const all = (parameters: readonly unknown[]): object[] => statement.all(parameters).map(toRow);
   return {
     reader,
-    all,
+    all: (parameters) => statement.all(parameters).map(toRow),
     run: (parameters) => statement.run(parameters),
-    iterate: (parameters) => all(parameters).values(),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
   };
 }
 

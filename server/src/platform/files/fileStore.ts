@@ -14,3 +14,13 @@ export interface FileStore {
   /** Removing what is not there is no error. */
   remove(key: string): Promise<void>;
 }
+
+/** True for what `read` throws when there is no such key. */
+export const isMissingFile = (error: unknown): boolean =>
+  (error as NodeJS.ErrnoException).code === 'ENOENT' || (error as Error).name === 'NoSuchKey';
+
+/** For `catch`: a file that has gone gives nothing, and any other fault stands. */
+export function unlessMissing(error: unknown): undefined {
+  if (!isMissingFile(error)) throw error;
+  return undefined;
+}

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { DeleteObjectCommand, GetObjectCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
 import { minute, second } from '../clock';
 import type { S3Settings } from '../config';
@@ -29,7 +30,13 @@ export function s3Store({ bucket: Bucket, endpoint, region, accessKeyId, secretA
     async put(Key, localPath) {
       const ContentLength = (await stat(localPath)).size;
       const Body = createReadStream(localPath);
-      await client.send(new PutObjectCommand({ Bucket, Key, Body, ContentLength })).finally(() => Body.destroy());
+      try {
+        await client.send(new PutObjectCommand({ Bucket, Key, Body, ContentLength }));
+        // The answer can come before the stream has seen its end. Cut off then, the request would hold its connection.
+        await finished(Body);
+      } finally {
+        Body.destroy();
+      }
     },
     async read(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;

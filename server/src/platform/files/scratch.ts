@@ -15,8 +15,13 @@ export async function withScratch<Result>(dataDir: string, work: (folder: string
 export async function sweepScratch(dataDir: string): Promise<void> {
   const root = rootIn(dataDir);
   await mkdir(root, { recursive: true, mode: 0o700 });
-  for (const name of await readdir(root)) {
-    const { mtimeMs } = await stat(join(root, name));
-    if (mtimeMs < Date.now() - day) await rm(join(root, name), { recursive: true, force: true });
+  await removeOlder(root, day);
+}
+
+/** Removes what has lain unchanged in a folder for `ageMs`, of all that has a name beginning with `prefix`. */
+export async function removeOlder(folder: string, ageMs: number, prefix = ''): Promise<void> {
+  for (const name of (await readdir(folder)).filter((each) => each.startsWith(prefix))) {
+    const { mtimeMs } = await stat(join(folder, name));
+    if (mtimeMs < Date.now() - ageMs) await rm(join(folder, name), { recursive: true, force: true });
   }
 }

@@ -4,6 +4,8 @@ import type { Authenticate, Caller } from '../caller';
 import type { Platform } from '../platform';
 import type { RateLimit } from '../rateLimits';
 import { requireFeature } from '../refusals';
+import { addressOf, isCrossOrigin } from './provenance';
+import { callers } from './refusing';
 
 type Call<R extends Route> = RouteRequest<R> & {
   request: FastifyRequest;
@@ -12,14 +14,13 @@ type Call<R extends Route> = RouteRequest<R> & {
 
 /** Serves the protocol's routes: sign-in, plan, rate limit and validation happen here, once, for all of them. */
 export class Api {
-  private readonly callers = new WeakMap<FastifyRequest, Caller>();
   private readonly personLimit: RateLimit;
   private readonly addressLimit: RateLimit;
 
   constructor(
     /** For the few routes that are pages or bytes, not JSON. */
     readonly fastify: FastifyInstance,
-    platform: Platform,
+    private readonly platform: Platform,
     private readonly authenticate: Authenticate,
   ) {
     this.personLimit = platform.rateLimit({ name: 'requests', uses: 1000, seconds: 10 });
@@ -33,16 +34,11 @@ export class Api {
       url: route.path,
       // Before the body is read, so that a stranger cannot make the server take one in.
       onRequest: (request) => this.admit(route, request),
-      // Last, so that no handler can leave an answer in an HTTP cache, which signing out cannot reach.
-      onSend(_request, reply, _payload, done) {
-        void reply.header('cache-control', 'no-store');
-        done();
-      },
       handler: async (request, reply) => {
         const answer = await handle({
           request,
           reply,
-          caller: this.callers.get(request),
+          caller: callers.get(request),
           params: route.params && parseInput(route.params, request.params),
           query: route.query && parseInput(route.query, request.query),
           body: route.body && parseInput(route.body, request.body),
@@ -52,14 +48,23 @@ export class Api {
     });
   }
 
+  /** The `onRequest` hook of whatever needs no sign-in. Under `/auth`, cookies and forms count, so other sites may not post. */
+  readonly admitAnyone = async (request: FastifyRequest): Promise<void> => {
+    const { method, routeOptions, headers } = request;
+    await this.addressLimit.use(addressOf(request));
+    if (method === 'POST' && routeOptions.url?.startsWith('/auth/') && isCrossOrigin(headers, this.platform.config)) {
+      throw new Refusal('forbidden', 'This request came from another site.');
+    }
+  };
+
   private async admit(route: Route, request: FastifyRequest): Promise<void> {
-    if (route.access === 'public') return this.addressLimit.use(request.ip);
+    if (route.access === 'public') return this.admitAnyone(request);
     const caller = await this.authenticate(/^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1], route);
+    callers.set(request, caller);
     await this.personLimit.use(caller.userId);
     if (route.access === 'admin' && caller.role !== 'admin') {
       throw new Refusal('forbidden', 'Only an administrator can do this.');
     }
     if (route.feature) requireFeature(caller, route.feature);
-    this.callers.set(request, caller);
   }
 }

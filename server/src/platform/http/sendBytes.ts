@@ -2,7 +2,9 @@ import type { Readable } from 'node:stream';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
-import type { ByteRange } from '../files/fileStore';
+import { type ByteRange, isMissingFile } from '../files/fileStore';
+import { notFound } from '../refusals';
+import { contentPolicy } from './headers';
 
 export interface Bytes {
   fileName: string;
@@ -14,6 +16,10 @@ export interface Bytes {
 
 /** What a browser shows without running anything. HTML, SVG, XML and all else are only ever downloads. */
 const passive = /^(image\/(png|apng|jpeg|gif|webp|avif)|(audio|video)\/[\w.-]+)$/;
+
+const filePolicy = contentPolicy({ sandbox: '' });
+/** A sandbox turns off some browsers' PDF viewers, which embed the document and keep it apart from its origin by themselves. */
+const pdfPolicy = contentPolicy({ 'object-src': "'self'", 'frame-src': "'self'", 'style-src': "'unsafe-inline'" });
 
 export async function sendBytes(
   request: FastifyRequest,
@@ -29,7 +35,9 @@ export async function sendBytes(
     return '';
   }
   const range = typeof ranges === 'object' && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
-  const stream = await file.read(range);
+  const stream = await file.read(range).catch((error: unknown) => {
+    throw isMissingFile(error) ? notFound('file') : error;
+  });
   const viewsPdf = purpose === 'view' && mime === 'application/pdf';
   void reply.headers({
     'content-type': passive.test(mime) || mime === 'application/pdf' ? mime : 'application/octet-stream',
@@ -38,8 +46,7 @@ export async function sendBytes(
       // Without this, a Latin-1 name goes as raw bytes, which browsers read in different ways.
       fallback: fileName.replace(/[^ -~]/g, '_'),
     }),
-    // A sandbox turns off some browsers' PDF viewers, which keep a document apart from its origin by themselves.
-    'content-security-policy': viewsPdf ? "script-src 'none'; frame-ancestors 'none'" : "sandbox; default-src 'none'",
+    'content-security-policy': viewsPdf ? pdfPolicy : filePolicy,
   });
   if (sizeBytes !== undefined) {
     void reply.headers({ 'accept-ranges': 'bytes', 'content-length': range ? range.end - range.start + 1 : sizeBytes });

@@ -1,17 +1,23 @@
-import { createPrivateKey } from 'node:crypto';
+import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { type ClientHttp2Session, connect, type IncomingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 import { callChannel, isRing, type PushNote } from '@bpc/protocol';
 import { SignJWT } from 'jose';
 import { type Clock, minute, second } from '../clock';
 import type { ApnsSettings } from '../config';
+import { readKeyFile } from '../keyFile';
 import { Credential } from './credential';
 import { answerTimeoutMs, lifeSecondsOf, outcomeOf, type PushOutcome, type PushSender } from './sender';
 
 /** Apple refuses a token older than an hour, and one that is renewed more often than every 20 minutes. */
 const tokenLifeMs = 40 * minute;
+
+function parseKey(bytes: Buffer): KeyObject {
+  const key = createPrivateKey(bytes);
+  if (key.asymmetricKeyDetails?.namedCurve !== 'prime256v1') throw new Error('ES256 needs a P-256 key.');
+  return key;
+}
 
 function toPayload(note: PushNote): object {
   const aps =
@@ -37,7 +43,7 @@ export class Apns implements PushSender<'apns'> {
     private readonly settings: ApnsSettings,
     private readonly clock: Clock,
   ) {
-    const key = createPrivateKey(readFileSync(settings.keyFile));
+    const key = readKeyFile('APNS_KEY_FILE', settings.keyFile, 'a .p8 key from Apple', parseKey);
     this.credential = new Credential(clock, tokenLifeMs, () =>
       new SignJWT()
         .setProtectedHeader({ alg: 'ES256', kid: settings.keyId })

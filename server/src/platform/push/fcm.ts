@@ -1,17 +1,17 @@
-import { createPrivateKey, type KeyObject } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { callChannel, channelOf, isRing, parseInput, type PushNote } from '@bpc/protocol';
+import { createPrivateKey } from 'node:crypto';
+import { callChannel, channelOf, isRing, type PushNote } from '@bpc/protocol';
 import { SignJWT } from 'jose';
 import * as z from 'zod';
 import { type Clock, hour, minute } from '../clock';
 import type { FcmSettings } from '../config';
+import { readKeyFile } from '../keyFile';
 import { Credential } from './credential';
 import { answerTimeoutMs, lifeSecondsOf, outcomeOf, type PushOutcome, type PushSender } from './sender';
 
 const serviceAccountSchema = z.object({
   project_id: z.string(),
   client_email: z.string(),
-  private_key: z.string(),
+  private_key: z.string().transform((pem) => createPrivateKey(pem)),
   token_uri: z.url(),
 });
 
@@ -36,9 +36,10 @@ export class Fcm implements PushSender<'fcm'> {
     private readonly settings: FcmSettings,
     private readonly clock: Clock,
   ) {
-    this.account = parseInput(serviceAccountSchema, JSON.parse(readFileSync(settings.keyFile, 'utf8')));
-    const key = createPrivateKey(this.account.private_key);
-    this.credential = new Credential(clock, 50 * minute, () => this.signIn(key));
+    this.account = readKeyFile('FCM_KEY_FILE', settings.keyFile, "a Firebase service account's JSON key", (bytes) =>
+      serviceAccountSchema.parse(JSON.parse(bytes.toString())),
+    );
+    this.credential = new Credential(clock, 50 * minute, () => this.signIn());
   }
 
   async send({ token }: { token: string }, note: PushNote): Promise<PushOutcome> {
@@ -66,8 +67,8 @@ export class Fcm implements PushSender<'fcm'> {
     return { result: 'retry', reason: status };
   }
 
-  private async signIn(key: KeyObject): Promise<string> {
-    const { client_email: issuer, token_uri: url } = this.account;
+  private async signIn(): Promise<string> {
+    const { client_email: issuer, token_uri: url, private_key: key } = this.account;
     const now = this.clock.now();
     const assertion = await new SignJWT({ scope: 'https://www.googleapis.com/auth/firebase.messaging' })
       .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })

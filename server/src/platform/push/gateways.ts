@@ -7,14 +7,6 @@ import { Fcm } from './fcm';
 import type { PushOutcome } from './sender';
 import { WebPush } from './webPush';
 
-function withKeyFile<Sender>(setting: string, open: () => Sender): Sender {
-  try {
-    return open();
-  } catch (cause) {
-    throw new Error(`${setting} is not a key file that can be used: ${(cause as Error).message}`, { cause });
-  }
-}
-
 /** The platforms' own gateways, with no relay between. Nothing is contacted until there is a push to send. */
 export class PushGateways {
   readonly web: WebPush;
@@ -24,8 +16,8 @@ export class PushGateways {
   constructor(config: Config, identity: Identity, clock: Clock) {
     const { apns, fcm } = config;
     this.web = new WebPush(config, identity);
-    this.apns = apns && withKeyFile('APNS_KEY_FILE', () => new Apns(apns, clock));
-    this.fcm = fcm && withKeyFile('FCM_KEY_FILE', () => new Fcm(fcm, clock));
+    this.apns = apns && new Apns(apns, clock);
+    this.fcm = fcm && new Fcm(fcm, clock);
   }
 
   async send(target: PushTarget, note: PushNote): Promise<PushOutcome> {

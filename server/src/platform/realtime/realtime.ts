@@ -11,6 +11,8 @@ export const channels = {
 /** An order to the sockets in some channels. It is plain data, so a command can pass it to a running server, and that to the others. */
 export type Dispatch = { to: string[]; namespace?: string } & (
   | { type: 'emit'; event: string; payload: unknown }
+  /** One item for each channel in `to`. */
+  | { type: 'items'; event: string; items: unknown[] }
   | { type: 'join' | 'leave'; channel: string }
   | { type: 'disconnect' }
 );
@@ -28,6 +30,15 @@ export class Realtime {
 
   emit<Event extends ServerEvent>(to: string | string[], event: Event, payload: ServerEvents[Event]): void {
     this.send({ type: 'emit', to: [to].flat(), event, payload });
+  }
+
+  /** For an event that is a list whose items each have a channel. A socket gets one event, with the items of its channels. */
+  emitItems<Event extends ServerEvent, Item>(
+    event: Event,
+    items: ServerEvents[Event] & Item[],
+    channelOf: (item: Item) => string,
+  ): void {
+    this.send({ type: 'items', to: items.map(channelOf), event, items });
   }
 
   subscribe(userIds: string[], channel: string): void {

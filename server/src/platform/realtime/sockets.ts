@@ -100,6 +100,7 @@ export class Sockets {
     if (this.draining) throw stopping();
     const { token } = socket.handshake.auth as { token?: unknown };
     const caller = await this.authenticate(typeof token === 'string' ? token : undefined);
+    await this.eventLimit.use(caller.userId);
     return { caller, subscriptions: await this.subscriptionsOf(caller) };
   }
 
@@ -133,6 +134,8 @@ export class Sockets {
       answer?.({});
     } catch (thrown) {
       const error = asRefusal(thrown, this.platform.log).toProblem();
+      const { userId } = connection.caller;
+      this.platform.securityLog.refused({ asked: handler ? event : 'unknown event', code: error.code, userId });
       handler?.refused?.(args[0], error, connection);
       answer?.({ error });
     }

@@ -21,6 +21,11 @@ export const rows: Row[] = [
     input: ({ room }) => ({ params: { id: room.id }, body: { direction: 'incoming', name: 'Builds' } }),
     verdicts: membersOnly,
   },
+  {
+    route: routes.updateWebhook,
+    input: (world) => ({ ...incoming(world), body: { name: 'Deploys' } }),
+    verdicts: membersOnly,
+  },
   { route: routes.removeWebhook, input: incoming, verdicts: membersOnly },
   { route: routes.listDeliveries, input: incoming, verdicts: membersOnly },
   { route: routes.testWebhook, input: incoming, ...sendsNothing },

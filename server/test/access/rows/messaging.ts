@@ -15,7 +15,7 @@ const onMessage = (route: Route, body?: object): Row => ({
 });
 
 export const rows: Row[] = [
-  { route: routes.compareConversations, input: () => ({ body: { known: {} } }), verdicts: ownDataOnly },
+  { route: routes.compareConversations, input: () => ({ body: { known: [] } }), verdicts: ownDataOnly },
   ...[routes.listConversations, routes.listOpenRooms, routes.markAllRead].map((route) => ({
     route,
     verdicts: ownDataOnly,

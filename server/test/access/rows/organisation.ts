@@ -18,6 +18,8 @@ export const rows: Row[] = [
     verdicts,
   },
   { route: routes.requireAppLock, input: ({ owner }) => ({ body: { id: owner.orgId, required: true } }), verdicts },
+  { route: routes.getTwoStepPolicy, verdicts },
+  { route: routes.requireTwoStep, input: ({ owner }) => ({ body: { id: owner.orgId, required: false } }), verdicts },
   {
     route: routes.listAudit,
     input: () => ({ query: { before: 'ffffffff-ffff-7fff-bfff-ffffffffffff' } }),

@@ -1,7 +1,7 @@
 import { everyone, membersOnly, type Row } from '../table';
 
 export const rows: Row[] = [
-  ...['/health', '/', '/app', '/app/*'].map((path): Row => ({
+  ...['/health', '/openapi.json', '/', '/app', '/app/*'].map((path): Row => ({
     route: { method: 'GET', path },
     verdicts: everyone('harmless'),
   })),

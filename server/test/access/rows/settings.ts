@@ -3,6 +3,7 @@ import { everyone, membersOnly, ownDataOnly, type Row } from '../table';
 
 const administratorsOnly = { ...membersOnly, administrator: 'entitled' } as const;
 const nobodySucceeds = { verdicts: everyone('refused'), ownerIsRefused: true };
+const guessedPassword = () => ({ body: { password: 'a guessed password' } });
 const forgotten = () => ({ query: { email: 'someone@example.com', app: 'web' } });
 
 // The photo's tests try strangers with a real one.
@@ -24,6 +25,18 @@ export const rows: Row[] = [
     route: routes.changePassword,
     input: () => ({ body: { currentPassword: 'a guessed password', newPassword: 'a password of mine' } }),
     ...nobodySucceeds,
+  },
+  { route: routes.startSecondFactor, input: guessedPassword, ...nobodySucceeds },
+  {
+    route: routes.finishSecondFactor,
+    input: () => ({ body: { ticket: 'a guess', code: '123456' } }),
+    ...nobodySucceeds,
+  },
+  { route: routes.removeSecondFactor, input: guessedPassword, ...nobodySucceeds },
+  {
+    route: routes.resetSsoAccount,
+    input: ({ member }) => ({ params: { id: member.id } }),
+    verdicts: administratorsOnly,
   },
   {
     route: routes.createResetLink,

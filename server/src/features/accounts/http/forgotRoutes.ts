@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import type { Log } from '../../../platform/log';
+import { addressOf } from '../../../platform/http/provenance';
+import type { Platform } from '../../../platform/platform';
 import type { Resets } from '../resets';
 import { type Flow, flowPath, flowSchema, forgotPath } from './signInFlow';
 import { brokenLinkPage, escapeHtml, page } from './signInPage';
@@ -27,7 +28,7 @@ function sentPage(flow: Flow): string {
 }
 
 /** The page that mails a reset link. It reads the same whether the email has an account or not. */
-export function serveForgotPage(pages: FastifyInstance, resets: Resets, log: Log): void {
+export function serveForgotPage(pages: FastifyInstance, resets: Resets, platform: Platform): void {
   pages.route({
     method: ['GET', 'POST'],
     url: forgotPath,
@@ -36,10 +37,10 @@ export function serveForgotPage(pages: FastifyInstance, resets: Resets, log: Log
       if (!flow) return sendPage(reply, 400, brokenLinkPage());
       if (request.method !== 'POST') return sendPage(reply, 200, askPage(flow));
       try {
-        await resets.requestByMail(flow.email, request.ip);
+        await resets.requestByMail(flow.email, addressOf(request));
         return sendPage(reply, 200, sentPage(flow));
       } catch (error) {
-        return sendRefusal(reply, log, error, (reason) => askPage(flow, reason));
+        return sendRefusal(reply, platform, error, (reason) => askPage(flow, reason));
       }
     },
   });

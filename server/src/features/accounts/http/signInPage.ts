@@ -40,9 +40,15 @@ function otherWays(flow: Flow, { sso, passkeySite }: OtherWays, error?: string):
   return (sso ? link : '') + (passkeySite ? passkeyForm(passkeySite, passkey, { action: flowPath(flow), error }) : '');
 }
 
+/** Ends an input's tag, and puts its error after it. */
+export function faultOf(error: string | undefined): string {
+  if (!error) return '>';
+  return ` aria-invalid="true" aria-describedby="error">
+<p id="error" class="error" role="alert">${escapeHtml(error)}</p>`;
+}
+
 /** The same whether the email has an account or not. The email is a field so that password managers see it. */
 export function signInPage(flow: Flow, ways: OtherWays, errors: { password?: string; passkey?: string } = {}): string {
-  const error = errors.password;
   const help = ways.mail
     ? `<a href="${escapeHtml(withQuery(forgotPath, flow))}">Forgot password</a>`
     : 'Forgot it, or never chose one? Ask your administrator for a new link.';
@@ -53,12 +59,28 @@ export function signInPage(flow: Flow, ways: OtherWays, errors: { password?: str
 <input id="email" name="email" type="email" autocomplete="username" value="${escapeHtml(flow.email)}" readonly>
 <label for="password">Password</label>
 <input id="password" name="password" type="password" autocomplete="current-password"
-  maxlength="${limits.passwordMaxLength}" required autofocus${error ? ' aria-invalid="true" aria-describedby="error"' : ''}>
-${error ? `<p id="error" class="error" role="alert">${escapeHtml(error)}</p>` : ''}
+  maxlength="${limits.passwordMaxLength}" required autofocus${faultOf(errors.password)}
 <button type="submit">Sign in</button>
 </form>
 ${otherWays(flow, ways, errors.passkey)}
 <p class="hint">${help}</p>`,
+  );
+}
+
+/** Follows a right password. The field takes a recovery code too, so it needs a keyboard with letters. */
+export function codePage(flow: Flow, halfway: string, error?: string): string {
+  return page(
+    'Enter your code',
+    `<form method="post" action="${escapeHtml(flowPath(flow))}">
+<p>Open your authenticator app, and find the code for <strong>${escapeHtml(flow.email)}</strong>.</p>
+<input type="hidden" name="halfway" value="${escapeHtml(halfway)}">
+<div class="row"><label for="code">Code</label></div>
+<input id="code" name="code" autocomplete="one-time-code" autocapitalize="none" spellcheck="false"
+  maxlength="${limits.secondFactorCodeLength}" required autofocus${faultOf(error)}
+<button type="submit">Sign in</button>
+</form>
+<p class="hint">Lost the app? Enter a recovery code instead, or ask your administrator.</p>
+<a href="${escapeHtml(flowPath(flow))}">Back to sign-in</a>`,
   );
 }
 

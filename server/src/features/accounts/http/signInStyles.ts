@@ -21,6 +21,7 @@ body {
 }
 main { width: 100%; max-width: 400px; }
 h1 { margin-bottom: 32px; font-size: 1.75rem; line-height: 1.25; }
+h2 { margin-top: 32px; font-size: 1rem; font-weight: 600; }
 .product { margin-bottom: 8px; color: var(--secondary); font-weight: 500; }
 .row { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; column-gap: 16px; }
 .row, .row + input + label { min-height: 44px; }
@@ -43,5 +44,11 @@ a:active, button:active { opacity: 0.7; }
 input:focus-visible { outline-offset: -1px; }
 input[aria-invalid]:focus-visible { outline-color: var(--danger); }
 .error { margin-top: 8px; color: var(--danger); font-size: 0.875rem; }
-.hint { margin-top: 24px; color: var(--secondary); font-size: 0.875rem; }
+.hint, .note { margin-top: 24px; color: var(--secondary); font-size: 0.875rem; }
+.note { margin-top: 8px; }
+.qr svg { display: block; width: 200px; margin: 16px auto; border-radius: 8px; }
+.secret {
+  margin-top: 8px; padding: 16px 8px; border-radius: 8px; background: var(--card); text-align: center;
+  font: 0.8125rem/1.75 ui-monospace, monospace; white-space: pre-line; -webkit-user-select: all; user-select: all;
+}
 `;

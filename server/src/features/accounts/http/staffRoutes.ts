@@ -15,7 +15,7 @@ export function serveStaff({ staff, mainNumber, importer }: Accounts, platform: 
   api.on(routes.setMainNumber, ({ caller, body }) => mainNumber.set(caller, body));
   api.on(routes.importPeople, async ({ caller: { orgId, userId }, query, request, reply }) => {
     await imports.use(userId);
-    const bytes = await withFilePart(request, reply, limits.importBytes, buffer);
+    const bytes = await withFilePart(request, reply, limits.importBytes, (part) => buffer(part.bytes));
     if (query.preview) return importer.preview(orgId, bytes);
     return importer.run(orgId, bytes, userId, linkOriginFor(request, platform.config));
   });

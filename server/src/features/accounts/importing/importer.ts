@@ -9,12 +9,11 @@ import { usersByEmail } from '../store/users';
 import { emailTaken, numberTaken } from '../taken';
 import { type PeopleFile, readPeopleFile } from './peopleFile';
 
+/** A generous guess at what a person, with their invitation, adds to the database. */
+const personBytes = 2048;
+
 /** Sorts a file's people into the new, the known and those who clash with an account or an earlier row. */
-async function compare(
-  db: Handle,
-  orgId: string,
-  { people, skipped, ignoredColumns }: PeopleFile,
-): Promise<PeopleImport> {
+async function compare(db: Handle, orgId: string, { people, skipped, ...remarks }: PeopleFile): Promise<PeopleImport> {
   const emails = people.map(({ email }) => email);
   const numbers = people.flatMap(({ businessNumber }) => businessNumber ?? []);
   const users = new Map((await usersByEmail(db, emails)).map((user) => [user.email, user]));
@@ -29,7 +28,7 @@ async function compare(
     return use && numberTaken(use, orgId).message;
   }
 
-  const result: PeopleImport = { added: [], invitations: [], existing: [], skipped: [...skipped], ignoredColumns };
+  const result: PeopleImport = { added: [], invitations: [], existing: [], skipped: [...skipped], ...remarks };
   for (const person of people) {
     const { row, email, businessNumber } = person;
     const reason = clashOf(person);
@@ -63,6 +62,7 @@ export class Importer {
     origin = this.platform.config.publicUrl,
   ): Promise<PeopleImport> {
     const file = await this.read(orgId, bytes);
+    this.platform.space.requireRoom(file.people.length * personBytes);
     return this.platform.database.write(async (tx) => {
       // The same file, sent twice at once, then finds its people known.
       await lockOrganisation(tx, orgId);

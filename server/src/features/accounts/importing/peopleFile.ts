@@ -9,6 +9,7 @@ import {
 } from '@bpc/protocol';
 import type * as z from 'zod';
 import { fullNameFrom, quoted, tidyCell } from '../../../platform/cells';
+import { decodeText, lostLetters } from '../../../platform/decodeText';
 import { readTable, spreadsheetDamage, type Table, type TableRow } from '../../../platform/table';
 import { readBusinessNumber } from '../typedNumber';
 
@@ -31,7 +32,7 @@ const roles = new Map<string, Role>([
   ...['admin', 'administrator'].map((word) => [word, 'admin'] as const),
 ]);
 
-export type PeopleFile = Pick<PeopleImport, 'skipped' | 'ignoredColumns'> & { people: ImportedPerson[] };
+export type PeopleFile = Pick<PeopleImport, 'skipped' | 'ignoredColumns' | 'doubt'> & { people: ImportedPerson[] };
 
 function fail(reason: string): never {
   throw new Refusal('invalid', reason);
@@ -59,7 +60,8 @@ function toImported({ row, cells, fault }: TableRow, columns: Map<Field, number>
   const part = (field: Field): string | undefined => (columns.has(field) ? cell(field) : undefined);
   const fullName = fullNameFrom(cell('name'), part('firstName'), part('lastName'));
   const number = cell('number');
-  const damage = spreadsheetDamage(number);
+  const damage = lostLetters(fullName) ?? spreadsheetDamage(number);
+  if (damage) fail(damage);
   return {
     row,
     email: checked(emailField, 'email', cell('email').replace(/^mailto:/i, '')),
@@ -67,7 +69,7 @@ function toImported({ row, cells, fault }: TableRow, columns: Map<Field, number>
     role:
       roles.get(cell('role').normalize('NFKC').toLowerCase()) ??
       fail(`The role ${quoted(cell('role'))} is neither member nor admin.`),
-    businessNumber: damage ? fail(damage) : number ? readBusinessNumber(number, country) : null,
+    businessNumber: number ? readBusinessNumber(number, country) : null,
   };
 }
 
@@ -76,7 +78,8 @@ export function readPeopleFile(bytes: Buffer, country: string): PeopleFile {
   if (bytes.length > limits.importBytes) {
     throw new Refusal('too_large', `A file can be at most ${limits.importBytes / 2 ** 20} MB.`);
   }
-  const table = readTable<number>(bytes, {
+  const { text, doubt } = decodeText(bytes, country);
+  const table = readTable<number>(text, {
     fieldOf(heading) {
       const rank = headings.findIndex(([, pattern]) => pattern.test(heading));
       return rank < 0 ? undefined : rank;
@@ -92,7 +95,7 @@ export function readPeopleFile(bytes: Buffer, country: string): PeopleFile {
   const columns = chooseColumns(table);
   const used = new Set(columns.values());
   const ignoredColumns = table.columns.flatMap(({ heading }, index) => (heading && !used.has(index) ? heading : []));
-  const file: PeopleFile = { people: [], skipped: [], ignoredColumns };
+  const file: PeopleFile = { people: [], skipped: [], ignoredColumns, doubt };
   for (const line of table.rows) {
     try {
       file.people.push(toImported(line, columns, country));

@@ -1,31 +1,29 @@
 import { isGone, limits, type NewCredential, type Passkey, type PasskeyProof, Refusal } from '@bpc/protocol';
 import { v7 as uuid } from 'uuid';
 import type { Caller } from '../../../platform/caller';
-import { minute, timestamp } from '../../../platform/clock';
+import { timestamp } from '../../../platform/clock';
 import type { Handle } from '../../../platform/database/database';
 import type { Platform } from '../../../platform/platform';
 import { notFound } from '../../../platform/refusals';
+import { reportCredentialChange } from '../notices';
 import type { People } from '../people';
+import type { Claim, Reconfirmation } from '../reconfirmation';
+import { isFactorRequired, lacksAuthenticator } from '../secondFactor/policy';
 import type { SignIn } from '../signIn';
 import { isSsoOnly, refuseIfSsoOnly } from '../sso/onlyWay';
 import { liveDevicesOf } from '../store/devices';
 import { lockUser, requireUser } from '../store/users';
-import type { DeviceRow } from '../tables';
 import { Tickets } from '../tickets';
 import { deletePasskey, deletePasskeysOf, insertPasskey, markUsed, passkeyByCredential, passkeysOf } from './store';
 import { challengeOf, checkProof, creationOptions, readCredential, requestOptions, supportsPasskeys } from './webAuthn';
-
-const recentMs = 10 * minute;
 
 /** Leave to add one passkey, which lasts no longer than the session that asked for it. */
 type Permit = Pick<Caller, 'userId' | 'deviceId'> & { name: string };
 
 const permitExpired = (): Refusal => new Refusal('link_expired', 'This took too long. Start again from Settings.');
 
-async function sessionOf(db: Handle, { userId, deviceId }: Omit<Permit, 'name'>): Promise<DeviceRow> {
-  const device = (await liveDevicesOf(db, userId)).find(({ id }) => id === deviceId);
-  if (!device) throw permitExpired();
-  return device;
+async function requireSession(db: Handle, { userId, deviceId }: Permit): Promise<void> {
+  if (!(await liveDevicesOf(db, userId)).some(({ id }) => id === deviceId)) throw permitExpired();
 }
 
 /** Adding passkeys, and signing in with them. `site` is the origin at which people reach the server. */
@@ -38,6 +36,7 @@ export class Passkeys {
     private readonly platform: Platform,
     people: People,
     private readonly signIn: SignIn,
+    private readonly reconfirmation: Reconfirmation,
   ) {
     this.permits = new Tickets(platform, 'passkey permit');
     this.creations = new Tickets(platform, 'passkey creation');
@@ -56,29 +55,29 @@ export class Passkeys {
     return rows.map(({ id, name, createdAt, lastUsedAt }) => ({ id, name, createdAt, lastUsedAt }));
   }
 
-  async remove(userId: string, id: string): Promise<void> {
-    if (!(await deletePasskey(this.platform.database, userId, id))) throw notFound('passkey');
+  async remove(caller: Caller, id: string, claim: Claim): Promise<void> {
+    const { userId, orgId } = caller;
+    await this.reconfirmation.require(caller, claim);
+    await this.platform.database.write(async (tx) => {
+      await lockUser(tx, userId);
+      if (!(await deletePasskey(tx, userId, id))) throw notFound('passkey');
+      const wasLast = (await passkeysOf(tx, userId)).length === 0;
+      if (wasLast && (await isFactorRequired(tx, orgId)) && (await lacksAuthenticator(tx, userId))) {
+        throw new Refusal(
+          'conflict',
+          'Your organisation requires two-step sign-in. Set up an authenticator app first.',
+        );
+      }
+      await reportCredentialChange(tx, this.platform, userId, 'passkeyRemoved');
+    });
   }
 
-  /** A passkey outlives a session, so finding someone's screen unlocked must not be enough to add one. */
-  async permit(
-    site: string,
-    caller: Caller,
-    { name, password }: { name: string; password?: string },
-    address: string,
-  ): Promise<string> {
-    const { database, clock } = this.platform;
+  async permit(site: string, caller: Caller, name: string, claim: Claim): Promise<string> {
+    const { database } = this.platform;
     const { userId, deviceId, orgId } = caller;
     if (!(await this.areAvailable(site, orgId))) throw new Refusal('invalid', 'Passkeys cannot be used here.');
     await this.requireRoom(database, userId);
-    if ((await sessionOf(database, caller)).createdAt <= timestamp(clock, -recentMs)) {
-      const { email, passwordHash } = await requireUser(database, userId);
-      if (!passwordHash) throw new Refusal('conflict', 'Sign out and in again, then add the passkey.');
-      if (password === undefined) throw new Refusal('forbidden', 'Enter your password to add a passkey.');
-      if (!(await this.signIn.ownerOfPassword({ email, address }, password))) {
-        throw new Refusal('forbidden', 'That is not your password.');
-      }
-    }
+    await this.reconfirmation.require(caller, claim);
     return this.permits.issue({ userId, deviceId, name });
   }
 
@@ -86,7 +85,7 @@ export class Passkeys {
     const { database } = this.platform;
     const permit = await this.permits.spend(ticket);
     if (!permit) throw permitExpired();
-    await sessionOf(database, permit);
+    await requireSession(database, permit);
     const [user, held] = [await requireUser(database, permit.userId), await passkeysOf(database, permit.userId)];
     return creationOptions(site, await this.creations.issue(permit), user, held);
   }
@@ -100,10 +99,11 @@ export class Passkeys {
     const { userId, name } = permit;
     await database.write(async (tx) => {
       await refuseIfSsoOnly(tx, (await lockUser(tx, userId)).orgId);
-      await sessionOf(tx, permit);
+      await requireSession(tx, permit);
       await this.requireRoom(tx, userId);
       const row = { ...key, id: uuid(), userId, name, createdAt: timestamp(clock), lastUsedAt: null };
       if (!(await insertPasskey(tx, row))) throw new Refusal('conflict', 'This passkey has been added already.');
+      await reportCredentialChange(tx, this.platform, userId, 'passkeyAdded');
     });
   }
 
@@ -112,7 +112,7 @@ export class Passkeys {
   }
 
   /** A sign-in code for the passkey's owner. */
-  async signInWith(site: string, proof: PasskeyProof, codeChallenge?: string): Promise<string> {
+  async signInWith(site: string, proof: PasskeyProof, address: string, codeChallenge?: string): Promise<string> {
     const { database, clock } = this.platform;
     if (!(await this.challenges.spend(challengeOf(proof)))) {
       throw new Refusal('unauthenticated', 'That took too long. Try your passkey again.');
@@ -125,7 +125,7 @@ export class Passkeys {
     }
     await refuseIfSsoOnly(database, user.orgId);
     await markUsed(database, passkey.id, counter, timestamp(clock));
-    return this.signIn.issueCode(user, codeChallenge);
+    return this.signIn.issueCode(user, { way: 'passkey', address }, codeChallenge);
   }
 
   private async requireRoom(db: Handle, userId: string): Promise<void> {

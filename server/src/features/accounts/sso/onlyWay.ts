@@ -1,6 +1,6 @@
 import { Refusal } from '@bpc/protocol';
 import type { Handle } from '../../../platform/database/database';
-import { isOperatorLink } from '../store/passwordResets';
+import { resetByLink } from '../store/passwordResets';
 import { providerOf } from './store';
 
 export const ssoOnlyReason = 'Your organisation uses single sign-on only.';
@@ -16,5 +16,5 @@ export async function refuseIfSsoOnly(db: Handle, orgId: string): Promise<void> 
 
 /** Every link gives way to single sign-on but the operator's, which is the way back in when the provider is broken. */
 export async function linkGivesWay(db: Handle, orgId: string, linkHash: string): Promise<boolean> {
-  return (await isSsoOnly(db, orgId)) && !(await isOperatorLink(db, linkHash));
+  return (await isSsoOnly(db, orgId)) && (await resetByLink(db, linkHash))?.madeById !== null;
 }

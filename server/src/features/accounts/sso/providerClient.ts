@@ -97,12 +97,12 @@ export class ProviderClient {
     }).href;
   }
 
-  /** The email that the provider vouches for, given the query with which it sent the browser back. */
-  async verifiedEmail(checks: Checks, query: string): Promise<string> {
+  /** The account that the provider vouches for, given the query with which it sent the browser back. */
+  async verifiedAccount(checks: Checks, query: string): Promise<{ subject: string; email: string }> {
     const claims = await this.claims(checks, query).catch((error: unknown) => Promise.reject(explainAnswer(error)));
     // Amazon Cognito writes the flag as text, and Microsoft Entra has a claim of its own.
     const isVerified = String(claims.email_verified ?? claims.xms_edov) === 'true';
-    if (typeof claims.email === 'string' && isVerified) return claims.email;
+    if (typeof claims.email === 'string' && isVerified) return { subject: claims.sub, email: claims.email };
     throw new Refusal(
       'forbidden',
       'The provider has not verified your email. Verify it there, or ask your administrator.',
@@ -112,7 +112,7 @@ export class ProviderClient {
   private async claims(
     { redirectUri, state, nonce, verifier }: Checks,
     query: string,
-  ): Promise<Record<string, unknown>> {
+  ): Promise<Record<string, unknown> & { sub: string }> {
     const tokens = await oidc.authorizationCodeGrant(this.configuration, new URL(redirectUri + query), {
       expectedState: state,
       expectedNonce: nonce,

@@ -5,6 +5,7 @@ import { timestamp } from '../../../platform/clock';
 import type { Transaction } from '../../../platform/database/database';
 import type { Platform } from '../../../platform/platform';
 import type { RateLimit } from '../../../platform/rateLimits';
+import { sealed } from '../../../platform/sealed';
 import { decrypt, encrypt } from '../../../platform/secrets';
 import { audit } from '../audit';
 import { ProviderClient } from './providerClient';
@@ -18,7 +19,7 @@ export class Providers {
   private readonly checkLimit: RateLimit;
 
   constructor(private readonly platform: Platform) {
-    this.key = platform.identity.keyFor('single sign-on secrets');
+    this.key = platform.identity.keyFor(sealed.singleSignOn.purpose);
     this.checkLimit = platform.rateLimit({ name: 'sso-checks', uses: 20, seconds: 60 });
   }
 
@@ -27,6 +28,8 @@ export class Providers {
   }
 
   async clientFor({ issuer, clientId, encryptedSecret }: ProviderRow): Promise<ProviderClient> {
+    if (!encryptedSecret)
+      throw new Refusal('conflict', 'Single sign-on has to be connected again. Ask your administrator.');
     const clientSecret = await decrypt(this.key, encryptedSecret);
     return ProviderClient.discover({ issuer, clientId, clientSecret }, this.platform.config.outboundAllow);
   }

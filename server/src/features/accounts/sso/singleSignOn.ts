@@ -1,13 +1,19 @@
 import { emailField, isGone, Refusal } from '@bpc/protocol';
+import type { Caller } from '../../../platform/caller';
 import type { Platform } from '../../../platform/platform';
 import type { RateLimit } from '../../../platform/rateLimits';
+import { notFound } from '../../../platform/refusals';
 import { hashSecret, newSecret } from '../../../platform/secrets';
+import { audit } from '../audit';
+import { reportCredentialChange } from '../notices';
+import type { People } from '../people';
 import type { SignIn } from '../signIn';
-import { usersByEmail } from '../store/users';
+import { requireUser, usersByEmail } from '../store/users';
 import { Tickets } from '../tickets';
 import type { Checks } from './providerClient';
 import type { Providers } from './providers';
 import { providerForEmail, type ProviderRow, updateProvider } from './store';
+import { claimSubject, deleteSubjectsOf } from './subjects';
 
 /** Who is signing in, and from where. A trial proves an administrator's settings, and opens no session. */
 export interface Errand {
@@ -40,12 +46,16 @@ export class SingleSignOn {
 
   constructor(
     private readonly platform: Platform,
+    people: People,
     private readonly providers: Providers,
     private readonly signIn: SignIn,
   ) {
     this.trips = new Tickets(platform, 'single sign-on');
     // Each start is a request to the provider. A whole office can share one address.
     this.startLimit = platform.rateLimit({ name: 'sso-starts', uses: 300, seconds: 60 });
+    people.removed.listen(async (tx, { userId, how }) => {
+      if (how === 'deleted') await deleteSubjectsOf(tx, userId);
+    });
   }
 
   /** What the sign-in page offers for an email. */
@@ -73,12 +83,17 @@ export class SingleSignOn {
   }
 
   /** A sign-in code, or nothing after a trial. */
-  async finish({ orgId, revision, errand, checks }: Trip, state: string, query: string): Promise<string | undefined> {
+  async finish(
+    { orgId, revision, errand, checks }: Trip,
+    state: string,
+    query: string,
+    address: string,
+  ): Promise<string | undefined> {
     const { database } = this.platform;
     const provider = await this.providers.of(orgId);
     if (provider?.revision !== revision) throw new Refusal('conflict', 'Single sign-on has just changed. Try again.');
     const client = await this.providers.clientFor(provider);
-    const vouchedFor = await client.verifiedEmail({ ...checks, state }, query);
+    const { subject, email: vouchedFor } = await client.verifiedAccount({ ...checks, state }, query);
     // Lower-casing turns some other alphabets' letters into ASCII ones, which would make a stranger's address match.
     if (/[^ -~]/.test(vouchedFor) || emailField.safeParse(vouchedFor).data !== errand.email) {
       throw new Refusal('forbidden', `The provider signed you in as ${vouchedFor.slice(0, 254)}, not ${errand.email}.`);
@@ -87,8 +102,26 @@ export class SingleSignOn {
     if (user?.orgId !== orgId || isGone(user)) {
       throw new Refusal('forbidden', `${errand.email} has no account here. Ask your administrator for an invitation.`);
     }
-    if (!errand.trial) return this.signIn.issueCode(user, errand.codeChallenge);
+    const { issuer, clientId } = provider;
+    if (!(await claimSubject(database, { userId: user.id, issuer, clientId, subject }))) {
+      throw new Refusal(
+        'forbidden',
+        `${errand.email} has signed in here with another account at the provider. If yours is new, ask your administrator to reset your single sign-on.`,
+      );
+    }
+    if (!errand.trial) return this.signIn.issueCode(user, { way: 'sso', address }, errand.codeChallenge);
     if (user.role === 'admin') await updateProvider(database, provider, { triedBy: user.id });
     return undefined;
+  }
+
+  /** The next account that comes with the person's email becomes theirs. */
+  resetAccount({ orgId, userId: actorId }: Caller, userId: string): Promise<void> {
+    const { database, clock } = this.platform;
+    return database.write(async (tx) => {
+      if ((await requireUser(tx, userId)).orgId !== orgId) throw notFound('person');
+      if (!(await deleteSubjectsOf(tx, userId))) return;
+      await audit(tx, clock, [{ orgId, actorId, action: 'user.ssoReset', subjectId: userId }]);
+      await reportCredentialChange(tx, this.platform, userId, 'ssoAccountReset');
+    });
   }
 }

@@ -6,6 +6,7 @@ export interface ProviderRow {
   revision: string;
   issuer: string;
   clientId: string;
+  /** Empty after a restore under another key. */
   encryptedSecret: string;
   /** The administrator who last proved that these settings let them in. */
   triedBy: string | null;

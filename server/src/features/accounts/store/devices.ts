@@ -3,14 +3,20 @@ import { builtOnce } from '../../../platform/database/builtOnce';
 import type { Handle, Transaction } from '../../../platform/database/database';
 import type { DeviceRow, SessionEnd } from '../tables';
 
-export const findSessionState = builtOnce(({ sql }, deviceId: string) =>
-  sql
+const selectSessionStates = builtOnce((db, deviceIds: string[]) =>
+  db.sql
     .selectFrom('devices')
     .innerJoin('users', 'users.id', 'devices.userId')
     .innerJoin('organisations', 'organisations.id', 'users.orgId')
-    .select(['endedAs', 'lastSeenAt', 'role', 'plan', 'country', 'subscriptionStatus', 'pastDueSince'])
-    .where('devices.id', '=', deviceId),
+    .select(['devices.id', 'endedAs', 'lastSeenAt', 'role', 'plan', 'country', 'subscriptionStatus', 'pastDueSince'])
+    .where(among(db, 'devices.id', deviceIds)),
 );
+
+export type SessionStates = Map<string, Awaited<ReturnType<typeof selectSessionStates>>[number]>;
+
+export async function findSessionStates(db: Handle, deviceIds: string[]): Promise<SessionStates> {
+  return new Map((await selectSessionStates(db, deviceIds)).map((state) => [state.id, state]));
+}
 
 export type OwnedDevice = DeviceRow & { orgId: string };
 
@@ -65,8 +71,14 @@ export async function forgetDeviceNames({ sql }: Transaction, userId: string): P
   await sql.updateTable('devices').set({ name: '' }).where('userId', '=', userId).execute();
 }
 
-export async function markSeen({ sql }: Handle, id: string, lastSeenAt: string): Promise<void> {
-  await sql.updateTable('devices').set({ lastSeenAt }).where('id', '=', id).execute();
+/** Passes over a device that is being changed, so that it cannot hold up the others. Its next request marks it. */
+export async function markSeen(db: Handle, ids: string[], lastSeenAt: string): Promise<void> {
+  const free = db.sql
+    .selectFrom('devices')
+    .select('id')
+    .where(among(db, 'id', ids))
+    .$if(db.engine === 'postgres', (query) => query.forNoKeyUpdate().skipLocked());
+  await db.sql.updateTable('devices').set({ lastSeenAt }).where('id', 'in', free).execute();
 }
 
 /** Records the use of a refresh token. False when a later one has been used. */

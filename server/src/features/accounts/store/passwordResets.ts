@@ -1,5 +1,6 @@
 import type { PasswordReset } from '@bpc/protocol';
 import type { Handle, Transaction } from '../../../platform/database/database';
+import type { Flag } from '../../../platform/database/schema';
 
 /** A reset link that someone else made for a person. The row outlives the link, to tell them of its use. */
 export interface PasswordResetRow {
@@ -9,6 +10,8 @@ export interface PasswordResetRow {
   madeById: string | null;
   madeAt: string;
   usedAt: string | null;
+  /** Using the link takes the person's second factor away, and so needs no code. */
+  clearsFactor: Flag;
 }
 
 declare module '../../../platform/database/schema' {
@@ -35,24 +38,20 @@ export function markResetUsed(
     .executeTakeFirst();
 }
 
-export async function isOperatorLink({ sql }: Handle, linkHash: string): Promise<boolean> {
-  const row = await sql
-    .selectFrom('passwordResets')
-    .select('madeById')
-    .where('linkHash', '=', linkHash)
-    .executeTakeFirst();
-  return row?.madeById === null;
+export function resetByLink({ sql }: Handle, linkHash: string): Promise<PasswordResetRow | undefined> {
+  return sql.selectFrom('passwordResets').selectAll().where('linkHash', '=', linkHash).executeTakeFirst();
 }
 
-export function usedResetsOf({ sql }: Handle, userId: string): Promise<PasswordReset[]> {
-  return sql
+export async function usedResetsOf({ sql }: Handle, userId: string): Promise<PasswordReset[]> {
+  const rows = await sql
     .selectFrom('passwordResets')
-    .select(['madeById', 'madeAt', 'usedAt'])
+    .select(['madeById', 'madeAt', 'usedAt', 'clearsFactor'])
     .where('userId', '=', userId)
     .where('usedAt', 'is not', null)
     .orderBy('usedAt', 'desc')
     .$narrowType<{ usedAt: string }>()
     .execute();
+  return rows.map(({ clearsFactor, ...reset }) => ({ ...reset, clearedFactor: Boolean(clearsFactor) }));
 }
 
 export async function deleteResetsBefore({ sql }: Handle, moment: string): Promise<void> {

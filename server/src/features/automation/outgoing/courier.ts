@@ -1,4 +1,4 @@
-import type { WebhookDelivery } from '@bpc/protocol';
+import type { WebhookData, WebhookDelivery } from '@bpc/protocol';
 import { v7 as orderedId } from 'uuid';
 import { day, hour, minute, second, timestamp } from '../../../platform/clock';
 import { insertRows } from '../../../platform/database/bulk';
@@ -10,12 +10,12 @@ import type { Integrations } from '../../integrations';
 import { lockWebhooks, updateWebhook } from '../store';
 import type { DeliveryRow, WebhookRow } from '../tables';
 import { deleteFinishedBefore, latestDeliveries, nextDelivery, trimDeliveries, updateDelivery } from './store';
-import { sendTo } from './targets';
+import { sendTo, targetLost } from './targets';
 
 export interface Parcel {
   webhookId: string;
   type: WebhookDelivery['type'];
-  data: object;
+  data: WebhookData<WebhookDelivery['type']>;
   messageId?: string;
 }
 
@@ -89,7 +89,8 @@ export class Courier {
       if (!taken) return;
       const [{ orgId, target }, delivery] = taken;
       const permitted = await this.integrations.catalogue.permits(database, orgId, 'webhook_out');
-      const error = permitted && target ? await sendTo(this.platform, target, delivery.id, delivery.payload) : stopped;
+      const reason = permitted ? targetLost : stopped;
+      const error = permitted && target ? await sendTo(this.platform, target, delivery.id, delivery.payload) : reason;
       await database.write((tx) => this.record(tx, delivery, error));
     } finally {
       this.sending -= 1;
@@ -109,7 +110,8 @@ export class Courier {
 
   private async record(tx: Transaction, delivery: DeliveryRow, error: string | null): Promise<void> {
     const { webhookId, attempts, type } = delivery;
-    const delayMs = error && error !== stopped && type !== 'test' ? retryDelays[attempts] : undefined;
+    const delayMs =
+      error && ![stopped, targetLost].includes(error) && type !== 'test' ? retryDelays[attempts] : undefined;
     const dueAt = delayMs ? timestamp(this.platform.clock, delayMs) : null;
     const state = dueAt ? 'pending' : error ? 'failed' : 'delivered';
     await updateWebhook(tx, webhookId, { busyUntil: '', error });

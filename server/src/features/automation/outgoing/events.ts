@@ -1,4 +1,4 @@
-import type { OrganisationEvent, WebhookEvent } from '@bpc/protocol';
+import type { OrganisationEvent, WebhookData, WebhookEvent } from '@bpc/protocol';
 import type { Transaction } from '../../../platform/database/database';
 import type { Integrations } from '../../integrations';
 import { lockWebhooks, outgoingOfRooms, webhooksOf } from '../store';
@@ -18,7 +18,12 @@ export class Events {
     private readonly courier: Courier,
   ) {}
 
-  async tellOrganisation(tx: Transaction, orgId: string, type: OrganisationEvent, data: object): Promise<void> {
+  async tellOrganisation<Type extends OrganisationEvent>(
+    tx: Transaction,
+    orgId: string,
+    type: Type,
+    data: WebhookData<Type>,
+  ): Promise<void> {
     const webhooks = await webhooksOf(tx, orgId, null);
     const listeners = await this.permitted(
       tx,

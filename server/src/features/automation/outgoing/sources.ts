@@ -5,6 +5,7 @@ import {
   type OrganisationEvent,
   plainText,
   type Reference,
+  type WebhookData,
   type WebhookEvent,
 } from '@bpc/protocol';
 import type { Accounts } from '../../accounts';
@@ -31,7 +32,7 @@ function callEvents({ record, before }: CallChange): OrganisationEvent[] {
 }
 
 /** Named one by one, since a record also holds recordings, transcripts and the credentials of its media. */
-function describeCall(callId: string, record: CallRecord): object {
+function describeCall(callId: string, record: CallRecord): WebhookData<'call.started'> {
   const { userId, direction, state, reason, localNumber, remoteNumber, caller, label, simulated } = record;
   const { startedAt, answeredAt, durationSec } = record;
   const parties = { userId, direction, localNumber, remoteNumber, remoteName: caller.name, label };

@@ -2,14 +2,14 @@ import { isUtf8 } from 'node:buffer';
 import { type ColumnRole, type ContactImport, describesContacts, limits, Refusal, type RowNote } from '@bpc/protocol';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
-import { decodeText } from '../../../platform/table';
+import { type Decoded, decodeText } from '../../../platform/decodeText';
+import { eachInSlices } from '../../../platform/slices';
 import { openSheet } from './csv';
 import { type Details, type FileRecord, readRecord } from './entry';
-import { eachInSlices } from './slices';
 import { readVCards } from './vcard';
 import { producerId } from './writing';
 
-export interface ContactFile extends Pick<ContactImport, 'format' | 'columns'> {
+export interface ContactFile extends Pick<ContactImport, 'format' | 'columns' | 'doubt'> {
   /** False when somebody must first say what the columns hold. */
   understood: boolean;
   entries: { row: number; details: Details }[];
@@ -31,9 +31,11 @@ async function refuseOtherKinds(bytes: Buffer): Promise<void> {
 }
 
 /** A vCard 2.1 may name the charset that it is saved in. */
-function textOf(bytes: Buffer): string {
+function textOf(bytes: Buffer, country: string): Decoded {
   const declared = isUtf8(bytes) ? undefined : /;CHARSET=(?!UTF|US-)([\w-]+):/i.exec(bytes.toString('latin1'))?.[1];
-  return declared && iconv.encodingExists(declared) ? iconv.decode(bytes, declared) : decodeText(bytes);
+  return declared && iconv.encodingExists(declared)
+    ? { text: iconv.decode(bytes, declared), doubt: null }
+    : decodeText(bytes, country);
 }
 
 function* cardsOf(text: string): Generator<FileRecord> {
@@ -53,12 +55,12 @@ function* cardsOf(text: string): Generator<FileRecord> {
 /** Reads all of a file, so that one which is refused has changed nothing. */
 export async function readContactFile(bytes: Buffer, country: string, chosen?: ColumnRole[]): Promise<ContactFile> {
   await refuseOtherKinds(bytes);
-  const text = textOf(bytes);
+  const { text, doubt } = textOf(bytes, country);
   if (!text.trim()) throw new Refusal('invalid', 'This file is empty.');
   const format = /^[ \t]*BEGIN: ?VCARD[ \t]*$/im.test(text.slice(0, 2000)) ? 'vcard' : 'csv';
   const { columns, records } = format === 'csv' ? openSheet(text, chosen) : { columns: [], records: cardsOf(text) };
   const understood = format === 'vcard' || describesContacts(columns.map(({ role }) => role));
-  const file: ContactFile = { format, columns, understood, entries: [], skipped: [], leftOut: [] };
+  const file: ContactFile = { format, columns, doubt, understood, entries: [], skipped: [], leftOut: [] };
   if (!understood) return file;
   await eachInSlices(records, (record) => {
     const { row } = record;

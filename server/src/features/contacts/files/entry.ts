@@ -1,6 +1,7 @@
 import { type ContactDetails, type ContactNumber, limits } from '@bpc/protocol';
 import { parseParty } from '@bpc/protocol/numbers';
 import { quoted, tidyCell } from '../../../platform/cells';
+import { lostLetters } from '../../../platform/decodeText';
 import { spreadsheetDamage } from '../../../platform/table';
 
 /** A row or a card, as its file has it. */
@@ -42,7 +43,7 @@ function readNumbers({ phones, isOurs }: FileRecord, country: string, faults: st
   const numbers = new Map<string, ContactNumber>();
   for (const phone of phones) {
     const label = text(phone.label, limits.numberLabelLength);
-    const given = /^(?:'|x|ext\.?|#)?\s*(\d{1,20})(?:\.0)?$/i.exec(phone.extension ?? '')?.[1];
+    const given = /^(?:'|x|ext\.?|#)?\s*(\d{1,20})(?:\.0)?$/i.exec(phone.extension?.normalize('NFKC') ?? '')?.[1];
     if (!given && !placeholder.test(phone.extension ?? '')) {
       faults.push(`${quoted(phone.extension ?? '')} is not an extension.`);
     }
@@ -85,6 +86,8 @@ export function readRecord(record: FileRecord, country: string): Reading {
     return { skipped: name ? `${name}: ${cause}` : cause };
   }
   if (!name) return { skipped: 'It has no name or company.' };
+  const damage = record.isOurs ? undefined : lostLetters(name);
+  if (damage) return { skipped: damage };
   if (!email && !placeholder.test(address)) faults.push(`${quoted(address)} is not an email address.`);
   if (numbers.splice(limits.contactNumbers).length > 0) faults.push(tooManyNumbers);
   return { details: { name, company, title, email, numbers }, leftOut: faults.map((fault) => `${name}: ${fault}`) };

@@ -5,9 +5,7 @@ import type { Caller } from '../../../platform/caller';
 import { minute } from '../../../platform/clock';
 import type { Bytes } from '../../../platform/http/sendBytes';
 import type { Platform } from '../../../platform/platform';
-import { notFound } from '../../../platform/refusals';
-import { seal, unseal } from '../../../platform/secrets';
-import type { Accounts } from '../../accounts';
+import { type Accounts, DownloadTickets } from '../../accounts';
 import { toContact } from '../rows';
 import { rowsAfter } from '../searchStore';
 import { csvHeader, toCsvRow, toVCard } from './writing';
@@ -21,29 +19,23 @@ const formats = {
 
 /** Gives out the work contacts as a file. CRM records stay with their CRM. */
 export class ContactExporter {
-  private readonly key: Uint8Array;
+  private readonly tickets: DownloadTickets;
 
   constructor(
     private readonly platform: Platform,
-    private readonly accounts: Accounts,
+    { sessions }: Accounts,
   ) {
-    this.key = platform.identity.keyFor('contact exports');
+    this.tickets = new DownloadTickets(platform, sessions, { purpose: 'contact exports', lifeMs: linkLifeMs });
   }
 
-  /** A browser's download cannot send a token, so the path carries a ticket for this device. */
   link({ orgId, deviceId }: Caller, format: ContactFileFormat): RouteAnswer<typeof routes.exportContacts> {
-    const ticket = seal(
-      this.key,
-      [format, orgId, deviceId, this.platform.clock.now().getTime() + linkLifeMs].join('.'),
-    );
+    const ticket = this.tickets.issue(deviceId, [format, orgId]);
     const { fileName, mime } = formats[format];
     return { path: `${routes.downloadContacts.path}?ticket=${ticket}`, fileName, mime };
   }
 
   async open(ticket: string): Promise<Bytes> {
-    const [named, orgId = '', deviceId = '', expiresAt = 0] = unseal(this.key, ticket)?.split('.') ?? [];
-    const isFresh = Number(expiresAt) > this.platform.clock.now().getTime();
-    if (!isFresh || !(await this.accounts.sessions.isLive(deviceId))) throw notFound('file');
+    const [named, orgId = ''] = await this.tickets.subjectOf(ticket);
     const format = named as ContactFileFormat;
     return { ...formats[format], read: async () => Readable.from(this.pages(orgId, format), { objectMode: false }) };
   }

@@ -5,6 +5,7 @@ import type { Caller } from '../../../platform/caller';
 import type { Transaction } from '../../../platform/database/database';
 import type { Platform } from '../../../platform/platform';
 import { channels } from '../../../platform/realtime/realtime';
+import { eachBatch, eachInSlices, sortInSlices } from '../../../platform/slices';
 import { Turns } from '../../../platform/turns';
 import type { Accounts } from '../../accounts';
 import type { Directory, PutOutcome } from '../directory';
@@ -14,7 +15,6 @@ import type { ContactRow } from '../tables';
 import { type ContactFile, readContactFile } from './contactFile';
 import { type Details, tooManyNumbers } from './entry';
 import { filledIn, marksOf, Matcher, type Target, withinLimit } from './matching';
-import { eachBatch, eachInSlices, sortInSlices } from './slices';
 import { findByName } from './store';
 
 interface Options {
@@ -47,7 +47,7 @@ export class ContactImporter {
   ) {}
 
   async run({ orgId, deviceId }: Caller, bytes: Buffer, { preview, columns }: Options): Promise<ContactImport> {
-    const { database, realtime } = this.platform;
+    const { database, realtime, space } = this.platform;
     const { country } = await this.accounts.organisations.find(database, orgId);
     const file = await readContactFile(bytes, country, columns);
     if (!file.understood && !preview) {
@@ -63,6 +63,8 @@ export class ContactImporter {
       // Fingerprints begin with the name. Neighbours share pages of the indexes, so each commit writes far fewer.
       const byName = await sortInSlices(plan.targets, ({ externalId }) => externalId ?? '');
       await eachBatch(byName, async (targets, partDone) => {
+        // What is in stays, and the same file later adds the rest.
+        space.requireRoom();
         const part = Math.floor(partDone * progressSteps) / progressSteps;
         if (part > told) realtime.emit(channels.device(deviceId), 'contacts:importing', { part });
         told = part;
@@ -141,7 +143,10 @@ export class ContactImporter {
     return this.directory.put(tx, orgId, null, entries);
   }
 
-  private report({ format, columns, skipped, leftOut }: ContactFile, { targets, unchanged }: Plan): ContactImport {
+  private report(
+    { format, columns, doubt, skipped, leftOut }: ContactFile,
+    { targets, unchanged }: Plan,
+  ): ContactImport {
     const added = targets.filter(({ id }) => !id);
     return {
       added: added.length,
@@ -153,6 +158,7 @@ export class ContactImporter {
       unchanged,
       format,
       columns,
+      doubt,
       examples: added.slice(0, exampleCount).map(({ details: { name, company, numbers } }) => ({
         name,
         company,

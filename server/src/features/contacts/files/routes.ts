@@ -15,7 +15,11 @@ export function serveContactFiles({ importer, exporter }: Contacts, platform: Pl
     await files.use(caller.userId);
     // So that each person has one file in memory at most.
     return turns.take(caller.userId, async () =>
-      importer.run(caller, await withFilePart(request, reply, limits.contactFileBytes, buffer), query),
+      importer.run(
+        caller,
+        await withFilePart(request, reply, limits.contactFileBytes, ({ bytes }) => buffer(bytes)),
+        query,
+      ),
     );
   });
   api.on(routes.exportContacts, async ({ caller, body }) => {

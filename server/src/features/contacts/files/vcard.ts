@@ -40,12 +40,13 @@ const wanted = new Set([
 ]);
 const labelTypes = /^(cell|mobile|iphone|home|work|fax|pager|main|car)$/;
 const headReach = 1000;
+const paddingReach = 80;
 const valueReach = 8000;
 
 function decodeQuotedPrintable(value: string, parameters: string): string {
   const declared = /charset="?([\w-]+)/i.exec(parameters)?.[1] ?? '';
   const charset = iconv.encodingExists(declared) ? declared : 'utf-8';
-  const bytes = Buffer.from(iconv.encode(value.replace(/=[\r\n]+/g, ''), charset))
+  const bytes = Buffer.from(iconv.encode(value.replace(/=[ \t]*[\r\n]+/g, ''), charset))
     .toString('latin1')
     .replace(/[\r\n]+[ \t]?/g, '')
     .replace(/=([\da-f]{2})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
@@ -77,8 +78,12 @@ function* propertiesOf(text: string): Generator<Property> {
     const parts = known ?? readHead(head);
     if (!known) heads.set(head, parts);
     const { group, name, parameters, isQuoted } = parts;
-    // Quoted-printable has its own folding: an `=` at the end of a line.
-    while (isQuoted && end < text.length && /=(\r*\n|\r)$/.test(text.slice(Math.max(0, end - 4), end))) {
+    // Quoted-printable has its own folding: an `=` at the end of a line, perhaps with spaces after it.
+    while (
+      isQuoted &&
+      end < text.length &&
+      /=[ \t]*(\r*\n|\r)$/.test(text.slice(Math.max(start, end - paddingReach), end))
+    ) {
       if (/^END:VCARD/i.test(text.slice(end, end + 9))) break;
       end = endOfLine(end);
     }

@@ -1,12 +1,15 @@
 import { setMaxListeners } from 'node:events';
 import type { CrmConnection } from '@bpc/protocol';
 import type { Platform } from '../../../platform/platform';
+import { sealed } from '../../../platform/sealed';
 import { decrypt, encrypt } from '../../../platform/secrets';
 import { CardDav } from './cardDav';
 import { type Connector, CrmFault } from './connector';
 import { CrmClient, patience } from './crmClient';
 import { EspoCrm } from './espoCrm';
 import { HttpLookup } from './httpLookup';
+
+export const settingsUnreadable = 'The saved settings cannot be read. Enter them again.';
 
 type Purpose = keyof typeof patience;
 
@@ -16,7 +19,7 @@ export class Connectors {
   private readonly stopping = new AbortController();
 
   constructor(private readonly platform: Platform) {
-    this.key = platform.identity.keyFor('integration secrets');
+    this.key = platform.identity.keyFor(sealed.crm.purpose);
     setMaxListeners(0, this.stopping.signal);
   }
 
@@ -47,7 +50,7 @@ export class Connectors {
 
   async open(encrypted: string, country: string, purpose: Purpose): Promise<Connector<CrmConnection>> {
     const settings = await decrypt(this.key, encrypted).catch(() => {
-      throw new CrmFault('The saved settings cannot be read. Enter them again.');
+      throw new CrmFault(settingsUnreadable);
     });
     return this.create(JSON.parse(settings) as CrmConnection, country, purpose);
   }

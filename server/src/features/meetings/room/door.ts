@@ -16,6 +16,7 @@ import type { Sitting, Sittings } from './sitting';
 import { deleteSeats, findSeats } from './store';
 
 const over = (): Refusal => new Refusal('conflict', 'This meeting is over.');
+const unknownTicket = (): Refusal => new Refusal('unauthenticated', 'Open the meeting link again.');
 
 /** Who gets into a meeting: tickets, the lobby and the limit on participants. */
 export class Door {
@@ -91,16 +92,23 @@ export class Door {
     });
   }
 
-  /** Takes the seat that a ticket stands for, as far as it may: into the room, the lobby, or neither. */
+  /** The seat that a ticket stands for. A forged one costs no query. */
+  seatIdOf(ticket: string): string {
+    const seatId = unseal(this.key, ticket);
+    if (!seatId) throw unknownTicket();
+    return seatId;
+  }
+
+  /** Takes a seat as far as it may: into the room, the lobby, or neither. */
   enter(
-    ticket: string,
+    seatId: string,
     session: string,
     onEntered: (sitting: Sitting, seat: SeatRow, tx: Transaction) => Promise<void>,
   ): Promise<SeatRow> {
     const { database, clock } = this.platform;
     return database.write(async (tx) => {
-      const [found] = await findSeats(tx, 'id', [unseal(this.key, ticket) ?? '']);
-      if (!found) throw new Refusal('unauthenticated', 'Open the meeting link again.');
+      const [found] = await findSeats(tx, 'id', [seatId]);
+      if (!found) throw unknownTicket();
       let outcome = found;
       await this.sittings.change(tx, found.meetingId, async (sitting) => {
         const seat = sitting.seats.find(({ id }) => id === found.id) ?? found;

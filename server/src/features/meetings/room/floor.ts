@@ -51,7 +51,9 @@ export class Floor {
     const { meeting } = sitting;
     if (!meeting.recordingEnabled || seat.userId !== meeting.hostId || !(await this.mayRecord(tx, meeting, seat)))
       return;
-    if ((await findRecordings(tx, 'meetingId', [meeting.id])).length === 0) await this.startRecording(tx, meeting);
+    if ((await findRecordings(tx, 'meetingId', [meeting.id])).length > 0) return;
+    // With no room for it, the meeting goes on unrecorded.
+    if (this.platform.space.hasRoom()) await this.startRecording(tx, meeting);
   }
 
   view(held: SeatRow): Promise<{ room: Room; lobby?: RoomEvents['lobby'] }> {

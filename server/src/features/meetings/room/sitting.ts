@@ -19,7 +19,7 @@ const later = (time: string, ms: number): string => new Date(Date.parse(time) + 
 
 /** A change to what the lists show of a meeting. */
 export interface MeetingNews {
-  cause: 'created' | 'edited' | 'state' | 'recording';
+  cause: 'created' | 'edited' | 'state' | 'recording' | 'mail';
   before: MeetingRow;
   meeting: MeetingRow;
   /** With the host. */

@@ -51,8 +51,9 @@ export function serveRoom(
 
   async function enter(socket: Socket): Promise<void> {
     const { ticket, session } = parseInput(roomAuthSchema, socket.handshake.auth);
-    await requestLimit.use(ticket);
-    socket.data = await door.enter(ticket, session, (...entered) => floor.welcome(...entered));
+    const seatId = door.seatIdOf(ticket);
+    await requestLimit.use(`entering ${seatId}`);
+    socket.data = await door.enter(seatId, session, (...entered) => floor.welcome(...entered));
   }
 
   async function receive(handlers: Handlers, seat: SeatRow, request: string, input: unknown): Promise<void> {

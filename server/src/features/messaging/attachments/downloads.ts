@@ -1,11 +1,11 @@
-import { limits, type List, type Message, type RouteAnswer, routes } from '@bpc/protocol';
+import { type List, type Message, type RouteAnswer, routes } from '@bpc/protocol';
 import type { Caller } from '../../../platform/caller';
 import { minute } from '../../../platform/clock';
+import { readPage } from '../../../platform/database/paging';
 import type { Bytes } from '../../../platform/http/sendBytes';
 import type { Platform } from '../../../platform/platform';
 import { notFound } from '../../../platform/refusals';
-import { seal, unseal } from '../../../platform/secrets';
-import type { Accounts } from '../../accounts';
+import { type Accounts, DownloadTickets } from '../../accounts';
 import { checkMembers, requireMember } from '../access';
 import { findMessages } from '../messages/store';
 import type { AttachmentRow } from '../tables';
@@ -17,14 +17,14 @@ const linkLifeMs = 15 * minute;
 
 /** Gives files out, to those who can read a message or a record that holds them. */
 export class Downloads {
-  private readonly key: Uint8Array;
+  private readonly tickets: DownloadTickets;
 
   constructor(
     private readonly platform: Platform,
-    private readonly accounts: Accounts,
+    { sessions }: Accounts,
     private readonly keptFiles: KeptFiles,
   ) {
-    this.key = platform.identity.keyFor('file links');
+    this.tickets = new DownloadTickets(platform, sessions, { purpose: 'file links', lifeMs: linkLifeMs });
   }
 
   async open(userId: string, id: string, thumbnail = false): Promise<Bytes> {
@@ -38,7 +38,7 @@ export class Downloads {
   /** The ticket names one file for one device. It opens nothing else, and nothing once that device is signed out. */
   async link({ userId, deviceId }: Caller, id: string): Promise<RouteAnswer<typeof routes.linkAttachment>> {
     const { width, mime } = await this.requireReadable(userId, id);
-    const ticket = seal(this.key, [id, userId, deviceId, this.platform.clock.now().getTime() + linkLifeMs].join('.'));
+    const ticket = this.tickets.issue(deviceId, [id, userId]);
     const path = `${routes.openLink.path}?ticket=${ticket}`;
     return {
       path,
@@ -50,19 +50,17 @@ export class Downloads {
   }
 
   async openLink(ticket: string, thumbnail: boolean): Promise<Bytes> {
-    const [id = '', userId = '', deviceId = '', expiresAt = 0] = unseal(this.key, ticket)?.split('.') ?? [];
-    const stands =
-      Number(expiresAt) > this.platform.clock.now().getTime() && (await this.accounts.sessions.isLive(deviceId));
-    if (!stands) throw notFound('file');
+    const [id = '', userId = ''] = await this.tickets.subjectOf(ticket);
     return this.open(userId, id, thumbnail);
   }
 
   list(userId: string, conversationId: string, beforeSeq?: number): Promise<List<Message>> {
     return this.platform.database.snapshot(async (db) => {
       await requireMember(db, conversationId, userId);
-      const ids = await findHoldingMessages(db, conversationId, beforeSeq, limits.pageSize + 1);
-      const items = await findMessages(db, ids.slice(0, limits.pageSize));
-      return { items: items.sort((a, b) => b.seq - a.seq), more: ids.length > limits.pageSize };
+      return readPage(
+        (limit) => findHoldingMessages(db, conversationId, beforeSeq, limit),
+        async (ids) => (await findMessages(db, ids)).sort((a, b) => b.seq - a.seq),
+      );
     });
   }
 

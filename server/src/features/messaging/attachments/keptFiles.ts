@@ -1,8 +1,6 @@
-import { createWriteStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
 import type { Attachment } from '@bpc/protocol';
 import type { Handle, Transaction } from '../../../platform/database/database';
-import type { FileStore } from '../../../platform/files/fileStore';
+import type { Platform } from '../../../platform/platform';
 import type { Holds } from './holds';
 import { findAttachments, findKeepers, setKeep, setOwner, toAttachment } from './store';
 
@@ -17,7 +15,7 @@ export class KeptFiles {
   private readonly audiences: Audience[] = [];
 
   constructor(
-    private readonly files: FileStore,
+    private readonly platform: Platform,
     private readonly holds: Holds,
   ) {}
 
@@ -52,6 +50,6 @@ export class KeptFiles {
   }
 
   async copyTo(id: string, localPath: string): Promise<void> {
-    await pipeline(await this.files.read(id), createWriteStream(localPath, { mode: 0o600 }));
+    await this.platform.space.save(await this.platform.files.read(id), localPath);
   }
 }

@@ -9,8 +9,8 @@ export function serveAttachments({ uploads, downloads }: Messaging, api: Api): v
   void api.fastify.register(multipart, { limits: { fileSize: limits.fileBytes, files: 1, fields: 10 } });
 
   api.on(routes.uploadAttachment, ({ caller, query, request, reply }) =>
-    withFilePart(request, reply, limits.fileBytes, (bytes, name) =>
-      uploads.receive(caller.userId, query.name ?? name, bytes),
+    withFilePart(request, reply, limits.fileBytes, (part) =>
+      uploads.receive(caller.userId, { ...part, name: query.name ?? part.name }),
     ),
   );
   api.on(routes.downloadAttachment, async ({ caller, params, request, reply }) =>

@@ -11,7 +11,7 @@ export function toSharedFile({ id, fileName, mime, sizeBytes, width, height }: A
 }
 
 export function toAttachment(row: AttachmentRow): Attachment {
-  return { ...toSharedFile(row), ownerId: row.ownerId, createdAt: row.createdAt };
+  return { ...toSharedFile(row), ownerId: row.ownerId, storageKey: row.id, createdAt: row.createdAt };
 }
 
 export async function insertAttachment({ sql }: Transaction, row: AttachmentRow): Promise<void> {

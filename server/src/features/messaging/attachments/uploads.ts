@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { extname, join } from 'node:path';
-import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import type { Attachment } from '@bpc/protocol';
 import { fileTypeFromFile } from 'file-type';
 import { lookup as mimeByName } from 'mime-types';
 import { timestamp } from '../../../platform/clock';
+import { pictureTypes } from '../../../platform/files/images';
 import { withScratch } from '../../../platform/files/scratch';
+import type { FilePart } from '../../../platform/http/filePart';
 import type { Platform } from '../../../platform/platform';
 import type { RateLimit } from '../../../platform/rateLimits';
+import { Allowance } from './allowance';
 import { type Holds, thumbnailKey } from './holds';
 import { preparePicture } from './pictures';
 import { insertAttachment, toAttachment } from './store';
@@ -40,31 +40,41 @@ async function detectMime(path: string, fileName: string): Promise<string> {
 
 /** Takes files in. The bytes stream to a scratch folder, and reach the store only once they are whole. */
 export class Uploads {
+  readonly allowance: Allowance;
   private readonly limit: RateLimit;
 
   constructor(
     private readonly platform: Platform,
     private readonly holds: Holds,
   ) {
+    this.allowance = new Allowance(platform);
     this.limit = platform.rateLimit({ name: 'uploads', uses: 120, seconds: 60 });
   }
 
-  async receive(ownerId: string, givenName: string, bytes: Readable): Promise<Attachment> {
+  async receive(ownerId: string, { bytes, name, mostBytes }: FilePart): Promise<Attachment> {
+    const { config, space, virusScan } = this.platform;
     await this.limit.use(ownerId);
-    return withScratch(this.platform.config.dataDir, async (folder) => {
-      const path = join(folder, 'file');
-      await pipeline(bytes, createWriteStream(path, { mode: 0o600 }));
-      return this.take(ownerId, givenName, path);
-    });
+    return this.allowance.spend(ownerId, mostBytes, () =>
+      withScratch(config.dataDir, async (folder) => {
+        const path = join(folder, 'file');
+        await space.save(bytes, path);
+        await virusScan.requireClean(path, ownerId);
+        return this.take(ownerId, name, path);
+      }),
+    );
   }
 
-  /** Takes over a file in a scratch folder. Like an upload, it goes after a day unless something holds it. */
+  /** Takes over a file in a scratch folder. Like an upload, it goes after a day unless something holds it. It is not scanned here. */
   async take(ownerId: string, givenName: string, path: string): Promise<Attachment> {
-    const { database, clock, files } = this.platform;
+    const { database, clock, files, space } = this.platform;
     const fileName = cleanName(givenName);
     const mime = await detectMime(path, fileName);
     await removeVideoPosition(path, mime);
-    const picture = await preparePicture(path, mime);
+    // A photo may be written again, without its position.
+    const copyBytes = pictureTypes.test(mime) ? (await stat(path)).size : 0;
+    const picture = await space.withRoom(copyBytes, () => preparePicture(path, mime));
+    // What other programs wrote may have outgrown its estimate.
+    space.requireRoom();
     const row = {
       id: randomUUID(),
       ownerId,

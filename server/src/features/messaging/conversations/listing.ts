@@ -1,4 +1,4 @@
-import { badgeCount, type Conversation, type ConversationInfo, type KnownHeads, type List } from '@bpc/protocol';
+import { badgeCount, type Conversation, type ConversationInfo, type KnownHead, type List } from '@bpc/protocol';
 import type { Database } from '../../../platform/database/database';
 import { notFound } from '../../../platform/refusals';
 import { requireMember } from '../access';
@@ -58,16 +58,20 @@ export class Listing {
   }
 
   /** Only what differs from a client's copy, so that thousands can reconnect at once. */
-  async changes(userId: string, known: KnownHeads): Promise<List<Conversation> & { goneIds: string[] }> {
+  async changes(userId: string, known: KnownHead[]): Promise<List<Conversation> & { goneIds: string[] }> {
     const heads = await findHeads(this.database, userId);
+    const held = new Map(known.map((head) => [head.id, head]));
     const changedIds = heads
-      .filter(({ id, rev, version, stamp }) => known[id]?.join() !== [rev, version, stamp].join())
+      .filter(({ id, rev, version, stamp }) => {
+        const copy = held.get(id);
+        return copy?.rev !== rev || copy.version !== version || copy.stamp !== stamp;
+      })
       .map(({ id }) => id);
     const mine = new Set(heads.map(({ id }) => id));
     return {
       items: changedIds.length > 0 ? await this.list(userId, changedIds) : [],
       more: false,
-      goneIds: Object.keys(known).filter((id) => !mine.has(id)),
+      goneIds: [...held.keys()].filter((id) => !mine.has(id)),
     };
   }
 

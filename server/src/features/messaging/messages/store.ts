@@ -39,6 +39,11 @@ export const findChanges = messagesWhere((query, _, conversationId: string, afte
   query.where('conversationId', '=', conversationId).where('rev', '>', afterRev).orderBy('rev').limit(limit),
 );
 
+/** Every conversation's messages, in the order in which they were made. */
+export const findAllAfter = messagesWhere((query, _, afterId: string, limit: number) =>
+  query.where('id', '>', afterId).orderBy('id').limit(limit),
+);
+
 export interface TimelineKey {
   conversationId: string;
   threadId?: string | null;

@@ -36,7 +36,9 @@ const mentionsIn = (place: 'conversationId' | 'threadId'): RawBuilder<number> =>
 const inRoom = unreadIn(fragment`m."conversationId" = mine."conversationId" and m."inRoom" = 1`);
 const unreadInRoom = fragment<number>`case when conversations."previewSeq" - mine."readSeq" < ${cap}
   then (select count(*) ${inRoom}) else ${likelyCapped(inRoom)} end`;
-const unreadInThread = capped(unreadIn(fragment`m."threadId" = mine."threadId" and m."inRoom" = 0`));
+const inThread = unreadIn(fragment`m."threadId" = mine."threadId" and m."inRoom" = 0`);
+const unreadInThread = capped(inThread);
+const lastInThread = fragment<number>`(select m.seq ${inThread} order by m.seq desc limit 1)`;
 const unlessCaughtUp = (count: RawBuilder<number>): RawBuilder<number> =>
   fragment`case when mine."readSeq" >= conversations."previewSeq" then 0 else ${count} end`;
 
@@ -56,7 +58,7 @@ const countThreads = belonging(({ sql }, chosen) =>
   sql
     .selectFrom('follows as mine')
     .select(['conversationId', 'userId', 'threadId', 'readSeq'])
-    .select([unreadInThread.as('unreadCount'), mentionsIn('threadId').as('mentionCount')])
+    .select([unreadInThread.as('unreadCount'), mentionsIn('threadId').as('mentionCount'), lastInThread.as('lastSeq')])
     .where(chosen)
     .where('following', '=', 1)
     .where(unreadInThread, '>', 0),

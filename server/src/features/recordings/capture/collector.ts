@@ -100,6 +100,10 @@ export class Collector {
   }
 
   private async store(recording: RecordingRow, { trackId, path }: Capture): Promise<void> {
+    // Room for all its parts first, or each try would store the first of them again.
+    const logPaths = [path, ...videoKinds.map((kind) => videoPathOf(path, kind))];
+    const logs = await Promise.all(logPaths.map((each) => stat(each).catch(ignoreMissing)));
+    this.platform.space.requireRoom(logs.reduce((sum, log) => sum + (log?.size ?? 0), 0));
     const uploads = [await this.uploadSound(recording, path)];
     for (const kind of videoKinds) uploads.push(await this.uploadVideo(recording, kind, videoPathOf(path, kind)));
     const parts = uploads.filter((part) => part !== undefined);
@@ -122,17 +126,21 @@ export class Collector {
     if (packets.length === 0) return undefined;
     return withScratch(this.platform.config.dataDir, async (folder) => {
       const path = join(folder, 'track');
-      const durationMs = await writeOgg(fillGaps(packets), path);
+      const logBytes = packets.reduce((sum, { payload }) => sum + payload.length, 0);
+      const durationMs = await this.platform.space.withRoom(logBytes, () => writeOgg(fillGaps(packets), path));
       const startMs = Math.round(packets[0]?.atMs ?? 0);
       return { kind: 'sound', startMs, durationMs, fileId: await this.trackFiles.upload(recording, path, 'ogg') };
     });
   }
 
   private async uploadVideo(recording: RecordingRow, kind: VideoKind, logPath: string): Promise<Uploaded | undefined> {
-    if (!(await stat(logPath).catch(ignoreMissing))) return undefined;
+    const log = await stat(logPath).catch(ignoreMissing);
+    if (!log) return undefined;
     return withScratch(this.platform.config.dataDir, async (folder) => {
       const path = join(folder, 'track');
-      const span = await writeWebm(readFrameLog(logPath), path).catch(ignoreMissing);
+      const span = await this.platform.space.withRoom(log.size, () =>
+        writeWebm(readFrameLog(logPath), path).catch(ignoreMissing),
+      );
       return span && { kind, ...span, fileId: await this.trackFiles.upload(recording, path, 'webm') };
     });
   }

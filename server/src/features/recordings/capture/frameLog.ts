@@ -2,8 +2,8 @@
 import { createWriteStream, type WriteStream } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { finished } from 'node:stream/promises';
-import type { Log } from '../../../platform/log';
-import type { Frame } from '../picture/frames';
+import type { Platform } from '../../../platform/platform';
+import { type Frame, isKeyFrame } from '../picture/frames';
 
 /** The time and the length, in four bytes each. */
 const headBytes = 8;
@@ -13,15 +13,22 @@ const maxBytes = 1900 * 2 ** 20;
 export class FrameLog {
   private readonly file: WriteStream;
   private bytesLeft = maxBytes;
+  /** After a frame for which there was no room, only a key frame can be decoded. */
+  private hasGap = false;
 
-  constructor(path: string, log: Log) {
+  constructor(
+    path: string,
+    private readonly platform: Platform,
+  ) {
     this.file = createWriteStream(path, { flags: 'wx', mode: 0o600 });
-    this.file.on('error', (err) => log.error({ err }, 'could not write a video track'));
+    this.file.on('error', (err) => platform.log.error({ err }, 'could not write a video track'));
   }
 
   append({ atMs, data }: Frame): void {
     this.bytesLeft -= headBytes + data.length;
     if (this.bytesLeft < 0 || !this.file.writable) return;
+    this.hasGap = !this.platform.space.hasRoom(headBytes + data.length) || (this.hasGap && !isKeyFrame(data));
+    if (this.hasGap) return;
     const entry = Buffer.concat([Buffer.alloc(headBytes), data]);
     entry.writeInt32BE(atMs, 0);
     entry.writeUInt32BE(data.length, 4);

@@ -2,7 +2,7 @@
 import { createWriteStream, openSync, type WriteStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { finished } from 'node:stream/promises';
-import type { Log } from '../../../platform/log';
+import type { Platform } from '../../../platform/platform';
 import type { Arrival } from '../sound/timeline';
 
 /** The arrival time, the timestamp and the source in four bytes each, then the payload's length in two. */
@@ -16,15 +16,20 @@ export class PacketLog {
   private packetsLeft: number;
   private bytesLeft = maxBytes;
 
-  constructor(path: string, maxSeconds: number, log: Log) {
+  constructor(
+    path: string,
+    maxSeconds: number,
+    private readonly platform: Platform,
+  ) {
     this.packetsLeft = maxSeconds * maxPacketsPerSecond;
     this.file = createWriteStream(path, { fd: openSync(path, 'wx', 0o600) });
-    this.file.on('error', (err) => log.error({ err }, 'could not write a track'));
+    this.file.on('error', (err) => platform.log.error({ err }, 'could not write a track'));
   }
 
   append({ arrivedMs, timestamp, ssrc, payload }: Arrival): void {
     this.bytesLeft -= headBytes + payload.length;
     if (--this.packetsLeft < 0 || this.bytesLeft < 0 || !this.file.writable) return;
+    if (!this.platform.space.hasRoom(headBytes + payload.length)) return;
     const entry = Buffer.concat([Buffer.alloc(headBytes), payload]);
     entry.writeInt32BE(arrivedMs, 0);
     entry.writeUInt32BE(timestamp, 4);

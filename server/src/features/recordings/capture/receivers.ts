@@ -139,11 +139,11 @@ export class Receivers {
   }
 
   private record(peer: Peer, recording: RecordingRow, linkId: string, trackId: string, path: string): void {
-    const { clock, log } = this.platform;
+    const { clock } = this.platform;
     const [startMs, endMs] = [Date.parse(recording.startedAt), Date.parse(recording.endsAt)];
-    const file = new PacketLog(path, (endMs - startMs) / second, log);
+    const file = new PacketLog(path, (endMs - startMs) / second, this.platform);
     const elapsedMs = (): number => clock.now().getTime() - startMs;
-    const video = new VideoCapture(peer, { id: linkId, soundPath: path, elapsedMs }, log);
+    const video = new VideoCapture(peer, { id: linkId, soundPath: path, elapsedMs }, this.platform);
     peer.onAudio = ({ header: { timestamp, ssrc }, payload }) =>
       file.append({ arrivedMs: elapsedMs(), timestamp, ssrc, payload });
     let closing: Promise<void> | undefined;

@@ -1,7 +1,7 @@
 import { basename, dirname, join } from 'node:path';
 import type { RtpPacket } from 'werift';
 import { second } from '../../../platform/clock';
-import type { Log } from '../../../platform/log';
+import type { Platform } from '../../../platform/platform';
 import { FrameAssembler, isKeyFrame } from '../picture/frames';
 import { type Scene, type VideoKind, videoKinds } from '../tables';
 import { FrameLog } from './frameLog';
@@ -36,7 +36,7 @@ export class VideoCapture {
   constructor(
     private readonly peer: Peer,
     private readonly link: { id: string; soundPath: string; elapsedMs: () => number },
-    private readonly log: Log,
+    private readonly platform: Platform,
   ) {
     peer.onVideo = (kind, packet) => this.take(kind, packet);
   }
@@ -68,7 +68,7 @@ export class VideoCapture {
     for (const frame of feed.assembler.take({ arrivedMs, timestamp, sequenceNumber, endsFrame: marker, payload })) {
       if (isKeyFrame(frame.data)) feed.keyFrameMs = arrivedMs;
       else if (!feed.file) continue;
-      (feed.file ??= new FrameLog(videoPathOf(this.link.soundPath, kind), this.log)).append(frame);
+      (feed.file ??= new FrameLog(videoPathOf(this.link.soundPath, kind), this.platform)).append(frame);
     }
     const isDue = feed.assembler.needsKeyFrame || (marker && arrivedMs - feed.keyFrameMs > keyFrameGapMs);
     if (!isDue || arrivedMs - feed.askedMs < repeatMs) return;

@@ -11,6 +11,8 @@ const h264 = [
   ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '26', '-maxrate', '900k', '-bufsize', '1800k'],
   ...['-pix_fmt', 'yuv420p', '-bf', '0', '-g', String(5 * framesPerSecond), '-threads', '2'],
 ];
+/** The shots and the film that joins them, with its sound. */
+export const filmBytesPerSecond = 240_000;
 const silence = ['-f', 'lavfi', '-i', 'anullsrc=r=48000:cl=mono', '-shortest', '-c:a', 'aac'];
 
 /** Fits each track into its cell of a grid, frame by frame, since its size may change. The last row is centred. */

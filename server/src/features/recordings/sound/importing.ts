@@ -1,10 +1,12 @@
-import { chmod, copyFile, stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { limits, Refusal } from '@bpc/protocol';
 import { fileTypeFromFile } from 'file-type';
 import { hour, second } from '../../../platform/clock';
+import type { DiskSpace } from '../../../platform/files/diskSpace';
 import { measureSound } from './containers';
-import { isMissingProgram, type Programs } from './programs';
+import { isMissingProgram, m4aBytesPerSecond, type Programs } from './programs';
 
 const maxDurationMs = hour;
 
@@ -13,6 +15,7 @@ export async function importSound(
   givenPath: string,
   folder: string,
   programs: Programs,
+  space: DiskSpace,
 ): Promise<{ path: string; extension: string; durationMs: number }> {
   const name = basename(givenPath);
   const unreadable = (): Refusal => new Refusal('invalid', `The file "${name}" does not exist, or cannot be read.`);
@@ -22,16 +25,18 @@ export async function importSound(
   if (facts.size > limits.fileBytes)
     throw new Refusal('too_large', `An audio file can be at most ${limits.fileBytes / 2 ** 20} MB.`);
   const [copy, converted] = [join(folder, 'given'), join(folder, 'converted')];
-  await copyFile(givenPath, copy).catch((error: NodeJS.ErrnoException) => {
+  await space.save(createReadStream(givenPath), copy).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EACCES' ? unreadable() : error;
   });
-  await chmod(copy, 0o600);
-  const path = await programs.mixToM4a([{ path: copy, delayMs: 0 }], converted, maxDurationMs / second + 1).then(
-    () => converted,
-    (error: unknown) => {
-      if (isMissingProgram(error)) return copy;
-      throw programs.isStopped ? error : notSound();
-    },
+  const maxSeconds = maxDurationMs / second + 1;
+  const path = await space.withRoom(maxSeconds * m4aBytesPerSecond, () =>
+    programs.mixToM4a([{ path: copy, delayMs: 0 }], converted, maxSeconds).then(
+      () => converted,
+      (error: unknown) => {
+        if (isMissingProgram(error)) return copy;
+        throw programs.isStopped ? error : notSound();
+      },
+    ),
   );
   const durationMs = await measureSound(path);
   const extension = (await fileTypeFromFile(path))?.ext;

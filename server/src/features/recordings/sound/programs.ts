@@ -15,14 +15,22 @@ const inputGuard = [
   ...['-format_whitelist', 'aac,aiff,amr,au,caf,flac,matroska,mov,mp3,ogg,wav'],
 ];
 const m4a = ['-c:a', 'aac', '-b:a', '64k', '-movflags', '+faststart', '-f', 'ipod'];
+export const m4aBytesPerSecond = 8500;
+export const speechBytesPerSecond = 32_000;
+/** What FLAC makes of speech. */
+const groupBytesPerSecond = 50_000;
 const speechWav = ['-ar', '16000', '-c:a', 'pcm_s16le', '-bitexact', '-f', 'wav'];
-const pocketsphinx = ['pocketsphinx_continuous', '-logfn', '/dev/null', '-infile'];
+export const pocketsphinx = ['pocketsphinx_continuous', '-logfn', '/dev/null', '-infile'];
 /** More tracks than this are mixed in groups first, so that ffmpeg's graph stays small. */
 const maxInputs = 16;
 const runLimitMs = hour;
 const transcriptLimitMs = 10 * minute;
 
 export const inputOf = (path: string): string[] => [...inputGuard, '-i', `file:${path}`];
+
+/** What a mix of so many tracks writes besides its result. */
+export const groupsBytesPerSecond = (tracks: number): number =>
+  tracks > maxInputs ? Math.min(maxInputs, Math.ceil(tracks / maxInputs)) * groupBytesPerSecond : 0;
 
 export const isMissingProgram = (error: unknown): boolean => {
   const { code, syscall } = error as NodeJS.ErrnoException;

@@ -24,6 +24,12 @@ import { createMeetingTables } from './0023-meetings';
 import { createTextTables } from './0024-texts';
 import { createFaxTables } from './0025-fax';
 import { createTaskTables } from './0026-tasks';
+import { addExtensionColumn } from './0027-extensions';
+import { createSecondFactorTables } from './0028-second-factors';
+import { stopAutomaticMerges } from './0029-search-merges';
+import { addRequiredFactorColumn } from './0030-required-factor';
+import { addRestoredColumn } from './0031-restored-calls';
+import { addFailedMailColumns } from './0032-failed-mail';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -51,6 +57,12 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0024-texts': createTextTables,
   '0025-fax': createFaxTables,
   '0026-tasks': createTaskTables,
+  '0027-extensions': addExtensionColumn,
+  '0028-second-factors': createSecondFactorTables,
+  '0029-search-merges': stopAutomaticMerges,
+  '0030-required-factor': addRequiredFactorColumn,
+  '0031-restored-calls': addRestoredColumn,
+  '0032-failed-mail': addFailedMailColumns,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {
