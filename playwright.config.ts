@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromium, pathOf } from './scripts/testing/programs';
+import { chromium } from './scripts/testing/programs';
 
 const chromiumFlags = [
   '--disable-gpu',
@@ -36,7 +36,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: pathOf(chromium), args: chromiumFlags },
+    // The static checks load this file too, on machines that have no Chromium yet.
+    launchOptions: { executablePath: chromium.find(), args: chromiumFlags },
     actionTimeout: 15_000,
     // The service worker would copy the whole app into every browser, and hide requests from `page.route`.
     serviceWorkers: 'block',
