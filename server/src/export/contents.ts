@@ -43,6 +43,7 @@ export const leftOut: Record<string, string[]> = {
     'mentions',
     'searchEntries',
     'searchTerms',
+    'searchWords',
     'textThreads',
   ],
   'Needed only while a meeting or recording is under way': ['meetingNotes', 'meetingSeats', 'recordingScenes'],

@@ -73,7 +73,7 @@ test('every table and column of the database is in a backup, but for the search 
   const tables = await server.running.platform.database.sql.introspection.getTables();
   const real = tables.flatMap(({ name, columns }) => columns.map((column) => `${name}.${column.name}`));
   const archived = [...layout].flatMap(([table, columns]) => columns.map((column) => `${table}.${column}`));
-  const isIndex = (name: string) => /^(searchEntries|searchTerms|contactTerms)|^contacts\.n$/.test(name);
+  const isIndex = (name: string) => /^(searchEntries|searchTerms|searchWords|contactTerms)|^contacts\.n$/.test(name);
   expect(archived.sort()).toEqual(real.filter((name) => !isIndex(name)).sort());
 });
 

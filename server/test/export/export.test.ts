@@ -109,7 +109,7 @@ describe('an export', () => {
       .map((name) => name.replace(/(?<=Terms)_\w+$/, ''));
     const exported = new Set(Object.values(parts).flatMap(({ tables }) => tables));
     expect([...exported, ...Object.values(leftOut).flat()].sort()).toEqual(
-      [...new Set([...stored, 'searchTerms', 'contactTerms'])].sort(),
+      [...new Set([...stored, 'searchTerms', 'searchWords', 'contactTerms'])].sort(),
     );
   });
 

@@ -124,6 +124,34 @@ test('the index answers as a plain reading of every message does', async () => {
   }
 });
 
+test('a word finds every longer one that it starts, in any alphabet and after edits and deletions', async () => {
+  const { ana, room } = await openOffice();
+  const ending = fc.string({ unit: fc.constantFrom('a', 'b', '7', 'ж', '𐌰'), maxLength: 3 });
+  const words = (seed: number) => fc.sample(ending, { seed, numRuns: 60 }).map((letters) => `work${letters}`);
+  const bodies = words(3);
+  const messages = [];
+  for (const body of bodies) messages.push(await post(ana, room, body));
+  const expectAllFound = async () => {
+    for (const q of new Set(['work', ...words(4).slice(0, 20)])) {
+      expect(await find(ana, q, { limit: 200 }), q).toEqual(bodies.filter((body) => body.startsWith(q)).reverse());
+    }
+  };
+  await expectAllFound();
+
+  for (const [at, body] of words(5).slice(0, 40).entries()) {
+    if (at % 2) await ana.call(routes.deleteMessage, { params: messages[at] });
+    else await ana.call(routes.editMessage, { params: messages[at], body: { body } });
+    bodies[at] = at % 2 ? '' : body;
+  }
+  await expectAllFound();
+
+  // More next letters than one alphabet has.
+  for (const letter of 'cdefghijklmnopqrstuvwxyzабвгдезиклмнопрстуфхцчшщыэюя') {
+    bodies.push((await post(ana, room, `work${letter}`)).body);
+  }
+  await expectAllFound();
+});
+
 test('someone in many rooms finds their own matches under thousands that they may not read', async () => {
   const { server, ana, ben, cleo, room } = await openOffice();
   for (let n = 0; n < 10; n++) await createRoom(ben, []);

@@ -2,6 +2,7 @@ import { sql as fragment } from 'kysely';
 import { insertRows } from '../../platform/database/bulk';
 import type { Transaction } from '../../platform/database/database';
 import type { Hit, SearchIndex, Wanted } from './searchIndex';
+import { splitPrefixes } from './sqlitePrefixes';
 import { findLastPlace, findPlace } from './store';
 
 const endOfTime = '9999';
@@ -53,13 +54,14 @@ export const sqliteIndex: SearchIndex = {
   },
 
   // Ordering by FTS5's own rowid lets it stop at a full page. It takes bounds only as integers, which JavaScript lacks.
-  async find({ sql }, wanted, { fromN, toN, since = '', until = endOfTime, limit }) {
+  async find(db, wanted, { fromN, toN, since = '', until = endOfTime, limit }) {
+    const match = toMatch(await Promise.all(wanted.map((group) => splitPrefixes(db, group))));
     const { rows } = await fragment<Hit>`
       select n, "messageId", "conversationId" from "searchTerms" cross join "searchEntries"
-      where "searchTerms" match ${toMatch(wanted)} and n = "searchTerms".rowid
+      where "searchTerms" match ${match} and n = "searchTerms".rowid
         and "searchTerms".rowid between cast(${fromN} as integer) and cast(${toN} as integer)
         and "createdAt" >= ${since} and "createdAt" < ${until}
-      order by "searchTerms".rowid desc limit ${limit}`.execute(sql);
+      order by "searchTerms".rowid desc limit ${limit}`.execute(db.sql);
     return rows;
   },
 };

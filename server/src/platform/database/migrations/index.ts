@@ -30,6 +30,7 @@ import { stopAutomaticMerges } from './0029-search-merges';
 import { addRequiredFactorColumn } from './0030-required-factor';
 import { addRestoredColumn } from './0031-restored-calls';
 import { addFailedMailColumns } from './0032-failed-mail';
+import { createSearchWords } from './0033-search-words';
 
 /** Applied in name order. A released migration never changes: add another. */
 const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
@@ -63,6 +64,7 @@ const steps: Record<string, (sql: Sql, engine: Engine) => Promise<void>> = {
   '0030-required-factor': addRequiredFactorColumn,
   '0031-restored-calls': addRestoredColumn,
   '0032-failed-mail': addFailedMailColumns,
+  '0033-search-words': createSearchWords,
 };
 
 export function migrationsFor(engine: Engine): Record<string, Migration> {
