@@ -1,5 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+/** A message takes a turn of the event loop each to be read, to have its session checked and to be stored. */
+const turnsPerMessage = 4;
+
+/** The pause between the steps of a long job. A message then waits for one step, and not for one at each turn. */
+export async function giveWay(): Promise<void> {
+  for (let turn = 0; turn < turnsPerMessage; turn++) await nextTurn();
+}
+
 const sliceMs = 4;
 
 /** Lets messages and calls through every few milliseconds of a long loop. */
@@ -8,7 +16,7 @@ export async function eachInSlices<Item>(items: Iterable<Item>, work: (item: Ite
   for (const item of items) {
     work(item);
     if (performance.now() < until) continue;
-    await nextTurn();
+    await giveWay();
     until = performance.now() + sliceMs;
   }
 }
@@ -17,7 +25,7 @@ const sortedAtOnce = 2000;
 
 /** A merge sort, since sorting a long list in one go would hold up chat. */
 export async function sortInSlices<Item>(items: Item[], keyOf: (item: Item) => string): Promise<Item[]> {
-  await nextTurn();
+  await giveWay();
   if (items.length <= sortedAtOnce) return [...items].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
   const middle = items.length >> 1;
   const halves = [await sortInSlices(items.slice(0, middle), keyOf), await sortInSlices(items.slice(middle), keyOf)];
@@ -25,7 +33,7 @@ export async function sortInSlices<Item>(items: Item[], keyOf: (item: Item) => s
   const merged: Item[] = [];
   while (left.length > 0 && right.length > 0) {
     const from = keyOf(left.at(-1) as Item) < keyOf(right.at(-1) as Item) ? left : right;
-    if (merged.push(from.pop() as Item) % sortedAtOnce === 0) await nextTurn();
+    if (merged.push(from.pop() as Item) % sortedAtOnce === 0) await giveWay();
   }
   return merged.concat(left.reverse(), right.reverse());
 }
@@ -38,6 +46,6 @@ export async function eachBatch<Item>(
 ): Promise<void> {
   for (let start = 0; start < items.length; start += batchSize) {
     await work(items.slice(start, start + batchSize), start / items.length);
-    await nextTurn();
+    await giveWay();
   }
 }

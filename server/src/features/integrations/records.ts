@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import { parseParty } from '@bpc/protocol/numbers';
 import type { Transaction } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import { hashSecret } from '../../platform/secrets';
+import { giveWay } from '../../platform/slices';
 import type { Accounts } from '../accounts';
 import type { ContactEntry, Contacts } from '../contacts';
 import type { Catalogue } from './catalogue';
@@ -51,6 +51,6 @@ export async function removeRecords(
     const gone = held.filter((externalId) => !isKept(externalId));
     if (gone.length > 0) await write((tx) => directory.removeExternal(tx, orgId, id, gone));
     after = held.at(-1);
-    await setImmediate();
+    await giveWay();
   }
 }

@@ -1,10 +1,10 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type ContactFileFormat, type RouteAnswer, routes } from '@bpc/protocol';
 import type { Caller } from '../../../platform/caller';
 import { minute } from '../../../platform/clock';
 import type { Bytes } from '../../../platform/http/sendBytes';
 import type { Platform } from '../../../platform/platform';
+import { giveWay } from '../../../platform/slices';
 import { type Accounts, DownloadTickets } from '../../accounts';
 import { toContact } from '../rows';
 import { rowsAfter } from '../searchStore';
@@ -43,7 +43,7 @@ export class ContactExporter {
   private async *pages(orgId: string, format: ContactFileFormat): AsyncGenerator<string> {
     const { opening, write } = formats[format];
     if (opening) yield opening;
-    for (let after: string | undefined = ''; after !== undefined; await nextTurn()) {
+    for (let after: string | undefined = ''; after !== undefined; await giveWay()) {
       const rows = await rowsAfter(this.platform.database, { orgId, providers: ['work'] }, after, pageSize);
       if (rows.length > 0) yield rows.map((row) => write(toContact(row))).join('');
       after = rows[pageSize - 1]?.sortKey;

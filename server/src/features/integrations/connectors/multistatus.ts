@@ -1,5 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import sax from 'sax';
+import { giveWay } from '../../../platform/slices';
 
 /** One resource in a WebDAV answer. */
 export interface Resource {
@@ -48,7 +48,7 @@ export async function readMultistatus(xml: string): Promise<Resource[]> {
 
   for (let start = 0; start < xml.length; start += pieceLength) {
     parser.write(xml.slice(start, start + pieceLength));
-    await setImmediate();
+    await giveWay();
   }
   parser.close();
   if (root !== 'multistatus') throw new Error('Not a multistatus.');
