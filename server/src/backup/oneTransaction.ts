@@ -9,7 +9,7 @@ import { platformOn } from '../platform/platform';
 /** Lets the features' code join a transaction that is open already. No app is listening, so nothing is broadcast. */
 class Enclosed extends Database {
   override write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    return work({ sql: this.sql, engine: this.engine, afterCommit: () => {} });
+    return work({ sql: this.sql, engine: this.engine, afterCommit: () => {}, afterRollback: () => {} });
   }
 
   override snapshot<Result>(read: (db: Handle) => Promise<Result>): Promise<Result> {

@@ -1,5 +1,5 @@
-import { limits, type Meeting, routes } from '@bpc/protocol';
-import { expect, test } from 'vitest';
+import { limits, type Meeting, Refusal, routes } from '@bpc/protocol';
+import { expect, test, vi } from 'vitest';
 import { hour, timestamp } from '../../src/platform/clock';
 import { openAt, setHours } from '../hours/evenings';
 import { createRoom } from '../messaging/office';
@@ -131,6 +131,20 @@ test('mail to guests is limited, and a refusal uses none of the allowance', asyn
   await expect(invite(200)).rejects.toThrow(`${limits.guestMailsPerDay} times a day`);
   await ana.call(routes.cancelMeeting, { params: await invite(1) });
   expect(await listOf(ana)).toHaveLength(2);
+});
+
+test('a meeting that could not be stored uses none of the allowance for guests', async () => {
+  const { server, ana, smtp } = await mailingOffice({ RATE_LIMITS: 'on' });
+  smtp.refuseWith = 550;
+  const guestEmails = Array.from({ length: 200 }, (_, index) => `guest${index}@guest.example`);
+  const invite = () => ana.call(routes.createMeeting, { body: { title: 'Launch', guestEmails } });
+  vi.spyOn(server.running.platform.mail, 'send')
+    .mockRejectedValueOnce(Object.assign(new Error('A deadlock, which is tried again'), { code: '40P01' }))
+    .mockRejectedValueOnce(new Refusal('invalid', 'Not stored.'));
+  await expect(invite()).rejects.toThrow('Not stored.');
+  await invite();
+  await invite();
+  await expect(invite()).rejects.toThrow(`${limits.guestMailsPerDay} times a day`);
 });
 
 test('the card follows its meeting, and a conversation that takes no post refuses the meeting', async () => {

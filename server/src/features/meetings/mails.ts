@@ -60,11 +60,12 @@ export function mailInvitations(platform: Platform, { people }: Accounts, sittin
   const guestMails = platform.rateLimit({ name: 'guest mail', uses: limits.guestMailsPerDay, seconds: 24 * 3600 });
 
   /** Withdrawals are free: each follows an invitation that was counted. */
-  async function countGuestMail(hostId: string, occasions: Occasion[]): Promise<void> {
+  async function countGuestMail(tx: Transaction, hostId: string, occasions: Occasion[]): Promise<void> {
     const count = occasions.filter((occasion) => !isWithdrawal(occasion)).length;
+    if (count === 0) return;
     const uses = await Promise.allSettled(Array.from({ length: count }, () => guestMails.use(hostId)));
+    tx.afterRollback(() => guestMails.refund(hostId, count));
     if (uses.every(({ status }) => status === 'fulfilled')) return;
-    await Promise.all(uses.map(() => guestMails.refund(hostId)));
     throw new Refusal(
       'rate_limited',
       `You can mail guests ${limits.guestMailsPerDay} times a day. Share the link instead.`,
@@ -91,7 +92,7 @@ export function mailInvitations(platform: Platform, { people }: Accounts, sittin
   async function toGuests(tx: Transaction, news: MeetingNews): Promise<Letter[]> {
     const { before, meeting } = news;
     const occasions = occasionsOf(news, guestsOf(before), guestsOf(meeting));
-    await countGuestMail(meeting.hostId, [...occasions.values()]);
+    await countGuestMail(tx, meeting.hostId, [...occasions.values()]);
     const timeZone = (await people.zones(tx, [meeting.hostId]))[0]?.timeZone ?? 'UTC';
     const url = joinUrlOf(config.publicUrl, meeting.code);
     return [...occasions].map(([address, occasion]) => ({ to: { name: '', address }, occasion, timeZone, url }));

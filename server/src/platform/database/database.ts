@@ -21,6 +21,8 @@ const deadlockRetries = 3;
 export interface Transaction extends Handle {
   /** Runs once the transaction is durable, and never if it rolls back. Broadcasts belong here. */
   afterCommit(effect: Effect): void;
+  /** Takes back what could not wait for the commit, such as a count against a rate limit. */
+  afterRollback(effect: Effect): void;
 }
 
 /** SQLite has one connection, so code inside `write` or `snapshot` must use the handle that it is given. */
@@ -33,15 +35,11 @@ export class Database implements Handle {
 
   /**
    * `work` runs again if PostgreSQL rolls it back to end a deadlock. So it changes nothing outside the database, not
-   * even a variable of its caller's, except through `afterCommit`.
+   * even a variable of its caller's, except through `afterCommit` or with an `afterRollback`.
    */
   async write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const [result, effects] = await this.commit(work, deadlockRetries);
-    // Effects start in order, with no pause between them. The work is stored, so a failed one cannot fail it.
-    const outcomes = await Promise.allSettled(effects.map(async (effect) => effect()));
-    for (const outcome of outcomes) {
-      if (outcome.status === 'rejected') this.log.error({ err: outcome.reason }, 'a step after a commit failed');
-    }
+    await this.runAfter('commit', effects);
     return result;
   }
 
@@ -62,14 +60,26 @@ export class Database implements Handle {
     work: (tx: Transaction) => Promise<Result>,
     retries: number,
   ): Promise<[Result, Effect[]]> {
-    const effects: Effect[] = [];
-    const afterCommit = (effect: Effect): void => void effects.push(effect);
+    const [effects, undoing]: [Effect[], Effect[]] = [[], []];
+    const hooks = {
+      afterCommit: (effect: Effect): void => void effects.push(effect),
+      afterRollback: (effect: Effect): void => void undoing.push(effect),
+    };
     try {
-      return [await this.sql.transaction().execute((sql) => work({ sql, engine: this.engine, afterCommit })), effects];
+      return [await this.sql.transaction().execute((sql) => work({ sql, engine: this.engine, ...hooks })), effects];
     } catch (err) {
+      await this.runAfter('rollback', undoing);
       if (retries === 0 || !isDeadlock(err)) throw err;
       this.log.warn({ err }, 'a write met a deadlock, and runs again');
       return this.commit(work, retries - 1);
+    }
+  }
+
+  /** Effects start in order, with no pause between them. The transaction is over, so a failed one cannot change it. */
+  private async runAfter(end: 'commit' | 'rollback', effects: Effect[]): Promise<void> {
+    const outcomes = await Promise.allSettled(effects.map(async (effect) => effect()));
+    for (const outcome of outcomes) {
+      if (outcome.status === 'rejected') this.log.error({ err: outcome.reason }, `a step after a ${end} failed`);
     }
   }
 }
