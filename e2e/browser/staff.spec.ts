@@ -59,3 +59,25 @@ test('an administrator imports people, gives a number, and hands it on when its 
   await expect(page.getByText('The keys are in the drawer').last()).toBeVisible();
   await expect.poll(async () => (await ana.api(routes.getConversation, { params: chat })).unreadCount).toBe(0);
 });
+
+test('an invitation and single sign-on ask before what was typed is lost', async ({ person }) => {
+  const { page } = await person('Ana Silva');
+  const forms = [
+    { from: '/app/admin/users', opener: 'Invite', label: 'Name', typed: 'Zoë Hart' },
+    { from: '/app/admin', opener: /Single sign-on/, label: 'Client ID', typed: 'chat' },
+  ];
+  for (const { from, opener, label, typed } of forms) {
+    await page.goto(from);
+    await button(page, opener).click();
+    const field = page.getByRole('textbox', { name: label, exact: true });
+    await field.fill(typed);
+    await page.keyboard.press('Escape');
+    await button(page.getByRole('dialog'), 'Cancel').click();
+    await expect(field).toBeFocused();
+    await expect(field).toHaveValue(typed);
+    await page.keyboard.press('Escape');
+    await button(page.getByRole('dialog'), 'Discard').click();
+    await expect(field).toBeHidden();
+    await expect(button(page, opener)).toBeVisible();
+  }
+});
