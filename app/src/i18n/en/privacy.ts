@@ -25,7 +25,7 @@ export const privacy = {
     },
     rooms: {
       label: 'Read the conversations that they are in',
-      detail: 'Anyone can join a public room. Whoever joins or is added to a room can read its past.',
+      detail: 'Anyone can join an open room. Whoever joins or is added to a room can read its past.',
     },
     roomHooks: {
       label: 'Send a room’s messages and tasks to another system',
