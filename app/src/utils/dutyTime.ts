@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { t } from 'i18next';
 import { clock } from './listTime';
 import { momentName } from './timeChoices';
+import { unbroken } from './unbroken';
 
 const weekday = new Intl.DateTimeFormat(undefined, { weekday: 'long' });
 const calendarDay = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
@@ -9,8 +10,7 @@ const calendarDay = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
 /** When duty changes, in this device's time: "17:00", "tomorrow 09:00" or "Thursday 09:00". */
 export function dutyTime(timestamp: string, today: number): string {
   const moment = new Date(timestamp);
-  // No line may break before "AM".
-  const time = clock.format(moment).replace(/\s/g, '\u00a0');
+  const time = unbroken(clock.format(moment));
   const days = differenceInCalendarDays(moment, today);
   if (days <= 0) return time;
   if (days === 1) return t('tomorrow', { ns: 'hours', time });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinFacts } from '@/i18n/direction';
 import { makeStyles } from '@/theme';
+import { unbroken } from '@/utils/unbroken';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { ReportList } from '../common/ReportList';
@@ -23,8 +24,6 @@ type Line = ComponentProps<typeof SettingRow> & { heading?: string };
 
 const headed = (heading: string, lines: Line[]): Line[] =>
   lines.map((line, index) => (index === 0 ? { ...line, heading } : line));
-
-const unbroken = (text: string): string => text.replaceAll(' ', '\u00A0');
 
 /** What an import of contacts will do, or did: the totals, some new contacts, then each fault with its cause. */
 export function ContactImportReport(props: ContactImportReportProps): ReactElement {
